@@ -1,0 +1,7 @@
+import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
+import { usePalette } from '../context/usePalette';
+
+/** A decorative icon. `color` is a palette key. */
+export function Icon({ icon, size = 16, color = 'text' }) {
+  return <FontAwesomeIcon icon={icon} size={size} color={usePalette()[color]} />;
+}

@@ -1,0 +1,72 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { View } from 'react-native';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { PressableSurface } from './PressableSurface';
+
+const ROW_CLASS = 'min-h-14 flex-row items-center gap-3 py-2.5';
+
+/**
+ * One accessibility element, read as "title, subtitle, value". `leading` replaces the icon tile and
+ * `trailing` the chevron; neither may be a control. Other props go to the pressable.
+ */
+export function ListRow({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  value,
+  trailing,
+  onPress,
+  accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
+  className = '',
+  ...pressableProps
+}) {
+  const chevron = onPress ? <Icon icon={faChevronRight} size={12} color="textMuted" /> : null;
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <View className="flex-1">
+        <AppText size="row" weight="medium" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText size="label" color="textMuted">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {value ? (
+        <AppText size="label" color="textSecondary" numberOfLines={1} className="max-w-value">
+          {value}
+        </AppText>
+      ) : null}
+      {trailing === undefined ? chevron : trailing}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View
+        accessible
+        role="group"
+        aria-label={accessibilityLabel}
+        className={`${ROW_CLASS} ${className}`}
+      >
+        {content}
+      </View>
+    );
+  }
+  return (
+    <PressableSurface
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
+      className={`${ROW_CLASS} ${className}`}
+      {...pressableProps}
+    >
+      {content}
+    </PressableSurface>
+  );
+}

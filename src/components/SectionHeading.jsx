@@ -1,0 +1,16 @@
+import { AppText } from './AppText';
+
+/** `isFirst` drops the top spacing directly below a header. */
+export function SectionHeading({ title, color = 'textSecondary', isFirst = false }) {
+  return (
+    <AppText
+      role="heading"
+      size="caption"
+      weight="bold"
+      color={color}
+      className={`px-1 pb-2 uppercase tracking-heading ${isFirst ? '' : 'pt-5'}`}
+    >
+      {title}
+    </AppText>
+  );
+}

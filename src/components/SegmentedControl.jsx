@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { SHADOW } from '../constants/designTokens';
+import { AppText } from './AppText';
+import { PressableSurface } from './PressableSurface';
+
+const HIT_SLOP = { top: 4, bottom: 4 };
+
+/** `options` is `[{ value, label }]`. Each segment has the role 'tab'. */
+export function SegmentedControl({ options, value, onChange, className = '' }) {
+  return (
+    <View
+      role="tablist"
+      className={`flex-row rounded-field border border-card-outline bg-card p-1 ${className}`}
+      style={SHADOW.card}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <PressableSurface
+            key={option.value}
+            role="tab"
+            accessibilityLabel={option.label}
+            aria-selected={isSelected}
+            hitSlop={HIT_SLOP}
+            onPress={() => onChange(option.value)}
+            className={`min-h-10 flex-1 items-center justify-center rounded-segment px-2 ${isSelected ? 'bg-primary' : ''}`}
+          >
+            <AppText
+              size="row"
+              weight={isSelected ? 'bold' : 'medium'}
+              color={isSelected ? 'onPrimary' : 'textSecondary'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+            >
+              {option.label}
+            </AppText>
+          </PressableSurface>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { usePalette } from '../context/usePalette';
+import { FieldError } from './FieldError';
+import { IconTile } from './IconTile';
+
+function getBorderClass({ hasError, isFocused }) {
+  if (hasError) {
+    return 'border-danger-text';
+  }
+  return isFocused ? 'border-primary' : 'border-border';
+}
+
+/**
+ * An outlined field or, with `icon`, a borderless row for a card. `label` is its accessibility
+ * label. Other props, `ref` included, go to the TextInput.
+ */
+export function TextField({
+  label,
+  icon,
+  error,
+  trailing,
+  className = '',
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
+  const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  const boxClass = icon
+    ? 'items-start py-1.5'
+    : `items-center rounded-card border-2 bg-card px-4 ${getBorderClass({ hasError: Boolean(error), isFocused })}`;
+
+  return (
+    <View className={className}>
+      <View className={`min-h-14 flex-row gap-3 ${boxClass}`}>
+        {icon && (
+          <View className="pt-1.5">
+            <IconTile icon={icon} tone={error ? 'danger' : isFocused ? 'solid' : 'primary'} />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={palette.textMuted}
+          cursorColor={palette.primary}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          className={`relative min-h-12 min-w-0 flex-1 px-0 text-text outline-none ${icon ? 'py-3.5 font-regular text-input' : 'py-3 font-medium text-input-large'}`}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {trailing ? <View className="min-h-12 justify-center">{trailing}</View> : null}
+      </View>
+      <FieldError message={error} className={icon ? 'pb-3 pl-12' : 'px-4 pt-1.5'} />
+    </View>
+  );
+}

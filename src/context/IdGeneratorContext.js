@@ -1,0 +1,7 @@
+import { createContext, useContext } from 'react';
+
+export const IdGeneratorContext = createContext(null);
+
+export function useIdGenerator() {
+  return useContext(IdGeneratorContext);
+}

@@ -1,0 +1,32 @@
+import nativewindPreset from 'nativewind/preset';
+import { FONT_FAMILY, RADIUS, SPACING, TYPE_SCALE } from './src/constants/designTokens';
+import { lightPalette, toKebabCase } from './src/constants/palette';
+
+const toPixels = length => `${length}px`;
+
+function mapValues(object, transform) {
+  return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, transform(value)]));
+}
+
+// PaletteScope defines these variables for the current color scheme.
+const colorEntries = Object.keys(lightPalette)
+  .map(toKebabCase)
+  .map(name => [name, `var(--${name})`]);
+
+export default {
+  content: ['./src/**/*.{js,jsx}'],
+  presets: [nativewindPreset],
+  theme: {
+    colors: { transparent: 'transparent', ...Object.fromEntries(colorEntries) },
+    spacing: mapValues(SPACING, toPixels),
+    borderRadius: mapValues(RADIUS, toPixels),
+    fontSize: mapValues(TYPE_SCALE, lengths => lengths.map(toPixels)),
+    fontFamily: FONT_FAMILY,
+    // Each weight is a font family of its own.
+    fontWeight: {},
+    letterSpacing: { display: '-0.5px', heading: '0.8px' },
+    extend: {
+      maxWidth: { dialog: '360px', value: '40%' },
+    },
+  },
+};
