@@ -1,0 +1,86 @@
+import notifee, { AndroidNotificationSetting, AuthorizationStatus } from '@notifee/react-native';
+import { AlarmSystem } from '../../modules/alarm-system';
+import { ALARM_CHANNEL_ID, buildAndroidChannels, buildAndroidRequest } from './notifeePayload';
+
+// AlarmManager reports its per-app limit only in the message of an IllegalStateException.
+const ALARM_LIMIT_PATTERN = /Maximum limit of concurrent alarms/;
+
+/** Returns the first system setting that keeps an alarm from ringing, or null. */
+async function findBlockingSetting() {
+  const settings = await notifee.getNotificationSettings();
+  if (settings.authorizationStatus !== AuthorizationStatus.AUTHORIZED) {
+    return 'notifications';
+  }
+  if (settings.android.alarm !== AndroidNotificationSetting.ENABLED) {
+    return 'exactAlarms';
+  }
+  return (await notifee.isChannelBlocked(ALARM_CHANNEL_ID)) ? 'channel' : null;
+}
+
+async function getPermission() {
+  const blockingSetting = await findBlockingSetting();
+  if (blockingSetting === null) {
+    return 'granted';
+  }
+  // notifee reports a permission that was never requested as denied.
+  const canPrompt =
+    blockingSetting === 'notifications' && (await AlarmSystem.canPromptForNotifications());
+  return canPrompt ? 'undetermined' : 'denied';
+}
+
+async function promptForPermission() {
+  await notifee.requestPermission();
+  await AlarmSystem.recordNotificationPrompt();
+}
+
+async function openPermissionSettings() {
+  const blockingSetting = await findBlockingSetting();
+  if (blockingSetting === 'exactAlarms') {
+    await notifee.openAlarmPermissionSettings();
+  } else {
+    await notifee.openNotificationSettings(
+      blockingSetting === 'channel' ? ALARM_CHANNEL_ID : undefined,
+    );
+  }
+}
+
+async function tryCreateTrigger(trigger) {
+  const { notification, schedule } = buildAndroidRequest(trigger);
+  try {
+    await notifee.createTriggerNotification(notification, schedule);
+    return true;
+  } catch (error) {
+    if (!ALARM_LIMIT_PATTERN.test(error.message)) {
+      throw error;
+    }
+    // notifee lists the id before it calls AlarmManager.
+    await notifee.cancelTriggerNotification(trigger.id);
+    return false;
+  }
+}
+
+async function getRingingTriggers() {
+  const serializedTriggers = await AlarmSystem.getRingingTriggers();
+  return serializedTriggers.map(serializedTrigger => JSON.parse(serializedTrigger));
+}
+
+async function getPendingActions() {
+  const actions = await AlarmSystem.getPendingActions();
+  return actions
+    .map(action => ({ ...action, trigger: JSON.parse(action.trigger) }))
+    .sort((first, second) => first.pressedAt - second.pressedAt);
+}
+
+/** notifee schedules and shows the alert; the AlarmSystem module plays it and records presses. */
+export const androidNotifications = {
+  triggerLimit: Infinity,
+  configure: () => notifee.createChannels(buildAndroidChannels()),
+  getPermission,
+  promptForPermission,
+  openPermissionSettings,
+  tryCreateTrigger,
+  getRingingTriggers,
+  stopSound: id => AlarmSystem.stopAlarmSound(id),
+  getPendingActions,
+  acknowledgeActions: actionIds => AlarmSystem.acknowledgeActions(actionIds),
+};
