@@ -1,0 +1,58 @@
+// Jest project settings that the tests and the benchmarks share.
+const path = require('node:path');
+const reactNativePreset = require('@react-native/jest-preset/jest-preset');
+
+// Packages that ship Flow, TypeScript, JSX or ES modules.
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@notifee',
+  '@fortawesome/react-native-fontawesome',
+  'expo',
+  '@expo',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+  'whatwg-url-minimum',
+];
+
+function createBaseProject(displayName, platform) {
+  return {
+    displayName,
+    rootDir: path.resolve(__dirname, '../../..'),
+    transform: {
+      '\\.(m?js|jsx|tsx?)$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform } },
+      ],
+      '\\.(png|ttf|wav)$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer'),
+    },
+    transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+    setupFilesAfterEnv: [require.resolve('./failOnConsoleError')],
+  };
+}
+
+function createNodeProject() {
+  return { ...createBaseProject('node', 'ios'), testEnvironment: 'node' };
+}
+
+function createPlatformProject(platform) {
+  return {
+    ...reactNativePreset,
+    ...createBaseProject(platform, platform),
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    resolver: require.resolve('./resolver'),
+    moduleNameMapper: {
+      ...reactNativePreset.moduleNameMapper,
+      '\\.css$': require.resolve('./emptyModule'),
+      // Metro resolves the package to its source, which has the platform-specific files.
+      '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+      '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/$1',
+    },
+    setupFiles: [...reactNativePreset.setupFiles, require.resolve('./mockNativeLibraries')],
+  };
+}
+
+module.exports = { createNodeProject, createPlatformProject };
