@@ -65,8 +65,9 @@ async function getRingingTriggers() {
 }
 
 async function getPendingActions() {
-  const actions = await AlarmSystem.getPendingActions();
-  return actions
+  const serializedActions = await AlarmSystem.getPendingActions();
+  return serializedActions
+    .map(serializedAction => JSON.parse(serializedAction))
     .map(action => ({ ...action, trigger: JSON.parse(action.trigger) }))
     .sort((first, second) => first.pressedAt - second.pressedAt);
 }

@@ -7,6 +7,7 @@ import {
   TriggerType,
 } from '@notifee/react-native';
 import { ALERT_TIMEOUT_MS } from '../constants/limits';
+import { lightPalette } from '../constants/palette';
 import { SECOND_MS } from '../constants/time';
 import { i18n } from '../localization/i18n';
 
@@ -83,6 +84,7 @@ export function buildAndroidRequest(trigger) {
       importance: AndroidImportance.HIGH,
       visibility: AndroidVisibility.PUBLIC,
       smallIcon: 'ic_notification',
+      color: lightPalette.primary,
       ongoing: true,
       autoCancel: false,
       timestamp: trigger.fireAt,
