@@ -1,0 +1,33 @@
+// In prose, nothing marks the end of a link, and punctuation is valid inside one.
+
+const TRAILING_PUNCTUATION = ".,;:!?'*~([–";
+// Chinese, Japanese, Korean and Thai put no space after a link. A path segment in those scripts
+// starts after a delimiter, whereas the next word of the sentence follows a letter or a digit.
+const LINK_BEFORE_UNSPACED_TEXT = /^[!-~]*[a-z\d](?=[\u0e00-\u0e7f\u2e80-\ud7ff])/i;
+const UNSPACED_SCRIPT_OR_BRACKET = /[)\]\u0e00-\u0e7f\u2e80-\ud7ff]/;
+
+function cutAtUnmatchedBracket(text) {
+  let depth = 0;
+  for (const { 0: bracket, index } of text.matchAll(/[()[\]]/g)) {
+    depth += '(['.includes(bracket) ? 1 : -1;
+    if (depth < 0) {
+      return text.slice(0, index);
+    }
+  }
+  return text;
+}
+
+/** Returns `candidate` without the text at its end that belongs to the sentence around it. */
+export function trimSurroundingText(candidate, precedingCharacter) {
+  const text = UNSPACED_SCRIPT_OR_BRACKET.test(candidate)
+    ? cutAtUnmatchedBracket(LINK_BEFORE_UNSPACED_TEXT.exec(candidate)?.[0] ?? candidate)
+    : candidate;
+  // A passcode can end in '_', which is Markdown emphasis only when it also opens the link.
+  const punctuation =
+    precedingCharacter === '_' ? `${TRAILING_PUNCTUATION}_` : TRAILING_PUNCTUATION;
+  let endIndex = text.length;
+  while (endIndex > 0 && punctuation.includes(text[endIndex - 1])) {
+    endIndex -= 1;
+  }
+  return text.slice(0, endIndex);
+}

@@ -1,0 +1,69 @@
+import { decodeHTMLStrict } from 'entities/decode';
+import { MEETING_APP_BY_SCHEME } from '../constants/conferenceHosts';
+import { exposeLinkTargets, isHtml } from './htmlText';
+import { parseBareDomainInProse } from './linkBareDomains';
+import { trimSurroundingText } from './linkBoundaries';
+import { parseLink } from './linkParsing';
+
+// Every link has a period or a colon before a letter or a slash. Matching that character first and
+// then widening to the whole word skips ordinary prose, where most of the time would go.
+const WORD_WITH_LINK_HINT = /[.:](?=[a-zA-Z/])(?<=(\S*))(\S*)/g;
+const SEPARATOR_BEFORE_LINK = /[,;(\u2e80-\ud7ff](?=https?:\/\/)/g;
+const CHARACTER_REFERENCE = /&#?\w+;/;
+
+// Letters of other scripts. Typographic and CJK punctuation, symbols and emoji end a link.
+const LETTERS = String.raw`\u00c0-\u060b\u0620-\u1fff\u3005\u3040-\ud7ff`;
+const PATH_TEXT = String.raw`[!#-;=?-\[\]^_a-z~\u2013${LETTERS}]*`;
+// Unencoded JSON in braces occurs in Teams links.
+const PATH = String.raw`${PATH_TEXT}(?:\{[^\s<>{}]*\}${PATH_TEXT})*`;
+const APP_SCHEMES = [...MEETING_APP_BY_SCHEME.keys()].join('|');
+
+const WEB_URL = String.raw`https?://[\w.:@%\[\]${LETTERS}-]+(?:[/?#]${PATH})?`;
+const APP_URL = String.raw`\b(?:${APP_SCHEMES}):(?=/)${PATH}`;
+// Not the host of an email address, a file path, a longer word or another scheme's URL.
+const BARE_DOMAIN =
+  String.raw`(?<![\w@/\\%+=\u00c0-\u1fff-]|[\w-]\.)(?:[a-z\d\u00c0-\u024f][a-z\d\u00c0-\u024f-]{0,62}\.){1,8}` +
+  String.raw`[a-z]{2,24}(?![\w@+\u00c0-\u024f-]|\.\w|://)(?::\d{2,5})?(?:[/?#]${PATH})?`;
+// Consumed whole, so that a host or a URL inside it is not offered.
+const OTHER_URL = String.raw`(?:://|\b(?:javascript|vbscript|data|file|intent|blob|view-source|mailto|sips?):)[^\s<>]*`;
+
+const LINK_CANDIDATE = new RegExp(`(${WEB_URL}|${APP_URL})|${OTHER_URL}|(${BARE_DOMAIN})`, 'gi');
+
+function parseCandidate({ 0: candidate, 1: absoluteUrl, 2: bareDomain, index, input }) {
+  if (!absoluteUrl && !bareDomain) {
+    return null;
+  }
+  const precedingCharacter = input[index - 1];
+  const isDelimited = precedingCharacter === '<' && input[index + candidate.length] === '>';
+  const text = isDelimited ? candidate : trimSurroundingText(candidate, precedingCharacter);
+  return absoluteUrl ? parseLink(text) : parseBareDomainInProse(text);
+}
+
+// An anchor's text is often its target cut short with an ellipsis.
+function isAbbreviation(link, previousLink, word) {
+  return (word.endsWith('...') || word.endsWith('…')) && previousLink?.url.startsWith(link.url);
+}
+
+function forEachMatch(text, globalPattern, handleMatch) {
+  globalPattern.lastIndex = 0;
+  for (let match = globalPattern.exec(text); match; match = globalPattern.exec(text)) {
+    handleMatch(match);
+  }
+}
+
+/** Returns the parsed links in plain-text or HTML `text`, in order and with duplicates. */
+export function scanLinks(text) {
+  const links = [];
+  forEachMatch(isHtml(text) ? exposeLinkTargets(text) : text, WORD_WITH_LINK_HINT, wordMatch => {
+    const rawWord = wordMatch[1] + wordMatch[2];
+    // Strict decoding needs the semicolon, so a query parameter such as '&copy=1' is kept.
+    const word = CHARACTER_REFERENCE.test(rawWord) ? decodeHTMLStrict(rawWord) : rawWord;
+    forEachMatch(word.replace(SEPARATOR_BEFORE_LINK, '$& '), LINK_CANDIDATE, candidateMatch => {
+      const link = parseCandidate(candidateMatch);
+      if (link && !isAbbreviation(link, links[links.length - 1], word)) {
+        links.push(link);
+      }
+    });
+  });
+  return links;
+}

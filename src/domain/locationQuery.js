@@ -1,0 +1,57 @@
+// Invitations fill the location field with text such as "Microsoft Teams Meeting", which names
+// no place. A part of the field is such a placeholder when it has a remote word and all its other
+// words are remote words, filler words or numbers, so "Zoom Café" remains a place.
+
+function createWordSet(words) {
+  return new Set(words.split(/\s+/));
+}
+
+const REMOTE_WORDS = createWordSet(`zoom zoomgov teams meet hangout hangouts webex skype facetime
+  whereby jitsi chime discord slack huddle gotomeeting gotowebinar goto ringcentral whatsapp voov
+  online virtual virtually remote remotely video videocall videoconference teleconference webinar
+  phone telephone call telehealth livestream tbd tba tbc n/a none ligne línea virtuell
+  videokonferenz visioconférence videollamada オンライン 线上 線上 腾讯会议 온라인`);
+const FILLER_WORDS = createWordSet(`microsoft ms google cisco amazon apple meeting meetings
+  conference event session class appointment visit room personal only for business via on by over in
+  at the a an or and to be will see link links below above follow sent provided details notes
+  description invite invitation id passcode password code pin join dial besprechung réunion reunión
+  reunião riunione vergadering möte møde møte kokous spotkanie de di do en 会議 会议 會議 모임`);
+
+const PART_SEPARATOR = /[;|\n]| \/ /;
+const WORD_SEPARATOR = /(?:[\s,.:()[\]#!?+\-–—]|(?<!\bn)\/)+/;
+const PHONE_NUMBER = /^(?=(?:\D*\d){7})\+?[\d\s()-]+(?:,,[\d,#*]+)?$/;
+const ADDRESS_OF_OTHER_KIND =
+  /^(?:\S+@\S+|[a-z][\w+.:-]*:\/\S*|(?:javascript|data|tel|intent):\S.*)$/i;
+const NO_LETTER_OR_DIGIT = /^[^a-z\d\u00c0-\u1fff\u2e80-\ud7ff]*$/i;
+
+function isPlaceholder(part) {
+  const words = part.toLowerCase().split(WORD_SEPARATOR);
+  return (
+    words.some(word => REMOTE_WORDS.has(word)) &&
+    words.every(word => REMOTE_WORDS.has(word) || FILLER_WORDS.has(word) || /^\d*$/.test(word))
+  );
+}
+
+function isPlace(part) {
+  return !(
+    isPlaceholder(part) ||
+    NO_LETTER_OR_DIGIT.test(part) ||
+    PHONE_NUMBER.test(part) ||
+    ADDRESS_OF_OTHER_KIND.test(part)
+  );
+}
+
+// Longer text is no address, and the limit bounds the cost of the patterns above.
+const MAX_LOCATION_LENGTH = 1000;
+
+/** Returns the text to search a map for, or null when `location` names no place. */
+export function getLocationQuery(location) {
+  const text = location.trim().slice(0, MAX_LOCATION_LENGTH);
+  if (ADDRESS_OF_OTHER_KIND.test(text)) {
+    return null;
+  }
+  const parts = text.split(PART_SEPARATOR).map(part => part.trim());
+  const places = parts.filter(isPlace);
+  const isOneLinePlace = places.length === parts.length && !text.includes('\n');
+  return (isOneLinePlace ? text : places.join(', ')) || null;
+}
