@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SoundPicker } from '../../components/sounds/SoundPicker';
+import { SubScreenHeader } from '../../components/SubScreenHeader';
+import { defaultSoundChangeRequested } from '../../store/sounds/actions';
+import { useSoundPicker } from '../../store/sounds/hooks';
+import { selectDefaultSound } from '../../store/sounds/selectors';
+import { useSoundRequest } from './useSoundRequest';
+
+export function DefaultSoundScreen({ navigation }) {
+  const { t } = useTranslation();
+  const sendRequest = useSoundRequest();
+  const defaultSound = useSelector(selectDefaultSound);
+  const pickerProps = useSoundPicker(id => sendRequest(defaultSoundChangeRequested(id)));
+
+  return (
+    <Screen>
+      <SubScreenHeader title={t('sounds.defaultSound.title')} onBack={() => navigation.goBack()} />
+      <ScreenScrollView>
+        <AppText size="label" color="textSecondary" className="px-1">
+          {t('sounds.defaultSound.intro')}
+        </AppText>
+        <SoundPicker selectedId={defaultSound.id} {...pickerProps} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { faMusic } from '@fortawesome/free-solid-svg-icons/faMusic';
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SoundImportError } from '../../components/sounds/SoundImportError';
+import { SubScreenHeader } from '../../components/SubScreenHeader';
+import { useBottomClearance } from '../../context/useBottomClearance';
+import { noticePosted } from '../../store/notices/slice';
+import { useSoundImport } from '../../store/sounds/hooks';
+import { selectImportedSounds } from '../../store/sounds/selectors';
+import { SoundCardList } from './components/SoundCardList';
+
+export function SoundLibraryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const paddingBottom = useBottomClearance();
+  const listRef = useRef(null);
+  const sounds = useSelector(selectImportedSounds);
+  const { errorCode, isBusy, isCopying, startImport } = useSoundImport(() => {
+    // The newest sound is first.
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    dispatch(noticePosted({ key: 'sounds.library.added', tone: 'success' }));
+  });
+
+  return (
+    <Screen>
+      <SubScreenHeader title={t('sounds.library.title')} onBack={() => navigation.goBack()} />
+      {sounds.length > 0 ? (
+        <SoundCardList sounds={sounds} listRef={listRef} />
+      ) : (
+        <ScreenScrollView>
+          <EmptyState
+            icon={faMusic}
+            title={t('sounds.library.emptyTitle')}
+            message={t('sounds.library.emptyMessage')}
+            className="my-auto"
+          />
+        </ScreenScrollView>
+      )}
+      <View className="gap-2 px-5 pt-3" style={{ paddingBottom }}>
+        {errorCode ? (
+          <SoundImportError errorCode={errorCode} />
+        ) : (
+          <AppText size="label" color="textSecondary" className="text-center">
+            {t('sounds.limits')}
+          </AppText>
+        )}
+        <Button
+          label={t(isCopying ? 'sounds.adding' : 'sounds.add')}
+          icon={faPlus}
+          isLoading={isBusy}
+          onPress={startImport}
+        />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
+import { storageLoaded } from '../storage/slice';
+
+export const soundEntities = createEntityAdapter({
+  sortComparer: (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+});
+
+const soundsSlice = createSlice({
+  name: 'sounds',
+  initialState: soundEntities.getInitialState({
+    missingIds: [],
+    // 'idle', 'picking' or 'copying'.
+    importStatus: 'idle',
+    // `{ soundId }` while a preview plays.
+    preview: null,
+  }),
+  reducers: {
+    soundSaved: soundEntities.setOne,
+    soundRemoved: soundEntities.removeOne,
+    missingSoundsChanged(state, { payload: missingIds }) {
+      state.missingIds = missingIds;
+    },
+    importStatusChanged(state, { payload: importStatus }) {
+      state.importStatus = importStatus;
+    },
+    previewStarted(state, { payload: soundId }) {
+      state.preview = { soundId };
+    },
+    previewEnded(state) {
+      state.preview = null;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(storageLoaded, (state, { payload }) => {
+      soundEntities.setAll(state, payload.sounds);
+    });
+  },
+});
+
+export const {
+  importStatusChanged,
+  missingSoundsChanged,
+  previewEnded,
+  previewStarted,
+  soundRemoved,
+  soundSaved,
+} = soundsSlice.actions;
+export const soundsReducer = soundsSlice.reducer;
