@@ -1,0 +1,26 @@
+import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
+
+const CATALOG_DIRECTORY = 'ios/OnTheDot/Images.xcassets';
+
+const readText = filePath => readFileSync(filePath, 'utf8');
+
+test('the mark in the app has the outline of the icon source', () => {
+  const [pathAttribute] = readText('assets/brand/mark.svg').match(/ d="[^"]+"/);
+  expect(readText('src/components/BrandMark.jsx')).toContain(pathAttribute);
+});
+
+test('the App Store icon is 1024 pixels square and has no alpha channel', async () => {
+  const metadata = await sharp(`${CATALOG_DIRECTORY}/AppIcon.appiconset/icon.png`).metadata();
+  expect(metadata).toMatchObject({ width: 1024, height: 1024, hasAlpha: false });
+});
+
+test.each([
+  ['image', 'imageset'],
+  ['namedColor', 'colorset'],
+])('the %s of the splash storyboard is in the asset catalog', (elementName, setType) => {
+  const storyboard = readText('ios/OnTheDot/BootSplash.storyboard');
+  const [, assetName] = storyboard.match(new RegExp(`<${elementName} name="(\\w+)"`));
+  const contents = readText(`${CATALOG_DIRECTORY}/${assetName}.${setType}/Contents.json`);
+  expect(JSON.parse(contents)).toHaveProperty('info');
+});

@@ -1,0 +1,158 @@
+// The Xcode project, its property lists and the JavaScript must name the same things.
+import { execFileSync } from 'node:child_process';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import plist from 'plist';
+import xcode from 'xcode';
+import appManifest from '../../app.json';
+import packageManifest from '../../package.json';
+import { SYSTEM_SOUNDS } from '../../src/constants/systemSounds';
+
+const readText = filePath => readFileSync(filePath, 'utf8');
+const readPlist = fileName => plist.parse(readText(`ios/OnTheDot/${fileName}`));
+const listFiles = (directory, extension) =>
+  readdirSync(directory)
+    .filter(fileName => fileName.endsWith(extension))
+    .map(fileName => `${directory}/${fileName}`);
+
+const project = xcode.project('ios/OnTheDot.xcodeproj/project.pbxproj').parseSync();
+const { objects } = project.hash.project;
+const infoPlist = readPlist('Info.plist');
+const appDelegate = readText('ios/OnTheDot/AppDelegate.swift');
+
+const listObjects = type => Object.values(objects[type]).filter(value => value.isa);
+const unquote = value => String(value).replace(/^"|"$/g, '');
+
+function resolveFilePath(fileId) {
+  const group = listObjects('PBXGroup').find(({ children }) =>
+    children.some(child => child.value === fileId),
+  );
+  return path.posix.join('ios', group.path ?? '', unquote(objects.PBXFileReference[fileId].path));
+}
+
+function listPhaseFiles(phaseType) {
+  const [{ files }] = listObjects(phaseType);
+  return files.map(({ value }) => resolveFilePath(objects.PBXBuildFile[value].fileRef)).sort();
+}
+
+describe('Xcode project', () => {
+  test('compiles every Swift file of the app target', () => {
+    expect(listPhaseFiles('PBXSourcesBuildPhase')).toEqual(listFiles('ios/OnTheDot', '.swift'));
+  });
+
+  test('copies every tone, font and resource', () => {
+    const expectedFiles = [
+      ...SYSTEM_SOUNDS.map(({ fileUri }) => `assets/sounds/${fileUri}`),
+      ...listFiles('assets/fonts', '.ttf'),
+      `ios/OnTheDot/${infoPlist.UILaunchStoryboardName}.storyboard`,
+      'ios/OnTheDot/Images.xcassets',
+      'ios/OnTheDot/PrivacyInfo.xcprivacy',
+    ];
+    expect(listPhaseFiles('PBXResourcesBuildPhase')).toEqual(expectedFiles.sort());
+  });
+
+  test('refers only to resources that exist', () => {
+    expect(listPhaseFiles('PBXResourcesBuildPhase').filter(file => !existsSync(file))).toEqual([]);
+  });
+
+  test.each(['Debug', 'Release'])('%s has the id, version and signing of the app', name => {
+    const { buildSettings } = listObjects('XCBuildConfiguration').find(
+      configuration => configuration.name === name && configuration.baseConfigurationReference,
+    );
+    expect(buildSettings).toMatchObject({
+      PRODUCT_BUNDLE_IDENTIFIER: 'app.onthedot.alarm',
+      MARKETING_VERSION: packageManifest.version,
+      INFOPLIST_FILE: 'OnTheDot/Info.plist',
+      CODE_SIGN_ENTITLEMENTS: 'OnTheDot/OnTheDot.entitlements',
+      DEVELOPMENT_TEAM: '"$(ON_THE_DOT_DEVELOPMENT_TEAM)"',
+    });
+  });
+
+  test('has the minimum iOS version of the Podfile and the podspec', () => {
+    const versions = [
+      ...listObjects('XCBuildConfiguration').map(({ buildSettings }) =>
+        unquote(buildSettings.IPHONEOS_DEPLOYMENT_TARGET),
+      ),
+      readText('ios/Podfile').match(/platform :ios, '(.+)'/)[1],
+      readText('modules/alarm-system/ios/AlarmSystem.podspec').match(/:ios => '(.+)'/)[1],
+    ];
+    expect(new Set(versions)).toEqual(new Set(['16.4']));
+  });
+
+  test('has no name from the template', () => {
+    const filePaths = execFileSync('git', ['ls-files', 'ios'], { encoding: 'utf8' }).trim();
+    const matchingPaths = filePaths
+      .split('\n')
+      .filter(filePath => /Hello ?(World|App)|reactjs/i.test(filePath + readText(filePath)));
+    expect(matchingPaths).toEqual([]);
+  });
+});
+
+describe('Info.plist', () => {
+  test.each([
+    'NSAlarmKitUsageDescription',
+    'NSCalendarsUsageDescription',
+    'NSCalendarsFullAccessUsageDescription',
+    'NSRemindersUsageDescription',
+    'NSRemindersFullAccessUsageDescription',
+  ])('explains %s', key => {
+    expect(infoPlist[key]).toContain(appManifest.displayName);
+  });
+
+  test('has the display name of the app', () => {
+    expect(infoPlist.CFBundleDisplayName).toBe(appManifest.displayName);
+  });
+
+  test('lists every font', () => {
+    const fileNames = listFiles('assets/fonts', '.ttf').map(filePath => path.basename(filePath));
+    expect(infoPlist.UIAppFonts).toEqual(fileNames);
+  });
+
+  test('permits the background fetch task', () => {
+    expect(infoPlist).toMatchObject({
+      UIBackgroundModes: ['fetch'],
+      BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'],
+    });
+  });
+
+  test('includes the alarms in backups', () => {
+    expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+  });
+
+  test('names the scene delegate class', () => {
+    const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+    const [{ UISceneDelegateClassName }] =
+      UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const className = UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '');
+    expect(readText(`ios/OnTheDot/${className}.swift`)).toContain(
+      `class ${className}: ExpoAppSceneDelegate`,
+    );
+  });
+});
+
+test('the entitlements allow time-sensitive notifications', () => {
+  expect(readPlist('OnTheDot.entitlements')).toEqual({
+    'com.apple.developer.usernotifications.time-sensitive': true,
+  });
+});
+
+test('the privacy manifest declares no tracking and no collected data', () => {
+  expect(readPlist('PrivacyInfo.xcprivacy')).toMatchObject({
+    NSPrivacyTracking: false,
+    NSPrivacyCollectedDataTypes: [],
+  });
+});
+
+test('the app delegate starts a root component that JavaScript registers', () => {
+  const [, componentName] = appDelegate.match(/reactNativeFactoryModuleName = "(\w+)"/);
+  expect(readText('src/registerApp.js')).toContain(`registerComponent('${componentName}'`);
+});
+
+test('the app delegate shows the launch storyboard as the splash', () => {
+  expect(appDelegate).toContain(`initWithStoryboard("${infoPlist.UILaunchStoryboardName}"`);
+});
+
+test('the installed notifee builds a one-time trigger with a time zone', () => {
+  const source = readText('node_modules/@notifee/react-native/ios/NotifeeCore/NotifeeCoreUtil.m');
+  expect(source).toContain('NSCalendarUnitTimeZone');
+});

@@ -1,0 +1,22 @@
+// Reads declarations from the Swift of the AlarmSystem module, which no test can compile.
+import { readdirSync, readFileSync } from 'node:fs';
+
+const MODULE_DIRECTORY = 'modules/alarm-system/ios';
+
+export const SWIFT_SOURCE = readdirSync(MODULE_DIRECTORY)
+  .filter(fileName => fileName.endsWith('.swift'))
+  .map(fileName => readFileSync(`${MODULE_DIRECTORY}/${fileName}`, 'utf8'))
+  .join('\n');
+
+/** Returns the first capture group of each match of the global `pattern`. */
+export function findCaptures(source, pattern) {
+  return [...source.matchAll(pattern)].map(match => match[1]);
+}
+
+export function getTypeBody(typeName) {
+  return SWIFT_SOURCE.match(new RegExp(`(?:struct|enum) ${typeName}\\b[^{]*\\{([^}]*)\\}`))[1];
+}
+
+export function getPropertyNames(typeName) {
+  return findCaptures(getTypeBody(typeName), /(?:let|var) (\w+):/g).sort();
+}
