@@ -1,0 +1,20 @@
+const CHECK_IDS_BY_PLATFORM = {
+  android: ['fullScreen', 'alarmVolume', 'batteryRestriction', 'hibernation'],
+  ios: [],
+  iosLegacy: ['notificationSound'],
+};
+
+export function createFakeAlarmReadiness({ platform, persistence }) {
+  const readResults = () => persistence.read('alarmReadiness', {});
+  const hasSystemAlarms = platform !== 'iosLegacy';
+
+  return {
+    capabilities: { ringsInSilentMode: hasSystemAlarms, showsFullScreen: hasSystemAlarms },
+    getChecks: async () =>
+      CHECK_IDS_BY_PLATFORM[platform].map(id => ({ id, isOk: readResults()[id] ?? true })),
+    async openSettings() {},
+    controls: {
+      setCheck: (id, isOk) => persistence.write('alarmReadiness', { ...readResults(), [id]: isOk }),
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import { createFakeAlarmSystem, getTriggerPayload } from './fakeAlarmSystem';
+
+const IOS_NOTIFICATION_LIMIT = 60;
+
+export function createFakeAlarmScheduler(options) {
+  const { platform, clock } = options;
+  const { state, update, events, controls } = createFakeAlarmSystem(options);
+  const triggerLimit = platform === 'iosLegacy' ? IOS_NOTIFICATION_LIMIT : Infinity;
+
+  function assertRegistrable({ id, fireAt }) {
+    if (fireAt <= clock.getTime()) {
+      throw new Error(`fireAt ${fireAt} of trigger ${id} is not in the future`);
+    }
+    const limit = state.systemLimit ?? triggerLimit;
+    if (
+      limit < Infinity &&
+      !state.pendingById[id] &&
+      Object.keys(state.pendingById).length >= limit
+    ) {
+      throw Object.assign(new Error(`The system holds ${limit} triggers`), {
+        code: 'LIMIT_REACHED',
+      });
+    }
+  }
+
+  return {
+    triggerLimit,
+    controls,
+    getPermission: async () => state.permission,
+    async requestPermission() {
+      if (state.permission === 'undetermined') {
+        update({ permission: state.promptAnswer });
+      }
+      return state.permission;
+    },
+    async openPermissionSettings() {},
+    async listTriggers() {
+      const alerts = Object.values(state.alertsById).filter(
+        alert => alert.isVisible || alert.isSounding,
+      );
+      const toListEntry = isDelivered => entry => ({
+        ...getTriggerPayload(entry.trigger),
+        isDelivered,
+      });
+      return [
+        ...Object.values(state.pendingById).map(toListEntry(false)),
+        ...alerts.map(toListEntry(true)),
+      ];
+    },
+    async registerTrigger(trigger) {
+      assertRegistrable(trigger);
+      state.pendingById[trigger.id] = { trigger, isScheduled: state.permission === 'granted' };
+      update();
+    },
+    async cancelTrigger(id) {
+      delete state.pendingById[id];
+      update();
+    },
+    async silenceAlert(id) {
+      delete state.alertsById[id];
+      update();
+    },
+    getPendingActions: async () => [...state.pendingActions],
+    async acknowledgeActions(actionIds) {
+      update({
+        pendingActions: state.pendingActions.filter(
+          ({ actionId }) => !actionIds.includes(actionId),
+        ),
+      });
+    },
+    subscribe(handler) {
+      const { queuedEvents } = state;
+      update({ queuedEvents: [] });
+      Promise.resolve().then(() => queuedEvents.forEach(event => handler(event)));
+      return events.subscribe(handler);
+    },
+  };
+}

@@ -1,0 +1,164 @@
+// The phone's side of the fake scheduler: it delivers triggers, shows alerts and takes presses.
+import { ALERT_TIMEOUT_MS } from '../../src/constants/limits';
+import { getSnoozeTime } from '../../src/domain/alarmActions';
+import { createEmitter } from './createEmitter';
+
+export function getTriggerPayload({ id, alarmId, fireAt, previousFireAt, title, link }) {
+  return { id, alarmId, fireAt, previousFireAt, title, link };
+}
+
+function getAlertActions(platform, { link }) {
+  if (platform === 'ios') {
+    return [link ? 'open' : 'snooze', 'stop'];
+  }
+  return link ? ['open', 'stop', 'snooze'] : ['stop', 'snooze'];
+}
+
+export function createFakeAlarmSystem({ platform, persistence, clock, appLifecycle, idGenerator }) {
+  const isAlarmKit = platform === 'ios';
+  const events = createEmitter();
+  const changes = createEmitter();
+  const state = persistence.read('alarmSystem', {
+    permission: 'granted',
+    promptAnswer: 'granted',
+    systemLimit: null,
+    isLocked: false,
+    // Each entry is `{ trigger, isScheduled }`: notifee also lists triggers that will not fire.
+    pendingById: {},
+    alertsById: {},
+    pendingActions: [],
+    queuedEvents: [],
+  });
+
+  function update(fields) {
+    persistence.write('alarmSystem', Object.assign(state, fields));
+    changes.emit();
+  }
+
+  function createAlert(trigger, now) {
+    const isOnTime = now < trigger.fireAt + ALERT_TIMEOUT_MS;
+    return {
+      trigger,
+      presentation: state.isLocked && platform !== 'iosLegacy' ? 'fullScreen' : 'compact',
+      actions: getAlertActions(platform, trigger),
+      isVisible: true,
+      isSounding: isOnTime,
+      isVibrating: isOnTime,
+    };
+  }
+
+  function deliverTrigger(trigger, now) {
+    delete state.pendingById[trigger.id];
+    if (state.permission === 'granted') {
+      state.alertsById[trigger.id] = createAlert(trigger, now);
+    }
+    update();
+    if (isAlarmKit) {
+      return events.emit({ type: 'changed' });
+    }
+    const isReported = platform === 'android' || appLifecycle.isActive();
+    return isReported && events.emit({ type: 'delivered', trigger: getTriggerPayload(trigger) });
+  }
+
+  function handleTick() {
+    const now = clock.getTime();
+    for (const alert of Object.values(state.alertsById)) {
+      if (alert.isSounding && now >= alert.trigger.fireAt + ALERT_TIMEOUT_MS) {
+        state.alertsById[alert.trigger.id] = { ...alert, isSounding: false, isVibrating: false };
+        update();
+      }
+    }
+    const dueEntries = Object.values(state.pendingById).filter(
+      ({ trigger, isScheduled }) => isScheduled && trigger.fireAt <= now,
+    );
+    return Promise.all(dueEntries.map(({ trigger }) => deliverTrigger(trigger, now)));
+  }
+
+  /** AlarmKit's Snooze intent schedules the next alarm without JavaScript. */
+  function scheduleNativeSnooze(trigger, pressedAt) {
+    const nextTrigger = { id: idGenerator.createId(), fireAt: getSnoozeTime(pressedAt) };
+    state.pendingById[nextTrigger.id] = {
+      trigger: { ...trigger, ...nextTrigger, previousFireAt: trigger.fireAt },
+      isScheduled: true,
+    };
+    return nextTrigger;
+  }
+
+  function reportAction(action) {
+    if (platform !== 'iosLegacy') {
+      state.pendingActions.push({ actionId: idGenerator.createId(), ...action });
+    } else if (!events.hasListeners()) {
+      // iOS starts the app for a notification action and then delivers the event.
+      state.queuedEvents.push({ type: 'action', action });
+    }
+    update();
+    return events.emit(isAlarmKit ? { type: 'changed' } : { type: 'action', action });
+  }
+
+  function activateApp() {
+    update({ isLocked: false });
+    return appLifecycle.controls.setActive(true);
+  }
+
+  async function pressAction(id, kind) {
+    const { trigger } = state.alertsById[id];
+    const action = { kind, trigger: getTriggerPayload(trigger), pressedAt: clock.getTime() };
+    delete state.alertsById[id];
+    if (isAlarmKit && kind === 'snooze') {
+      action.nextTrigger = scheduleNativeSnooze(trigger, action.pressedAt);
+    }
+    await Promise.all([reportAction(action), kind === 'open' && activateApp()]);
+  }
+
+  async function pressBody(id) {
+    const trigger = getTriggerPayload(state.alertsById[id].trigger);
+    await Promise.all([events.emit({ type: 'pressed', trigger }), activateApp()]);
+  }
+
+  clock.subscribe(handleTick);
+
+  return {
+    state,
+    update,
+    events,
+    controls: {
+      subscribe: changes.subscribe,
+      setPermission: permission => update({ permission }),
+      setPromptAnswer: promptAnswer => update({ promptAnswer }),
+      setSystemLimit: systemLimit => update({ systemLimit }),
+      setLocked: isLocked => update({ isLocked }),
+      isLocked: () => state.isLocked,
+      getAlerts: () => Object.values(state.alertsById),
+      /** The triggers that will really fire, nearest first. */
+      getPendingTriggers: () =>
+        Object.values(state.pendingById)
+          .filter(entry => entry.isScheduled)
+          .map(entry => entry.trigger)
+          .sort((first, second) => first.fireAt - second.fireAt),
+      /** Sends an event as it is, such as a duplicate or a late one. */
+      emitEvent: events.emit,
+      pressAction,
+      pressBody,
+      swipeAway(id) {
+        state.alertsById[id] = { ...state.alertsById[id], isVisible: false };
+        update();
+      },
+      /** On Android a force-stop removes the alerts and unschedules triggers that stay listed. */
+      forceStop() {
+        if (platform === 'android') {
+          Object.values(state.pendingById).forEach(entry => {
+            entry.isScheduled = false;
+          });
+          update({ alertsById: {} });
+        }
+      },
+      /** A reboot removes the alerts and schedules every listed trigger again. */
+      reboot() {
+        Object.values(state.pendingById).forEach(entry => {
+          entry.isScheduled = true;
+        });
+        update({ alertsById: {} });
+      },
+    },
+  };
+}

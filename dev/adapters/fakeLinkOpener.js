@@ -1,0 +1,14 @@
+import { createEmitter } from './createEmitter';
+
+export function createFakeLinkOpener() {
+  const openings = createEmitter();
+  const openedLinks = [];
+
+  return {
+    async openLink(url) {
+      openedLinks.push(url);
+      await openings.emit(url);
+    },
+    controls: { getOpenedLinks: () => [...openedLinks], subscribe: openings.subscribe },
+  };
+}

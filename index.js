@@ -1,0 +1,4 @@
+import { createDeviceAdapters } from './src/adapters/createDeviceAdapters';
+import { registerApp } from './src/registerApp';
+
+registerApp(createDeviceAdapters());

@@ -1,0 +1,14 @@
+import { AppState, Linking } from 'react-native';
+
+export function createAppLifecycle() {
+  return {
+    isActive: () => AppState.currentState === 'active',
+    subscribe(listener) {
+      const subscription = AppState.addEventListener('change', state =>
+        listener(state === 'active'),
+      );
+      return () => subscription.remove();
+    },
+    openAppSettings: () => Linking.openSettings(),
+  };
+}

@@ -1,0 +1,5 @@
+import { Linking } from 'react-native';
+
+export function createLinkOpener() {
+  return { openLink: url => Linking.openURL(url) };
+}

@@ -1,0 +1,77 @@
+// Plans for the user's edits. A plan is `{ upserts, removedIds }`.
+import { toIsoString } from '../utils/zonedTime';
+import { findIdsToYield } from './alarmCapacity';
+import { createAlarm, isUnfired, MANUAL_SOURCE_FIELDS, rescheduleAlarm } from './alarmRecord';
+import { applyTransition } from './alarmTransitions';
+
+const CONTENT_FIELDS = ['title', 'link', 'notes'];
+
+/** The hidden record that keeps sync from recreating `alarm`. */
+function createCancelledRecord(alarm, id, now) {
+  return applyTransition(alarm, 'cancel', now, {
+    id,
+    systemAlarmId: null,
+    link: null,
+    notes: null,
+    soundId: null,
+  });
+}
+
+function planCreation({ id, values, isDetached, now, createId }) {
+  // Only sync creates synced alarms. Here sync removed the alarm while the Editor was open.
+  const isManual = isDetached || values.source === 'calendarSync';
+  const sourceFields = isManual ? MANUAL_SOURCE_FIELDS : {};
+  return [createAlarm({ ...values, ...sourceFields, id, systemAlarmId: createId(), now })];
+}
+
+function planUpdate(storedAlarm, { values, changedFields, isDetached, now, createId }) {
+  const isSynced = storedAlarm.source === 'calendarSync';
+  const isTimeChanged = changedFields.includes('fireAt') && values.fireAt !== storedAlarm.fireAt;
+  const isContentChanged = CONTENT_FIELDS.some(field => changedFields.includes(field));
+  const becomesManual = isDetached || (isSynced && isTimeChanged && !isUnfired(storedAlarm));
+
+  const editedAlarm = {
+    ...storedAlarm,
+    ...Object.fromEntries(changedFields.map(field => [field, values[field]])),
+    ...(becomesManual ? MANUAL_SOURCE_FIELDS : {}),
+    userEdited: storedAlarm.userEdited || isTimeChanged,
+    contentEdited: storedAlarm.contentEdited || isContentChanged,
+    updatedAt: toIsoString(now),
+  };
+  if (editedAlarm.source === 'calendarSync') {
+    // The offset is part of the key by which sync recognises the alarm.
+    editedAlarm.sourceAlertOffsetMin = storedAlarm.sourceAlertOffsetMin;
+  }
+  const fireAt = Date.parse(values.fireAt);
+  const alarm = isTimeChanged
+    ? rescheduleAlarm(editedAlarm, { fireAt, systemAlarmId: createId(), now })
+    : editedAlarm;
+
+  return isSynced && becomesManual
+    ? [createCancelledRecord(storedAlarm, createId(), now), alarm]
+    : [alarm];
+}
+
+/**
+ * `edit` is `{ id, values, changedFields, isDetached, now, createId }`. Returns null when the
+ * alarm would exceed the capacity and no other alarm can yield.
+ */
+export function planSave(alarms, edit) {
+  const storedAlarm = alarms.find(alarm => alarm.id === edit.id && alarm.state !== 'cancelled');
+  const upserts = storedAlarm ? planUpdate(storedAlarm, edit) : planCreation(edit);
+  const isNewlyScheduled =
+    storedAlarm?.state !== 'scheduled' && upserts.some(alarm => alarm.state === 'scheduled');
+  const removedIds = isNewlyScheduled ? findIdsToYield(alarms) : [];
+  return removedIds && { upserts, removedIds };
+}
+
+export function planDeletion(alarm, now) {
+  return alarm.source === 'calendarSync'
+    ? { upserts: [createCancelledRecord(alarm, alarm.id, now)], removedIds: [] }
+    : { upserts: [], removedIds: [alarm.id] };
+}
+
+export function planDismissal(alarm, now) {
+  const dismissedAlarm = applyTransition(alarm, 'dismiss', now, { dismissedAt: toIsoString(now) });
+  return { upserts: [dismissedAlarm], removedIds: [] };
+}

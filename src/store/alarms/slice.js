@@ -1,0 +1,40 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { storageLoaded } from '../storage/slice';
+
+const slice = createSlice({
+  name: 'alarms',
+  initialState: {
+    alarmsById: {},
+    // Ids whose stored record differs from the store after a failed write. Reconcile retries them.
+    unsavedIds: [],
+    isReconciled: false,
+    unregisteredCount: 0,
+    hasSchedulingFailure: false,
+  },
+  reducers: {
+    alarmsChanged(state, { payload: { upserts, removedIds } }) {
+      removedIds.forEach(id => delete state.alarmsById[id]);
+      upserts.forEach(alarm => {
+        state.alarmsById[alarm.id] = alarm;
+      });
+    },
+    unsavedIdsChanged(state, { payload }) {
+      state.unsavedIds = payload;
+    },
+    alarmsReconciled(state) {
+      state.isReconciled = true;
+    },
+    triggersUpdated(state, { payload }) {
+      Object.assign(state, payload);
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(storageLoaded, (state, { payload }) => {
+      state.alarmsById = Object.fromEntries(payload.alarms.map(alarm => [alarm.id, alarm]));
+    });
+  },
+});
+
+export const alarmsReducer = slice.reducer;
+export const { alarmsChanged, unsavedIdsChanged, alarmsReconciled, triggersUpdated } =
+  slice.actions;

@@ -1,0 +1,34 @@
+import { call, put, take, takeEvery } from 'redux-saga/effects';
+import { OPEN_LINK_TIMEOUT_MS } from '../../constants/limits';
+import { attemptAdapterCall, callAdapter } from '../adapterEffects';
+import { appForegrounded } from '../device/actions';
+import { createErrorNotice } from '../notices/slice';
+import { alertLinkOpenFinished, alertLinkOpenRequested, linkOpenRequested } from './actions';
+
+function* openLink(url) {
+  const { error } = yield call(attemptAdapterCall, 'linkOpener', 'openLink', url);
+  if (error) {
+    yield put(createErrorNotice('linkFailed'));
+  }
+}
+
+/** The system opens links only for an active app on an unlocked phone. */
+function* openAlertLink({ payload: { url, pressedAt } }) {
+  if (!(yield call(callAdapter, 'appLifecycle', 'isActive'))) {
+    yield take(appForegrounded.type);
+  }
+  // A press that JavaScript sees much later must not start a call by surprise.
+  const now = yield call(callAdapter, 'clock', 'getTime');
+  if (now - pressedAt <= OPEN_LINK_TIMEOUT_MS) {
+    const { value: isUnlocked } = yield call(attemptAdapterCall, 'lockScreen', 'requestUnlock');
+    if (isUnlocked !== false) {
+      yield call(openLink, url);
+    }
+  }
+  yield put(alertLinkOpenFinished());
+}
+
+export function* watchLinks() {
+  yield takeEvery(linkOpenRequested.type, ({ payload: url }) => openLink(url));
+  yield takeEvery(alertLinkOpenRequested.type, openAlertLink);
+}

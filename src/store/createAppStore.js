@@ -1,0 +1,18 @@
+import { configureStore, Tuple } from '@reduxjs/toolkit';
+import createSagaMiddleware from 'redux-saga';
+import { requestMiddleware } from './requests';
+import { rootReducer } from './rootReducer';
+import { rootSaga } from './rootSaga';
+
+/** Creates the store and starts its sagas, which subscribe to `adapters` before this returns. */
+export function createAppStore(adapters) {
+  const sagaMiddleware = createSagaMiddleware({
+    context: { ...adapters, triggerSignatures: new Map() },
+  });
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: () => new Tuple(requestMiddleware, sagaMiddleware),
+  });
+  const rootTask = sagaMiddleware.run(rootSaga);
+  return { store, stop: () => rootTask.cancel() };
+}

@@ -1,0 +1,22 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { alarmsReducer } from './alarms/slice';
+import { alertReducer } from './alert/slice';
+import { calendarsReducer } from './calendars/slice';
+import { deviceReducer } from './device/slice';
+import { importReducer } from './import/slice';
+import { noticesReducer } from './notices/slice';
+import { settingsReducer } from './settings/slice';
+import { soundsReducer } from './sounds/slice';
+import { storageReducer } from './storage/slice';
+
+export const rootReducer = combineReducers({
+  alarms: alarmsReducer,
+  alert: alertReducer,
+  calendars: calendarsReducer,
+  device: deviceReducer,
+  import: importReducer,
+  notices: noticesReducer,
+  settings: settingsReducer,
+  sounds: soundsReducer,
+  storage: storageReducer,
+});

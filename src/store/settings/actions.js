@@ -1,0 +1,4 @@
+import { createRequest } from '../requests';
+
+export const onboardingCompleted = createRequest('settings/onboardingCompleted');
+export const settingsUpdateRequested = createRequest('settings/updateRequested');

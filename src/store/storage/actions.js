@@ -1,0 +1,6 @@
+import { createRequest } from '../requests';
+
+export const loadRetryRequested = createRequest('storage/loadRetryRequested');
+export const damagedRecordsDiscardRequested = createRequest(
+  'storage/damagedRecordsDiscardRequested',
+);
