@@ -1,3 +1,4 @@
+/* global atob */
 // Mail filters and calendars replace a link with a redirect that carries the original URL.
 import { decodePercentEscapes, parseLink } from './linkParsing';
 

@@ -1,0 +1,96 @@
+// Each saga here needs access to its source and throws when a read fails.
+import { call, delay, put, race, select } from 'redux-saga/effects';
+import { SECOND_MS } from '../../constants/time';
+import {
+  createEventItems,
+  createReminderItems,
+  getDayRange,
+  getPageRange,
+  MAX_PAGE_COUNT,
+} from '../../domain/importItems';
+import { callAdapter } from '../adapterEffects';
+import { selectTimeZone } from '../device/selectors';
+import { selectImportList } from './selectors';
+import { importItemsRead } from './slice';
+
+const READ_TIMEOUT_MS = 30 * SECOND_MS;
+const NEAREST_DAYS = { firstDayOffset: 0, lastDayOffset: 2 };
+const SCREENFUL_ITEM_COUNT = 8;
+
+function* readWithTimeout(adapterName, methodName, ...parameters) {
+  const [result] = yield race([
+    call(callAdapter, adapterName, methodName, ...parameters),
+    delay(READ_TIMEOUT_MS),
+  ]);
+  if (!result) {
+    throw new Error(`${adapterName}.${methodName} timed out after ${READ_TIMEOUT_MS} ms`);
+  }
+  return result;
+}
+
+function* createReadContext() {
+  const calendars = yield call(readWithTimeout, 'calendarSource', 'getCalendars');
+  return {
+    calendars: calendars.filter(calendar => calendar.isVisible),
+    now: yield call(callAdapter, 'clock', 'getTime'),
+    timeZone: yield select(selectTimeZone),
+  };
+}
+
+function* readRange(context, range) {
+  const events = yield call(readWithTimeout, 'calendarSource', 'getEvents', {
+    ...range,
+    calendarIds: context.calendars.map(calendar => calendar.id),
+    timeZone: context.timeZone,
+  });
+  return createEventItems({ ...context, events, range });
+}
+
+function readPage(context, pageIndex) {
+  return readRange(context, getPageRange({ ...context, pageIndex }));
+}
+
+/** A busy calendar fills the screen from its nearest days, so those render before the full read. */
+function* showNearestEvents(context) {
+  const items = yield call(readRange, context, getDayRange({ ...context, ...NEAREST_DAYS }));
+  if (items.length >= SCREENFUL_ITEM_COUNT) {
+    yield put(importItemsRead({ source: 'calendar', items, readAt: context.now }));
+    yield delay(0);
+  }
+}
+
+export function* readEvents() {
+  const context = yield call(createReadContext);
+  const list = yield select(selectImportList, 'calendar');
+  if (list.items.length === 0) {
+    yield call(showNearestEvents, context);
+  }
+  const pageCount = Math.max(list.pageCount, 1);
+  let items = [];
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
+    items = items.concat(yield call(readPage, context, pageIndex));
+  }
+  yield put(importItemsRead({ source: 'calendar', items, readAt: context.now, pageCount }));
+}
+
+/** Appends the next page that has events, so that no press ends with an unchanged list. */
+export function* readLaterEvents() {
+  const context = yield call(createReadContext);
+  const list = yield select(selectImportList, 'calendar');
+  // The pages that the list holds are counted from the day of their read.
+  const pageContext = { ...context, now: list.readAt };
+  let { pageCount } = list;
+  let laterItems = [];
+  while (laterItems.length === 0 && pageCount < MAX_PAGE_COUNT) {
+    laterItems = yield call(readPage, pageContext, pageCount);
+    pageCount += 1;
+  }
+  const items = list.items.concat(laterItems);
+  yield put(importItemsRead({ source: 'calendar', items, readAt: list.readAt, pageCount }));
+}
+
+export function* readReminders() {
+  const reminders = yield call(readWithTimeout, 'reminderSource', 'getReminders');
+  const readAt = yield call(callAdapter, 'clock', 'getTime');
+  yield put(importItemsRead({ source: 'reminder', items: createReminderItems(reminders), readAt }));
+}

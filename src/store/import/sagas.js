@@ -1,0 +1,114 @@
+import {
+  call,
+  getContext,
+  put,
+  putResolve,
+  select,
+  takeEvery,
+  takeLatest,
+} from 'redux-saga/effects';
+import { attemptAdapterCall } from '../adapterEffects';
+import { readPermission } from '../calendars/access';
+import { calendarAccessRequested } from '../calendars/actions';
+import { appForegrounded, appSettingsRequested } from '../device/actions';
+import { noticePosted } from '../notices/slice';
+import { readEvents, readLaterEvents, readReminders } from './reads';
+import { selectVisibleSource } from './selectors';
+import {
+  importAccessMissing,
+  importAccessRequested,
+  importListShown,
+  importReadFailed,
+  importReadRequested,
+  importReadStarted,
+  importRefreshRequested,
+  laterEventsFailed,
+  laterEventsRequested,
+} from './slice';
+
+function* readReminderPermission() {
+  const { isAvailable } = yield getContext('reminderSource');
+  if (!isAvailable) {
+    return 'unavailable';
+  }
+  return (yield call(attemptAdapterCall, 'reminderSource', 'getPermission')).value;
+}
+
+function* requestReminderAccess() {
+  if ((yield call(readReminderPermission)) === 'blocked') {
+    yield put(appSettingsRequested());
+  } else {
+    yield call(attemptAdapterCall, 'reminderSource', 'requestPermission');
+  }
+}
+
+function* requestCalendarAccess() {
+  yield putResolve(calendarAccessRequested());
+}
+
+// `readPermission` returns undefined when the permission cannot be read.
+const SAGAS_BY_SOURCE = {
+  calendar: { readPermission, requestAccess: requestCalendarAccess, readItems: readEvents },
+  reminder: {
+    readPermission: readReminderPermission,
+    requestAccess: requestReminderAccess,
+    readItems: readReminders,
+  },
+};
+
+function* readVisibleList() {
+  const source = yield select(selectVisibleSource);
+  if (!source) {
+    return;
+  }
+  const permission = yield call(SAGAS_BY_SOURCE[source].readPermission);
+  if (permission && permission !== 'granted') {
+    const status = permission === 'undetermined' ? 'denied' : permission;
+    yield put(importAccessMissing({ source, status }));
+    return;
+  }
+  yield put(importReadStarted(source));
+  try {
+    yield call(SAGAS_BY_SOURCE[source].readItems);
+  } catch {
+    yield put(importReadFailed(source));
+  }
+}
+
+function* appendLaterEvents() {
+  try {
+    yield call(readLaterEvents);
+  } catch {
+    yield put(laterEventsFailed());
+    yield put(noticePosted({ key: 'import.laterFailed', tone: 'error' }));
+  }
+}
+
+function* requestAccess({ payload: source }) {
+  yield call(SAGAS_BY_SOURCE[source].requestAccess);
+  yield put(importReadRequested());
+}
+
+/** The first look at a list is the only time that the app prompts for its source unasked. */
+function* promptAtFirstUse({ payload: source }) {
+  if ((yield call(SAGAS_BY_SOURCE[source].readPermission)) === 'undetermined') {
+    yield put(importAccessRequested(source));
+  }
+}
+
+const READ_TRIGGERS = [
+  importListShown,
+  importReadRequested,
+  importRefreshRequested,
+  laterEventsRequested,
+  appForegrounded,
+].map(actionCreator => actionCreator.type);
+
+export function* watchImport() {
+  yield takeEvery(importListShown.type, promptAtFirstUse);
+  yield takeEvery(importAccessRequested.type, requestAccess);
+  // One read runs at a time, so an older result never replaces a newer one.
+  yield takeLatest(READ_TRIGGERS, action =>
+    laterEventsRequested.match(action) ? appendLaterEvents() : readVisibleList(),
+  );
+}

@@ -1,0 +1,24 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { mapItemKeysToAlarmIds } from '../../domain/importItems';
+import { createImportRows } from '../../domain/importRows';
+import { selectAllAlarms } from '../alarms/selectors';
+import { selectTimeZone } from '../device/selectors';
+
+/** 'calendar' or 'reminder', or null while the Import tab is not on screen. */
+export const selectVisibleSource = state => state.import.visibleSource;
+
+export const selectIsImportRefreshing = state => state.import.isRefreshing;
+export const selectIsReadingLater = state => state.import.isReadingLater;
+export const selectImportList = (state, source) => state.import.lists[source];
+
+export const selectImportRows = createSelector(
+  (state, source) => selectImportList(state, source).items,
+  (state, source) => selectImportList(state, source).readAt,
+  selectTimeZone,
+  (items, now, timeZone) => createImportRows({ items, now, timeZone }),
+);
+
+const selectAlarmIdByItemKey = createSelector(selectAllAlarms, mapItemKeysToAlarmIds);
+
+/** The id of the imported or synced alarm of an item, or undefined. */
+export const selectItemAlarmId = (state, itemKey) => selectAlarmIdByItemKey(state).get(itemKey);
