@@ -7,10 +7,11 @@ const OPTIONS_BY_DATE_STYLE = {
   fullDay: { weekday: 'long', month: 'long', day: 'numeric' },
   shortDay: { month: 'short', day: 'numeric' },
   month: { month: 'long', year: 'numeric' },
+  monthName: { month: 'short' },
   weekday: { weekday: 'short' },
 };
 
-const padTwoDigits = number => String(number).padStart(2, '0');
+export const padTwoDigits = number => String(number).padStart(2, '0');
 
 /** Returns formatters bound to a device locale. Intl objects are created on first use and kept. */
 export function createTimeFormat({ timeZone, uses24HourClock, languageTag }) {

@@ -36,3 +36,8 @@ export function formatTimeSpan(durationMs) {
   const months = Math.round(roundedMs / MONTH_MS);
   return formatUnits({ years: Math.floor(months / 12), months: months % 12 });
 }
+
+/** Formats the whole minutes of an elapsed time. Returns null during the first minute. */
+export function formatElapsedTime(durationMs) {
+  return durationMs < MINUTE_MS ? null : formatTimeSpan(durationMs - (durationMs % MINUTE_MS));
+}

@@ -1,0 +1,35 @@
+const openSettings = page => page.getByRole('tab', { name: 'Settings' }).click();
+
+async function openAbout(page) {
+  await openSettings(page);
+  await page.getByRole('button', { name: /^On the Dot/ }).click();
+}
+
+module.exports = [
+  { name: 'settings-ready', scenario: 'default', platform: 'android', prepare: openSettings },
+  {
+    name: 'settings-notifications-only',
+    scenario: 'empty',
+    platform: 'iosLegacy',
+    prepare: openSettings,
+  },
+  { name: 'settings-permission-denied', scenario: 'permissionDenied', prepare: openSettings },
+  { name: 'settings-problems', scenario: 'readinessProblems', prepare: openSettings },
+  {
+    name: 'settings-test-alarm-toast',
+    scenario: 'empty',
+    async prepare(page) {
+      await openSettings(page);
+      await page.getByRole('button', { name: 'Test alarm' }).click();
+    },
+  },
+  { name: 'settings-about', scenario: 'empty', prepare: openAbout },
+  {
+    name: 'settings-license-sheet',
+    scenario: 'empty',
+    async prepare(page) {
+      await openAbout(page);
+      await page.getByRole('button', { name: /^MIT/ }).click();
+    },
+  },
+];

@@ -1,0 +1,38 @@
+import '../global.css';
+import { useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { PaletteScope } from './components/PaletteScope';
+import { ClockContext } from './context/ClockContext';
+import { ReducedMotionProvider } from './context/ReducedMotionContext';
+import { TimeFormatContext } from './context/TimeFormatContext';
+import { i18n } from './localization/i18n';
+import { CrashScreen } from './screens/alert/CrashScreen';
+import { selectDeviceLocale } from './store/device/selectors';
+import { createTimeFormat } from './utils/timeFormat';
+
+/** What both root components need. It belongs inside the store's Provider. */
+export function AppProviders({ clock, children }) {
+  const { timeZone, uses24HourClock, languageTag } = useSelector(selectDeviceLocale);
+  const timeFormat = useMemo(
+    () => createTimeFormat({ timeZone, uses24HourClock, languageTag }),
+    [timeZone, uses24HourClock, languageTag],
+  );
+  return (
+    <I18nextProvider i18n={i18n}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ClockContext value={clock}>
+          <TimeFormatContext value={timeFormat}>
+            <ReducedMotionProvider>
+              <PaletteScope>
+                <ErrorBoundary Fallback={CrashScreen}>{children}</ErrorBoundary>
+              </PaletteScope>
+            </ReducedMotionProvider>
+          </TimeFormatContext>
+        </ClockContext>
+      </SafeAreaProvider>
+    </I18nextProvider>
+  );
+}

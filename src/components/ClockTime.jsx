@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { LIMITED_FONT_SCALE } from '../constants/designTokens';
+import { useTimeFormat } from '../context/TimeFormatContext';
+import { AppText } from './AppText';
+
+const PERIOD_SIZE_BY_SIZE = { title: 'caption', time: 'caption', hero: 'body', clock: 'time' };
+
+/** A time of day with a smaller AM or PM. */
+export function ClockTime({ timestamp, size, color = 'text', periodColor = color }) {
+  const { digits, period } = useTimeFormat().formatClockParts(timestamp);
+  return (
+    <View className="flex-row items-baseline gap-1">
+      <AppText size={size} weight="bold" color={color} className="tracking-display">
+        {digits}
+      </AppText>
+      {period && (
+        <AppText
+          size={PERIOD_SIZE_BY_SIZE[size]}
+          weight="bold"
+          color={periodColor}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
+          {period}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from './ConfirmDialog';
+
+export function DeleteAlarmDialog({ alarm, isVisible, onConfirm, onCancel }) {
+  const { t } = useTranslation();
+  const { title, source } = alarm;
+  return (
+    <ConfirmDialog
+      isDestructive
+      isVisible={isVisible}
+      icon={faTrash}
+      title={t('common.deletion.title')}
+      message={
+        source === 'calendarSync'
+          ? t('common.deletion.syncedMessage', { title })
+          : t('common.deletion.message', { title })
+      }
+      confirmLabel={t('common.delete')}
+      onConfirm={onConfirm}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { Component } from 'react';
+
+/** Renders `<Fallback onRetry />` in place of children that throw. */
+export class ErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    const { Fallback, children } = this.props;
+    return this.state.hasError ? (
+      <Fallback onRetry={() => this.setState({ hasError: false })} />
+    ) : (
+      children
+    );
+  }
+}

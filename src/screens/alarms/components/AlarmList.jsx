@@ -1,0 +1,74 @@
+import { useMemo, useRef, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+import { SPACING } from '../../../constants/designTokens';
+import { useTimeFormat, useTodayKey } from '../../../context/TimeFormatContext';
+import { useTabBarClearance } from '../../../context/useBottomClearance';
+import {
+  selectAlertingAlarms,
+  selectPastAlarms,
+  selectUpcomingAlarms,
+} from '../../../store/alarms/selectors';
+import { selectRingingAlerts } from '../../../store/alert/selectors';
+import { buildListItems } from '../listItems';
+import { AlarmListHeader } from './AlarmListHeader';
+import { AlarmListItem } from './AlarmListItem';
+import { ListPlaceholder } from './ListPlaceholder';
+import { RingingBar } from './RingingBar';
+
+// Beyond this offset the buttons of the first ringing card are leaving the screen.
+const PIN_OFFSET = 220;
+
+export function AlarmList({ onCreate, onImport, onEdit, onDelete }) {
+  const alerting = useSelector(selectAlertingAlarms);
+  const upcoming = useSelector(selectUpcomingAlarms);
+  const past = useSelector(selectPastAlarms);
+  const [firstRingingAlarm] = useSelector(selectRingingAlerts);
+  const { timeZone } = useTimeFormat();
+  const todayKey = useTodayKey();
+  const paddingBottom = useTabBarClearance();
+  const [isPastExpanded, setIsPastExpanded] = useState(true);
+  const [isScrolledDown, setIsScrolledDown] = useState(false);
+  const list = useRef(null);
+  useScrollToTop(list);
+
+  const items = useMemo(
+    () => buildListItems({ alerting, upcoming, past, isPastExpanded, timeZone }),
+    [alerting, upcoming, past, isPastExpanded, timeZone],
+  );
+  const contentStyle = { flexGrow: 1, paddingHorizontal: SPACING[5], paddingBottom };
+
+  return (
+    <>
+      <Animated.FlatList
+        ref={list}
+        testID="alarm-list"
+        data={items}
+        renderItem={({ item, index }) => (
+          <AlarmListItem
+            item={item}
+            index={index}
+            todayKey={todayKey}
+            onCreate={onCreate}
+            onEdit={onEdit}
+            onDelete={onDelete}
+            onTogglePast={() => setIsPastExpanded(!isPastExpanded)}
+          />
+        )}
+        ListHeaderComponent={<AlarmListHeader todayKey={todayKey} />}
+        ListEmptyComponent={<ListPlaceholder onCreate={onCreate} onImport={onImport} />}
+        initialNumToRender={10}
+        maxToRenderPerBatch={6}
+        windowSize={3}
+        itemLayoutAnimation={LinearTransition}
+        skipEnteringExitingAnimations
+        contentContainerStyle={contentStyle}
+        onScroll={({ nativeEvent }) => setIsScrolledDown(nativeEvent.contentOffset.y > PIN_OFFSET)}
+      />
+      {firstRingingAlarm && isScrolledDown && (
+        <RingingBar alarm={firstRingingAlarm} className="absolute inset-x-3 top-2" />
+      )}
+    </>
+  );
+}

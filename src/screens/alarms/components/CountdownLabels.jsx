@@ -1,0 +1,49 @@
+// These are the only components of the list whose text follows the clock.
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../../components/AppText';
+import { useClockValue } from '../../../context/ClockContext';
+import { useTimeFormat } from '../../../context/TimeFormatContext';
+import { getFireTime } from '../../../domain/alarmRecord';
+import { selectUpcomingAlarms } from '../../../store/alarms/selectors';
+import { formatElapsedTime, formatTimeSpan } from '../../../utils/timeSpanFormat';
+
+export function CountdownLabel({ fireTime, color = 'textSecondary' }) {
+  const { t } = useTranslation();
+  const label = useClockValue(now => {
+    if (now < fireTime) {
+      return t('alarms.countdown.future', { span: formatTimeSpan(fireTime - now) });
+    }
+    const span = formatElapsedTime(now - fireTime);
+    return span ? t('alarms.countdown.past', { span }) : t('alarms.countdown.justNow');
+  });
+  return (
+    <AppText size="label" color={color}>
+      {label}
+    </AppText>
+  );
+}
+
+export function RingingCountdownLabel({ fireTime }) {
+  const { t } = useTranslation();
+  const time = useTimeFormat().formatClockTime(fireTime);
+  const span = useClockValue(now => formatElapsedTime(now - fireTime));
+  const status = span ? t('alarms.countdown.ringingFor', { span }) : t('alarms.countdown.ringing');
+  return (
+    <AppText size="label" color="white">
+      {`${time} · ${status}`}
+    </AppText>
+  );
+}
+
+/** The header's subtitle: the time to the next alarm, or today's date without one. */
+export function NextAlarmCountdownLabel({ todayKey }) {
+  const { t } = useTranslation();
+  const { formatDateKey } = useTimeFormat();
+  const alarms = useSelector(selectUpcomingAlarms);
+  const span = useClockValue(now => {
+    const nextAlarm = alarms.find(alarm => getFireTime(alarm) > now);
+    return nextAlarm ? formatTimeSpan(getFireTime(nextAlarm) - now) : null;
+  });
+  return span ? t('alarms.nextAlarm', { span }) : formatDateKey(todayKey, 'fullDay');
+}

@@ -1,0 +1,53 @@
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { LIMITED_FONT_SCALE } from '../../../constants/designTokens';
+
+function DeleteBackdrop() {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden className="w-24 pl-2">
+      <View className="flex-1 items-center justify-center gap-1.5 rounded-card bg-danger">
+        <Icon icon={faTrash} size={18} color="white" />
+        <AppText
+          size="caption"
+          weight="bold"
+          color="white"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
+          {t('common.delete')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const renderDeleteBackdrop = () => <DeleteBackdrop />;
+
+export function SwipeToDelete({ onDelete, children }) {
+  const swipeable = useRef(null);
+
+  function handleOpen() {
+    swipeable.current.close();
+    onDelete();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      containerStyle={styles.container}
+      overshootFriction={6}
+      renderRightActions={renderDeleteBackdrop}
+      onSwipeableWillOpen={handleOpen}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+// The default clips the card's shadow.
+const styles = StyleSheet.create({ container: { overflow: 'visible' } });

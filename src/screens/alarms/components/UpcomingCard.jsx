@@ -1,0 +1,71 @@
+import { faGlobe } from '@fortawesome/free-solid-svg-icons/faGlobe';
+import { useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { ClockTime } from '../../../components/ClockTime';
+import { Icon } from '../../../components/Icon';
+import { LIMITED_FONT_SCALE } from '../../../constants/designTokens';
+import { useClockValue } from '../../../context/ClockContext';
+import { useTimeFormat } from '../../../context/TimeFormatContext';
+import { getFireTime } from '../../../domain/alarmRecord';
+import { selectIsAlarmPermitted } from '../../../store/device/selectors';
+import { formatOwnZoneTime } from '../ownZoneTime';
+import { OpenButton } from './AlarmActionButtons';
+import { AlarmBadges } from './AlarmBadges';
+import { AlarmSummaryButton } from './AlarmSummaryButton';
+import { CountdownLabel } from './CountdownLabels';
+
+function useUpcomingStatus(alarm) {
+  const canRing = useSelector(selectIsAlarmPermitted);
+  const didNotRing = useClockValue(now => !canRing && now >= getFireTime(alarm));
+  if (didNotRing) {
+    return 'didNotRing';
+  }
+  return alarm.snoozeCount > 0 ? 'snoozed' : 'scheduled';
+}
+
+export function UpcomingCard({ alarm, ...summaryProps }) {
+  const status = useUpcomingStatus(alarm);
+  const ownZoneTime = formatOwnZoneTime(alarm, useTimeFormat());
+  // Large text leaves no room for Open beside the time.
+  const isOpenInCorner = useWindowDimensions().fontScale < LIMITED_FONT_SCALE;
+  const fireTime = getFireTime(alarm);
+
+  return (
+    <Card hasRows>
+      <AlarmSummaryButton
+        alarm={alarm}
+        status={status}
+        ownZoneTime={ownZoneTime}
+        className="-mx-4 px-4 pb-3.5 pt-3"
+        {...summaryProps}
+      >
+        <View className={alarm.link && isOpenInCorner ? 'pr-20' : ''}>
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <ClockTime timestamp={fireTime} size="time" periodColor="textSecondary" />
+            <CountdownLabel fireTime={fireTime} />
+          </View>
+          <AppText weight="medium" numberOfLines={2}>
+            {alarm.title}
+          </AppText>
+        </View>
+        {ownZoneTime && (
+          <View className="flex-row items-center gap-1.5 pt-1">
+            <Icon icon={faGlobe} size={12} color="textMuted" />
+            <AppText size="label" color="textSecondary" className="flex-1">
+              {ownZoneTime}
+            </AppText>
+          </View>
+        )}
+        <AlarmBadges alarm={alarm} status={status} />
+      </AlarmSummaryButton>
+      <OpenButton
+        alarm={alarm}
+        variant="secondary"
+        size="small"
+        className={isOpenInCorner ? 'absolute right-4 top-5' : 'mb-3.5'}
+      />
+    </Card>
+  );
+}

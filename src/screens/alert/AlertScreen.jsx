@@ -1,0 +1,50 @@
+import { Fragment, useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { selectRingingAlerts } from '../../store/alert/selectors';
+import { AlertActions } from './components/AlertActions';
+import { AlertBackground } from './components/AlertBackground';
+import { AlertDetails } from './components/AlertDetails';
+import { AlertTopBar } from './components/AlertTopBar';
+
+function useBlockedBackButton() {
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
+  }, []);
+}
+
+/** Shows the ringing alarms one at a time. `onMinimize` is absent on the lock screen. */
+export function AlertScreen({ onMinimize }) {
+  const alarms = useSelector(selectRingingAlerts);
+  const [selectedId, setSelectedId] = useState(null);
+  const index = Math.max(
+    0,
+    alarms.findIndex(({ id }) => id === selectedId),
+  );
+  const alarm = alarms[index];
+  useBlockedBackButton();
+  useAnnouncement(alarm?.title);
+
+  return (
+    <AlertBackground>
+      <AlertTopBar
+        position={index + 1}
+        total={alarms.length}
+        onShowNext={() => setSelectedId(alarms[(index + 1) % alarms.length].id)}
+        onMinimize={onMinimize}
+      />
+      {alarm && (
+        // The key restarts the touch delay, so a double tap cannot answer two alarms.
+        <Fragment key={alarm.id}>
+          <AlertDetails alarm={alarm} />
+          <AlertActions alarm={alarm} />
+        </Fragment>
+      )}
+    </AlertBackground>
+  );
+}

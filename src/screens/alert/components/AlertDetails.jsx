@@ -1,0 +1,48 @@
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { ClockTime } from '../../../components/ClockTime';
+import { SPACING } from '../../../constants/designTokens';
+import { getFireTime } from '../../../domain/alarmRecord';
+import { isDateKey } from '../../../utils/zonedTime';
+import { EventStartLabel } from './EventStartLabel';
+import { PulsingBell } from './PulsingBell';
+
+const MIN_HEIGHT_FOR_BELL = 700;
+const MAX_SHORT_TITLE_LENGTH = 36;
+
+export function AlertDetails({ alarm }) {
+  const { height, fontScale } = useWindowDimensions();
+  const { title, notes, sourceStartAt } = alarm;
+  const hasLongTitle = title.length > MAX_SHORT_TITLE_LENGTH;
+  const hasRoomForBell = height / fontScale >= MIN_HEIGHT_FOR_BELL;
+  // An all-day event has a plain date and no start time.
+  const hasStartTime = Boolean(sourceStartAt) && !isDateKey(sourceStartAt);
+
+  return (
+    <ScrollView
+      tabIndex={0}
+      indicatorStyle="white"
+      contentContainerClassName="grow items-center justify-center px-6 pb-6"
+    >
+      {hasRoomForBell && <PulsingBell diameter={hasLongTitle ? SPACING[32] : SPACING[48]} />}
+      <ClockTime timestamp={getFireTime(alarm)} size="clock" color="white" />
+      <View className="items-center gap-3">
+        <AppText
+          role="heading"
+          size={hasLongTitle ? 'title' : 'display'}
+          weight="bold"
+          color="white"
+          className="text-center"
+        >
+          {title}
+        </AppText>
+        {hasStartTime && <EventStartLabel startTime={Date.parse(sourceStartAt)} />}
+        {notes ? (
+          <AppText color="alertTextSecondary" className="text-center">
+            {notes}
+          </AppText>
+        ) : null}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,96 @@
+import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
+import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
+import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StatusBar, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { BrandMark } from '../../components/BrandMark';
+import { Button } from '../../components/Button';
+import { GradientFill } from '../../components/GradientFill';
+import { IconTile } from '../../components/IconTile';
+import { useBottomClearance } from '../../context/useBottomClearance';
+import { selectCapabilities } from '../../store/device/selectors';
+import { onboardingCompleted } from '../../store/settings/actions';
+import { useRequest } from '../../store/useRequest';
+import { PhoneIllustration } from './components/PhoneIllustration';
+
+const HERO_COLORS = ['welcomeTop', 'welcomeMiddle', 'alertMiddle'];
+const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
+
+function Point({ icon, text }) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconTile icon={icon} tone="onDark" />
+      <AppText color="white" className="flex-1">
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+export function OnboardingScreen() {
+  const { t } = useTranslation();
+  const { showsFullScreen, ringsInSilentMode } = useSelector(selectCapabilities);
+  const { sendRequest, isPending } = useRequest();
+  const { height } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomClearance();
+  const complete = shouldRequestPermission =>
+    sendRequest(onboardingCompleted({ shouldRequestPermission }));
+
+  return (
+    <View className="flex-1 bg-alert-middle" style={{ paddingBottom }}>
+      <StatusBar barStyle="dark-content" />
+      <View className="bg-welcome-top" style={{ height: top }} />
+      <ScrollView tabIndex={0} bounces={false} contentContainerClassName="grow">
+        <View className="grow">
+          <GradientFill colors={HERO_COLORS} />
+          <View className="grow items-center justify-center py-4">
+            {height >= MIN_HEIGHT_FOR_ILLUSTRATION ? (
+              <PhoneIllustration showsFullScreen={showsFullScreen} />
+            ) : (
+              <View className="rounded-card bg-alert-top p-3">
+                <BrandMark color="white" dotColor="accent" />
+              </View>
+            )}
+          </View>
+        </View>
+        <View className="gap-3 px-6 pb-5">
+          <AppText
+            role="heading"
+            size={height >= MIN_HEIGHT_FOR_ILLUSTRATION ? 'hero' : 'display'}
+            weight="bold"
+            color="white"
+            className="pb-1 tracking-display"
+          >
+            {t('onboarding.title')}
+          </AppText>
+          {showsFullScreen && ringsInSilentMode ? (
+            <Point icon={faExpand} text={t('onboarding.points.fullScreenAndSilent')} />
+          ) : (
+            <Point icon={faBell} text={t('onboarding.points.notification')} />
+          )}
+          <Point icon={faLink} text={t('onboarding.points.link')} />
+          <Point icon={faLock} text={t('onboarding.points.privacy')} />
+        </View>
+      </ScrollView>
+      <View className="gap-1 px-5 pt-2">
+        <Button
+          label={t('onboarding.allow')}
+          variant="whiteOnDark"
+          isLoading={isPending}
+          onPress={() => complete(true)}
+        />
+        <Button
+          label={t('onboarding.skip')}
+          variant="plainOnDark"
+          size="medium"
+          onPress={() => complete(false)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { calendarAccessRequested } from '../../../store/calendars/actions';
+import { selectCalendarPermission } from '../../../store/calendars/selectors';
+import {
+  alarmPermissionRequested,
+  readinessSettingsRequested,
+} from '../../../store/device/actions';
+import { selectAlarmPermission, selectReadinessChecks } from '../../../store/device/selectors';
+
+function PermissionRow({ permission, onRequest, ...rowProps }) {
+  const { t } = useTranslation();
+  switch (permission) {
+    case null:
+      return <ListRow {...rowProps} />;
+    case 'granted':
+      return (
+        <ListRow
+          value={t('settings.permissions.allowed')}
+          trailing={<Icon icon={faCircleCheck} size={18} color="primary" />}
+          {...rowProps}
+        />
+      );
+    case 'undetermined':
+      return (
+        <ListRow
+          tone="neutral"
+          value={t('settings.permissions.notAsked')}
+          onPress={onRequest}
+          {...rowProps}
+        />
+      );
+    default:
+      return (
+        <ListRow
+          tone="warning"
+          value={t('settings.permissions.notAllowed')}
+          onPress={onRequest}
+          {...rowProps}
+        />
+      );
+  }
+}
+
+export function PermissionRows() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const alarmPermission = useSelector(selectAlarmPermission);
+  const calendarPermission = useSelector(selectCalendarPermission);
+  const fullScreenCheck = useSelector(selectReadinessChecks).find(({ id }) => id === 'fullScreen');
+  return (
+    <RowGroup>
+      <PermissionRow
+        icon={faClock}
+        title={t('settings.permissions.alarms')}
+        permission={alarmPermission}
+        onRequest={() => dispatch(alarmPermissionRequested())}
+      />
+      {fullScreenCheck && (
+        <PermissionRow
+          icon={faExpand}
+          title={t('settings.permissions.fullScreen')}
+          permission={fullScreenCheck.isOk ? 'granted' : 'denied'}
+          onRequest={() => dispatch(readinessSettingsRequested(fullScreenCheck.id))}
+        />
+      )}
+      <PermissionRow
+        icon={faCalendar}
+        title={t('settings.permissions.calendar')}
+        permission={calendarPermission}
+        onRequest={() => dispatch(calendarAccessRequested())}
+      />
+    </RowGroup>
+  );
+}

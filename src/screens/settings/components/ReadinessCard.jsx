@@ -1,0 +1,116 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faExclamation } from '@fortawesome/free-solid-svg-icons/faExclamation';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { TEST_ALARM_DELAY_MS } from '../../../constants/limits';
+import { SECOND_MS } from '../../../constants/time';
+import { useIsCompactLayout } from '../../../context/useIsCompactLayout';
+import { testAlarmRequested } from '../../../store/alarms/actions';
+import {
+  alarmPermissionRequested,
+  readinessSettingsRequested,
+} from '../../../store/device/actions';
+import {
+  selectAlarmPermission,
+  selectCapabilities,
+  selectReadinessChecks,
+} from '../../../store/device/selectors';
+import { useRequest } from '../../../store/useRequest';
+
+const TEST_ALARM_NOTICE = {
+  key: 'settings.readiness.testAlarmScheduled',
+  values: { count: TEST_ALARM_DELAY_MS / SECOND_MS },
+};
+
+function TestAlarmButton(buttonProps) {
+  const { t } = useTranslation();
+  const { sendRequest, isPending } = useRequest();
+  return (
+    <Button
+      label={t('settings.readiness.testAlarm')}
+      isDisabled={isPending}
+      onPress={() => sendRequest(testAlarmRequested(), TEST_ALARM_NOTICE)}
+      {...buttonProps}
+    />
+  );
+}
+
+function ReadyCard() {
+  const { t } = useTranslation();
+  const { ringsInSilentMode } = useSelector(selectCapabilities);
+  const isCompact = useIsCompactLayout();
+  return (
+    <View className="gap-3 rounded-card bg-primary-tint p-4">
+      <View className="flex-row items-center gap-3">
+        <View className="h-11 w-11 items-center justify-center rounded-full bg-primary">
+          <Icon icon={faCheck} size={20} color="onPrimary" />
+        </View>
+        <View accessible className="flex-1">
+          <AppText weight="bold">{t('settings.readiness.ready')}</AppText>
+          <AppText size="label" color="textSecondary">
+            {ringsInSilentMode
+              ? t('settings.readiness.evenInSilentMode')
+              : t('settings.readiness.ringerRequired')}
+          </AppText>
+        </View>
+        {!isCompact && <TestAlarmButton size="small" />}
+      </View>
+      {isCompact && <TestAlarmButton size="medium" />}
+    </View>
+  );
+}
+
+function Problem({ id }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const openSettings = () =>
+    dispatch(id === 'permission' ? alarmPermissionRequested() : readinessSettingsRequested(id));
+  return (
+    <View className="rounded-field bg-card p-4">
+      <AppText weight="bold">{t(`settings.problems.${id}.title`)}</AppText>
+      <AppText size="label" color="textSecondary">
+        {t(`settings.problems.${id}.message`)}
+      </AppText>
+      <Button
+        label={t(`settings.problems.${id}.action`)}
+        size="small"
+        className="mt-3 self-start"
+        onPress={openSettings}
+      />
+    </View>
+  );
+}
+
+export function ReadinessCard() {
+  const { t } = useTranslation();
+  const permission = useSelector(selectAlarmPermission);
+  const checks = useSelector(selectReadinessChecks);
+  if (permission === null) {
+    return null;
+  }
+  const canRing = permission === 'granted';
+  const problems = [{ id: 'permission', isOk: canRing }, ...checks].filter(({ isOk }) => !isOk);
+  if (problems.length === 0) {
+    return <ReadyCard />;
+  }
+  return (
+    <View className="gap-1.5 rounded-card bg-warning-tint p-1.5">
+      <View className="flex-row items-center gap-2.5 p-2.5">
+        <View className="h-7 w-7 items-center justify-center rounded-full bg-warning-text">
+          <Icon icon={faExclamation} size={14} color="warningTint" />
+        </View>
+        <AppText role="heading" weight="bold" color="warningText" className="flex-1">
+          {t('settings.readiness.problemCount', { count: problems.length })}
+        </AppText>
+      </View>
+      {problems.map(({ id }) => (
+        <Problem key={id} id={id} />
+      ))}
+      {canRing && <TestAlarmButton variant="plain" size="medium" />}
+    </View>
+  );
+}

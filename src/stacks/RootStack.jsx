@@ -1,0 +1,80 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { useSelector } from 'react-redux';
+import { ROUTES } from '../constants/routes';
+import { usePalette } from '../context/usePalette';
+import { selectIsAlertPresented } from '../store/alert/selectors';
+import { selectIsOnboardingDone } from '../store/settings/selectors';
+import { selectStorageStatus } from '../store/storage/selectors';
+import { MainTabs } from './MainTabs';
+
+const Stack = createNativeStackNavigator();
+
+function useNavigationTheme() {
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { backgroundTop } = usePalette();
+  return useMemo(
+    () => ({ ...baseTheme, colors: { ...baseTheme.colors, background: backgroundTop } }),
+    [baseTheme, backgroundTop],
+  );
+}
+
+export function RootStack() {
+  const theme = useNavigationTheme();
+  const container = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const isAlertPresented = useSelector(selectIsAlertPresented);
+  // Before a successful load, the Alarms tab shows the loading or failed state.
+  const isFirstRun = useSelector(
+    state => selectStorageStatus(state) === 'ready' && !selectIsOnboardingDone(state),
+  );
+
+  // The alert route exists only while the alert is presented, so the navigator closes it by itself.
+  useEffect(() => {
+    if (isReady && isAlertPresented) {
+      container.navigate(ROUTES.alert);
+    }
+  }, [container, isReady, isAlertPresented]);
+
+  return (
+    <NavigationContainer
+      ref={container}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isFirstRun ? (
+          <Stack.Screen
+            name={ROUTES.onboarding}
+            getComponent={() => require('../screens/onboarding/OnboardingScreen').OnboardingScreen}
+            options={{ animation: 'none' }}
+          />
+        ) : (
+          <>
+            <Stack.Screen name={ROUTES.tabs} component={MainTabs} options={{ animation: 'fade' }} />
+            <Stack.Screen
+              name={ROUTES.editor}
+              getComponent={() => require('../screens/editor/EditorScreen').EditorScreen}
+              options={{ presentation: 'modal', animation: 'slide_from_bottom' }}
+            />
+          </>
+        )}
+        {isAlertPresented && (
+          <Stack.Screen
+            name={ROUTES.alert}
+            getComponent={() => require('../screens/alert/InAppAlertScreen').InAppAlertScreen}
+            options={{ presentation: 'fullScreenModal', animation: 'fade', gestureEnabled: false }}
+          />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

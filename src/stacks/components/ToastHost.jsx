@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import Toast from 'react-native-toast-message';
+import { useSelector } from 'react-redux';
+import { ToastCard } from '../../components/ToastCard';
+import { SPACING } from '../../constants/designTokens';
+import { selectLatestNotice } from '../../store/notices/slice';
+
+const VISIBILITY_MS_BY_TONE = { success: 3500, error: 6000 };
+
+// The library renders a toast, off screen, before the first and after the last message.
+const renderToast = ({ text1, type, isVisible }) =>
+  text1 ? <ToastCard message={text1} isError={type === 'error'} isVisible={isVisible} /> : null;
+const TOAST_CONFIG = { success: renderToast, error: renderToast };
+
+export function ToastHost() {
+  const { t } = useTranslation();
+  const notice = useSelector(selectLatestNotice);
+  // Android can recreate the activity, and so this component, while the store lives on.
+  const [noticeBeforeMount] = useState(notice);
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (notice !== noticeBeforeMount) {
+      const text1 = t(notice.key, notice.values);
+      Toast.show({ type: notice.tone, text1, visibilityTime: VISIBILITY_MS_BY_TONE[notice.tone] });
+      AccessibilityInfo.announceForAccessibility(text1);
+    }
+  }, [notice, noticeBeforeMount, t]);
+
+  const toast = <Toast config={TOAST_CONFIG} topOffset={top + SPACING[2]} />;
+  // iOS presents a modal screen above the root view.
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {toast}
+    </FullWindowOverlay>
+  ) : (
+    toast
+  );
+}
