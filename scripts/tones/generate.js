@@ -1,9 +1,10 @@
+// Usage: node scripts/tones/generate.js [output directory]
 const fs = require('node:fs');
 const path = require('node:path');
 const scores = require('./scores');
 const { createToneFile } = require('./toneFile');
 
-const outputDirectory = path.resolve(__dirname, '../../assets/sounds');
+const outputDirectory = process.argv[2] ?? path.resolve(__dirname, '../../assets/sounds');
 
 fs.mkdirSync(outputDirectory, { recursive: true });
 for (const [id, score] of Object.entries(scores)) {

@@ -36,6 +36,8 @@ function addNote(samples, instrument, { pitch, startSec, durationSec, gain }) {
   }
 }
 
+const getLarger = (first, second) => Math.max(first, second);
+
 /**
  * Lowers the gain around each peak above `threshold`. The gain changes over several milliseconds,
  * so the tone gets louder after normalization without the distortion of clipping.
@@ -45,7 +47,7 @@ function limitPeaks(samples, threshold) {
   const getWindow = (values, index) => values.subarray(Math.max(index - radius, 0), index + radius);
   const magnitudes = samples.map(Math.abs);
   const gains = magnitudes.map(
-    (_, index) => threshold / Math.max(threshold, ...getWindow(magnitudes, index)),
+    (_, index) => threshold / getWindow(magnitudes, index).reduce(getLarger, threshold),
   );
   return samples.map((sample, index) => {
     const window = getWindow(gains, index);
@@ -54,7 +56,7 @@ function limitPeaks(samples, threshold) {
 }
 
 function scaleToPeak(samples, peakAmplitude) {
-  const peak = samples.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), 0);
+  const peak = samples.map(Math.abs).reduce(getLarger);
   return samples.map(sample => (sample * peakAmplitude) / peak);
 }
 
