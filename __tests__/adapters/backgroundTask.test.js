@@ -1,0 +1,90 @@
+import { AppRegistry, AppState, Platform } from 'react-native';
+import { createFakeBackgroundTask } from '../../dev/adapters/fakeBackgroundTask';
+import { installFakeBackgroundFetchModule } from '../support/native/fakeBackgroundFetchModule';
+
+const taskId = 'react-native-background-fetch';
+const flushPromises = () => new Promise(setImmediate);
+
+let nativeFetch;
+let registerHeadlessTask;
+
+beforeEach(() => {
+  nativeFetch = installFakeBackgroundFetchModule();
+  registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
+  registerHeadlessTask.mockClear();
+  AppState.currentState = 'active';
+});
+
+function createNativeTask() {
+  const { createBackgroundTask } = require('../../src/adapters/backgroundTask');
+  const run = () =>
+    new Promise(resolve => {
+      nativeFetch.module.finish.mockImplementationOnce(resolve);
+      nativeFetch.emitFetch({ taskId, timeout: false });
+    });
+  return { ...createBackgroundTask(), controls: { run } };
+}
+
+describe.each([
+  ['real', createNativeTask],
+  ['fake', createFakeBackgroundTask],
+])('the %s backgroundTask', (name, createTask) => {
+  test('finishes only after its handler has resolved', async () => {
+    const task = createTask();
+    const steps = [];
+    task.subscribe(() => flushPromises().then(() => steps.push('handled')));
+    await task.controls.run();
+    expect([...steps, 'finished']).toEqual(['handled', 'finished']);
+  });
+
+  test('does not call a handler that has unsubscribed', async () => {
+    const task = createTask();
+    const handler = jest.fn();
+    task.subscribe(handler)();
+    await task.controls.run();
+    expect(handler).not.toHaveBeenCalled();
+  });
+});
+
+test('the task survives termination and reboot', () => {
+  createNativeTask().subscribe(jest.fn());
+  expect(nativeFetch.module.configure.mock.calls).toEqual([
+    [{ minimumFetchInterval: 15, stopOnTerminate: false, startOnBoot: true, enableHeadless: true }],
+  ]);
+});
+
+test('a timeout finishes the task without running the handler', () => {
+  const handler = jest.fn();
+  createNativeTask().subscribe(handler);
+  nativeFetch.emitFetch({ taskId, timeout: true });
+  expect(nativeFetch.module.finish).toHaveBeenCalledWith(taskId);
+  expect(handler).not.toHaveBeenCalled();
+});
+
+describe('in a process that starts in the background', () => {
+  const handler = jest.fn();
+  beforeEach(() => {
+    AppState.currentState = 'background';
+    createNativeTask().subscribe(handler);
+  });
+
+  if (Platform.OS === 'ios') {
+    test('the task is configured at once, because iOS delivers it to the listener', () => {
+      expect(nativeFetch.module.configure).toHaveBeenCalled();
+    });
+  } else {
+    test('the headless task runs the handler and finishes', async () => {
+      const [[, getTask]] = registerHeadlessTask.mock.calls;
+      await getTask()({ taskId, timeout: false });
+      expect(handler).toHaveBeenCalled();
+      expect(nativeFetch.module.finish).toHaveBeenCalledWith(taskId);
+    });
+
+    test('the task is configured only when the app becomes active', () => {
+      expect(nativeFetch.module.configure).not.toHaveBeenCalled();
+      const [, handleChange] = AppState.addEventListener.mock.lastCall;
+      handleChange('active');
+      expect(nativeFetch.module.configure).toHaveBeenCalled();
+    });
+  }
+});

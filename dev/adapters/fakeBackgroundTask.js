@@ -1,0 +1,7 @@
+import { createEmitter } from './createEmitter';
+
+/** `controls.run()` resolves when the handlers have, which is when the system may end the process. */
+export function createFakeBackgroundTask() {
+  const { subscribe, emit } = createEmitter();
+  return { subscribe, controls: { run: emit } };
+}

@@ -1,0 +1,78 @@
+import { createEventRangeFilter } from '../../src/domain/eventTime';
+import { isDateKey } from '../../src/utils/zonedTime';
+import { createFakePermission } from './fakePermission';
+
+const CALENDARS_KEY = 'calendarSource.calendars';
+const EVENTS_KEY = 'calendarSource.events';
+const READ_MODE_KEY = 'calendarSource.readMode';
+
+const isReported = event =>
+  !event.isCancelled && !event.isDeclined && !Number.isNaN(Date.parse(event.startDate));
+
+function toDeviceEvent({ isCancelled, isDeclined, ...event }) {
+  return {
+    title: null,
+    endDate: event.startDate,
+    isAllDay: isDateKey(event.startDate),
+    isRecurring: false,
+    url: null,
+    location: null,
+    notes: null,
+    alarms: [],
+    ...event,
+  };
+}
+
+/**
+ * `controls.setEvents` takes device events in which only `id`, `calendarId` and `startDate` are
+ * required. `isCancelled` or `isDeclined` hides an event, as the real adapter does.
+ */
+export function createFakeCalendarSource({ platform, persistence }) {
+  const permission = createFakePermission({ name: 'calendarSource', platform, persistence });
+
+  async function readList(key) {
+    permission.assertGranted();
+    const readMode = persistence.read(READ_MODE_KEY, 'succeed');
+    if (readMode === 'fail') {
+      throw new Error(`Reading ${key} failed because readMode is fail`);
+    }
+    return readMode === 'hang' ? new Promise(() => {}) : persistence.read(key, []);
+  }
+
+  async function getCalendars() {
+    const calendars = await readList(CALENDARS_KEY);
+    return calendars.map(calendar => ({ accountName: null, isVisible: true, ...calendar }));
+  }
+
+  async function readEvents(calendarIds) {
+    const visibleIds = persistence
+      .read(CALENDARS_KEY, [])
+      .filter(({ id, isVisible }) => isVisible !== false && calendarIds.includes(id))
+      .map(({ id }) => id);
+    const events = await readList(EVENTS_KEY);
+    return events
+      .filter(event => visibleIds.includes(event.calendarId) && isReported(event))
+      .map(toDeviceEvent);
+  }
+
+  return {
+    getPermission: permission.getPermission,
+    requestPermission: permission.requestPermission,
+    getCalendars,
+    async getEvents({ calendarIds, ...range }) {
+      return (await readEvents(calendarIds)).filter(createEventRangeFilter(range));
+    },
+    async getEventById({ id, calendarId }) {
+      const events = await readEvents([calendarId]);
+      return events.find(event => event.id === id && !event.isRecurring) ?? null;
+    },
+    controls: {
+      ...permission.controls,
+      setCalendars: calendars => persistence.write(CALENDARS_KEY, calendars),
+      getEvents: () => persistence.read(EVENTS_KEY, []),
+      setEvents: events => persistence.write(EVENTS_KEY, events),
+      /** `readMode` is 'succeed', 'fail' or 'hang'. */
+      setReadMode: readMode => persistence.write(READ_MODE_KEY, readMode),
+    },
+  };
+}

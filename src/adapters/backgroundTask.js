@@ -1,0 +1,69 @@
+import { AppState, Platform } from 'react-native';
+import BackgroundFetch from 'react-native-background-fetch';
+
+const FETCH_CONFIG = {
+  // In minutes. Both systems treat it as a lower bound.
+  minimumFetchInterval: 15,
+  stopOnTerminate: false,
+  startOnBoot: true,
+  enableHeadless: true,
+};
+
+export function createBackgroundTask() {
+  const handlers = new Set();
+  let isStarted = false;
+
+  async function runTask({ taskId, timeout }) {
+    try {
+      if (!timeout) {
+        await Promise.all([...handlers].map(handler => handler()));
+      }
+    } finally {
+      BackgroundFetch.finish(taskId);
+    }
+  }
+
+  function configureFetch() {
+    const configuration = BackgroundFetch.configure(
+      FETCH_CONFIG,
+      taskId => runTask({ taskId, timeout: false }),
+      taskId => runTask({ taskId, timeout: true }),
+    );
+    // iOS rejects while the user has Background App Refresh off. Every other sync still runs.
+    configuration.catch(() => {});
+  }
+
+  // Configuring inside an Android headless task finishes that task and releases its wake lock.
+  function configureFetchWhenActive() {
+    if (AppState.currentState === 'active') {
+      configureFetch();
+      return;
+    }
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        subscription.remove();
+        configureFetch();
+      }
+    });
+  }
+
+  function startFetch() {
+    isStarted = true;
+    if (Platform.OS === 'android') {
+      BackgroundFetch.registerHeadlessTask(runTask);
+      configureFetchWhenActive();
+    } else {
+      configureFetch();
+    }
+  }
+
+  return {
+    subscribe(handler) {
+      handlers.add(handler);
+      if (!isStarted) {
+        startFetch();
+      }
+      return () => handlers.delete(handler);
+    },
+  };
+}
