@@ -1,0 +1,50 @@
+// Which events a sync reads and which alarms it may change.
+import { CALENDAR_WINDOW_DAYS } from '../constants/limits';
+import { DAY_MS } from '../constants/time';
+import { isUnfired } from './alarmRecord';
+
+// The window applies to the alert, which can be four weeks before its event or follow its start.
+const READ_DAYS_BEFORE = 2;
+const READ_DAYS_AFTER = CALENDAR_WINDOW_DAYS + 28;
+
+export const isSynced = alarm => alarm.source === 'calendarSync';
+
+/** A hidden record that the user's Delete or Detach leaves so that sync does not recreate it. */
+export const isTombstone = alarm => alarm.state === 'cancelled';
+
+export const getEventKey = ({ calendarId, id }) => `${calendarId}\n${id}`;
+
+export const getSourceEventKey = alarm =>
+  getEventKey({ calendarId: alarm.sourceCalendarId, id: alarm.sourceId });
+
+export function getReadRange(now) {
+  return { startAt: now - READ_DAYS_BEFORE * DAY_MS, endAt: now + READ_DAYS_AFTER * DAY_MS };
+}
+
+/** Returns the alarms that are removed when the user turns `calendarId` off. */
+export function findCalendarAlarms(alarms, calendarId) {
+  return alarms.filter(
+    alarm => alarm.sourceCalendarId === calendarId && isSynced(alarm) && isUnfired(alarm),
+  );
+}
+
+/**
+ * Returns `{ calendarId, id }` of each event that a record follows and `events` lacks. It has
+ * either moved out of the read range or been deleted. An event that started before the range is
+ * not missing.
+ */
+export function findMissingEvents({ alarms, events, calendarIds, now }) {
+  const { startAt } = getReadRange(now);
+  const missingByKey = new Map(
+    alarms
+      .filter(alarm => isSynced(alarm) && calendarIds.includes(alarm.sourceCalendarId))
+      .filter(alarm => isUnfired(alarm) || isTombstone(alarm))
+      .filter(alarm => Date.parse(alarm.sourceStartAt) >= startAt)
+      .map(alarm => [
+        getSourceEventKey(alarm),
+        { calendarId: alarm.sourceCalendarId, id: alarm.sourceId },
+      ]),
+  );
+  events.forEach(event => missingByKey.delete(getEventKey(event)));
+  return [...missingByKey.values()];
+}

@@ -1,0 +1,51 @@
+// The calendar permission, and the list of the device's calendars.
+import { call, put, select } from 'redux-saga/effects';
+import { attemptAdapterCall, callAdapter } from '../adapterEffects';
+import { appSettingsRequested } from '../device/actions';
+import { syncRequested } from './actions';
+import { selectCalendarListStatus } from './selectors';
+import { calendarListFailed, calendarListRead, calendarPermissionRead } from './slice';
+
+/** Returns undefined after a failed read, which keeps the last known permission in the store. */
+export function* readPermission(methodName = 'getPermission') {
+  const { value: permission } = yield call(attemptAdapterCall, 'calendarSource', methodName);
+  if (permission) {
+    yield put(calendarPermissionRead(permission));
+  }
+  return permission;
+}
+
+export function* readCalendars() {
+  const calendars = yield call(callAdapter, 'calendarSource', 'getCalendars');
+  yield put(calendarListRead(calendars));
+  return calendars;
+}
+
+/** Reads the permission, and the list once it is in use. */
+export function* refreshCalendarList() {
+  const permission = yield call(readPermission);
+  const isRefused = permission !== undefined && permission !== 'granted';
+  if (isRefused || (yield select(selectCalendarListStatus)) === 'unused') {
+    return;
+  }
+  try {
+    yield call(readCalendars);
+  } catch {
+    yield put(calendarListFailed());
+  }
+}
+
+export function* requestAccess() {
+  if ((yield call(readPermission)) === 'blocked') {
+    yield put(appSettingsRequested());
+  } else if ((yield call(readPermission, 'requestPermission')) === 'granted') {
+    yield put(syncRequested());
+    yield call(refreshCalendarList);
+  }
+}
+
+/** Opening the screen is the first use of sync, and the only time that it prompts unasked. */
+export function* prepareSyncScreen() {
+  const isFirstUse = (yield call(readPermission)) === 'undetermined';
+  yield call(isFirstUse ? requestAccess : refreshCalendarList);
+}

@@ -1,0 +1,66 @@
+// Handlers that run in the mutation queue.
+import { call, getContext, put, select } from 'redux-saga/effects';
+import { planCalendarSync } from '../../domain/calendarSyncPlan';
+import { findCalendarAlarms } from '../../domain/calendarSyncScope';
+import { i18n } from '../../localization/i18n';
+import { toIsoString } from '../../utils/zonedTime';
+import { applyAlarmChanges } from '../alarms/alarmChanges';
+import { reconcileAlarms } from '../alarms/reconciliation';
+import { selectAllAlarms, selectNextTransitionTime } from '../alarms/selectors';
+import { writeRecord } from '../storage/records';
+import { syncRequested } from './actions';
+import { selectEnabledCalendars } from './selectors';
+import { calendarRecordSaved } from './slice';
+
+function* saveCalendarRecord(record) {
+  yield call(writeRecord, 'calendar', record);
+  yield put(calendarRecordSaved(record));
+}
+
+export function* applyCalendarRead({ calendars, events, deletedEvents, timeZone }) {
+  const clock = yield getContext('clock');
+  const idGenerator = yield getContext('idGenerator');
+  // An alarm that began to ring during the read must not be planned as unfired.
+  if (clock.getTime() >= (yield select(selectNextTransitionTime))) {
+    yield call(reconcileAlarms);
+  }
+  // The user can turn a calendar off during the read.
+  const enabledIds = (yield select(selectEnabledCalendars)).map(record => record.calendarId);
+  const syncedCalendars = calendars.filter(({ id }) => enabledIds.includes(id));
+
+  const now = clock.getTime();
+  const { create, update, cancel, counts, skippedCount } = planCalendarSync({
+    alarms: yield select(selectAllAlarms),
+    calendarIds: syncedCalendars.map(({ id }) => id),
+    events,
+    deletedEvents,
+    now,
+    timeZone,
+    createId: () => idGenerator.createId(),
+    untitledTitle: i18n.t('common.untitledEvent'),
+  });
+  yield call(applyAlarmChanges, { upserts: [...update, ...create], removedIds: cancel });
+
+  const lastSyncAt = toIsoString(now);
+  for (const { id, title, color } of syncedCalendars) {
+    yield call(saveCalendarRecord, { calendarId: id, title, color, enabled: true, lastSyncAt });
+  }
+  return { error: null, counts, skippedCount };
+}
+
+/**
+ * The alarms go before the record changes. After an interruption the calendar is still on and the
+ * next sync restores them; in the other order they would stay with nothing to follow their events.
+ */
+export function* toggleCalendar({ calendarId, title, color, enabled }) {
+  try {
+    if (!enabled) {
+      const alarms = findCalendarAlarms(yield select(selectAllAlarms), calendarId);
+      yield call(applyAlarmChanges, { upserts: [], removedIds: alarms.map(alarm => alarm.id) });
+    }
+    yield call(saveCalendarRecord, { calendarId, title, color, enabled, lastSyncAt: null });
+  } finally {
+    // Turning a calendar off frees capacity for the others.
+    yield put(syncRequested());
+  }
+}

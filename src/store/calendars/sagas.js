@@ -1,0 +1,53 @@
+import { call, fork, put, putResolve, take, takeEvery } from 'redux-saga/effects';
+import { watchAdapter } from '../adapterEffects';
+import { reconcileRequested } from '../alarms/actions';
+import { appForegrounded, appLaunched } from '../device/actions';
+import { respondWith } from '../requests';
+import { storageLoaded, storageLoadFailed } from '../storage/slice';
+import { prepareSyncScreen, refreshCalendarList, requestAccess } from './access';
+import {
+  calendarAccessRequested,
+  calendarListRetried,
+  calendarReadApplyRequested,
+  calendarSyncOpened,
+  calendarToggleRequested,
+  syncRequested,
+  syncRunRequested,
+} from './actions';
+import { applyCalendarRead, toggleCalendar } from './mutations';
+import { runSync, watchSyncRequests } from './sync';
+
+export const calendarMutationHandlers = {
+  [calendarReadApplyRequested.type]: applyCalendarRead,
+  [calendarToggleRequested.type]: toggleCalendar,
+};
+
+function* refreshAndSync() {
+  yield put(syncRequested());
+  yield call(refreshCalendarList);
+}
+
+/** The reconcile refills the system's triggers, also when no calendar is on. */
+function* handleBackgroundTask() {
+  yield putResolve(reconcileRequested());
+  yield putResolve(syncRequested());
+}
+
+function* syncAfterLoadRetry() {
+  yield take(storageLoadFailed.type);
+  yield take(storageLoaded.type);
+  yield put(syncRequested());
+}
+
+export function* watchCalendars() {
+  yield takeEvery(syncRunRequested.type, respondWith(runSync));
+  yield fork(watchSyncRequests);
+  yield fork(syncAfterLoadRetry);
+  yield takeEvery(
+    [appLaunched.type, appForegrounded.type, calendarListRetried.type],
+    refreshAndSync,
+  );
+  yield takeEvery(calendarAccessRequested.type, respondWith(requestAccess));
+  yield takeEvery(calendarSyncOpened.type, prepareSyncScreen);
+  yield call(watchAdapter, 'backgroundTask', handleBackgroundTask);
+}

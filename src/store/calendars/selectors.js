@@ -1,0 +1,66 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { groupCalendars } from '../../domain/calendarSyncList';
+import { findCalendarAlarms } from '../../domain/calendarSyncScope';
+import { selectAllAlarms } from '../alarms/selectors';
+
+/** Null until the first read. */
+export const selectCalendarPermission = state => state.calendars.permission;
+
+export const selectCalendarListStatus = state => state.calendars.listStatus;
+export const selectSyncError = state => state.calendars.syncError;
+
+/** `{ added, moved, updated, removed }` of the latest sync, or null if it read no calendar. */
+export const selectSyncCounts = state => state.calendars.syncCounts;
+
+/** The number of alerts that have no alarm because of the capacity limit. */
+export const selectSkippedAlertCount = state => state.calendars.skippedCount;
+
+export const selectEnabledCalendars = createSelector(
+  state => state.calendars.recordsById,
+  recordsById => Object.values(recordsById).filter(record => record.enabled),
+);
+
+export const selectEnabledCalendarCount = state => selectEnabledCalendars(state).length;
+
+/** 'loading', 'ready', or why there is no list: 'denied', 'blocked', 'failed' or 'empty'. */
+export function selectCalendarAvailability(state) {
+  const { permission, listStatus, deviceCalendars } = state.calendars;
+  if (permission !== null && permission !== 'granted') {
+    return permission === 'blocked' ? 'blocked' : 'denied';
+  }
+  if (listStatus === 'ready') {
+    return deviceCalendars.length > 0 ? 'ready' : 'empty';
+  }
+  return listStatus === 'failed' ? 'failed' : 'loading';
+}
+
+/** 'off', 'running', 'failed' or 'done'. An enabled calendar without a result has a sync queued. */
+export function selectSyncStatus(state) {
+  const { isSyncing, syncError, syncCounts } = state.calendars;
+  if (selectEnabledCalendarCount(state) === 0) {
+    return 'off';
+  }
+  if (isSyncing || !(syncError || syncCounts)) {
+    return 'running';
+  }
+  return syncError ? 'failed' : 'done';
+}
+
+export const selectLastSyncAt = state =>
+  selectEnabledCalendars(state)
+    .map(record => record.lastSyncAt)
+    .filter(Boolean)
+    .sort()
+    .pop() ?? null;
+
+export const selectCalendarGroups = createSelector(
+  state => state.calendars.deviceCalendars,
+  selectEnabledCalendars,
+  groupCalendars,
+);
+
+export const selectCalendarAlarmCount = createSelector(
+  selectAllAlarms,
+  (state, calendarId) => calendarId,
+  (alarms, calendarId) => findCalendarAlarms(alarms, calendarId).length,
+);

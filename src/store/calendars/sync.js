@@ -1,0 +1,95 @@
+// The part of a sync that runs outside the mutation queue, so that a slow read delays no alarm.
+import {
+  actionChannel,
+  all,
+  call,
+  delay,
+  flush,
+  put,
+  putResolve,
+  race,
+  select,
+  take,
+} from 'redux-saga/effects';
+import { MINUTE_MS } from '../../constants/time';
+import { findMissingEvents, getReadRange } from '../../domain/calendarSyncScope';
+import { callAdapter } from '../adapterEffects';
+import { selectAllAlarms } from '../alarms/selectors';
+import { RequestError } from '../requests';
+import { waitUntilLoaded } from '../storage/records';
+import { readCalendars, readPermission } from './access';
+import { calendarReadApplyRequested, syncRequested, syncRunRequested } from './actions';
+import { selectEnabledCalendarCount, selectEnabledCalendars } from './selectors';
+import { syncFinished } from './slice';
+
+// Syncs run one at a time, so a read that never ends would block every later one.
+const READ_TIMEOUT_MS = MINUTE_MS;
+
+function* readVisibleCalendars(calendarIds) {
+  const calendars = yield call(readCalendars);
+  return calendars.filter(({ id, isVisible }) => isVisible && calendarIds.includes(id));
+}
+
+function* readEvents() {
+  const now = yield call(callAdapter, 'clock', 'getTime');
+  // The store's time zone is refreshed only in the foreground.
+  const { timeZone } = yield call(callAdapter, 'deviceLocale', 'read');
+  const enabledIds = (yield select(selectEnabledCalendars)).map(record => record.calendarId);
+  const calendarIds = (yield call(readVisibleCalendars, enabledIds)).map(({ id }) => id);
+  const query = { calendarIds, ...getReadRange(now), timeZone };
+  const events = yield call(callAdapter, 'calendarSource', 'getEvents', query);
+
+  const alarms = yield select(selectAllAlarms);
+  const missingEvents = findMissingEvents({ alarms, events, calendarIds, now });
+  const foundEvents = yield all(
+    missingEvents.map(event =>
+      call(callAdapter, 'calendarSource', 'getEventById', { ...event, timeZone }),
+    ),
+  );
+  return {
+    // A calendar that was hidden or removed during the read looks empty, so the list is read again.
+    calendars: yield call(readVisibleCalendars, calendarIds),
+    events: [...events, ...foundEvents.filter(Boolean)],
+    deletedEvents: missingEvents.filter((event, index) => !foundEvents[index]),
+    timeZone,
+  };
+}
+
+function* readEventsWithTimeout() {
+  try {
+    const [calendarRead] = yield race([call(readEvents), delay(READ_TIMEOUT_MS)]);
+    if (!calendarRead) {
+      throw new Error(`Calendar read exceeded ${READ_TIMEOUT_MS} ms`);
+    }
+    return calendarRead;
+  } catch (error) {
+    throw new RequestError('readFailed', { cause: error });
+  }
+}
+
+export function* runSync() {
+  if (!(yield call(waitUntilLoaded))) {
+    throw new RequestError('storageUnavailable');
+  }
+  if ((yield select(selectEnabledCalendarCount)) === 0) {
+    return { error: null };
+  }
+  if ((yield call(readPermission)) !== 'granted') {
+    throw new RequestError('readFailed');
+  }
+  return yield putResolve(calendarReadApplyRequested(yield call(readEventsWithTimeout)));
+}
+
+/**
+ * Runs one sync at a time, so that an older read cannot overwrite a newer one. The requests that
+ * arrive during a sync share the next one, because the running one may have read too early.
+ */
+export function* watchSyncRequests() {
+  const pendingRequests = yield actionChannel(syncRequested.type);
+  while (true) {
+    const requests = [yield take(pendingRequests), ...(yield flush(pendingRequests))];
+    const result = yield putResolve(syncRunRequested());
+    yield put(syncFinished(result));
+    requests.forEach(request => request.meta.respond(result));
+  }
+}
