@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { RADIUS, SPACING } from '../../../constants/designTokens';
+import { useIsMotionReduced } from '../../../context/ReducedMotionContext';
+import { usePalette } from '../../../context/usePalette';
+
+const THUMB_STYLE = { width: SPACING[5], height: SPACING[5], borderRadius: RADIUS.full };
+const THUMB_TRAVEL = SPACING[5];
+const SLIDE_DURATION_MS = 160;
+
+/** Only the drawing of a switch. The whole row around it is the control. */
+export function SwitchIndicator({ isOn }) {
+  const palette = usePalette();
+  const duration = useIsMotionReduced() ? 0 : SLIDE_DURATION_MS;
+  const slideStyle = useAnimatedStyle(
+    () => ({
+      transform: [
+        { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration }) },
+        { scale: withTiming(isOn ? 1 : 0.8, { duration }) },
+      ],
+    }),
+    [isOn, duration],
+  );
+  const trackClass = isOn ? 'border-primary bg-primary' : 'border-text-muted bg-card-secondary';
+  const backgroundColor = isOn ? palette.onPrimary : palette.textMuted;
+  return (
+    <View className={`h-7 w-12 justify-center rounded-full border-2 px-0.5 ${trackClass}`}>
+      <Animated.View style={[THUMB_STYLE, { backgroundColor }, slideStyle]} />
+    </View>
+  );
+}
