@@ -76,3 +76,23 @@ export function resolveWallClock(wallClock, timeZone, notBefore = -Infinity) {
 export function getStartOfDay(dateKey, timeZone) {
   return resolveWallClock({ dateKey, hour: 0, minute: 0 }, timeZone);
 }
+
+export function floorToMinute(timestamp) {
+  return Math.floor(timestamp / MINUTE_MS) * MINUTE_MS;
+}
+
+/** Returns how many minutes `timeZone` is ahead of UTC at `timestamp`. */
+export function getUtcOffsetMinutes(timestamp, timeZone) {
+  const wallTime = readWallClockAsUtc(getWallClock(timestamp, timeZone));
+  return (wallTime - floorToMinute(timestamp)) / MINUTE_MS;
+}
+
+/** A phone's time zone database can be older than a zone's name. */
+export function isSupportedTimeZone(timeZone) {
+  try {
+    getFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}

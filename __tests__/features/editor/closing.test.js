@@ -1,0 +1,70 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import {
+  enterText,
+  isEditorOpen,
+  openNewAlarm,
+  pressButton,
+  stepWheel,
+} from '../../support/editorSteps';
+import { actOnDevice, readStoredRecords, renderApp } from '../../support/renderApp';
+
+function pressAndroidBack() {
+  return actOnDevice(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+function swipeSheetDown() {
+  const [sheet] = screen.root.findAll(node => node.props.preventNativeDismiss === true);
+  const event = { nativeEvent: { dismissCount: 1 } };
+  return actOnDevice(() => fireEvent(sheet, 'nativeDismissCancelled', event));
+}
+
+async function openEditor() {
+  const app = await renderApp();
+  await openNewAlarm();
+  return app;
+}
+
+test('an untouched form closes without a question', async () => {
+  await openEditor();
+
+  await pressButton('Close');
+
+  expect(isEditorOpen()).toBe(false);
+});
+
+test('a change that was undone needs no question', async () => {
+  await openEditor();
+  stepWheel('Hour', 1);
+  stepWheel('Hour', -1);
+
+  await pressButton('Close');
+
+  expect(isEditorOpen()).toBe(false);
+});
+
+describe.each([
+  ['Close', () => pressButton('Close')],
+  Platform.OS === 'ios' ? ['a swipe down', swipeSheetDown] : ['Back', pressAndroidBack],
+])('%s with unsaved changes', (_gesture, leaveEditor) => {
+  test('keeps the form after "Keep editing"', async () => {
+    await openEditor();
+    enterText('Link', 'not a link yet');
+
+    await leaveEditor();
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Link')).toHaveDisplayValue('not a link yet');
+  });
+
+  test('saves nothing after "Discard"', async () => {
+    const { adapters } = await openEditor();
+    enterText('Title', 'Exam');
+
+    await leaveEditor();
+    await pressButton('Discard');
+
+    expect(isEditorOpen()).toBe(false);
+    expect(readStoredRecords(adapters).alarms).toEqual([]);
+  });
+});

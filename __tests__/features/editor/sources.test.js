@@ -1,0 +1,176 @@
+import { screen } from '@testing-library/react-native';
+import { enterText, openAlarm, pressButton, pressSave, stepWheel } from '../../support/editorSteps';
+import { readStoredRecords, renderApp } from '../../support/renderApp';
+
+const ZOOM_LINK = 'https://zoom.us/j/123456789';
+const CALENDAR = { id: 'work', title: 'Work', color: '#3B82F6', isVisible: true };
+const EVENT = {
+  id: 'review',
+  calendarId: CALENDAR.id,
+  title: 'Design review',
+  startDate: '2027-01-12T14:00:00.000Z',
+  notes: `Agenda https://example.org/agenda\nSlides https://example.org/slides\nJoin ${ZOOM_LINK}`,
+  alarms: [{ relativeOffset: -10 }],
+};
+
+async function renderWithEvent({ event, isSynced = false }) {
+  const { title, color } = CALENDAR;
+  const app = await renderApp({
+    calendars: [{ calendarId: CALENDAR.id, title, color, enabled: isSynced, lastSyncAt: null }],
+    setUpDevice({ calendarSource: { controls } }) {
+      controls.setPermission('granted');
+      controls.setCalendars([CALENDAR]);
+      controls.setEvents([{ ...EVENT, ...event }]);
+    },
+  });
+  const readAlarms = () =>
+    readStoredRecords(app.adapters).alarms.filter(alarm => alarm.state !== 'cancelled');
+  return { ...app, readAlarms };
+}
+
+async function importEvent(event) {
+  const app = await renderWithEvent({ event });
+  await pressButton('Import', 'tab');
+  await pressButton(/^Add alarm/);
+  return app;
+}
+
+async function editSyncedAlarm() {
+  const app = await renderWithEvent({ isSynced: true });
+  await openAlarm(EVENT.title);
+  return app;
+}
+
+describe('an imported event', () => {
+  test('rings at its start by default', async () => {
+    const { readAlarms } = await importEvent();
+
+    expect(screen.getByRole('radio', { name: 'At start' })).toBeChecked();
+    await pressSave();
+
+    expect(readAlarms()).toMatchObject([
+      { source: 'calendar', sourceId: 'review', fireAt: EVENT.startDate, sourceAlertOffsetMin: 0 },
+    ]);
+  });
+
+  test.each([
+    ['5 min before', -5, '2027-01-12T13:55:00.000Z'],
+    ['15 min before', -15, '2027-01-12T13:45:00.000Z'],
+    ['1 hour before', -60, '2027-01-12T13:00:00.000Z'],
+    ['1 day before', -1440, '2027-01-11T14:00:00.000Z'],
+  ])('can ring %s', async (name, sourceAlertOffsetMin, fireAt) => {
+    const { readAlarms } = await importEvent();
+
+    await pressButton(name, 'radio');
+    await pressSave();
+
+    expect(readAlarms()).toMatchObject([
+      { fireAt, sourceAlertOffsetMin, sourceStartAt: EVENT.startDate },
+    ]);
+  });
+
+  test('has no lead time selected once the wheel leaves them', async () => {
+    await importEvent();
+
+    stepWheel('Minute', 7);
+
+    expect(screen.queryByRole('radio', { name: /start|before/, checked: true })).toBeNull();
+  });
+
+  test('counts its lead time from 09:00 when it lasts all day', async () => {
+    const { readAlarms } = await importEvent({ startDate: '2027-01-12', isAllDay: true });
+
+    await pressButton('1 hour before', 'radio');
+    await pressSave();
+
+    expect(readAlarms()).toMatchObject([{ fireAt: '2027-01-12T08:00:00.000Z' }]);
+  });
+
+  test('offers its other links, by address where two share a host', async () => {
+    const { readAlarms } = await importEvent();
+    expect(screen.getByRole('radio', { name: 'Use link: Zoom' })).toBeChecked();
+
+    await pressButton('Use link: example.org/slides', 'radio');
+    await pressSave();
+
+    expect(readAlarms()).toMatchObject([{ link: 'https://example.org/slides' }]);
+  });
+
+  test('shows many links on request', async () => {
+    const hosts = ['a', 'b', 'c', 'd', 'e', 'f'].map(name => `https://${name}.example.org/`);
+    await importEvent({ notes: hosts.join('\n') });
+
+    await pressButton('2 more');
+
+    expect(screen.getAllByRole('radio', { name: /^Use link/ })).toHaveLength(6);
+  });
+
+  test('keeps its own title in the source field', async () => {
+    await importEvent();
+
+    enterText('Title', 'Present the mock-ups');
+
+    expect(
+      screen.getByLabelText('Source: Design review, Calendar event · Tue, January 12, 2:00 PM'),
+    ).toBeOnTheScreen();
+  });
+
+  test('is saved as a manual alarm after detaching', async () => {
+    const { readAlarms } = await importEvent();
+
+    await pressButton('Detach from source');
+    await pressSave();
+
+    expect(readAlarms()).toMatchObject([
+      { source: 'manual', sourceId: null, sourceStartAt: null, link: ZOOM_LINK },
+    ]);
+  });
+});
+
+describe('a synced alarm', () => {
+  test('stays one alarm through a sync after its lead time changes', async () => {
+    const app = await editSyncedAlarm();
+    await pressButton('1 hour before', 'radio');
+    await pressSave();
+
+    await app.moveToForeground();
+
+    expect(app.readAlarms()).toMatchObject([{ fireAt: '2027-01-12T13:00:00.000Z' }]);
+  });
+
+  test('is not recreated by sync after detaching', async () => {
+    const app = await editSyncedAlarm();
+    await pressButton('Detach from source');
+    await pressSave();
+
+    await app.moveToForeground();
+
+    expect(app.readAlarms()).toMatchObject([{ source: 'manual' }]);
+  });
+
+  test('stays synced and unedited when detaching is undone', async () => {
+    const { readAlarms } = await editSyncedAlarm();
+
+    await pressButton('Detach from source');
+    await pressButton('Undo detach');
+    await pressSave();
+
+    expect(readAlarms()).toMatchObject([
+      { source: 'calendarSync', userEdited: false, contentEdited: false },
+    ]);
+  });
+
+  test('keeps a move that sync made while the Editor was open', async () => {
+    const app = await editSyncedAlarm();
+    enterText('Notes', 'Bring the prototype');
+    const startDate = '2027-01-12T16:00:00.000Z';
+    app.adapters.calendarSource.controls.setEvents([{ ...EVENT, startDate }]);
+    await app.moveToForeground();
+
+    await pressSave();
+
+    expect(app.readAlarms()).toMatchObject([
+      { notes: 'Bring the prototype', fireAt: '2027-01-12T15:50:00.000Z', userEdited: false },
+    ]);
+  });
+});

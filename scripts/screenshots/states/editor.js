@@ -1,0 +1,133 @@
+function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+function fillField(page, name, text) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+function openNewAlarm(page) {
+  return clickButton(page, 'Add a new alarm');
+}
+
+async function fillNewAlarm(page) {
+  await openNewAlarm(page);
+  await fillField(page, 'Notes', 'Hall B. Bring ID and calculator.');
+  await fillField(page, 'Title', 'Statistics final exam');
+  await clickButton(page, 'Tomorrow');
+}
+
+async function openDateSheet(page) {
+  await fillNewAlarm(page);
+  await clickButton(page, /^Date, /);
+}
+
+async function searchTimeZones(page, query) {
+  await fillNewAlarm(page);
+  await clickButton(page, /^Time zone, /);
+  await fillField(page, 'Search time zones', query);
+}
+
+async function openImportedEvent(page) {
+  await page.getByRole('tab', { name: 'Import' }).click();
+  await clickButton(page, /^Add alarm.*Design review/);
+}
+
+function openStoredAlarm(page) {
+  return clickButton(page, /^Interview with the design team/);
+}
+
+module.exports = [
+  { name: 'editor-new', scenario: 'empty', prepare: openNewAlarm },
+  { name: 'editor-filled', scenario: 'empty', prepare: fillNewAlarm },
+  {
+    name: 'editor-errors',
+    scenario: 'empty',
+    async prepare(page) {
+      await openNewAlarm(page);
+      await page.getByRole('slider', { name: 'Hour' }).click({ position: { x: 34, y: 24 } });
+      await fillField(page, 'Link', 'foo bar');
+      await clickButton(page, 'Save');
+    },
+  },
+  {
+    name: 'editor-long-text',
+    scenario: 'empty',
+    async prepare(page) {
+      await openNewAlarm(page);
+      await fillField(page, 'Notes', 'Bring the signed contract and two copies. '.repeat(50));
+      await fillField(page, 'Title', 'Quarterly planning with the regional teams '.repeat(3));
+    },
+  },
+  {
+    name: 'editor-save-failed',
+    scenario: 'empty',
+    async prepare(page) {
+      await fillNewAlarm(page);
+      await page.evaluate("window.preview.adapters.keyValueStorage.controls.setFailure('write')");
+      await clickButton(page, 'Save');
+    },
+  },
+  {
+    name: 'editor-saved-toast',
+    scenario: 'empty',
+    async prepare(page) {
+      await fillNewAlarm(page);
+      await clickButton(page, 'Save');
+    },
+  },
+  {
+    name: 'editor-discard',
+    scenario: 'empty',
+    async prepare(page) {
+      await fillNewAlarm(page);
+      await clickButton(page, 'Close');
+    },
+  },
+  { name: 'editor-date-sheet', scenario: 'empty', prepare: openDateSheet },
+  {
+    name: 'editor-year-chooser',
+    scenario: 'empty',
+    async prepare(page) {
+      await openDateSheet(page);
+      await clickButton(page, /choose month and year$/);
+    },
+  },
+  { name: 'editor-zone-sheet', scenario: 'empty', prepare: page => searchTimeZones(page, '') },
+  {
+    name: 'editor-zone-no-match',
+    scenario: 'empty',
+    prepare: page => searchTimeZones(page, 'Atlantis'),
+  },
+  {
+    name: 'editor-other-zone-24-hour',
+    scenario: 'empty',
+    async prepare(page) {
+      await page.evaluate(`
+        const { deviceLocale, appLifecycle } = window.preview.adapters;
+        deviceLocale.controls.set({ uses24HourClock: true, languageTag: 'en-GB' });
+        appLifecycle.controls.setActive(false);
+        appLifecycle.controls.setActive(true);
+      `);
+      await searchTimeZones(page, 'Tokyo');
+      await page.getByRole('radio', { name: /^Tokyo/ }).click();
+    },
+  },
+  { name: 'editor-imported', scenario: 'acceptance', prepare: openImportedEvent },
+  {
+    name: 'editor-synced',
+    scenario: 'default',
+    async prepare(page) {
+      await openStoredAlarm(page);
+      await page.getByRole('button', { name: 'Delete alarm' }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'editor-delete',
+    scenario: 'default',
+    async prepare(page) {
+      await openStoredAlarm(page);
+      await clickButton(page, 'Delete alarm');
+    },
+  },
+];

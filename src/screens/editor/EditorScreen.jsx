@@ -1,0 +1,98 @@
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DeleteAlarmDialog } from '../../components/DeleteAlarmDialog';
+import { AlarmFields } from './components/AlarmFields';
+import { EditorLayout } from './components/EditorLayout';
+import { useAlarmForm } from './useAlarmForm';
+import { useEditorExit } from './useEditorExit';
+import { useEditorRequests } from './useEditorRequests';
+import { useFieldErrors } from './useFieldErrors';
+import { useFieldScrolling } from './useFieldScrolling';
+
+export function EditorScreen({ navigation, route: { params = {} } }) {
+  const { t } = useTranslation();
+  const alarmForm = useAlarmForm(params);
+  const { status, errorCode, saveAlarm, deleteAlarm } = useEditorRequests(alarmForm);
+  const { isConfirmingDiscard, confirmDiscard, cancelDiscard } = useEditorExit({
+    hasChanges: alarmForm.changedFields.length > 0,
+    isFinished: status === 'finished',
+  });
+  const scrolling = useFieldScrolling();
+  const { errorMessages, reportErrors } = useFieldErrors(alarmForm.errors, scrolling);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  function handleSave() {
+    const errors = alarmForm.validateForm();
+    if (Object.keys(errors).length > 0) {
+      reportErrors(errors);
+    } else {
+      saveAlarm();
+    }
+  }
+
+  function confirmDeletion() {
+    setIsConfirmingDeletion(false);
+    deleteAlarm();
+  }
+
+  return (
+    <EditorLayout
+      title={alarmForm.isNew ? t('common.newAlarm') : t('editor.editAlarm')}
+      onClose={() => navigation.goBack()}
+      footer={
+        <>
+          {errorCode && <Banner tone="danger" message={t(`common.errors.${errorCode}`)} />}
+          <Button label={t('editor.save')} isLoading={status !== 'idle'} onPress={handleSave} />
+        </>
+      }
+    >
+      <ScrollView
+        ref={scrolling.scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        onLayout={scrolling.scrollToFocusedField}
+      >
+        <View ref={scrolling.contentRef} collapsable={false} className="gap-3 px-5 pb-3 pt-1">
+          <AlarmFields
+            alarmForm={alarmForm}
+            draft={params.draft}
+            errorMessages={errorMessages}
+            fieldRefs={scrolling.fieldRefs}
+          />
+          {!alarmForm.isNew && (
+            <Button
+              label={t('editor.delete')}
+              icon={faTrash}
+              variant="plainDanger"
+              size="medium"
+              onPress={() => setIsConfirmingDeletion(true)}
+            />
+          )}
+        </View>
+      </ScrollView>
+      <DeleteAlarmDialog
+        isVisible={isConfirmingDeletion}
+        alarm={alarmForm.initialValues}
+        onConfirm={confirmDeletion}
+        onCancel={() => setIsConfirmingDeletion(false)}
+      />
+      <ConfirmDialog
+        isDestructive
+        isVisible={isConfirmingDiscard}
+        icon={faPen}
+        title={t('editor.discard.title')}
+        message={t('editor.discard.message')}
+        confirmLabel={t('editor.discard.confirm')}
+        cancelLabel={t('editor.discard.cancel')}
+        onConfirm={confirmDiscard}
+        onCancel={cancelDiscard}
+      />
+    </EditorLayout>
+  );
+}

@@ -1,0 +1,67 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../../components/TextField';
+import { useClockValue } from '../../../context/ClockContext';
+import { getLinkChoices, hasUpcomingSource } from '../../../domain/alarmForm';
+import { DetailsCard } from './DetailsCard';
+import { LeadTimeChips } from './LeadTimeChips';
+import { QuickTimeChips } from './QuickTimeChips';
+import { SourceCard } from './SourceCard';
+import { TimeCard } from './TimeCard';
+
+/** `alarmForm` is the result of `useAlarmForm`. */
+export function AlarmFields({ alarmForm, draft, errorMessages, fieldRefs }) {
+  const { t } = useTranslation();
+  const { initialForm, form, values, isTimeChanged, setField, updateTime } = alarmForm;
+  const { source, sourceStartAt } = form.sourceFields;
+  const links = useMemo(() => draft?.links ?? getLinkChoices(initialForm), [draft, initialForm]);
+  const hasLeadTimes = useClockValue(now => hasUpcomingSource(form, now));
+
+  return (
+    <>
+      <TextField
+        ref={fieldRefs.title}
+        label={t('editor.title')}
+        placeholder={t('editor.titlePlaceholder')}
+        value={form.title}
+        error={errorMessages.title}
+        onChangeText={text => setField('title', text)}
+        // Over a prefilled form the keyboard would hide the time and the link.
+        autoFocus={!initialForm.title}
+        enterKeyHint="done"
+      />
+      {hasLeadTimes ? (
+        <LeadTimeChips
+          sourceStartAt={sourceStartAt}
+          selectedOffset={values.sourceAlertOffsetMin}
+          onUpdateTime={updateTime}
+        />
+      ) : (
+        <QuickTimeChips time={form.time} onUpdateTime={updateTime} />
+      )}
+      <TimeCard
+        ref={fieldRefs.time}
+        time={form.time}
+        isTimeChanged={isTimeChanged}
+        error={errorMessages.time}
+        onUpdateTime={updateTime}
+      />
+      <DetailsCard
+        form={form}
+        links={links}
+        errorMessages={errorMessages}
+        fieldRefs={fieldRefs}
+        onChangeField={setField}
+      />
+      {source !== 'manual' && (
+        <SourceCard
+          title={initialForm.title}
+          source={source}
+          sourceStartAt={sourceStartAt}
+          isDetached={form.isDetached}
+          onChangeDetached={isDetached => setField('isDetached', isDetached)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useMemo, useState } from 'react';
+import { PanResponder, View } from 'react-native';
+import { SPACING } from '../../../constants/designTokens';
+import { useClock } from '../../../context/ClockContext';
+import { getLatestFireTime } from '../../../domain/alarmValidation';
+import { getDateKey } from '../../../utils/zonedTime';
+import { addMonths, clampMonth, getMonth } from '../calendarMonths';
+import { MonthChooser } from './MonthChooser';
+import { MonthGrid } from './MonthGrid';
+import { MonthHeader } from './MonthHeader';
+
+// The weekday names and six weeks, so that the arrows stay in position from month to month.
+const BODY_STYLE = { minHeight: SPACING[6] + 6 * SPACING[12] };
+const SWIPE_DISTANCE = SPACING[8];
+
+export function DatePicker({ time, onSelect }) {
+  const now = useClock().getTime();
+  const todayKey = getDateKey(now, time.timeZone);
+  const lastKey = getDateKey(getLatestFireTime(now), time.timeZone);
+  const range = { minMonth: getMonth(todayKey), maxMonth: getMonth(lastKey) };
+  const selectedKey = time.wallClock.dateKey;
+  const [requestedMonth, setRequestedMonth] = useState(getMonth(selectedKey));
+  const [isChoosingMonth, setIsChoosingMonth] = useState(false);
+  const month = clampMonth(requestedMonth, range.minMonth, range.maxMonth);
+
+  const { panHandlers } = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_, { dx, dy }) =>
+          Math.abs(dx) > Math.max(SWIPE_DISTANCE, 2 * Math.abs(dy)),
+        onPanResponderRelease: (_, { dx }) => setRequestedMonth(addMonths(month, -Math.sign(dx))),
+      }),
+    [month],
+  );
+
+  function selectMonth(selectedMonth) {
+    setRequestedMonth(selectedMonth);
+    setIsChoosingMonth(false);
+  }
+
+  return (
+    <>
+      <MonthHeader
+        month={month}
+        {...range}
+        isExpanded={isChoosingMonth}
+        onToggle={() => setIsChoosingMonth(!isChoosingMonth)}
+        onStep={monthCount => setRequestedMonth(addMonths(month, monthCount))}
+      />
+      <View style={BODY_STYLE} {...panHandlers}>
+        {isChoosingMonth ? (
+          <MonthChooser
+            month={month}
+            {...range}
+            onSelectYear={setRequestedMonth}
+            onSelectMonth={selectMonth}
+          />
+        ) : (
+          <MonthGrid
+            month={month}
+            selectedKey={selectedKey}
+            todayKey={todayKey}
+            lastKey={lastKey}
+            onSelect={onSelect}
+          />
+        )}
+      </View>
+    </>
+  );
+}

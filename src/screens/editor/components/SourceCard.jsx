@@ -1,0 +1,45 @@
+import { faLinkSlash } from '@fortawesome/free-solid-svg-icons/faLinkSlash';
+import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { ICON_BY_SOURCE } from '../../../constants/icons';
+import { useTimeFormat, useTodayKey } from '../../../context/TimeFormatContext';
+import { isDateKey } from '../../../utils/zonedTime';
+
+/** The read-only event or reminder behind an alarm. Detaching takes effect on Save. */
+export function SourceCard({ title, source, sourceStartAt, isDetached, onChangeDetached }) {
+  const { t } = useTranslation();
+  const { formatDayAndTime, formatRelativeDay } = useTimeFormat();
+  const todayKey = useTodayKey();
+
+  function formatStart() {
+    return isDateKey(sourceStartAt)
+      ? t('editor.source.allDay', { day: formatRelativeDay(sourceStartAt, todayKey) })
+      : formatDayAndTime(Date.parse(sourceStartAt), todayKey);
+  }
+
+  const details = [t(`editor.source.${source}`), sourceStartAt && formatStart()];
+  const subtitle = isDetached ? t('editor.source.detached') : details.filter(Boolean).join(' · ');
+
+  return (
+    <Card hasRows>
+      <ListRow
+        icon={isDetached ? faLinkSlash : ICON_BY_SOURCE[source]}
+        tone="neutral"
+        title={title}
+        subtitle={subtitle}
+        accessibilityLabel={t('editor.source.summary', { title, details: subtitle })}
+      />
+      <Button
+        label={isDetached ? t('editor.source.undoDetach') : t('editor.source.detach')}
+        icon={isDetached ? faRotateLeft : faLinkSlash}
+        variant="neutral"
+        size="medium"
+        className="mb-3.5"
+        onPress={() => onChangeDetached(!isDetached)}
+      />
+    </Card>
+  );
+}

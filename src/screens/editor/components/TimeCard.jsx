@@ -1,0 +1,98 @@
+import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
+import { faGlobe } from '@fortawesome/free-solid-svg-icons/faGlobe';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
+import { FieldError } from '../../../components/FieldError';
+import { ListRow } from '../../../components/ListRow';
+import { PressableSurface } from '../../../components/PressableSurface';
+import { useTimeFormat } from '../../../context/TimeFormatContext';
+import { setTimeZone, setWallClock } from '../../../domain/formTime';
+import { getTimeZoneCity } from '../../../domain/timeZoneSearch';
+import { DatePicker } from './DatePicker';
+import { RingStatus } from './RingStatus';
+import { TimeNotes } from './TimeNotes';
+import { TimeWheel } from './TimeWheel';
+import { TimeZoneList } from './TimeZoneList';
+
+export function TimeCard({ time, isTimeChanged, error, onUpdateTime, ref }) {
+  const { t } = useTranslation();
+  const { formatDateKey } = useTimeFormat();
+  const [visibleSheet, setVisibleSheet] = useState(null);
+  const { dateKey, hour, minute } = time.wallClock;
+  const city = getTimeZoneCity(time.timeZone);
+
+  function openSheet(sheet) {
+    Keyboard.dismiss();
+    setVisibleSheet(sheet);
+  }
+
+  function closeSheet() {
+    setVisibleSheet(null);
+  }
+
+  function changeWallClock(changes) {
+    onUpdateTime((current, now) => setWallClock(current, changes, now));
+  }
+
+  function selectDate(selectedKey) {
+    changeWallClock({ dateKey: selectedKey });
+    closeSheet();
+  }
+
+  function selectTimeZone(timeZone) {
+    onUpdateTime((current, now) => setTimeZone(current, timeZone, now));
+    closeSheet();
+  }
+
+  return (
+    <Card hasRows ref={ref}>
+      <ListRow
+        icon={faCalendar}
+        title={formatDateKey(dateKey)}
+        value={dateKey.slice(0, 4)}
+        accessibilityLabel={t('editor.date.row', { date: formatDateKey(dateKey, 'dayWithYear') })}
+        onPress={() => openSheet('date')}
+      />
+      <Divider className="mb-1" />
+      <TimeWheel hour={hour} minute={minute} onChange={changeWallClock} />
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 py-1">
+          {error ? (
+            <FieldError message={error} />
+          ) : (
+            <RingStatus fireAt={time.fireAt} isTimeChanged={isTimeChanged} />
+          )}
+        </View>
+        <PressableSurface
+          accessibilityLabel={t('editor.zone.row', { city })}
+          onPress={() => openSheet('timeZone')}
+          className="min-h-12 max-w-value justify-center"
+        >
+          <Badge icon={faGlobe} label={city} />
+        </PressableSurface>
+      </View>
+      <TimeNotes time={time} />
+      <BottomSheet
+        isVisible={visibleSheet === 'date'}
+        title={t('editor.date.sheetTitle')}
+        onClose={closeSheet}
+      >
+        <DatePicker time={time} onSelect={selectDate} />
+      </BottomSheet>
+      <BottomSheet
+        isTall
+        isScrollable={false}
+        isVisible={visibleSheet === 'timeZone'}
+        title={t('editor.zone.sheetTitle')}
+        onClose={closeSheet}
+      >
+        <TimeZoneList time={time} onSelect={selectTimeZone} />
+      </BottomSheet>
+    </Card>
+  );
+}

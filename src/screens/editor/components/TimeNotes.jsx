@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
+import { useTimeFormat, useTodayKey } from '../../../context/TimeFormatContext';
+import { isSkippedTime } from '../../../domain/formTime';
+import { getUtcOffsetMinutes } from '../../../utils/zonedTime';
+
+/** Says when the alarm rings wherever that differs from what the pickers show. */
+export function TimeNotes({ time }) {
+  const { t } = useTranslation();
+  const { timeZone: deviceTimeZone, formatClockTime, formatDayAndTime } = useTimeFormat();
+  const todayKey = useTodayKey();
+  const { fireAt, timeZone } = time;
+  const differsFromDevice =
+    timeZone !== deviceTimeZone &&
+    getUtcOffsetMinutes(fireAt, timeZone) !== getUtcOffsetMinutes(fireAt, deviceTimeZone);
+
+  return (
+    <>
+      {isSkippedTime(time) && (
+        <AppText size="label" color="warningText" className="pb-3">
+          {t('editor.status.skippedTime', { time: formatClockTime(fireAt, timeZone) })}
+        </AppText>
+      )}
+      {differsFromDevice && (
+        <AppText size="label" color="textSecondary" className="pb-3">
+          {t('editor.status.deviceTime', { time: formatDayAndTime(fireAt, todayKey) })}
+        </AppText>
+      )}
+    </>
+  );
+}

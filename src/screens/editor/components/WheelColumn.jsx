@@ -1,0 +1,87 @@
+import { useMemo } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { LIMITED_FONT_SCALE } from '../../../constants/designTokens';
+import { useWheelScroll, WHEEL_ROW_HEIGHT } from '../useWheelScroll';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const STEP_BY_ACTION = { increment: 1, decrement: -1 };
+// A looping column repeats its options and mounts only the rows near the centre.
+const LOOP_CYCLE_COUNT = 7;
+const MOUNTED_ROW_RADIUS = 8;
+
+function getMountedRows(centerRow, rowCount) {
+  const firstRow = Math.max(0, centerRow - MOUNTED_ROW_RADIUS);
+  const lastRow = Math.min(rowCount - 1, centerRow + MOUNTED_ROW_RADIUS);
+  return Array.from({ length: lastRow - firstRow + 1 }, (_, index) => firstRow + index);
+}
+
+/** One column of a wheel. `options` holds `{ text, spokenText }`. It shows three rows. */
+export function WheelColumn({ label, options, selectedIndex, isLooping = false, onChange }) {
+  const optionCount = options.length;
+  const rowCount = isLooping ? optionCount * LOOP_CYCLE_COUNT : optionCount;
+  const { centerRow, pressRow, scrollViewProps } = useWheelScroll({
+    optionCount,
+    rowCount,
+    selectedIndex,
+    onChange,
+  });
+  // Android truncates snapToInterval to whole pixels, and that error grows with each row.
+  const snapOffsets = useMemo(
+    () => Array.from({ length: rowCount }, (_, row) => row * WHEEL_ROW_HEIGHT),
+    [rowCount],
+  );
+
+  function handleAccessibilityAction({ nativeEvent }) {
+    const step = STEP_BY_ACTION[nativeEvent.actionName] ?? 0;
+    onChange((selectedIndex + step + optionCount) % optionCount);
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuenow={selectedIndex}
+      aria-valuetext={options[selectedIndex].spokenText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      className="w-17"
+      style={{ height: 3 * WHEEL_ROW_HEIGHT }}
+    >
+      <ScrollView
+        aria-hidden
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        scrollsToTop={false}
+        overScrollMode="never"
+        scrollEventThrottle={16}
+        snapToOffsets={snapOffsets}
+        contentContainerStyle={{ height: (rowCount + 2) * WHEEL_ROW_HEIGHT }}
+        {...scrollViewProps}
+      >
+        {getMountedRows(centerRow, rowCount).map(row => (
+          <Pressable
+            key={row}
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => pressRow(row)}
+            className="absolute inset-x-0 h-12 items-center justify-center"
+            style={{ top: (row + 1) * WHEEL_ROW_HEIGHT }}
+          >
+            <AppText
+              size={row === centerRow ? 'display' : 'title'}
+              weight={row === centerRow ? 'bold' : 'regular'}
+              color={row === centerRow ? 'text' : 'textMuted'}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              className="select-none"
+            >
+              {options[row % optionCount].text}
+            </AppText>
+          </Pressable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { useMemo, useState } from 'react';
+import { useStore } from 'react-redux';
+import { useClock } from '../../context/ClockContext';
+import { useIdGenerator } from '../../context/IdGeneratorContext';
+import { createAlarmForm, getAlarmValues, getChangedFields } from '../../domain/alarmForm';
+import { validateAlarm, validateTextLengths } from '../../domain/alarmValidation';
+import { selectAlarmById } from '../../store/alarms/selectors';
+import { selectTimeZone } from '../../store/device/selectors';
+
+/** Holds the Editor's form for the route parameters `alarmId`, `draft`, or neither. */
+export function useAlarmForm({ alarmId, draft }) {
+  const store = useStore();
+  const clock = useClock();
+  const idGenerator = useIdGenerator();
+
+  // Read once: sync or firing can change the stored alarm, and must not change what the user sees.
+  // A new alarm's id is allocated here, so that a repeated Save cannot create a second alarm.
+  const [initial] = useState(() => {
+    const state = store.getState();
+    const alarm = selectAlarmById(state, alarmId);
+    const deviceTimeZone = selectTimeZone(state);
+    const form = createAlarmForm({ alarm, draft, now: clock.getTime(), deviceTimeZone });
+    const id = alarm?.id ?? idGenerator.createId();
+    return { id, isNew: !alarm, form, values: getAlarmValues(form) };
+  });
+  const [form, setForm] = useState(initial.form);
+  const [reportedErrors, setReportedErrors] = useState({});
+
+  const values = useMemo(() => getAlarmValues(form), [form]);
+  const changedFields = getChangedFields(initial.values, values);
+  const isTimeChanged = initial.isNew || changedFields.includes('fireAt');
+
+  function clearError(field) {
+    setReportedErrors(errors => ({ ...errors, [field]: null }));
+  }
+
+  function setField(field, value) {
+    setForm(currentForm => ({ ...currentForm, [field]: value }));
+    clearError(field);
+  }
+
+  /** `getNextTime(time, now)` receives the latest time, because two wheels can move at once. */
+  function updateTime(getNextTime) {
+    const now = clock.getTime();
+    setForm(currentForm => ({ ...currentForm, time: getNextTime(currentForm.time, now) }));
+    clearError('time');
+  }
+
+  /** Shows and returns the errors for the current clock. */
+  function validateForm() {
+    const errors = validateAlarm(values, { now: clock.getTime(), isTimeChanged });
+    setReportedErrors(errors);
+    return errors;
+  }
+
+  return {
+    id: initial.id,
+    isNew: initial.isNew,
+    initialForm: initial.form,
+    initialValues: initial.values,
+    form,
+    values,
+    changedFields,
+    isTimeChanged,
+    // An over-long paste is reported at once, and the other errors on Save.
+    errors: { ...reportedErrors, ...validateTextLengths(values) },
+    setField,
+    updateTime,
+    validateForm,
+  };
+}
