@@ -6,7 +6,7 @@ const BASE_LAYERS = ['constants', 'utils', 'domain', 'localization'];
 const ALLOWED_IMPORTS = {
   constants: [],
   localization: [],
-  utils: ['constants'],
+  utils: ['constants', 'localization'],
   domain: ['constants', 'utils'],
   adapters: BASE_LAYERS,
   store: BASE_LAYERS,

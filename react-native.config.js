@@ -1,3 +1,1 @@
-module.exports = {
-  assets: ['./assets/fonts'],
-};
+module.exports = { project: { ios: { automaticPodsInstallation: true } } };

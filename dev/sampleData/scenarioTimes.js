@@ -1,0 +1,23 @@
+import { MINUTE_MS } from '../../src/constants/time';
+import {
+  addDaysToDateKey,
+  getDateKey,
+  resolveWallClock,
+  toIsoString,
+} from '../../src/utils/zonedTime';
+
+/** Returns functions that give ISO times relative to the fake device's clock and time zone. */
+export function createScenarioTimes({ clock, deviceLocale }) {
+  const now = clock.getTime();
+  const { timeZone } = deviceLocale.read();
+  const getDateInDays = dayCount => addDaysToDateKey(getDateKey(now, timeZone), dayCount);
+
+  return {
+    timeZone,
+    getDateInDays,
+    getTimeInMinutes: minuteCount =>
+      toIsoString((Math.floor(now / MINUTE_MS) + minuteCount) * MINUTE_MS),
+    getTimeInDays: (dayCount, hour, minute = 0) =>
+      toIsoString(resolveWallClock({ dateKey: getDateInDays(dayCount), hour, minute }, timeZone)),
+  };
+}

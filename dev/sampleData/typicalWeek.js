@@ -1,0 +1,144 @@
+// The alarms, events and reminders of a typical week, as in the design drawings.
+import { toIsoString } from '../../src/utils/zonedTime';
+import { createScenarioTimes } from './scenarioTimes';
+import { seedAlarms } from './seedAlarms';
+import { seedStorage } from './seedStorage';
+
+const CALENDARS = [
+  { id: 'work', title: 'Work', color: '#3B82F6', accountName: 'sam@example.org' },
+  { id: 'personal', title: 'Personal', color: '#F59E0B', accountName: 'sam@example.com' },
+  { id: 'deadlines', title: 'Deadlines', color: '#A855F7', accountName: 'sam@example.com' },
+];
+const SYNCED_CALENDARS = CALENDARS.slice(0, 2);
+const TERMINAL_MAP_LINK = 'https://www.google.com/maps/search/?api=1&query=Terminal%202';
+
+function listEvents({ getDateInDays, getTimeInDays, getTimeInMinutes }) {
+  const work = { calendarId: 'work' };
+  const personal = { calendarId: 'personal' };
+  return [
+    {
+      ...work,
+      title: 'Interview with the design team',
+      startDate: getTimeInMinutes(165),
+      notes: 'Join: https://us02web.zoom.us/j/81234567890?pwd=c2FtcGxl',
+      alarms: [{ relativeOffset: 0 }],
+    },
+    {
+      ...work,
+      title: 'Budget planning',
+      startDate: getTimeInMinutes(300),
+      location: 'Room 12',
+      notes: 'https://meet.google.com/abc-defg-hij\nFigures: https://example.org/budget',
+    },
+    {
+      ...personal,
+      title: 'Flight to Lisbon',
+      startDate: getTimeInDays(1, 8, 40),
+      location: 'Terminal 2',
+    },
+    {
+      ...personal,
+      title: 'Dentist',
+      startDate: getTimeInDays(1, 14, 15),
+      location: '12 Mill Lane',
+    },
+    {
+      calendarId: 'deadlines',
+      title: 'Tax return due',
+      startDate: getDateInDays(3),
+      url: 'https://example.org/tax',
+    },
+    {
+      ...work,
+      title: 'Customer demo',
+      startDate: getTimeInDays(3, 9, 30),
+      url: 'https://example.webex.com/meet/sam',
+    },
+    { ...work, title: 'Team lunch', startDate: getTimeInDays(3, 13), location: 'Canteen' },
+    { ...personal, title: 'Eye test', startDate: getTimeInDays(200, 11) },
+  ].map((event, index) => ({ id: `event-${index}`, ...event }));
+}
+
+function listAlarms({ getTimeInDays }, reminder) {
+  return [
+    { title: 'Leave for the airport', fireAt: getTimeInDays(1, 6, 10), link: TERMINAL_MAP_LINK },
+    {
+      title: reminder.title,
+      fireAt: reminder.dueDate,
+      source: 'reminder',
+      sourceId: reminder.id,
+      sourceStartAt: reminder.dueDate,
+      sourceAlertOffsetMin: 0,
+    },
+    {
+      title: 'Statistics final exam',
+      fireAt: getTimeInDays(9, 8, 30),
+      notes: 'Hall B. Bring ID and calculator.',
+    },
+    {
+      title: 'Ticket sale opens',
+      fireAt: getTimeInDays(12, 9),
+      timeZone: 'Asia/Tokyo',
+      link: 'https://example.org/tickets',
+    },
+    { title: 'Renew passport', fireAt: getTimeInDays(800, 9) },
+    {
+      title: 'Online check-in',
+      fireAt: getTimeInDays(-1, 8, 40),
+      link: 'https://example.org/check-in',
+      state: 'opened',
+    },
+    { title: 'Collect the parcel', fireAt: getTimeInDays(-3, 17), state: 'stopped' },
+  ];
+}
+
+export function buildQuarterlyReviewFields({ getTimeInMinutes }, elapsedMinutes) {
+  return {
+    title: 'Quarterly review',
+    fireAt: getTimeInMinutes(-elapsedMinutes),
+    link: 'https://teams.microsoft.com/l/meetup-join/19%3ameeting_sample%40thread.v2/0',
+    notes: 'Bring the Q4 figures. Finance presents first, then open questions.',
+    source: 'calendar',
+    sourceId: 'quarterly-review',
+    sourceCalendarId: 'work',
+    sourceStartAt: getTimeInMinutes(10 - elapsedMinutes),
+    sourceAlertOffsetMin: -10,
+  };
+}
+
+export function seedTypicalWeek(adapters) {
+  const { calendarSource, clock, reminderSource, soundFiles } = adapters;
+  const times = createScenarioTimes(adapters);
+  const createdAt = toIsoString(clock.getTime());
+  const reminders = [
+    { id: 'clinic', title: 'Call the clinic', dueDate: times.getTimeInDays(1, 16, 30) },
+    {
+      id: 'rent',
+      title: 'Pay the rent',
+      dueDate: times.getTimeInDays(4, 9),
+      notes: 'https://example.org/pay',
+    },
+  ];
+  const sounds = [
+    { id: 'voice-note', name: 'Voice note', fileUri: 'voice-note.m4a', durationSec: 8 },
+    { id: 'guitar-intro', name: 'Guitar intro', fileUri: 'guitar-intro.mp3', durationSec: 21 },
+  ].map(sound => ({ ...sound, sizeBytes: 240000, kind: 'imported', createdAt }));
+
+  calendarSource.controls.setPermission('granted');
+  calendarSource.controls.setCalendars(CALENDARS);
+  calendarSource.controls.setEvents(listEvents(times));
+  reminderSource.controls.setPermission('granted');
+  reminderSource.controls.setReminders(reminders);
+  soundFiles.controls.addFiles(sounds);
+  seedStorage(adapters, {
+    sounds,
+    calendars: SYNCED_CALENDARS.map(({ id, title, color }) => ({
+      calendarId: id,
+      title,
+      color,
+      enabled: true,
+      lastSyncAt: createdAt,
+    })),
+  });
+  seedAlarms(adapters, listAlarms(times, reminders[0]));
+}

@@ -1,0 +1,14 @@
+import { getRecordKey } from '../../src/domain/storageSchema';
+import { seedTypicalWeek } from '../sampleData/typicalWeek';
+
+export const scenario = {
+  description: 'Two stored alarms are damaged, and a newer version of the app wrote a third.',
+  setUp(adapters) {
+    seedTypicalWeek(adapters);
+    adapters.keyValueStorage.controls.addEntries([
+      [getRecordKey('alarm', 'truncated'), '{"schemaVersion":1,"id":"truncated","title":"Boa'],
+      [getRecordKey('alarm', 'incomplete'), '{"schemaVersion":1,"id":"incomplete"}'],
+      [getRecordKey('alarm', 'newer'), '{"schemaVersion":2,"id":"newer"}'],
+    ]);
+  },
+};
