@@ -1,0 +1,33 @@
+// Runs axe-core on every screen state, light and dark. A serious or critical violation fails.
+const axe = require('axe-core');
+const { runWithPreview } = require('../browser/runWithPreview');
+const { VIEWPORTS, inspectState, runForEachState } = require('./screenStates');
+
+const FAILING_IMPACTS = ['serious', 'critical'];
+
+async function findViolations(page) {
+  await page.evaluate(`window.axe || (() => { ${axe.source} })()`);
+  // The simulated system interface is no part of the app.
+  const { violations } = await page.evaluate(
+    "axe.run({ exclude: '#system-root' }, { resultTypes: ['violations'] })",
+  );
+  return violations.filter(violation => FAILING_IMPACTS.includes(violation.impact));
+}
+
+function describeViolation({ id, nodes }, colorScheme) {
+  const [{ html, failureSummary }] = nodes;
+  return `${id} (${colorScheme}, ${nodes.length} elements). First: ${html}\n${failureSummary}`;
+}
+
+async function checkState(visit, state) {
+  const descriptions = [];
+  await inspectState(visit, state, VIEWPORTS.regular, async (page, colorScheme) => {
+    const violations = await findViolations(page);
+    descriptions.push(...violations.map(violation => describeViolation(violation, colorScheme)));
+  });
+  if (descriptions.length > 0) {
+    throw new Error(descriptions.join('\n'));
+  }
+}
+
+runWithPreview(({ filters, visit }) => runForEachState(filters, state => checkState(visit, state)));

@@ -1,0 +1,12 @@
+const lockPhone = page => page.evaluate('preview.setLocked(true)');
+
+module.exports = [
+  { name: 'system-compact-alert', scenario: 'alerting' },
+  { name: 'system-full-screen-alert', scenario: 'alerting', prepare: lockPhone },
+  {
+    name: 'system-older-ios-alert',
+    scenario: 'alerting',
+    platform: 'iosLegacy',
+    prepare: lockPhone,
+  },
+];
