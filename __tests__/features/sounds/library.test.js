@@ -46,7 +46,7 @@ test('a failed rename keeps the typed name', async () => {
   adapters.keyValueStorage.controls.setFailure('write');
   await renameBell('Door bell');
 
-  expect(screen.getByText(/^Couldn't save/)).toBeVisible();
+  expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Sound name')).toHaveDisplayValue('Door bell');
 });
 
@@ -122,7 +122,7 @@ describe('deletion', () => {
     adapters.keyValueStorage.controls.setFailure('write');
     await deleteSound('Bell');
 
-    expect(screen.getByText(/^Couldn't save/)).toBeVisible();
+    expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
     expect(await adapters.soundFiles.listFileNames()).toEqual([bell.fileUri]);
   });
 

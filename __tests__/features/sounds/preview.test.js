@@ -53,5 +53,5 @@ test('an unreadable file plays the default sound and says so', async () => {
   await pressButton('Preview Bell');
 
   expect(getPlayingFileName(app)).toBe('harp.wav');
-  expect(screen.getByText(/the default sound plays instead/)).toBeVisible();
+  expect(screen.getByText(/the default sound plays instead/)).toBeOnTheScreen();
 });

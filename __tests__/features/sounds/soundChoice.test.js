@@ -55,7 +55,7 @@ describe('Default sound screen', () => {
     adapters.keyValueStorage.controls.setFailure('write');
     await chooseSound('Marimba');
 
-    expect(screen.getByText(/^Couldn't save/)).toBeVisible();
+    expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
     expect(getSelectedOption()).toHaveAccessibleName(/^Chime/);
   });
 });

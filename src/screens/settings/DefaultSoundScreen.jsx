@@ -8,11 +8,11 @@ import { SubScreenHeader } from '../../components/SubScreenHeader';
 import { defaultSoundChangeRequested } from '../../store/sounds/actions';
 import { useSoundPicker } from '../../store/sounds/hooks';
 import { selectDefaultSound } from '../../store/sounds/selectors';
-import { useSoundRequest } from './useSoundRequest';
+import { useRequest } from '../../store/useRequest';
 
 export function DefaultSoundScreen({ navigation }) {
   const { t } = useTranslation();
-  const sendRequest = useSoundRequest();
+  const { sendRequest } = useRequest();
   const defaultSound = useSelector(selectDefaultSound);
   const pickerProps = useSoundPicker(id => sendRequest(defaultSoundChangeRequested(id)));
 

@@ -27,7 +27,7 @@ function* saveSound(sound) {
 function* renameSound({ id, name: text }) {
   const sound = yield select(selectSoundRecordById, id);
   const name = normalizeSoundName(text);
-  const errorCode = sound ? getSoundNameError(name) : 'soundUnavailable';
+  const errorCode = sound ? getSoundNameError(name) : 'unexpected';
   if (errorCode) {
     throw new RequestError(errorCode);
   }
@@ -36,7 +36,7 @@ function* renameSound({ id, name: text }) {
 
 function* changeDefaultSound(defaultSoundId) {
   if (!(yield select(selectPlayableSound, defaultSoundId))) {
-    throw new RequestError('soundUnavailable');
+    throw new RequestError('unexpected');
   }
   yield call(updateSettings, { defaultSoundId });
   yield call(refreshTriggers);

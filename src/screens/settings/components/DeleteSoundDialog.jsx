@@ -6,11 +6,11 @@ import { DEFAULT_SOUND_ID } from '../../../constants/systemSounds';
 import { selectDefaultSoundId } from '../../../store/settings/selectors';
 import { soundDeleteRequested } from '../../../store/sounds/actions';
 import { selectSoundAlarmCount } from '../../../store/sounds/selectors';
-import { useSoundRequest } from '../useSoundRequest';
+import { useRequest } from '../../../store/useRequest';
 
 export function DeleteSoundDialog({ sound, onClose }) {
   const { t } = useTranslation();
-  const sendRequest = useSoundRequest();
+  const { sendRequest } = useRequest();
   const alarmCount = useSelector(state => selectSoundAlarmCount(state, sound.id));
   const isDefault = useSelector(selectDefaultSoundId) === sound.id;
   const sentences = [

@@ -6,7 +6,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { defaultSoundChangeRequested } from '../../../store/sounds/actions';
 import { useSoundPreview } from '../../../store/sounds/hooks';
 import { selectDefaultSound } from '../../../store/sounds/selectors';
-import { useSoundRequest } from '../useSoundRequest';
+import { useRequest } from '../../../store/useRequest';
 import { DeleteSoundDialog } from './DeleteSoundDialog';
 import { RenameSoundDialog } from './RenameSoundDialog';
 import { SoundCard } from './SoundCard';
@@ -16,7 +16,7 @@ const INITIAL_CARD_COUNT = 6;
 /** `listRef` receives the FlatList. */
 export function SoundCardList({ sounds, listRef }) {
   const { t } = useTranslation();
-  const sendRequest = useSoundRequest();
+  const { sendRequest } = useRequest();
   const defaultSound = useSelector(selectDefaultSound);
   const { isPlaying, stopPreview, togglePreview } = useSoundPreview();
   const [soundToRename, setSoundToRename] = useState(null);
