@@ -16,6 +16,8 @@ const colorEntries = Object.keys(lightPalette)
 export default {
   content: ['./src/**/*.{js,jsx}'],
   presets: [nativewindPreset],
+  // No class uses the dark variant. NativeWind's web runtime throws with the default, 'media'.
+  darkMode: 'class',
   theme: {
     colors: { transparent: 'transparent', ...Object.fromEntries(colorEntries) },
     spacing: mapValues(SPACING, toPixels),

@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { usePalette } from '../context/usePalette';
 
 /** Fills its parent with a vertical gradient through the palette keys in `colors`. */
-export function GradientFill({ colors }) {
+export function GradientFill({ colors, opacities }) {
   const palette = usePalette();
   const gradientId = useId();
   return (
@@ -13,7 +13,12 @@ export function GradientFill({ colors }) {
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             {colors.map((color, index) => (
-              <Stop key={index} offset={index / (colors.length - 1)} stopColor={palette[color]} />
+              <Stop
+                key={index}
+                offset={index / (colors.length - 1)}
+                stopColor={palette[color]}
+                stopOpacity={opacities?.[index] ?? 1}
+              />
             ))}
           </LinearGradient>
         </Defs>

@@ -23,7 +23,7 @@ export function SegmentedControl({ options, value, onChange, className = '' }) {
             aria-selected={isSelected}
             hitSlop={HIT_SLOP}
             onPress={() => onChange(option.value)}
-            className={`min-h-10 flex-1 items-center justify-center rounded-segment px-2 ${isSelected ? 'bg-primary' : ''}`}
+            className={`min-h-10 flex-1 items-center justify-center overflow-hidden rounded-segment px-2 ${isSelected ? 'bg-primary' : ''}`}
           >
             <AppText
               size="row"

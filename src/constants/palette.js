@@ -11,8 +11,6 @@ const fixedColors = {
   alertMiddle: '#14472A',
   alertBottom: '#20893A',
   alertTextSecondary: '#DDF0E3',
-  welcomeTop: '#E6E7D3',
-  welcomeMiddle: '#58A366',
   highlight: 'rgba(255, 255, 255, 0.14)',
   shade: 'rgba(4, 20, 11, 0.45)',
   scrim: 'rgba(8, 13, 24, 0.6)',

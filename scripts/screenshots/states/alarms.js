@@ -1,8 +1,24 @@
+const SCROLL_STEP = 350;
+const SCROLL_PAUSE_MS = 300;
+
 const getButton = (page, name) => page.getByRole('button', { name });
 
+/** Swipes the system's compact alerts away, because they cover the top of the list. */
+function hideSystemAlerts(page) {
+  return page.evaluate(`{
+    const { controls } = preview.adapters.alarmScheduler;
+    controls.getAlerts().forEach(({ trigger }) => controls.swipeAway(trigger.id));
+  }`);
+}
+
 async function scrollList(page, distance) {
+  await hideSystemAlerts(page);
   await page.getByRole('heading', { name: 'Upcoming' }).hover();
-  await page.mouse.wheel(0, distance);
+  // The list grows as it renders more rows.
+  for (let offset = 0; offset < distance; offset += SCROLL_STEP) {
+    await page.mouse.wheel(0, SCROLL_STEP);
+    await page.waitForTimeout(SCROLL_PAUSE_MS);
+  }
 }
 
 /** Drags the row that starts with `title` to the left and leaves the pointer down. */
@@ -27,10 +43,10 @@ module.exports = [
   { name: 'alarms-loading', scenario: 'slowLoad' },
   { name: 'alarms-failed-load', scenario: 'failedLoad' },
   { name: 'alarms-permission-denied', scenario: 'permissionDenied' },
-  { name: 'alarms-alerting', scenario: 'alerting' },
-  { name: 'alarms-two-alerting', scenario: 'twoAlarms' },
+  { name: 'alarms-alerting', scenario: 'alerting', prepare: hideSystemAlerts },
+  { name: 'alarms-two-alerting', scenario: 'twoAlarms', prepare: hideSystemAlerts },
   { name: 'alarms-missed', scenario: 'missed' },
-  { name: 'alarms-long-text', scenario: 'longText' },
+  { name: 'alarms-long-text', scenario: 'longText', prepare: hideSystemAlerts },
   { name: 'alarms-system-limit', scenario: 'manyAlarms', platform: 'iosLegacy' },
   { name: 'alarms-damaged', scenario: 'damagedRecords' },
   {
@@ -39,11 +55,12 @@ module.exports = [
     prepare: page => getButton(page, /damaged/).click(),
   },
   { name: 'alarms-pinned-bar', scenario: 'alerting', prepare: page => scrollList(page, 700) },
-  { name: 'alarms-past', scenario: 'default', prepare: page => scrollList(page, 3000) },
+  { name: 'alarms-past', scenario: 'default', prepare: page => scrollList(page, 2100) },
   {
     name: 'alarms-snoozed',
     scenario: 'alerting',
     async prepare(page) {
+      await hideSystemAlerts(page);
       await getButton(page, 'Show full screen').click();
       await getButton(page, 'Snooze 5 min').click();
     },

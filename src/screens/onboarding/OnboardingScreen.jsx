@@ -15,10 +15,12 @@ import { useBottomClearance } from '../../context/useBottomClearance';
 import { selectCapabilities } from '../../store/device/selectors';
 import { onboardingCompleted } from '../../store/settings/actions';
 import { useRequest } from '../../store/useRequest';
+import { ClockDial } from './components/ClockDial';
 import { PhoneIllustration } from './components/PhoneIllustration';
 
-const HERO_COLORS = ['welcomeTop', 'welcomeMiddle', 'alertMiddle'];
-const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
+const BACKGROUND_COLORS = ['alertTop', 'alertMiddle', 'alertMiddle'];
+const DIAL_DIAMETER = 348;
+const MIN_HEIGHT_FOR_ILLUSTRATION = 780;
 
 function Point({ icon, text }) {
   return (
@@ -35,33 +37,30 @@ export function OnboardingScreen() {
   const { t } = useTranslation();
   const { showsFullScreen, ringsInSilentMode } = useSelector(selectCapabilities);
   const { sendRequest, isPending } = useRequest();
-  const { height } = useWindowDimensions();
+  const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomClearance();
   const complete = shouldRequestPermission =>
     sendRequest(onboardingCompleted({ shouldRequestPermission }));
 
   return (
-    <View className="flex-1 bg-alert-middle" style={{ paddingBottom }}>
-      <StatusBar barStyle="dark-content" />
-      <View className="bg-welcome-top" style={{ height: top }} />
-      <ScrollView tabIndex={0} bounces={false} contentContainerClassName="grow">
-        <View className="grow">
-          <GradientFill colors={HERO_COLORS} />
-          <View className="grow items-center justify-center py-4">
-            {height >= MIN_HEIGHT_FOR_ILLUSTRATION ? (
+    <View className="flex-1 bg-alert-middle" style={{ paddingTop: top, paddingBottom }}>
+      <StatusBar barStyle="light-content" />
+      <GradientFill colors={BACKGROUND_COLORS} />
+      <ScrollView tabIndex={0} contentContainerClassName="grow">
+        <View className="grow items-center justify-center py-3">
+          {isTall ? (
+            <ClockDial diameter={DIAL_DIAMETER}>
               <PhoneIllustration showsFullScreen={showsFullScreen} />
-            ) : (
-              <View className="rounded-card bg-alert-top p-3">
-                <BrandMark color="white" dotColor="accent" />
-              </View>
-            )}
-          </View>
+            </ClockDial>
+          ) : (
+            <BrandMark size={72} color="white" dotColor="accent" />
+          )}
         </View>
-        <View className="gap-3 px-6 pb-5">
+        <View className="gap-3 px-6 pb-4">
           <AppText
             role="heading"
-            size={height >= MIN_HEIGHT_FOR_ILLUSTRATION ? 'hero' : 'display'}
+            size={isTall ? 'hero' : 'display'}
             weight="bold"
             color="white"
             className="pb-1 tracking-display"

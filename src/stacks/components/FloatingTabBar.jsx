@@ -6,6 +6,7 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { GradientFill } from '../../components/GradientFill';
 import { Icon } from '../../components/Icon';
 import { PressableSurface } from '../../components/PressableSurface';
 import { LIMITED_FONT_SCALE, SHADOW, SPACING } from '../../constants/designTokens';
@@ -17,6 +18,10 @@ const TAB_BY_ROUTE = {
   [ROUTES.import]: { icon: faCalendarPlus, labelKey: 'common.tabs.import' },
   [ROUTES.settings]: { icon: faGear, labelKey: 'common.tabs.settings' },
 };
+
+// Content fades out behind the bar, so that no text collides with the system's home bar.
+const FADE_COLORS = ['backgroundBottom', 'backgroundBottom', 'backgroundBottom'];
+const FADE_OPACITIES = [0, 0.94, 1];
 
 function Tab({ route, isSelected, navigation }) {
   const { t } = useTranslation();
@@ -34,7 +39,7 @@ function Tab({ route, isSelected, navigation }) {
       accessibilityLabel={t(labelKey)}
       aria-selected={isSelected}
       onPress={selectTab}
-      className={`flex-1 items-center justify-center gap-0.5 rounded-full ${isSelected ? 'bg-primary-tint' : ''}`}
+      className={`flex-1 items-center justify-center gap-0.5 overflow-hidden rounded-full ${isSelected ? 'bg-primary-tint' : ''}`}
     >
       <Icon icon={icon} size={20} color={color} />
       <AppText
@@ -52,16 +57,17 @@ function Tab({ route, isSelected, navigation }) {
 
 export function FloatingTabBar({ state, navigation }) {
   const { t } = useTranslation();
-  const bottom = useBottomClearance();
+  const paddingBottom = useBottomClearance();
   const nestedRouteName = getFocusedRouteNameFromRoute(state.routes[state.index]);
   if (nestedRouteName && nestedRouteName !== ROUTES.settingsHome) {
     return null;
   }
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { paddingBottom }]}>
+      <GradientFill colors={FADE_COLORS} opacities={FADE_OPACITIES} />
       <View
         role="tablist"
-        className="h-17 flex-row rounded-full border border-card-outline bg-card p-1.5 pr-20"
+        className="mx-4 h-17 flex-row rounded-full border border-border bg-card p-1.5 pr-20"
         style={SHADOW.floating}
       >
         {state.routes.map((route, index) => (
@@ -76,7 +82,7 @@ export function FloatingTabBar({ state, navigation }) {
       <PressableSurface
         accessibilityLabel={t('alarms.add')}
         onPress={() => navigation.navigate(ROUTES.editor, {})}
-        className="absolute right-2.5 top-0 h-16 w-16 items-center justify-center rounded-full border-4 border-card bg-primary"
+        className="absolute right-6 top-3 h-16 w-16 items-center justify-center rounded-full border-4 border-card bg-primary"
         style={SHADOW.floating}
       >
         <Icon icon={faPlus} size={22} color="onPrimary" />
@@ -89,9 +95,10 @@ const styles = StyleSheet.create({
   // The top padding contains the raised button, because Android ignores touches outside a parent.
   container: {
     position: 'absolute',
-    left: SPACING[4],
-    right: SPACING[4],
-    paddingTop: SPACING[3],
+    right: 0,
+    bottom: 0,
+    left: 0,
+    paddingTop: SPACING[6],
     pointerEvents: 'box-none',
   },
 });

@@ -22,7 +22,7 @@ export function AlertDetails({ alarm }) {
     <ScrollView
       tabIndex={0}
       indicatorStyle="white"
-      contentContainerClassName="grow items-center justify-center px-6 pb-6"
+      contentContainerClassName="grow items-center justify-center px-8 pb-6"
     >
       {hasRoomForBell && <PulsingBell diameter={hasLongTitle ? SPACING[32] : SPACING[48]} />}
       <ClockTime timestamp={getFireTime(alarm)} size="clock" color="white" />

@@ -6,7 +6,7 @@ import { GradientFill } from '../../../components/GradientFill';
 import { SHADOW } from '../../../constants/designTokens';
 
 const SCREEN_COLORS = ['alertTop', 'alertMiddle', 'alertBottom'];
-const FRAME_STYLE = { width: 184, height: 284, ...SHADOW.floating };
+const FRAME_STYLE = { width: 152, height: 268, ...SHADOW.floating };
 
 function Caption({ color = 'white', ...textProps }) {
   return (
@@ -18,7 +18,7 @@ function FullScreenAlert() {
   const { t } = useTranslation();
   return (
     <View className="flex-1 items-center pt-4">
-      <BrandMark size={44} color="white" dotColor="accent" />
+      <BrandMark size={36} color="white" dotColor="accent" />
       <Caption size="hero" className="pt-1">
         {t('onboarding.illustration.time')}
       </Caption>
@@ -38,8 +38,8 @@ function NotificationAlert() {
   return (
     <View className="flex-1 items-center pt-6">
       <Caption size="hero">{t('onboarding.illustration.time')}</Caption>
-      <View className="mt-6 flex-row items-center gap-1.5 self-stretch rounded-segment bg-white p-2">
-        <BrandMark size={28} color="alertMiddle" />
+      <View className="mt-6 flex-row items-center gap-1 self-stretch rounded-segment bg-white px-1.5 py-2">
+        <BrandMark size={20} color="alertMiddle" />
         <View>
           <Caption size="caption" color="alertMiddle">
             {t('onboarding.illustration.title')}
@@ -56,10 +56,10 @@ function NotificationAlert() {
 /** A drawing of the alert that this phone is able to show. */
 export function PhoneIllustration({ showsFullScreen }) {
   return (
-    <View aria-hidden className="rounded-sheet bg-alert-top p-1.5" style={FRAME_STYLE}>
+    <View className="rounded-sheet border border-alert-bottom bg-alert-top p-1" style={FRAME_STYLE}>
       <View className="flex-1 overflow-hidden rounded-card bg-alert-middle">
         <GradientFill colors={SCREEN_COLORS} />
-        <View className="flex-1 px-3 pb-5 pt-2">
+        <View className="flex-1 px-2.5 pb-4 pt-2">
           <View className="h-2.5 w-11 self-center rounded-full bg-highlight" />
           {showsFullScreen ? <FullScreenAlert /> : <NotificationAlert />}
         </View>

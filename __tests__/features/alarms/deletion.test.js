@@ -1,0 +1,36 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildAlarmIn, getButton, queryButton } from '../../support/alertSteps';
+import { pressButton } from '../../support/editorSteps';
+import { actOnDevice, renderApp } from '../../support/renderApp';
+
+let adapters;
+
+beforeEach(async () => {
+  ({ adapters } = await renderApp({ alarms: [buildAlarmIn(60)] }));
+  await actOnDevice(() => fireEvent(getButton(/^Review/), 'swipeableWillOpen'));
+});
+
+test('a confirmed swipe deletes the alarm and its trigger', async () => {
+  await pressButton('Delete');
+
+  expect(queryButton(/^Review/)).toBeNull();
+  expect(adapters.alarmScheduler.controls.getPendingTriggers()).toEqual([]);
+  expect(screen.getByText('Alarm deleted')).toBeOnTheScreen();
+});
+
+test('Cancel keeps the alarm', async () => {
+  await pressButton('Cancel');
+
+  expect(getButton(/^Review/)).toBeOnTheScreen();
+  expect(adapters.alarmScheduler.controls.getPendingTriggers()).toHaveLength(1);
+});
+
+test('a failed delete says so and keeps the row', async () => {
+  jest.spyOn(adapters.keyValueStorage, 'removeItem').mockRejectedValue(new Error('I/O error'));
+  adapters.keyValueStorage.controls.setFailure('write');
+
+  await pressButton('Delete');
+
+  expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
+  expect(getButton(/^Review/)).toBeOnTheScreen();
+});

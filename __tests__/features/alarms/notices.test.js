@@ -1,0 +1,123 @@
+import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '../../../src/constants/time';
+import { getRecordKey } from '../../../src/domain/storageSchema';
+import {
+  advanceTimers,
+  buildAlarmIn,
+  getButton,
+  isSounding,
+  queryButton,
+  renderRingingAlarms,
+} from '../../support/alertSteps';
+import { pressButton } from '../../support/editorSteps';
+import { renderApp } from '../../support/renderApp';
+
+const PERMISSION_BANNER = "Alarms can't ring — allow alarms";
+
+function renderWithDevice(setUpDevice, alarms = [buildAlarmIn(60)]) {
+  return renderApp({ alarms, setUpDevice });
+}
+
+const renderWithRecord = text =>
+  renderWithDevice(({ keyValueStorage }) =>
+    keyValueStorage.controls.addEntries([[getRecordKey('alarm', 'other'), text]]),
+  );
+
+describe('without alarm permission', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderWithDevice(({ alarmScheduler }) =>
+      alarmScheduler.controls.setPermission('denied'),
+    );
+  });
+
+  test('the banner opens the system settings', async () => {
+    const openSettings = jest.spyOn(app.adapters.alarmScheduler, 'openPermissionSettings');
+
+    await pressButton(PERMISSION_BANNER);
+
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('the banner goes on return with the permission', async () => {
+    app.adapters.alarmScheduler.controls.setPermission('granted');
+
+    await app.moveToForeground();
+
+    expect(queryButton(PERMISSION_BANNER)).toBeNull();
+  });
+
+  test('an overdue row says that it did not ring', async () => {
+    await app.advanceClock(61 * MINUTE_MS);
+
+    expect(getButton(/^Review, .*Didn't ring/)).toBeOnTheScreen();
+  });
+});
+
+test('a slow load replaces the splash with the loading state', async () => {
+  const { adapters } = await renderWithDevice(({ keyValueStorage, splashScreen }) => {
+    jest.spyOn(keyValueStorage, 'getAllEntries').mockReturnValue(new Promise(() => {}));
+    jest.spyOn(splashScreen, 'hide');
+  });
+
+  await advanceTimers(1000);
+
+  expect(adapters.splashScreen.hide).toHaveBeenCalled();
+  expect(screen.getByRole('progressbar', { name: 'Loading your alarms' })).toBeOnTheScreen();
+});
+
+test('Retry after a failed load shows the alarms', async () => {
+  const { adapters } = await renderWithDevice(({ keyValueStorage }) =>
+    keyValueStorage.controls.setFailure('read'),
+  );
+  expect(screen.getByText("Couldn't load your alarms")).toBeOnTheScreen();
+  adapters.keyValueStorage.controls.setFailure(null);
+
+  await pressButton('Retry');
+
+  expect(getButton(/^Review/)).toBeOnTheScreen();
+});
+
+test('a ringing alarm can be stopped after a failed load', async () => {
+  const app = await renderRingingAlarms();
+  app.adapters.keyValueStorage.controls.setFailure('read');
+  await app.restart();
+
+  await pressButton('Stop Review');
+
+  expect(isSounding(app)).toBe(false);
+});
+
+test('a damaged record is discarded after a confirmation, and the others stay', async () => {
+  await renderWithRecord('{"schemaVersion":1,"ti');
+
+  await pressButton(/^1 saved item is damaged/);
+  await pressButton('Discard');
+
+  expect(queryButton(/damaged/)).toBeNull();
+  expect(getButton(/^Review/)).toBeOnTheScreen();
+});
+
+test('a record of a newer version asks for an update', async () => {
+  await renderWithRecord('{"schemaVersion":99,"id":"other"}');
+
+  expect(screen.getByText('1 item needs a newer version')).toBeOnTheScreen();
+});
+
+test("alarms beyond the system's limit are counted in a notice", async () => {
+  await renderWithDevice(
+    ({ alarmScheduler }) => alarmScheduler.controls.setSystemLimit(1),
+    [10, 20, 30].map(minutes => buildAlarmIn(minutes)),
+  );
+
+  expect(screen.getByText('2 later alarms are waiting their turn')).toBeOnTheScreen();
+});
+
+test('a failed registration shows a notice', async () => {
+  await renderWithDevice(({ alarmScheduler }) => {
+    jest.spyOn(alarmScheduler, 'registerTrigger').mockRejectedValue(new Error('Service failed'));
+  });
+
+  expect(screen.getByText('Some alarms may not ring')).toBeOnTheScreen();
+});

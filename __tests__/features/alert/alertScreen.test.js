@@ -1,0 +1,142 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Animated } from 'react-native';
+import { MINUTE_MS } from '../../../src/constants/time';
+import { toIsoString } from '../../../src/utils/zonedTime';
+import {
+  advanceTimers,
+  getButton,
+  holdStop,
+  isSounding,
+  LINK,
+  openFullScreenAlert,
+  queryButton,
+  renderRingingAlarms,
+} from '../../support/alertSteps';
+import { pressButton } from '../../support/editorSteps';
+import { START_TIME } from '../../support/renderApp';
+
+const TWO_ALARMS = [{ title: 'First' }, { title: 'Second' }];
+
+async function renderAlert(fieldsList) {
+  const app = await renderRingingAlarms(fieldsList);
+  await openFullScreenAlert();
+  return app;
+}
+
+const buildEventFields = sourceStartAt => ({
+  source: 'calendar',
+  sourceId: 'event',
+  sourceCalendarId: 'work',
+  sourceAlertOffsetMin: -15,
+  sourceStartAt,
+});
+
+test("it shows the notes and the link's host", async () => {
+  await renderAlert([{ link: LINK, notes: 'Bring the figures' }]);
+
+  expect(screen.getByText('Bring the figures')).toBeOnTheScreen();
+  expect(getButton('Open example.org')).toHaveTextContent(/example\.org/);
+});
+
+test('an alarm without a link has no Open', async () => {
+  await renderAlert([{}]);
+
+  expect(queryButton(/^Open/)).toBeNull();
+});
+
+test('a hold of one second stops the alarm and closes the alert', async () => {
+  const app = await renderAlert();
+
+  await holdStop(1000);
+
+  expect(isSounding(app)).toBe(false);
+  expect(queryButton('Snooze 5 min')).toBeNull();
+});
+
+test('a shorter hold shows a hint and stops nothing', async () => {
+  const app = await renderAlert();
+
+  await holdStop(900);
+  await advanceTimers(2000);
+
+  expect(screen.getByText('Keep holding to stop')).toBeOnTheScreen();
+  expect(isSounding(app)).toBe(true);
+});
+
+test('a touch in the first half second is ignored', async () => {
+  const app = await renderRingingAlarms();
+  await pressButton('Show full screen');
+  await advanceTimers(400);
+
+  await pressButton('Snooze 5 min');
+
+  expect(isSounding(app)).toBe(true);
+});
+
+test('leaving the in-app alert keeps the alarm ringing', async () => {
+  const app = await renderAlert();
+
+  await pressButton('Back to the app');
+
+  expect(queryButton('Snooze 5 min')).toBeNull();
+  expect(isSounding(app)).toBe(true);
+});
+
+test('an alarm ahead of its event says when the event starts', async () => {
+  await renderAlert([buildEventFields(toIsoString(START_TIME + 17 * MINUTE_MS))]);
+
+  expect(screen.getByText('Starts in 15 min')).toBeOnTheScreen();
+});
+
+test('an event that has begun says how long ago', async () => {
+  const app = await renderAlert([buildEventFields(toIsoString(START_TIME + 2 * MINUTE_MS))]);
+
+  await app.advanceClock(3 * MINUTE_MS);
+
+  expect(screen.getByText('Started 3 min ago')).toBeOnTheScreen();
+});
+
+test('an all-day event has no start label', async () => {
+  await renderAlert([buildEventFields('2027-01-11')]);
+
+  expect(screen.queryByText(/^Start/)).toBeNull();
+});
+
+describe('with two alarms', () => {
+  test('stopping the first shows the second', async () => {
+    await renderAlert(TWO_ALARMS);
+
+    await holdStop(1000);
+
+    expect(screen.getByRole('heading', { name: 'Second' })).toBeOnTheScreen();
+  });
+
+  test('the counter steps to the other alarm', async () => {
+    await renderAlert(TWO_ALARMS);
+
+    await pressButton(/^Alarm 1 of 2/);
+
+    expect(screen.getByRole('heading', { name: 'Second' })).toBeOnTheScreen();
+  });
+
+  test('a double tap answers only the first', async () => {
+    const app = await renderAlert(TWO_ALARMS);
+
+    await pressButton('Snooze 5 min');
+    await pressButton('Snooze 5 min');
+
+    expect(isSounding(app)).toBe(true);
+  });
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])('with reduced motion %s, the rings start %i loops', async (isReduced, expectedCount) => {
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(isReduced);
+  const loop = jest.spyOn(Animated, 'loop').mockClear();
+
+  await renderAlert();
+
+  expect(loop).toHaveBeenCalledTimes(expectedCount);
+});

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+import { describeLink } from '../../../src/domain/linkDescription';
+import { getButton, isSounding, renderRingingAlarms } from '../../support/alertSteps';
+import { pressButton } from '../../support/editorSteps';
+import { launchAlertApp, launchApp } from '../../support/renderApp';
+
+jest.mock('../../../src/domain/linkDescription');
+
+const restoreRendering = () =>
+  describeLink.mockImplementation(
+    jest.requireActual('../../../src/domain/linkDescription').describeLink,
+  );
+
+async function launchWithRenderError(launch) {
+  restoreRendering();
+  const { adapters, kill } = await renderRingingAlarms();
+  kill();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  describeLink.mockImplementation(() => {
+    throw new Error('Render failure');
+  });
+  return launch(adapters);
+}
+
+test.each([
+  ['the app', launchApp],
+  ['the lock-screen alert', launchAlertApp],
+])('after a render error in %s, Stop still ends the sound', async (_, launch) => {
+  const app = await launchWithRenderError(launch);
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+  await pressButton('Stop');
+
+  expect(isSounding(app)).toBe(false);
+});
+
+test('Try again renders the app', async () => {
+  await launchWithRenderError(launchApp);
+  restoreRendering();
+
+  await pressButton('Try again');
+
+  expect(getButton('Stop Review')).toBeOnTheScreen();
+});

@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { advanceTimers, holdStop, isSounding, renderRingingAlarms } from '../../support/alertSteps';
+import { launchAlertApp } from '../../support/renderApp';
+
+async function launchLockScreenAlert(setUpDevice) {
+  const { adapters, kill } = await renderRingingAlarms();
+  kill();
+  jest.spyOn(adapters.lockScreen, 'closeAlert');
+  setUpDevice?.(adapters);
+  const app = await launchAlertApp(adapters);
+  await advanceTimers(500);
+  return app;
+}
+
+test('the activity stays open until Stop', async () => {
+  const { adapters } = await launchLockScreenAlert();
+  expect(adapters.lockScreen.closeAlert).not.toHaveBeenCalled();
+
+  await holdStop(1000);
+
+  expect(adapters.lockScreen.closeAlert).toHaveBeenCalled();
+});
+
+test('Back is consumed', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await launchLockScreenAlert();
+
+  const [, handleBack] = addListener.mock.lastCall;
+
+  expect(handleBack()).toBe(true);
+});
+
+test('it offers no way into the rest of the app', async () => {
+  await launchLockScreenAlert();
+
+  expect(screen.getAllByRole('button').map(button => button.props.accessibilityLabel)).toEqual([
+    'Open example.org',
+    'Stop',
+    'Snooze 5 min',
+  ]);
+});
+
+test('Stop works while storage has not answered', async () => {
+  const app = await launchLockScreenAlert(({ keyValueStorage }) => {
+    jest.spyOn(keyValueStorage, 'getAllEntries').mockReturnValue(new Promise(() => {}));
+  });
+
+  await holdStop(1000);
+
+  expect(isSounding(app)).toBe(false);
+});

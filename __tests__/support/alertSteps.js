@@ -1,0 +1,70 @@
+// Steps for a ringing alarm, in the list and on the full-screen alert.
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildAlarm } from '../../dev/sampleData/buildAlarm';
+import { MINUTE_MS } from '../../src/constants/time';
+import { pressButton } from './editorSteps';
+import { actOnDevice, renderApp, START_TIME } from './renderApp';
+
+export const LINK = 'https://example.org/call';
+
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+export function queryButton(name) {
+  return screen.queryByRole('button', { name });
+}
+
+export function getHeadingTitles() {
+  return screen.getAllByRole('heading').map(heading => heading.props.children);
+}
+
+/** Returns an alarm that fires `minuteCount` minutes after START_TIME. */
+export function buildAlarmIn(minuteCount, fields) {
+  return buildAlarm({ title: 'Review', fireAt: START_TIME + minuteCount * MINUTE_MS, ...fields });
+}
+
+/** Renders the app with one alarm for each item of `fieldsList` and lets all of them ring. */
+export async function renderRingingAlarms(fieldsList = [{ link: LINK }]) {
+  const app = await renderApp({ alarms: fieldsList.map(fields => buildAlarmIn(2, fields)) });
+  await app.advanceClock(2 * MINUTE_MS);
+  return app;
+}
+
+export function getSystemAlerts({ adapters }) {
+  return adapters.alarmScheduler.controls.getAlerts();
+}
+
+export function isSounding(app) {
+  return getSystemAlerts(app).some(alert => alert.isSounding);
+}
+
+export function advanceTimers(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Opens the in-app alert from the first alerting card and waits until it accepts touches. */
+export async function openFullScreenAlert() {
+  const [button] = screen.getAllByRole('button', { name: 'Show full screen' });
+  await actOnDevice(() => fireEvent.press(button));
+  await advanceTimers(500);
+}
+
+export async function holdStop(durationMs) {
+  const button = getButton('Stop');
+  fireEvent(button, 'pressIn');
+  await advanceTimers(durationMs);
+  fireEvent(button, 'pressOut');
+}
+
+/** Performs an action that the element offers to a screen reader. */
+export function performAccessibilityAction(element, actionName) {
+  expect(element.props.accessibilityActions.map(action => action.name)).toContain(actionName);
+  return actOnDevice(() =>
+    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
+}
+
+export function openTab(name) {
+  return pressButton(name, 'tab');
+}

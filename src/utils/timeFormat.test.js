@@ -1,0 +1,38 @@
+import { createTimeFormat } from './timeFormat';
+
+const LOCALE = { timeZone: 'America/New_York', uses24HourClock: false, languageTag: 'en-US' };
+
+test.each([
+  ['2027-01-10T05:05:00Z', false, '12:05 AM'],
+  ['2027-01-10T17:00:00Z', false, '12:00 PM'],
+  ['2027-01-10T05:05:00Z', true, '00:05'],
+  ['2027-07-10T18:30:00Z', true, '14:30'],
+])('%s with uses24HourClock=%s is "%s" in New York', (time, uses24HourClock, expected) => {
+  const { formatClockTime } = createTimeFormat({ ...LOCALE, uses24HourClock });
+
+  expect(formatClockTime(Date.parse(time))).toBe(expected);
+});
+
+test.each([
+  ['2028-02-28', 'Today'],
+  ['2028-02-29', 'Tomorrow'],
+  ['2028-02-27', 'Yesterday'],
+  ['2028-03-01', 'Wed, March 1'],
+  ['2029-03-01', 'Thu, March 1, 2029'],
+])('on 28 February 2028, %s is "%s"', (dateKey, expected) => {
+  expect(createTimeFormat(LOCALE).formatRelativeDay(dateKey, '2028-02-28')).toBe(expected);
+});
+
+test("dates follow the locale's order", () => {
+  const { formatDateKey } = createTimeFormat({ ...LOCALE, languageTag: 'en-GB' });
+
+  expect(formatDateKey('2027-01-13', 'shortDay')).toBe('13 Jan');
+});
+
+test("the day of a timestamp is the device zone's", () => {
+  const { formatDayAndTime } = createTimeFormat({ ...LOCALE, timeZone: 'Pacific/Kiritimati' });
+
+  expect(formatDayAndTime(Date.parse('2027-01-10T11:00:00Z'), '2027-01-10')).toBe(
+    'Tomorrow, 1:00 AM',
+  );
+});
