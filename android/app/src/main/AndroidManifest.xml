@@ -30,6 +30,7 @@
     <application
         android:name=".MainApplication"
         android:allowBackup="true"
+        android:appComponentFactory="app.onthedot.alarmsystem.AlarmComponentFactory"
         android:dataExtractionRules="@xml/data_extraction_rules"
         android:fullBackupContent="@xml/backup_rules"
         android:icon="@mipmap/ic_launcher"
@@ -38,7 +39,7 @@
         android:supportsRtl="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
-        tools:replace="android:allowBackup,android:supportsRtl">
+        tools:replace="android:allowBackup,android:appComponentFactory,android:supportsRtl">
 
         <activity
             android:name=".MainActivity"
