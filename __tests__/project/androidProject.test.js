@@ -1,0 +1,144 @@
+// The manifests, resources and Gradle files must agree with each other and with the JavaScript.
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import appConfig from '../../app.json';
+import { darkPalette, lightPalette } from '../../src/constants/palette';
+import {
+  APP_DIRECTORY,
+  APP_MANIFEST,
+  findClassPath,
+  KOTLIN_PATHS,
+  listFiles,
+  MODULE_DIRECTORY,
+  readElements,
+  readKotlin,
+  readText,
+} from '../support/androidSource';
+import { findCaptures } from '../support/swiftSource';
+
+const MODULE_MANIFEST = `${MODULE_DIRECTORY}/AndroidManifest.xml`;
+const RESOURCE_DIRECTORY = `${APP_DIRECTORY}/res`;
+
+function findActivity(name) {
+  return readElements(APP_MANIFEST, 'activity').find(element => element['android:name'] === name);
+}
+
+describe('components', () => {
+  test.each([
+    [APP_MANIFEST, 'android/app/build.gradle'],
+    [MODULE_MANIFEST, 'modules/alarm-system/android/build.gradle'],
+  ])('each class in %s exists', (manifestPath, gradlePath) => {
+    const [namespace] = findCaptures(readText(gradlePath), /namespace "([\w.]+)"/g);
+    const classNames = findCaptures(readText(manifestPath), /android:name="(\.\w+)"/g);
+
+    expect(classNames).not.toEqual([]);
+    expect(classNames.filter(className => !findClassPath(namespace + className))).toEqual([]);
+  });
+
+  test('the component factory exists and replaces the one of AndroidX', () => {
+    const [application] = readElements(APP_MANIFEST, 'application');
+
+    expect(findClassPath(application['android:appComponentFactory'])).toBeDefined();
+    expect(application['tools:replace']).toContain('android:appComponentFactory');
+  });
+
+  test('each Kotlin file declares the package of its directory', () => {
+    const mismatchedPaths = KOTLIN_PATHS.filter(filePath => {
+      const [packageName] = findCaptures(readText(filePath), /^package (\S+)/gm);
+      return !path.dirname(filePath).endsWith(path.join('java', ...packageName.split('.')));
+    });
+
+    expect(mismatchedPaths).toEqual([]);
+  });
+
+  test('only the alert activity shows over the lock screen, in a task of its own', () => {
+    const activities = readElements(APP_MANIFEST, 'activity');
+
+    expect(activities.filter(element => element['android:showWhenLocked'])).toEqual([
+      expect.objectContaining({
+        'android:name': '.AlarmActivity',
+        'android:turnScreenOn': 'true',
+        'android:exported': 'false',
+        'android:excludeFromRecents': 'true',
+        'android:launchMode': 'singleInstance',
+      }),
+    ]);
+  });
+
+  test('another app cannot send a notification press', () => {
+    expect(findActivity('app.notifee.core.NotificationReceiverActivity')).toMatchObject({
+      'android:exported': 'false',
+    });
+  });
+
+  test('the sound service has the type of its permission', () => {
+    expect(readElements(MODULE_MANIFEST, 'service')).toMatchObject([
+      { 'android:foregroundServiceType': 'systemExempted' },
+    ]);
+  });
+
+  test.each(['BOOT_COMPLETED', 'MY_PACKAGE_REPLACED'])('%s reschedules the alarms', action => {
+    expect(readElements(MODULE_MANIFEST, 'action')).toContainEqual({
+      'android:name': `android.intent.action.${action}`,
+    });
+  });
+});
+
+describe('resources', () => {
+  const xmlPaths = listFiles(RESOURCE_DIRECTORY, '.xml');
+
+  test('each referenced resource is defined', () => {
+    const fileResources = listFiles(RESOURCE_DIRECTORY, '').map(filePath => {
+      const { dir, name } = path.parse(filePath);
+      return `${path.basename(dir).split('-')[0]}/${name}`;
+    });
+    const valueResources = ['color', 'string', 'style'].flatMap(type =>
+      xmlPaths
+        .flatMap(filePath => readElements(filePath, type))
+        .map(({ name }) => `${type}/${name}`),
+    );
+    // Names that start with abc_ belong to AppCompat.
+    const references = [APP_MANIFEST, ...xmlPaths].flatMap(filePath =>
+      findCaptures(readText(filePath), /[">]@(\w+\/(?!abc_)\w+)/g),
+    );
+
+    const definitions = [...fileResources, ...valueResources];
+    expect(references.filter(reference => !definitions.includes(reference))).toEqual([]);
+  });
+
+  test.each([
+    ['values', 'primary', lightPalette.primary],
+    ['values', 'background_top', lightPalette.backgroundTop],
+    ['values', 'alert_top', lightPalette.alertTop],
+    ['values-night', 'primary', darkPalette.primary],
+    ['values-night', 'background_top', darkPalette.backgroundTop],
+  ])('%s/%s is the color of the palette', (directoryName, colorName, expectedColor) => {
+    expect(readText(`${RESOURCE_DIRECTORY}/${directoryName}/colors.xml`)).toContain(
+      `<color name="${colorName}">${expectedColor}</color>`,
+    );
+  });
+
+  test('the launcher shows the display name', () => {
+    expect(readText(`${RESOURCE_DIRECTORY}/values/strings.xml`)).toContain(
+      `"app_name">${appConfig.displayName}<`,
+    );
+  });
+});
+
+describe('build', () => {
+  test('each project path in the Gradle files exists', () => {
+    const gradleSource = ['settings.gradle', 'build.gradle', 'app/build.gradle']
+      .map(fileName => readText(`android/${fileName}`))
+      .join('\n');
+    const projectPaths = findCaptures(gradleSource, /(?:\.\.\/|\(projectRoot, ")([^"]+)"/g);
+
+    expect(projectPaths).toEqual(
+      expect.arrayContaining(['index.js', 'assets/sounds', 'assets/fonts']),
+    );
+    expect(projectPaths.filter(projectPath => !existsSync(projectPath))).toEqual([]);
+  });
+
+  test('a debug build asks Metro for the entry file', () => {
+    expect(readKotlin('MainApplication')).toContain('jsMainModulePath = "index"');
+  });
+});
