@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -44,6 +45,7 @@ export function SoundLibraryScreen({ navigation }) {
           />
         </ScreenScrollView>
       )}
+      {sounds.length > 0 && <Divider />}
       <View className="gap-2 px-5 pt-3" style={{ paddingBottom }}>
         {errorCode ? (
           <SoundImportError errorCode={errorCode} />
