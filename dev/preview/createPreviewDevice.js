@@ -56,11 +56,5 @@ export async function createPreviewDevice() {
     await SCENARIOS[selection.scenarioName].setUp(adapters);
     persistence.write(SELECTION_KEY, selection);
   }
-
-  const { controls } = adapters.alarmScheduler;
-  const updateLifecycle = () => adapters.appLifecycle.controls.setActive(!controls.isLocked());
-  controls.subscribe(updateLifecycle);
-  await updateLifecycle();
-
-  return { ...selection, adapters, setLocked: controls.setLocked };
+  return { ...selection, adapters, setLocked: adapters.alarmScheduler.controls.setLocked };
 }

@@ -10,34 +10,40 @@ function runRootComponent(name, elementId) {
   return AppRegistry.runApplication(name, { rootTag: document.getElementById(elementId) });
 }
 
-/** Like the Android activity, the alert root opens over the lock screen and closes itself. */
-function presentLockScreenAlerts({ alarmReadiness, alarmScheduler, lockScreen }) {
+/**
+ * Like the Android activity, the alert root opens over the lock screen, makes the app active and
+ * closes itself.
+ */
+function simulateLockScreen({ alarmReadiness, alarmScheduler, appLifecycle, lockScreen }) {
   const { controls } = alarmScheduler;
   let alertRoot = null;
 
-  function closeAlert() {
-    alertRoot?.unmount();
-    alertRoot = null;
-  }
-
-  function updateAlert() {
-    const isRinging = controls.getAlerts().some(alert => alert.isSounding);
-    document.body.dataset.locked = controls.isLocked();
-    if (!controls.isLocked()) {
-      closeAlert();
-    } else if (isRinging && alarmReadiness.capabilities.showsFullScreen) {
+  function setAlertOpen(isOpen) {
+    if (isOpen) {
       alertRoot ??= runRootComponent('OnTheDotAlert', 'alert-root');
+    } else {
+      alertRoot?.unmount();
+      alertRoot = null;
     }
+    appLifecycle.controls.setActive(isOpen || !controls.isLocked());
   }
 
-  lockScreen.controls.subscribeToClose(closeAlert);
-  controls.subscribe(updateAlert);
-  updateAlert();
+  function updateLockScreen() {
+    const shouldOpen =
+      alarmReadiness.capabilities.showsFullScreen &&
+      controls.getAlerts().some(alert => alert.isSounding);
+    document.body.dataset.locked = controls.isLocked();
+    setAlertOpen(controls.isLocked() && (shouldOpen || alertRoot !== null));
+  }
+
+  lockScreen.controls.subscribeToClose(() => setAlertOpen(false));
+  controls.subscribe(updateLockScreen);
+  updateLockScreen();
 }
 
 export function mountPreview(device) {
   runRootComponent('OnTheDot', 'main-root');
   createRoot(document.getElementById('system-root')).render(<SystemInterface device={device} />);
-  presentLockScreenAlerts(device.adapters);
+  simulateLockScreen(device.adapters);
   playAlertSounds(device.adapters);
 }
