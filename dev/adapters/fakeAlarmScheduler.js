@@ -25,6 +25,7 @@ export function createFakeAlarmScheduler(options) {
 
   return {
     triggerLimit,
+    ringsUntilSilenced: platform === 'ios',
     controls,
     getPermission: async () => state.permission,
     async requestPermission() {

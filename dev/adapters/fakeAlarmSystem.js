@@ -63,7 +63,7 @@ export function createFakeAlarmSystem({ platform, persistence, clock, appLifecyc
   function handleTick() {
     const now = clock.getTime();
     for (const alert of Object.values(state.alertsById)) {
-      if (alert.isSounding && now >= alert.trigger.fireAt + ALERT_TIMEOUT_MS) {
+      if (!isAlarmKit && alert.isSounding && now >= alert.trigger.fireAt + ALERT_TIMEOUT_MS) {
         state.alertsById[alert.trigger.id] = { ...alert, isSounding: false, isVibrating: false };
         update();
       }

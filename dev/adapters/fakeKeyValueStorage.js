@@ -29,6 +29,7 @@ export function createFakeKeyValueStorage({ persistence }) {
       },
       /** `failure` is 'read', 'write' (a full disk) or null. */
       setFailure: failure => persistence.write('keyValueStorage.failure', failure),
+      getFailure,
     },
   };
 }

@@ -58,6 +58,7 @@ export function createAlarmKitScheduler() {
 
   return {
     triggerLimit: Infinity,
+    ringsUntilSilenced: true,
     getPermission: () => AlarmSystem.getAlarmPermission(),
     requestPermission: () => AlarmSystem.requestAlarmPermission(),
     openPermissionSettings: () => Linking.openSettings(),

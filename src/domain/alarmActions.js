@@ -11,7 +11,12 @@ export function getSnoozeTime(pressedAt) {
 
 /** True if `trigger` was registered for a snooze that `alarm` does not record yet. */
 export function isUnrecordedSnooze(trigger, alarm) {
-  return alarm !== undefined && !isFinished(alarm) && getFireTime(alarm) === trigger.previousFireAt;
+  return (
+    alarm !== undefined &&
+    !isFinished(alarm) &&
+    alarm.systemAlarmId !== trigger.id &&
+    getFireTime(alarm) === trigger.previousFireAt
+  );
 }
 
 function findRingingGroup(alarmsById, alarm, now) {

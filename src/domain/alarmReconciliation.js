@@ -41,7 +41,7 @@ function applyDelivery(alarmsById, trigger, { now, isPermitted }) {
 }
 
 function isExpired(alarm, cutoffTime) {
-  return alarm.fireAt < cutoffTime && (alarm.sourceStartAt ?? '') < cutoffTime;
+  return alarm.fireAt < cutoffTime && (alarm.sourceStartAt ?? '') < cutoffTime && isFinished(alarm);
 }
 
 /**
@@ -52,15 +52,15 @@ function isExpired(alarm, cutoffTime) {
 export function planReconciliation({ alarms, triggers, actions }, context) {
   const activeAlarms = alarms.filter(alarm => !isFinished(alarm));
   const alarmsById = new Map(activeAlarms.map(alarm => [alarm.id, alarm]));
-  const update = changedAlarms => changedAlarms.forEach(alarm => alarmsById.set(alarm.id, alarm));
+  const update = nextAlarms => nextAlarms.forEach(alarm => alarmsById.set(alarm.id, alarm));
   const appliedActions = [];
 
   triggers.forEach(trigger => update(recoverSnooze(alarmsById, trigger, context)));
   for (const action of actions) {
     update(recoverSnooze(alarmsById, action.trigger, context));
-    const changedAlarms = applyAction(alarmsById, action, context);
-    update(changedAlarms);
-    if (changedAlarms.length > 0) {
+    const affectedAlarms = applyAction(alarmsById, action, context);
+    update(affectedAlarms);
+    if (affectedAlarms.length > 0) {
       appliedActions.push({ ...action, alarm: alarmsById.get(action.trigger.alarmId) });
     }
   }
@@ -71,10 +71,13 @@ export function planReconciliation({ alarms, triggers, actions }, context) {
   update(unfinishedAlarms.map(alarm => applyClock(alarm, context)));
 
   const cutoffTime = toIsoString(context.now - RETENTION_MS);
+  const changedAlarms = [...alarmsById.values()].filter(
+    (alarm, index) => alarm !== activeAlarms[index],
+  );
   return {
-    upserts: [...alarmsById.values()].filter((alarm, index) => alarm !== activeAlarms[index]),
-    removedIds: alarms
-      .filter(alarm => isFinished(alarm) && isExpired(alarm, cutoffTime))
+    upserts: changedAlarms.filter(alarm => !isExpired(alarm, cutoffTime)),
+    removedIds: [...alarms, ...changedAlarms]
+      .filter(alarm => isExpired(alarm, cutoffTime))
       .map(alarm => alarm.id),
     appliedActions,
   };

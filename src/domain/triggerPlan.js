@@ -15,12 +15,21 @@ function findDistinctFutureAlarms(alarms, pendingIds, now) {
   return removeDuplicates(futureAlarms);
 }
 
-/** True if `trigger` belongs to an alarm that has fired, or is about to, and has no response. */
-function isInProgress(trigger, alarm, now) {
+/**
+ * True if `trigger` belongs to an alarm that has fired, or is about to, and has no stored response.
+ * The alert of a missed alarm stays as a notice, unless it would go on ringing.
+ */
+function isInProgress(trigger, alarm, { now, ringsUntilSilenced }) {
+  if (isUnrecordedSnooze(trigger, alarm)) {
+    return trigger.previousFireAt <= now;
+  }
   if (alarm?.systemAlarmId !== trigger.id || isFinished(alarm)) {
     return false;
   }
-  return trigger.isDelivered || (trigger.fireAt <= now && now < trigger.fireAt + ALERT_TIMEOUT_MS);
+  const isTimedOut = now >= trigger.fireAt + ALERT_TIMEOUT_MS;
+  return trigger.isDelivered
+    ? !(isTimedOut && ringsUntilSilenced)
+    : trigger.fireAt <= now && !isTimedOut;
 }
 
 /**
@@ -34,13 +43,13 @@ export function planTriggers({
   triggers,
   unreadableAlarmIds,
   triggerLimit,
+  ringsUntilSilenced,
   isRegistrationCurrent,
   now,
 }) {
   const isProtected = trigger =>
     unreadableAlarmIds.includes(trigger.alarmId) ||
-    isUnrecordedSnooze(trigger, alarmsById[trigger.alarmId]) ||
-    isInProgress(trigger, alarmsById[trigger.alarmId], now);
+    isInProgress(trigger, alarmsById[trigger.alarmId], { now, ringsUntilSilenced });
   const toRemoval = type => trigger => ({ type, alarmId: trigger.alarmId, triggerId: trigger.id });
 
   const pendingTriggers = triggers.filter(trigger => !trigger.isDelivered);

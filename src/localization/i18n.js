@@ -5,7 +5,6 @@ import alert from './en/alert.json';
 import common from './en/common.json';
 import editor from './en/editor.json';
 import importText from './en/import.json';
-import links from './en/links.json';
 import notification from './en/notification.json';
 import onboarding from './en/onboarding.json';
 import settings from './en/settings.json';
@@ -18,7 +17,6 @@ const translation = {
   common,
   editor,
   import: importText,
-  links,
   notification,
   onboarding,
   settings,

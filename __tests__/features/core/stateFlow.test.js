@@ -31,6 +31,13 @@ test('an alarm without a response is missed after 10 minutes', async () => {
   expect(app.select(selectAlertingAlarms)).toMatchObject([{ id: 'exam', state: 'missed' }]);
 });
 
+test('the sound of a missed alarm has ended', async () => {
+  const app = await startWithAlarm();
+  await app.advanceClock(HOUR_MS);
+  await app.advanceClock(10 * MINUTE_MS);
+  expect(app.system.getAlerts().filter(alert => alert.isSounding)).toEqual([]);
+});
+
 test('dismissing a missed alarm moves it to Past and removes its alert', async () => {
   const app = await startWithAlarm();
   await app.advanceClock(HOUR_MS + 11 * MINUTE_MS);

@@ -37,10 +37,12 @@ function* createPlan(alarmsById, triggers, triggerLimit) {
   // cold launch and a new grant each register every alarm again.
   const signatures = yield getContext('triggerSignatures');
   const resolveSound = yield select(selectSoundResolver);
+  const { ringsUntilSilenced = false } = yield getContext('alarmScheduler');
   const plan = planTriggers({
     alarmsById,
     triggers,
     triggerLimit,
+    ringsUntilSilenced,
     unreadableAlarmIds: yield select(selectUnreadableAlarmIds),
     now: yield call(callAdapter, 'clock', 'getTime'),
     isRegistrationCurrent: alarm =>

@@ -76,7 +76,7 @@ function* handleSystemEvent({ type, trigger, action }) {
   }
 }
 
-/** AlarmKit reports every registration as a change, so a burst of changes shares one reconcile. */
+/** AlarmKit reports rings and presses only as changes. A burst of changes shares one reconcile. */
 function* watchSystemChanges() {
   const changes = yield actionChannel(systemAlarmsChanged.type, buffers.sliding(1));
   while (true) {

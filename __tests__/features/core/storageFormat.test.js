@@ -1,0 +1,37 @@
+// The fixture is what a released version stored. It must keep opening, so never edit it.
+import storedValues from '../../fixtures/storage-format-1.json';
+import { selectAllAlarms } from '../../../src/store/alarms/selectors';
+import { selectSettings } from '../../../src/store/settings/selectors';
+import { selectUnreadableRecords } from '../../../src/store/storage/selectors';
+import { startApp } from '../../support/alarmRequests';
+
+function openFixture() {
+  const entries = Object.entries(storedValues).map(([key, value]) => [key, JSON.stringify(value)]);
+  return startApp({
+    setUpDevice: adapters => adapters.keyValueStorage.controls.addEntries(entries),
+  });
+}
+
+test('every record of format 1 is readable', async () => {
+  const app = await openFixture();
+  expect(app.select(selectUnreadableRecords)).toEqual([]);
+});
+
+test('alarms of format 1 open with all their fields', async () => {
+  const app = await openFixture();
+  const expectedAlarms = Object.entries(storedValues)
+    .filter(([key]) => key.startsWith('alarm:'))
+    .map(([, value]) => ({ ...value, schemaVersion: undefined }));
+  expect(app.select(selectAllAlarms)).toEqual(expectedAlarms);
+});
+
+test('scheduled alarms of format 1 are registered', async () => {
+  const app = await openFixture();
+  const titles = app.system.getPendingTriggers().map(trigger => trigger.title);
+  expect(titles).toEqual(['Call the clinic', 'Design review', 'Flight to Tōkyō ✈️']);
+});
+
+test('settings of format 1 apply', async () => {
+  const app = await openFixture();
+  expect(app.select(selectSettings).defaultSoundId).toBe('harp');
+});

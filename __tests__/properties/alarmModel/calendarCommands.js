@@ -1,0 +1,99 @@
+// Edits of the device's calendars, and syncs.
+import assert from 'node:assert/strict';
+import fc from 'fast-check';
+import { buildCalendarEvent } from '../../../dev/sampleData/buildCalendarEvent';
+import { calendarToggleRequested, syncRequested } from '../../../src/store/calendars/actions';
+import { toIsoString } from '../../../src/utils/zonedTime';
+import {
+  assertAlarmsMatchEvents,
+  assertSyncRespectedAlarms,
+  getDeviceSnapshot,
+} from './invariants';
+import { CALENDARS } from './simulation';
+import { getGridTime, linkArbitrary, titleArbitrary } from './userCommands';
+
+const eventIdArbitrary = fc.constantFrom('a', 'b', 'c', 'd');
+const calendarArbitrary = fc.constantFrom(...CALENDARS);
+
+function replaceEvent({ device }, id, events) {
+  const { getEvents, setEvents } = device.calendarSource.controls;
+  setEvents([...getEvents().filter(event => event.id !== id), ...events]);
+}
+
+function putEvent(simulation, { minutes, isAllDay, id, ...fields }) {
+  const startTime = getGridTime(simulation, minutes);
+  const start = isAllDay ? toIsoString(startTime).slice(0, 10) : startTime;
+  const calendarId = CALENDARS[id < 'c' ? 0 : 1].id;
+  replaceEvent(simulation, id, [buildCalendarEvent({ id, calendarId, start, ...fields })]);
+}
+
+function setCalendarAccess({ device }, { access }) {
+  const { setPermission, setReadMode, setCalendars } = device.calendarSource.controls;
+  setPermission(access === 'revoked' ? 'denied' : 'granted');
+  setReadMode(access === 'failing' ? 'fail' : 'succeed');
+  setCalendars(CALENDARS.map(calendar => ({ ...calendar, isVisible: access !== 'hidden' })));
+  device.calendarAccess = access;
+}
+
+async function syncNow(simulation) {
+  if (!simulation.model.isReconciled) {
+    await simulation.confirm(syncRequested());
+    return;
+  }
+  const alarmsBefore = simulation.getStoredAlarms();
+  const isConfirmed = await simulation.confirm(syncRequested());
+  const snapshot = getDeviceSnapshot(simulation);
+  assertSyncRespectedAlarms(alarmsBefore, snapshot.alarms);
+  if ((simulation.device.calendarAccess ?? 'normal') !== 'normal') {
+    assert.deepEqual(snapshot.alarms, alarmsBefore, 'A failed or hidden read changed alarms');
+  } else if (isConfirmed && !simulation.hasFaulted) {
+    assertAlarmsMatchEvents(
+      simulation,
+      CALENDARS.map(({ id }) => id),
+    );
+    simulation.armFault(null);
+    await simulation.confirm(syncRequested());
+    assert.deepEqual(getDeviceSnapshot(simulation), snapshot, 'A repeated sync had an effect');
+  }
+}
+
+function toggleCalendar(simulation, { calendar: { id, title, color }, enabled }) {
+  return simulation.confirm(calendarToggleRequested({ calendarId: id, title, color, enabled }));
+}
+
+const rarelyTrueArbitrary = fc.constantFrom(false, false, false, false, true);
+
+export const CALENDAR_COMMANDS = {
+  putEvent: {
+    weight: 6,
+    parameters: {
+      id: eventIdArbitrary,
+      minutes: fc.constantFrom(-10, 5, 10, 20, 60, 1440, 80000, 100000, 200000),
+      offsets: fc.subarray([0, -15, -1440], { minLength: 0 }),
+      title: titleArbitrary,
+      url: linkArbitrary,
+      isAllDay: rarelyTrueArbitrary,
+      isDeclined: rarelyTrueArbitrary,
+    },
+    runsWithoutProcess: true,
+    run: putEvent,
+  },
+  deleteEvent: {
+    weight: 1,
+    parameters: { id: eventIdArbitrary },
+    runsWithoutProcess: true,
+    run: (simulation, { id }) => replaceEvent(simulation, id, []),
+  },
+  setCalendarAccess: {
+    weight: 1,
+    parameters: { access: fc.constantFrom('normal', 'normal', 'revoked', 'failing', 'hidden') },
+    runsWithoutProcess: true,
+    run: setCalendarAccess,
+  },
+  toggleCalendar: {
+    weight: 1,
+    parameters: { calendar: calendarArbitrary, enabled: fc.boolean() },
+    run: toggleCalendar,
+  },
+  syncNow: { weight: 6, parameters: {}, run: syncNow },
+};
