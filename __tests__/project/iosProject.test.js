@@ -152,6 +152,10 @@ test('the app delegate shows the launch storyboard as the splash', () => {
   expect(appDelegate).toContain(`initWithStoryboard("${infoPlist.UILaunchStoryboardName}"`);
 });
 
+test('the app delegate has a fallback for the dev menu configuration, which is nil in release', () => {
+  expect(appDelegate).toMatch(/RCTDevMenuConfiguration\.default\(\) \?\? /);
+});
+
 test('the installed notifee builds a one-time trigger with a time zone', () => {
   const source = readText('node_modules/@notifee/react-native/ios/NotifeeCore/NotifeeCoreUtil.m');
   expect(source).toContain('NSCalendarUnitTimeZone');
