@@ -80,6 +80,11 @@ test('the tint of the system alert is the green of the in-app alert', () => {
   expect(`#${hexBytes.join('').toUpperCase()}`).toBe(lightPalette.alertBottom);
 });
 
+test('the Swift stores its state where it is readable before the first unlock', () => {
+  expect(SWIFT_SOURCE).toContain('.noFileProtection');
+  expect(SWIFT_SOURCE).not.toMatch(/UserDefaults[.(]/);
+});
+
 test('AlarmKit is weak-linked', () => {
   const podspec = readText('modules/alarm-system/ios/AlarmSystem.podspec');
   expect(podspec).toContain("s.weak_frameworks = 'AlarmKit'");

@@ -52,7 +52,7 @@ export function createFakeIosAlarmSystem({ permission: initialPermission = 'gran
     const pressedAt = Date.now();
     removeAlarm(systemId);
     const nextTrigger = kind === 'snooze' ? scheduleSnooze(request, pressedAt) : null;
-    // UserDefaults returns its keys in no defined order.
+    // A Swift dictionary returns its values in no defined order.
     pendingActions.unshift({ actionId: randomUUID(), kind, pressedAt, request, nextTrigger });
     emitChange();
   }
