@@ -28,7 +28,7 @@ export default {
     fontWeight: {},
     letterSpacing: { display: '-0.5px', heading: '0.8px' },
     extend: {
-      maxWidth: { dialog: '360px', value: '40%' },
+      maxWidth: { dialog: '360px', link: '46%', value: '40%' },
     },
   },
 };

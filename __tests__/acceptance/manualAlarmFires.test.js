@@ -42,10 +42,10 @@ describe('acceptance check 2: manual alarm fires', () => {
     }
 
     expect(screen.getByRole('heading', { name: 'Board call' })).toBeOnTheScreen();
-    const buttons = screen.getAllByRole('button', { name: /^(Open example|Stop$|Snooze)/ });
+    const buttons = screen.getAllByRole('button', { name: /^(Open example|Hold to stop|Snooze)/ });
     expect(buttons.map(button => button.props.accessibilityLabel)).toEqual([
       'Open example.org',
-      'Stop',
+      'Hold to stop',
       'Snooze 5 min',
     ]);
   });

@@ -15,6 +15,11 @@ export function queryButton(name) {
   return screen.queryByRole('button', { name });
 }
 
+/** Row text is hidden from screen readers, which get the row's summary in its place. */
+export function queryAllRowTexts(text) {
+  return screen.queryAllByText(text, { includeHiddenElements: true });
+}
+
 export function getHeadingTitles() {
   return screen.getAllByRole('heading').map(heading => heading.props.children);
 }
@@ -51,7 +56,7 @@ export async function openFullScreenAlert() {
 }
 
 export async function holdStop(durationMs) {
-  const button = getButton('Stop');
+  const button = getButton('Hold to stop');
   fireEvent(button, 'pressIn');
   await advanceTimers(durationMs);
   fireEvent(button, 'pressOut');

@@ -15,6 +15,7 @@ const VARIANTS = {
   plainDanger: { background: '', color: 'dangerText' },
   // For the red alerting card and the green full-screen surfaces.
   whiteOnDanger: { background: 'bg-white', color: 'dangerDeep' },
+  onDangerTint: TONES.onDangerTint,
   deepOnDanger: TONES.onDanger,
   whiteOnDark: { background: 'bg-white', color: 'alertMiddle' },
   plainOnDark: { background: '', color: 'white' },

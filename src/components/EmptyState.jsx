@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsCompactLayout } from '../context/useIsCompactLayout';
 import { AppText } from './AppText';
 import { BrandMark } from './BrandMark';
 import { Card } from './Card';
@@ -8,11 +9,19 @@ import { TONES } from './tones';
 /** An empty, denied or failed state. Without `icon` it shows the brand mark. Children are Buttons. */
 export function EmptyState({ icon, tone = 'primary', title, message, className, children }) {
   const { background, color } = TONES[tone];
+  const isCompact = useIsCompactLayout();
+  const iconSize = isCompact ? 24 : 36;
   return (
     <Card className={className}>
-      <View className="items-center gap-2 px-2 pb-2 pt-4">
-        <View className={`mb-2 h-24 w-24 items-center justify-center rounded-full ${background}`}>
-          {icon ? <Icon icon={icon} size={36} color={color} /> : <BrandMark />}
+      <View className={`items-center gap-2 ${isCompact ? '' : 'px-2 pb-2 pt-4'}`}>
+        <View
+          className={`items-center justify-center rounded-full ${isCompact ? 'h-16 w-16' : 'mb-2 h-24 w-24'} ${background}`}
+        >
+          {icon ? (
+            <Icon icon={icon} size={iconSize} color={color} />
+          ) : (
+            <BrandMark size={iconSize * 1.5} />
+          )}
         </View>
         <AppText role="heading" size="title" weight="bold" className="text-center">
           {title}

@@ -1,10 +1,5 @@
-import { useState } from 'react';
 import { Pressable } from 'react-native';
-import { useIsMotionReduced } from '../context/ReducedMotionContext';
-
-// Inline styles, because NativeWind's motion-safe variant is inverted on the phone.
-const PRESSED_STYLE = { opacity: 0.85, transform: [{ scale: 0.97 }] };
-const PRESSED_STYLE_WITHOUT_MOTION = { opacity: 0.7 };
+import { usePressFeedback } from './usePressFeedback';
 
 /** The base of every control: it has a role, a required label and press feedback. */
 export function PressableSurface({
@@ -13,8 +8,7 @@ export function PressableSurface({
   style,
   ...pressableProps
 }) {
-  const [isPressed, setIsPressed] = useState(false);
-  const pressedStyle = useIsMotionReduced() ? PRESSED_STYLE_WITHOUT_MOTION : PRESSED_STYLE;
+  const { pressedStyle, pressHandlers } = usePressFeedback();
   if (!accessibilityLabel) {
     throw new Error(`PressableSurface with role "${role}" requires accessibilityLabel`);
   }
@@ -22,9 +16,8 @@ export function PressableSurface({
     <Pressable
       role={role}
       aria-label={accessibilityLabel}
-      style={isPressed ? { ...style, ...pressedStyle } : style}
-      onPressIn={() => setIsPressed(true)}
-      onPressOut={() => setIsPressed(false)}
+      style={{ ...style, ...pressedStyle }}
+      {...pressHandlers}
       {...pressableProps}
     />
   );

@@ -6,5 +6,6 @@ export const TONES = {
   danger: { background: 'bg-danger-tint', color: 'dangerText' },
   solid: { background: 'bg-primary', color: 'onPrimary' },
   onDanger: { background: 'bg-danger-deep', color: 'white' },
+  onDangerTint: { background: 'bg-danger-inset', color: 'dangerText' },
   onDark: { background: 'bg-highlight', color: 'white' },
 };

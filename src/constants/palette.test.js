@@ -6,7 +6,7 @@ const BACKGROUNDS_BY_TEXT_COLOR = {
   textMuted: ['backgroundBottom', 'card', 'cardSecondary'],
   primary: ['backgroundBottom', 'card', 'primaryTint', 'warningTint'],
   onPrimary: ['primary'],
-  dangerText: ['backgroundBottom', 'card', 'dangerTint'],
+  dangerText: ['backgroundBottom', 'card', 'dangerTint', 'dangerInset'],
   warningText: ['card', 'warningTint'],
   white: ['danger', 'dangerDeep', 'toast', 'alertMiddle'],
   onAccent: ['accent'],

@@ -37,7 +37,8 @@ export function formatTimeSpan(durationMs) {
   return formatUnits({ years: Math.floor(months / 12), months: months % 12 });
 }
 
-/** Formats the whole minutes of an elapsed time. Returns null during the first minute. */
+/** Formats an elapsed time in whole minutes, or whole days after the first. Null under a minute. */
 export function formatElapsedTime(durationMs) {
-  return durationMs < MINUTE_MS ? null : formatTimeSpan(durationMs - (durationMs % MINUTE_MS));
+  const unitMs = durationMs < DAY_MS ? MINUTE_MS : DAY_MS;
+  return durationMs < MINUTE_MS ? null : formatTimeSpan(durationMs - (durationMs % unitMs));
 }

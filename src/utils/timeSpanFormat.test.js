@@ -21,6 +21,7 @@ test.each([
 test.each([
   [59 * SECOND_MS, null],
   [119 * SECOND_MS, '1 min'],
+  [65 * HOUR_MS, '2 days'],
 ])('formatElapsedTime(%d) is %p', (durationMs, expected) => {
   expect(formatElapsedTime(durationMs)).toBe(expected);
 });

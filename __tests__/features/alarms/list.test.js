@@ -5,6 +5,7 @@ import {
   getButton,
   getHeadingTitles,
   LINK,
+  queryAllRowTexts,
   queryButton,
   renderRingingAlarms,
 } from '../../support/alertSteps';
@@ -43,7 +44,7 @@ test('a row shows the title, time, countdown, source, link and state', async () 
   await renderApp({ alarms: [buildAlarmIn(165, { link: 'https://zoom.us/j/81234567890' })] });
 
   for (const text of ['Review', '12:45', 'in 2 h 45 min', 'Manual', 'Zoom', 'Scheduled']) {
-    expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(queryAllRowTexts(text)).toHaveLength(1);
   }
 });
 
@@ -52,7 +53,7 @@ test('the countdowns follow the clock', async () => {
 
   await app.advanceClock(15 * MINUTE_MS);
 
-  expect(screen.getByText('in 45 min')).toBeOnTheScreen();
+  expect(queryAllRowTexts('in 45 min')).toHaveLength(1);
   expect(screen.getByText('Next alarm in 45 min')).toBeOnTheScreen();
 });
 
@@ -70,13 +71,13 @@ test.each([
 ])('an alarm in %s, %i minutes ahead, also shows "%s"', async (timeZone, minutes, expected) => {
   await renderApp({ alarms: [buildAlarmIn(minutes, { timeZone })] });
 
-  expect(screen.getByText(expected)).toBeOnTheScreen();
+  expect(queryAllRowTexts(expected)).toHaveLength(1);
 });
 
 test('another zone with the same local time adds no line', async () => {
   await renderApp({ alarms: [buildAlarmIn(60, { timeZone: 'Europe/Lisbon' })] });
 
-  expect(screen.queryByText(/Lisbon/)).toBeNull();
+  expect(queryAllRowTexts(/Lisbon/)).toEqual([]);
 });
 
 test('the list follows a new zone and clock setting on the next foreground', async () => {
@@ -136,5 +137,5 @@ test('200 alarms mount about a screenful of rows', async () => {
   const alarms = Array.from({ length: 200 }, (_, index) => buildAlarmIn(index + 5));
   await renderApp({ alarms });
 
-  expect(screen.getAllByText('Review').length).toBeLessThanOrEqual(10);
+  expect(screen.getAllByRole('button', { name: /^Review/ }).length).toBeLessThanOrEqual(10);
 });

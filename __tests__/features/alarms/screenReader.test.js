@@ -28,7 +28,7 @@ test('stop needs no hold', async () => {
   const app = await renderRingingAlarms();
   await openFullScreenAlert();
 
-  await performAccessibilityAction(getButton('Stop'), 'activate');
+  await performAccessibilityAction(getButton('Hold to stop'), 'activate');
 
   expect(isSounding(app)).toBe(false);
   expect(getButton(/^Review, .*Stopped/)).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Animated } from 'react-native';
+import { AccessibilityInfo, Animated, Dimensions } from 'react-native';
 import { MINUTE_MS } from '../../../src/constants/time';
 import { toIsoString } from '../../../src/utils/zonedTime';
 import {
@@ -134,6 +134,7 @@ test.each([
   [true, 0],
 ])('with reduced motion %s, the rings start %i loops', async (isReduced, expectedCount) => {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(isReduced);
+  Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
   const loop = jest.spyOn(Animated, 'loop').mockClear();
 
   await renderAlert();

@@ -36,7 +36,7 @@ test('it offers no way into the rest of the app', async () => {
 
   expect(screen.getAllByRole('button').map(button => button.props.accessibilityLabel)).toEqual([
     'Open example.org',
-    'Stop',
+    'Hold to stop',
     'Snooze 5 min',
   ]);
 });

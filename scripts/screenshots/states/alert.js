@@ -13,7 +13,7 @@ module.exports = [
     scenario: 'alerting',
     async prepare(page) {
       await page.getByRole('button', { name: 'Show full screen' }).click();
-      await page.getByRole('button', { name: 'Stop', exact: true }).last().click({ delay: 150 });
+      await page.getByRole('button', { name: 'Hold to stop' }).click({ delay: 150 });
     },
   },
 ];

@@ -10,11 +10,13 @@ function buildAlertingItems(alarms) {
     { type: 'alertingHeading', key: 'alertingHeading' },
     ...ringingAlarms.map(createAlarmItem('ringing')),
     ...missedAlarms.map(createAlarmItem('missed')),
+    // Nothing pushes a ringing alarm down, so the notices move here from the list's header.
+    { type: 'notices', key: 'notices' },
   ];
 }
 
 function buildUpcomingItems(alarms, timeZone) {
-  const items = [{ type: 'upcomingHeading', key: 'upcomingHeading' }];
+  const items = [{ type: 'upcomingHeading', key: 'upcomingHeading', count: alarms.length }];
   let previousDateKey = null;
   for (const alarm of alarms) {
     const dateKey = getDateKey(getFireTime(alarm), timeZone);

@@ -56,7 +56,6 @@ export function DismissButton({ alarm, ...buttonProps }) {
     <Button
       label={t('alarms.actions.dismiss')}
       accessibilityLabel={t('alarms.actions.dismissLabel', { title: alarm.title })}
-      variant="dangerTint"
       size="medium"
       onPress={() => sendRequest(alarmDismissRequested(alarm.id))}
       {...buttonProps}

@@ -15,17 +15,26 @@ const BADGE_BY_STATUS = {
   opened: { icon: faCheck },
 };
 
-export function AlarmBadges({ alarm, status }) {
+/** `tone` applies to all badges of a colored card. */
+export function AlarmBadges({ alarm, status, tone, linkTone = tone }) {
   const { t } = useTranslation();
   const { source, link } = alarm;
-  const tone = status === 'alerting' ? 'onDanger' : undefined;
+  const statusBadge = BADGE_BY_STATUS[status];
   return (
     <View className="flex-row flex-wrap gap-1.5 pt-2.5">
       {source && (
         <Badge icon={ICON_BY_SOURCE[source]} label={t(`common.sources.${source}`)} tone={tone} />
       )}
-      {link && <LinkChip url={link} tone={tone} />}
-      <Badge label={t(`alarms.states.${status}`)} tone={tone} {...BADGE_BY_STATUS[status]} />
+      {link && (
+        <View className="max-w-link">
+          <LinkChip url={link} tone={linkTone} />
+        </View>
+      )}
+      <Badge
+        label={t(`alarms.states.${status}`)}
+        icon={statusBadge?.icon}
+        tone={tone ?? statusBadge?.tone}
+      />
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import { useMemo, useRef, useState } from 'react';
 import { useScrollToTop } from '@react-navigation/native';
+import { useMemo, useRef, useState } from 'react';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { SPACING } from '../../../constants/designTokens';
@@ -45,10 +45,9 @@ export function AlarmList({ onCreate, onImport, onEdit, onDelete }) {
         ref={list}
         testID="alarm-list"
         data={items}
-        renderItem={({ item, index }) => (
+        renderItem={({ item }) => (
           <AlarmListItem
             item={item}
-            index={index}
             todayKey={todayKey}
             onCreate={onCreate}
             onEdit={onEdit}
@@ -56,9 +55,11 @@ export function AlarmList({ onCreate, onImport, onEdit, onDelete }) {
             onTogglePast={() => setIsPastExpanded(!isPastExpanded)}
           />
         )}
-        ListHeaderComponent={<AlarmListHeader todayKey={todayKey} />}
+        ListHeaderComponent={
+          <AlarmListHeader todayKey={todayKey} showsNotices={alerting.length === 0} />
+        }
         ListEmptyComponent={<ListPlaceholder onCreate={onCreate} onImport={onImport} />}
-        initialNumToRender={10}
+        initialNumToRender={11}
         maxToRenderPerBatch={6}
         windowSize={3}
         itemLayoutAnimation={LinearTransition}
@@ -67,7 +68,7 @@ export function AlarmList({ onCreate, onImport, onEdit, onDelete }) {
         onScroll={({ nativeEvent }) => setIsScrolledDown(nativeEvent.contentOffset.y > PIN_OFFSET)}
       />
       {firstRingingAlarm && isScrolledDown && (
-        <RingingBar alarm={firstRingingAlarm} className="absolute inset-x-3 top-2" />
+        <RingingBar alarm={firstRingingAlarm} className="absolute inset-x-3 top-0" />
       )}
     </>
   );

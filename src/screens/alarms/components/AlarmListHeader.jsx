@@ -7,7 +7,7 @@ import { AlarmNotices } from './AlarmNotices';
 import { NextAlarmCountdownLabel } from './CountdownLabels';
 import { RingingBar } from './RingingBar';
 
-export function AlarmListHeader({ todayKey }) {
+export function AlarmListHeader({ todayKey, showsNotices }) {
   const { t } = useTranslation();
   const listedAlarms = useSelector(selectAlertingAlarms);
   const unlistedAlerts = useSelector(selectRingingAlerts).filter(
@@ -22,7 +22,7 @@ export function AlarmListHeader({ todayKey }) {
       {unlistedAlerts.map(alarm => (
         <RingingBar key={alarm.id} alarm={alarm} className="mb-3" />
       ))}
-      <AlarmNotices />
+      {showsNotices && <AlarmNotices />}
     </>
   );
 }

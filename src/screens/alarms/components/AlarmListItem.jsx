@@ -1,24 +1,22 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { AlarmNotices } from './AlarmNotices';
 import { AlarmRow } from './AlarmRow';
-import { DayHeading, PastHeading } from './ListHeadings';
+import { DayHeading, PastHeading, UpcomingHeading } from './ListHeadings';
 
 /** Renders one item of `buildListItems`. */
-export function AlarmListItem({ item, index, onCreate, onTogglePast, ...rowProps }) {
+export function AlarmListItem({ item, onCreate, onTogglePast, ...rowProps }) {
   const { t } = useTranslation();
   switch (item.type) {
     case 'alertingHeading':
       return <SectionHeading title={t('alarms.sections.alerting')} color="dangerText" isFirst />;
+    case 'notices':
+      return <AlarmNotices />;
     case 'upcomingHeading':
-      return (
-        <View className={index > 0 ? 'pt-2.5' : ''}>
-          <SectionHeading title={t('alarms.sections.upcoming')} isFirst />
-        </View>
-      );
+      return <UpcomingHeading count={item.count} />;
     case 'dayHeading':
       return <DayHeading dateKey={item.dateKey} todayKey={rowProps.todayKey} />;
     case 'noUpcoming':

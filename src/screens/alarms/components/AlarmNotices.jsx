@@ -8,7 +8,8 @@ import {
   selectHasSchedulingFailure,
   selectUnregisteredCount,
 } from '../../../store/alarms/selectors';
-import { selectSkippedAlertCount } from '../../../store/calendars/selectors';
+import { calendarAccessRequested } from '../../../store/calendars/actions';
+import { selectIsSyncPaused, selectSkippedAlertCount } from '../../../store/calendars/selectors';
 import { alarmPermissionRequested } from '../../../store/device/actions';
 import { selectIsAlarmPermitted } from '../../../store/device/selectors';
 import { selectDamagedRecordCount, selectNewerRecordCount } from '../../../store/storage/selectors';
@@ -18,6 +19,7 @@ export function AlarmNotices() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const canRing = useSelector(selectIsAlarmPermitted);
+  const isSyncPaused = useSelector(selectIsSyncPaused);
   const skippedCount = useSelector(selectSkippedAlertCount);
   const hasSchedulingFailure = useSelector(selectHasSchedulingFailure);
   const unregisteredCount = useSelector(selectUnregisteredCount);
@@ -49,6 +51,14 @@ export function AlarmNotices() {
           title={t('alarms.notices.newer', { count: newerCount })}
           message={t('alarms.notices.newerMessage')}
           className="mb-3"
+        />
+      )}
+      {isSyncPaused && (
+        <Banner
+          title={t('sync.paused.title')}
+          message={t('sync.paused.message')}
+          className="mb-3"
+          onPress={() => dispatch(calendarAccessRequested())}
         />
       )}
       {skippedCount > 0 && (

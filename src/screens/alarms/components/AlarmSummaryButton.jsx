@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { PressableSurface } from '../../../components/PressableSurface';
+import { usePressFeedback } from '../../../components/usePressFeedback';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { getFireTime } from '../../../domain/alarmRecord';
 import { describeLink } from '../../../domain/linkDescription';
 
 /**
  * The part of a row that opens the Editor. A screen reader gets one summary, which omits the
- * countdown so that ticks are not announced, and Delete as an action in place of the swipe.
+ * countdown so that ticks are not announced, and Delete as an action in place of the swipe. The button lies
+ * over the text, because the label of a button that contains text must repeat all of it (WCAG 2.5.3).
  */
 export function AlarmSummaryButton({
   alarm,
@@ -15,10 +18,12 @@ export function AlarmSummaryButton({
   todayKey,
   onEdit,
   onDelete,
-  ...pressableProps
+  className,
+  children,
 }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useTimeFormat();
+  const { pressedStyle, pressHandlers } = usePressFeedback();
   const summaryParts = [
     alarm.title,
     formatDayAndTime(getFireTime(alarm), todayKey),
@@ -28,13 +33,19 @@ export function AlarmSummaryButton({
     alarm.link && describeLink(alarm.link).label,
   ];
   return (
-    <PressableSurface
-      accessibilityLabel={summaryParts.filter(Boolean).join(', ')}
-      accessibilityHint={t('alarms.actions.editHint')}
-      accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-      onAccessibilityAction={() => onDelete(alarm)}
-      onPress={() => onEdit(alarm)}
-      {...pressableProps}
-    />
+    <View>
+      <View aria-hidden className={className} style={pressedStyle}>
+        {children}
+      </View>
+      <PressableSurface
+        accessibilityLabel={summaryParts.filter(Boolean).join(', ')}
+        accessibilityHint={t('alarms.actions.editHint')}
+        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+        onAccessibilityAction={() => onDelete(alarm)}
+        onPress={() => onEdit(alarm)}
+        className="absolute inset-0 rounded-card"
+        {...pressHandlers}
+      />
+    </View>
   );
 }

@@ -8,7 +8,7 @@ import { getFireTime } from '../../../domain/alarmRecord';
 import { selectUpcomingAlarms } from '../../../store/alarms/selectors';
 import { formatElapsedTime, formatTimeSpan } from '../../../utils/timeSpanFormat';
 
-export function CountdownLabel({ fireTime, color = 'textSecondary' }) {
+export function CountdownLabel({ fireTime, ...textProps }) {
   const { t } = useTranslation();
   const label = useClockValue(now => {
     if (now < fireTime) {
@@ -18,7 +18,7 @@ export function CountdownLabel({ fireTime, color = 'textSecondary' }) {
     return span ? t('alarms.countdown.past', { span }) : t('alarms.countdown.justNow');
   });
   return (
-    <AppText size="label" color={color}>
+    <AppText size="label" {...textProps}>
       {label}
     </AppText>
   );

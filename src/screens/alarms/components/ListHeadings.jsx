@@ -17,6 +17,39 @@ export function DayHeading({ dateKey, todayKey }) {
   );
 }
 
+function CountedTitle({ title, count, role }) {
+  return (
+    <>
+      <AppText
+        role={role}
+        size="caption"
+        weight="bold"
+        color="textSecondary"
+        className="uppercase tracking-heading"
+      >
+        {title}
+      </AppText>
+      {count > 0 && (
+        <View className="rounded-full bg-border px-2 py-0.5">
+          <AppText size="caption" weight="bold" color="textSecondary">
+            {count}
+          </AppText>
+        </View>
+      )}
+      <Divider className="flex-1" />
+    </>
+  );
+}
+
+export function UpcomingHeading({ count }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2 px-1 pb-2.5 pt-2">
+      <CountedTitle role="heading" title={t('alarms.sections.upcoming')} count={count} />
+    </View>
+  );
+}
+
 export function PastHeading({ count, isExpanded, onToggle }) {
   const { t } = useTranslation();
   return (
@@ -26,20 +59,7 @@ export function PastHeading({ count, isExpanded, onToggle }) {
       onPress={onToggle}
       className="min-h-12 flex-row items-center gap-2 px-1"
     >
-      <AppText
-        size="caption"
-        weight="bold"
-        color="textSecondary"
-        className="uppercase tracking-heading"
-      >
-        {t('alarms.sections.past')}
-      </AppText>
-      <View className="rounded-full bg-border px-2 py-0.5">
-        <AppText size="caption" weight="bold" color="textSecondary">
-          {count}
-        </AppText>
-      </View>
-      <Divider className="flex-1" />
+      <CountedTitle title={t('alarms.sections.past')} count={count} />
       <Icon icon={isExpanded ? faChevronUp : faChevronDown} size={13} color="textSecondary" />
     </PressableSurface>
   );

@@ -7,24 +7,19 @@ import { AlarmBadges } from './AlarmBadges';
 import { AlarmSummaryButton } from './AlarmSummaryButton';
 import { CountdownLabel } from './CountdownLabels';
 
-/** An alarm whose time has passed. `children` are buttons below the summary. */
-export function PastCard({ alarm, todayKey, children, ...summaryProps }) {
+export function PastCard({ alarm, todayKey, ...summaryProps }) {
   const { formatDayAndTime } = useTimeFormat();
   const fireTime = getFireTime(alarm);
   return (
-    <Card hasRows>
+    <Card isFlush>
       <AlarmSummaryButton
         alarm={alarm}
         status={alarm.state}
         todayKey={todayKey}
-        className="-mx-4 px-4 py-3.5"
+        className="p-4"
         {...summaryProps}
       >
-        <AppText
-          weight={children ? 'bold' : 'medium'}
-          color={children ? 'text' : 'textSecondary'}
-          numberOfLines={2}
-        >
+        <AppText weight="medium" color="textSecondary" numberOfLines={2}>
           {alarm.title}
         </AppText>
         <View className="flex-row flex-wrap justify-between gap-x-2 pt-0.5">
@@ -33,9 +28,8 @@ export function PastCard({ alarm, todayKey, children, ...summaryProps }) {
           </AppText>
           <CountdownLabel fireTime={fireTime} color="textMuted" />
         </View>
-        <AlarmBadges alarm={alarm} status={alarm.state} />
+        <AlarmBadges alarm={alarm} status={alarm.state} linkTone="neutral" />
       </AlarmSummaryButton>
-      {children && <View className="flex-row flex-wrap gap-2.5 pb-3.5">{children}</View>}
     </Card>
   );
 }

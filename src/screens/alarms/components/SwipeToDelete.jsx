@@ -1,5 +1,5 @@
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -30,6 +30,8 @@ const renderDeleteBackdrop = () => <DeleteBackdrop />;
 
 export function SwipeToDelete({ onDelete, children }) {
   const swipeable = useRef(null);
+  // The release of a swipe must not also press a button of the row.
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function handleOpen() {
     swipeable.current.close();
@@ -42,12 +44,19 @@ export function SwipeToDelete({ onDelete, children }) {
       containerStyle={styles.container}
       overshootFriction={6}
       renderRightActions={renderDeleteBackdrop}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableWillClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={handleOpen}
     >
-      {children}
+      <View collapsable={false} style={isSwiping ? styles.untouchable : undefined}>
+        {children}
+      </View>
     </Swipeable>
   );
 }
 
-// The default clips the card's shadow.
-const styles = StyleSheet.create({ container: { overflow: 'visible' } });
+const styles = StyleSheet.create({
+  // The default clips the card's shadow.
+  container: { overflow: 'visible' },
+  untouchable: { pointerEvents: 'none' },
+});

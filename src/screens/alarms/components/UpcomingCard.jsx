@@ -33,18 +33,22 @@ export function UpcomingCard({ alarm, ...summaryProps }) {
   const fireTime = getFireTime(alarm);
 
   return (
-    <Card hasRows>
+    <Card isFlush>
       <AlarmSummaryButton
         alarm={alarm}
         status={status}
         ownZoneTime={ownZoneTime}
-        className="-mx-4 px-4 pb-3.5 pt-3"
+        className="px-4 pb-4 pt-3.5"
         {...summaryProps}
       >
         <View className={alarm.link && isOpenInCorner ? 'pr-20' : ''}>
           <View className="flex-row flex-wrap items-baseline gap-x-2">
             <ClockTime timestamp={fireTime} size="time" periodColor="textSecondary" />
-            <CountdownLabel fireTime={fireTime} />
+            <CountdownLabel
+              fireTime={fireTime}
+              weight="medium"
+              color={status === 'didNotRing' ? 'dangerText' : 'primary'}
+            />
           </View>
           <AppText weight="medium" numberOfLines={2}>
             {alarm.title}
@@ -64,7 +68,7 @@ export function UpcomingCard({ alarm, ...summaryProps }) {
         alarm={alarm}
         variant="secondary"
         size="small"
-        className={isOpenInCorner ? 'absolute right-4 top-5' : 'mb-3.5'}
+        className={isOpenInCorner ? 'absolute right-4 top-5' : 'mx-4 mb-4'}
       />
     </Card>
   );

@@ -24,7 +24,11 @@ export function AlertActions({ alarm }) {
 
   const requestAction = kind => dispatch(alarmActionRequested({ kind, alarm }));
   return (
-    <View className="gap-3 px-5 pt-2" style={isTouchable ? undefined : styles.untouchable}>
+    <View
+      collapsable={false}
+      className="gap-3 px-5 pt-2"
+      style={isTouchable ? undefined : styles.untouchable}
+    >
       {alarm.link && <OpenLinkButton url={alarm.link} onPress={() => requestAction('open')} />}
       <HoldToStopButton onStop={() => requestAction('stop')} />
       <Button

@@ -7,7 +7,8 @@ import { isDateKey } from '../../../utils/zonedTime';
 import { EventStartLabel } from './EventStartLabel';
 import { PulsingBell } from './PulsingBell';
 
-const MIN_HEIGHT_FOR_BELL = 700;
+const MIN_HEIGHT_FOR_BELL = 660;
+const MIN_HEIGHT_FOR_LARGE_BELL = 800;
 const MAX_SHORT_TITLE_LENGTH = 36;
 
 export function AlertDetails({ alarm }) {
@@ -15,6 +16,7 @@ export function AlertDetails({ alarm }) {
   const { title, notes, sourceStartAt } = alarm;
   const hasLongTitle = title.length > MAX_SHORT_TITLE_LENGTH;
   const hasRoomForBell = height / fontScale >= MIN_HEIGHT_FOR_BELL;
+  const isBellLarge = height / fontScale >= MIN_HEIGHT_FOR_LARGE_BELL && !hasLongTitle;
   // An all-day event has a plain date and no start time.
   const hasStartTime = Boolean(sourceStartAt) && !isDateKey(sourceStartAt);
 
@@ -24,7 +26,7 @@ export function AlertDetails({ alarm }) {
       indicatorStyle="white"
       contentContainerClassName="grow items-center justify-center px-8 pb-6"
     >
-      {hasRoomForBell && <PulsingBell diameter={hasLongTitle ? SPACING[32] : SPACING[48]} />}
+      {hasRoomForBell && <PulsingBell diameter={isBellLarge ? SPACING[48] : SPACING[28]} />}
       <ClockTime timestamp={getFireTime(alarm)} size="clock" color="white" />
       <View className="items-center gap-3">
         <AppText

@@ -36,11 +36,12 @@ export function HoldToStopButton({ onStop }) {
     setIsHintVisible(true);
   }
 
-  const color = isHintVisible ? 'accent' : 'white';
+  const label = isHintVisible ? t('alert.holdHint') : t('alert.holdToStop');
   return (
     <Pressable
       role="button"
-      aria-label={t('alert.stop')}
+      aria-label={label}
+      accessibilityHint={t('alert.screenReaderHint')}
       accessibilityActions={[{ name: 'activate', label: t('alert.stop') }]}
       onAccessibilityAction={onStop}
       // VoiceOver's double tap arrives here, not as the activate action.
@@ -53,7 +54,10 @@ export function HoldToStopButton({ onStop }) {
         <View className="flex-1 bg-danger" />
       </Animated.View>
       <View>
-        <Icon icon={isHintVisible ? faHandPointer : faStop} color={color} />
+        <Icon
+          icon={isHintVisible ? faHandPointer : faStop}
+          color={isHintVisible ? 'accent' : 'white'}
+        />
       </View>
       <AppText
         size="headline"
@@ -63,7 +67,7 @@ export function HoldToStopButton({ onStop }) {
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         className="shrink"
       >
-        {isHintVisible ? t('alert.holdHint') : t('alert.holdToStop')}
+        {label}
       </AppText>
     </Pressable>
   );
