@@ -1,5 +1,6 @@
 // The alarms, events and reminders of a typical week, as in the design drawings.
 import { toIsoString } from '../../src/utils/zonedTime';
+import { buildSound } from './buildSound';
 import { createScenarioTimes } from './scenarioTimes';
 import { seedAlarms } from './seedAlarms';
 import { seedStorage } from './seedStorage';
@@ -109,7 +110,6 @@ export function buildQuarterlyReviewFields({ getTimeInMinutes }, elapsedMinutes)
 export function seedTypicalWeek(adapters) {
   const { calendarSource, clock, reminderSource, soundFiles } = adapters;
   const times = createScenarioTimes(adapters);
-  const createdAt = toIsoString(clock.getTime());
   const reminders = [
     { id: 'clinic', title: 'Call the clinic', dueDate: times.getTimeInDays(1, 16, 30) },
     {
@@ -120,9 +120,9 @@ export function seedTypicalWeek(adapters) {
     },
   ];
   const sounds = [
-    { id: 'voice-note', name: 'Voice note', fileUri: 'voice-note.m4a', durationSec: 8 },
-    { id: 'guitar-intro', name: 'Guitar intro', fileUri: 'guitar-intro.mp3', durationSec: 21 },
-  ].map(sound => ({ ...sound, sizeBytes: 240000, kind: 'imported', createdAt }));
+    buildSound({ name: 'Voice note', durationSec: 8 }),
+    buildSound({ name: 'Guitar intro', durationSec: 21 }),
+  ];
 
   calendarSource.controls.setPermission('granted');
   calendarSource.controls.setCalendars(CALENDARS);
@@ -137,7 +137,7 @@ export function seedTypicalWeek(adapters) {
       title,
       color,
       enabled: true,
-      lastSyncAt: createdAt,
+      lastSyncAt: toIsoString(clock.getTime()),
     })),
   });
   seedAlarms(adapters, listAlarms(times, reminders[0]));
