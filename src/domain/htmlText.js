@@ -15,7 +15,7 @@ const ANCHOR_TAG = /<a\s[^<>]*>|<\/a>/gi;
 const HREF = /\shref\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]+))/i;
 
 export function isHtml(text) {
-  return KNOWN_TAG.test(text);
+  return text.includes('<') && KNOWN_TAG.test(text);
 }
 
 function replaceAnchorTag(tag) {

@@ -9,35 +9,39 @@ import { decodePercentEscapes, isWebScheme, removeWwwPrefix } from './linkParsin
 const PATH_WITHOUT_QUERY = /^\/[^?#]+/;
 const PASSCODE = /[?&#](?:p|pw|pwd|passcode|password|pin|wpk|tk)[=-][^&#]/i;
 
-const serviceByHostPattern = new Map(
-  CONFERENCE_SERVICES.flatMap(service => service.hosts.map(pattern => [pattern, service])),
+const entryByDomain = new Map(
+  CONFERENCE_SERVICES.flatMap(service =>
+    service.hosts.map(pattern => {
+      const domain = pattern.replace('*.', '');
+      return [domain, { service, domain, coversSubdomains: domain !== pattern }];
+    }),
+  ),
 );
 
-/** Returns the entry of a `hosts` list in the table that covers `host`, or null. */
-function findHostPattern(host) {
-  if (serviceByHostPattern.has(host)) {
-    return host;
+/** Returns the `{ service, domain }` of the table's entry that covers `host`, or undefined. */
+function findHostEntry(host) {
+  let entry = entryByDomain.get(host);
+  for (
+    let index = host.indexOf('.');
+    !entry && index !== -1;
+    index = host.indexOf('.', index + 1)
+  ) {
+    const parentEntry = entryByDomain.get(host.slice(index + 1));
+    entry = parentEntry?.coversSubdomains ? parentEntry : undefined;
   }
-  const dottedHost = `.${host}`;
-  for (let index = 0; index !== -1; index = dottedHost.indexOf('.', index + 1)) {
-    const pattern = `*${dottedHost.slice(index)}`;
-    if (serviceByHostPattern.has(pattern)) {
-      return pattern;
-    }
-  }
-  return null;
+  return entry;
 }
 
 function findWebMeeting(link) {
   const host = removeWwwPrefix(link.host);
-  const hostPattern = findHostPattern(host);
-  if (!hostPattern || NON_JOIN_SUBDOMAIN.test(host) || NON_JOIN_PATH.test(link.path)) {
+  const entry = findHostEntry(host);
+  if (!entry || NON_JOIN_SUBDOMAIN.test(host) || NON_JOIN_PATH.test(link.path)) {
     return null;
   }
-  const { name, joinPath, hasGlobalIds, hostPrefix = '' } = serviceByHostPattern.get(hostPattern);
+  const { name, joinPath, hasGlobalIds, hostPrefix = '' } = entry.service;
   const meetingPath = (joinPath ?? PATH_WITHOUT_QUERY).exec(link.path)?.[0];
   // Without a path, a customer's subdomain is a room and the service's own host is its home page.
-  const isRoomHost = !joinPath && hostPattern !== host && hostPattern !== `*.${host}`;
+  const isRoomHost = !joinPath && host !== entry.domain;
   if (!host.startsWith(hostPrefix) || !(meetingPath || isRoomHost)) {
     return null;
   }
@@ -51,7 +55,7 @@ function findAppMeeting({ url, scheme, host, path }) {
     return { name, id: url };
   }
   const meetingPath = joinPath.exec(path)?.[0];
-  const isServiceHost = !hosts || hosts.includes(findHostPattern(host));
+  const isServiceHost = !hosts || findHostEntry(host)?.service.hosts === hosts;
   return meetingPath && isServiceHost ? { name, id: scheme + meetingPath } : null;
 }
 

@@ -26,9 +26,9 @@ function findLinksInField(text, origin) {
 }
 
 // Copies that differ only in scheme, 'www.', a default port or a trailing slash open the same page.
-function getPageKey({ url, host, path }) {
-  const port = /^\w+:\/\/[^/?#]*(:(?!(?:80|443)\b)\d+)(?:$|[/?#])/.exec(url)?.[1] ?? '';
-  return removeWwwPrefix(host) + port + path.replace(/^([^?#]*)\/(?=$|[?#])/, '$1');
+function getPageKey({ host, port, path }) {
+  const pathWithoutSlash = path.endsWith('/') ? path.slice(0, -1) : path.replace('/?', '?');
+  return `${removeWwwPrefix(host)}:${port}${pathWithoutSlash}`;
 }
 
 function classifyLink(link) {

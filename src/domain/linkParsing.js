@@ -2,51 +2,58 @@
 import { URL } from 'whatwg-url-minimum';
 import { MEETING_APP_BY_SCHEME } from '../constants/conferenceHosts';
 
-export const MAX_LINK_LENGTH = 8192;
+const MAX_LINK_LENGTH = 8192;
+const MAX_AUTHORITY_LENGTH = 512;
 
-const LINK_PARTS = /^([a-z][a-z-]*):(?:\/\/([^/?#\\]*))?/i;
+const LINK_START = /^([a-z][a-z-]*):(?:\/\/([^/?#\\]*))?/i;
 // eslint-disable-next-line no-control-regex
-const SPACE_OR_CONTROL = /[\s\u0000-\u001f\u007f]/;
+const NO_SPACE_OR_CONTROL = /^[^\s\u0000-\u001f\u007f]+$/;
 const ASCII_DOMAIN = /^(?:[a-z\d-]{1,63}\.){1,8}[a-z]{2,63}$/i;
+// The parser's Punycode conversion takes quadratic time in the length of a label.
+const OVERLONG_LABEL = /(?:^|[.@])[^.@]{70}[^@]*$/;
 const VALID_HOSTNAME = /^(?:[\w-]+(?:\.[\w-]+)*|\[[\da-f:]+\])$/;
 
 export function isWebScheme(scheme) {
   return scheme === 'https' || scheme === 'http';
 }
 
-/** Returns the host that a browser connects to for `authority`, or null when there is none. */
-function parseHost(authority) {
+/** Returns the `{ host, port }` that a browser connects to, or null when `authority` is invalid. */
+function parseAuthority(authority) {
   // Such a domain is its own host, and the parser costs more than the rest of link detection.
   if (ASCII_DOMAIN.test(authority)) {
-    return authority.toLowerCase();
+    return { host: authority.toLowerCase(), port: '' };
   }
-  const hostname = URL.parse(`https://${authority}`)?.hostname.replace(/\.$/, '');
-  return hostname && VALID_HOSTNAME.test(hostname) ? hostname : null;
+  if (authority.length > MAX_AUTHORITY_LENGTH || OVERLONG_LABEL.test(authority)) {
+    return null;
+  }
+  const parsedUrl = URL.parse(`https://${authority}`);
+  const host = parsedUrl?.hostname.replace(/\.$/, '');
+  return host && VALID_HOSTNAME.test(host) ? { host, port: parsedUrl.port } : null;
 }
 
 /**
- * Returns `{ url, scheme, host, path }` for an absolute http, https or meeting-app URL, else null.
- * `path` includes the query and the fragment. `url` differs from `text` only in the case of the
- * scheme and the host, because services sign their URLs and compare passcodes byte for byte.
+ * Returns `{ url, scheme, host, port, path }` for an absolute http, https or meeting-app URL, else
+ * null. `path` includes the query and the fragment. `url` differs from `text` only in the case of
+ * the scheme and the host, because services sign their URLs and compare passcodes byte for byte.
  */
 export function parseLink(text) {
-  const parts = text.length <= MAX_LINK_LENGTH && LINK_PARTS.exec(text);
-  if (!parts || SPACE_OR_CONTROL.test(text)) {
+  const parts = text.length <= MAX_LINK_LENGTH && LINK_START.exec(text);
+  if (!parts || !NO_SPACE_OR_CONTROL.test(text)) {
     return null;
   }
   const scheme = parts[1].toLowerCase();
   const authority = parts[2] ?? '';
   const path = text.slice(parts[0].length);
-  const host = authority ? parseHost(authority) : null;
+  const { host, port } = parseAuthority(authority) ?? { host: '', port: '' };
 
   if (isWebScheme(scheme) && host) {
     const hostIndex = authority.lastIndexOf('@') + 1;
     const userInfo = authority.slice(0, hostIndex);
     const url = `${scheme}://${userInfo}${authority.slice(hostIndex).toLowerCase()}${path}`;
-    return { url, scheme, host, path };
+    return { url, scheme, host, port, path };
   }
   if (MEETING_APP_BY_SCHEME.has(scheme) && /\w/.test(authority + path)) {
-    return { url: scheme + text.slice(scheme.length), scheme, host: host ?? '', path };
+    return { url: scheme + text.slice(scheme.length), scheme, host, port, path };
   }
   return null;
 }

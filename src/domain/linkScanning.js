@@ -5,11 +5,10 @@ import { parseBareDomainInProse } from './linkBareDomains';
 import { trimSurroundingText } from './linkBoundaries';
 import { parseLink } from './linkParsing';
 
-// Every link has a period or a colon before a letter or a slash. Matching that character first and
+// Every link has a period or a colon before two letters or a slash. Matching that character first and
 // then widening to the whole word skips ordinary prose, where most of the time would go.
-const WORD_WITH_LINK_HINT = /[.:](?=[a-zA-Z/])(?<=(\S*))(\S*)/g;
+const WORD_WITH_LINK_HINT = /[.:](?=[a-zA-Z]{2}|\/)(?<=(\S*))(\S*)/g;
 const SEPARATOR_BEFORE_LINK = /[,;(\u2e80-\ud7ff](?=https?:\/\/)/g;
-const CHARACTER_REFERENCE = /&#?\w+;/;
 
 // Letters of other scripts. Typographic and CJK punctuation, symbols and emoji end a link.
 const LETTERS = String.raw`\u00c0-\u060b\u0620-\u1fff\u3005\u3040-\ud7ff`;
@@ -44,22 +43,32 @@ function isAbbreviation(link, previousLink, word) {
   return (word.endsWith('...') || word.endsWith('…')) && previousLink?.url.startsWith(link.url);
 }
 
-function forEachMatch(text, globalPattern, handleMatch) {
-  globalPattern.lastIndex = 0;
-  for (let match = globalPattern.exec(text); match; match = globalPattern.exec(text)) {
-    handleMatch(match);
-  }
+function prepareWord(rawWord) {
+  // Strict decoding needs the semicolon, so a query parameter such as '&copy=1' is kept.
+  const word = rawWord.includes(';') ? decodeHTMLStrict(rawWord) : rawWord;
+  const hasSeveralUrls = word.includes('://', word.indexOf('://') + 1);
+  return hasSeveralUrls ? word.replace(SEPARATOR_BEFORE_LINK, '$& ') : word;
 }
 
-/** Returns the parsed links in plain-text or HTML `text`, in order and with duplicates. */
+// String.prototype.matchAll compiles a copy of the pattern on each call.
+function findMatches(text, globalPattern) {
+  const matches = [];
+  for (let match = globalPattern.exec(text); match; match = globalPattern.exec(text)) {
+    matches.push(match);
+  }
+  return matches;
+}
+
+/** Returns the parsed links in plain-text or HTML `text`, in order. They may repeat. */
 export function scanLinks(text) {
+  const plainText = isHtml(text) ? exposeLinkTargets(text) : text;
+  const words = findMatches(plainText, WORD_WITH_LINK_HINT).map(match => match[1] + match[2]);
   const links = [];
-  forEachMatch(isHtml(text) ? exposeLinkTargets(text) : text, WORD_WITH_LINK_HINT, wordMatch => {
-    const rawWord = wordMatch[1] + wordMatch[2];
-    // Strict decoding needs the semicolon, so a query parameter such as '&copy=1' is kept.
-    const word = CHARACTER_REFERENCE.test(rawWord) ? decodeHTMLStrict(rawWord) : rawWord;
-    forEachMatch(word.replace(SEPARATOR_BEFORE_LINK, '$& '), LINK_CANDIDATE, candidateMatch => {
-      const link = parseCandidate(candidateMatch);
+  words.forEach((rawWord, index) => {
+    const isRepeatOfAnchorTarget = words[index - 1] === `<${rawWord}>`;
+    const word = isRepeatOfAnchorTarget ? '' : prepareWord(rawWord);
+    findMatches(word, LINK_CANDIDATE).forEach(match => {
+      const link = parseCandidate(match);
       if (link && !isAbbreviation(link, links[links.length - 1], word)) {
         links.push(link);
       }

@@ -36,6 +36,7 @@ test.each([
   'https://example.org,a',
   'https://example.org:99999',
   'https:example.org',
+  `https://${'会'.repeat(70)}.example`,
   'htps://example.org',
   '//example.org',
   'mira@example.org',

@@ -1,0 +1,17 @@
+// Acceptance check 7 on Android, which has no system reminders.
+import { screen } from '@testing-library/react-native';
+import { isEditorOpen, pressButton } from '../support/editorSteps';
+import { renderReminders } from '../support/importSteps';
+
+test('the Reminders segment explains that Android has none', async () => {
+  await renderReminders();
+
+  expect(screen.getByText(/^Android has no system reminders/)).toBeOnTheScreen();
+});
+
+test('the explanation offers a new alarm', async () => {
+  await renderReminders();
+  await pressButton('New alarm');
+
+  expect(isEditorOpen()).toBe(true);
+});
