@@ -103,6 +103,27 @@ test('a hidden calendar is reported as not visible', async () => {
   expect(await source.getCalendars()).toMatchObject([{ isVisible: false }]);
 });
 
+describe('a calendar with an owner', () => {
+  async function readCalendarId(ownerAccount) {
+    const source = createNativeCalendarSource();
+    source.controls.setPermission('granted');
+    source.controls.setCalendars([{ ...WORK_CALENDAR, ownerAccount }]);
+    return (await source.getCalendars())[0].id;
+  }
+
+  test('differs from the calendar that has its number on another phone', async () => {
+    expect(await readCalendarId('sam@example.org')).not.toBe(
+      await readCalendarId('kim@example.org'),
+    );
+  });
+
+  test('is queried by its number, and its events carry its id', async () => {
+    const calendarId = await readCalendarId('sam@example.org');
+    const events = await readEventPayloads([PAYLOAD], { calendarIds: [calendarId] });
+    expect(events).toMatchObject([{ calendarId }]);
+  });
+});
+
 test('the prompt asks for read access only', async () => {
   const source = createNativeCalendarSource();
   const requestPermissions = jest.spyOn(NativeModules.RNCalendarEvents, 'requestPermissions');

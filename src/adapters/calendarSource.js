@@ -10,9 +10,14 @@ import { iosPayloadReader } from './calendarSourceIos';
 const IS_READ_ONLY = true;
 const HEX_COLOR = /^#[0-9a-f]{6}$/i;
 
-function convertCalendarPayload({ id, title, color, source, visible }) {
+// Android numbers its calendars, so after a restore on another phone a stored number can name a
+// different calendar. With the owner's address in the id, that calendar is merely unlisted.
+const OWNER_SEPARATOR = '|';
+const getNativeId = calendarId => calendarId.split(OWNER_SEPARATOR)[0];
+
+function convertCalendarPayload({ id, ownerAccount, title, color, source, visible }) {
   return {
-    id,
+    id: ownerAccount ? id + OWNER_SEPARATOR + ownerAccount : id,
     title: title ?? '',
     // iOS formats a colour outside sRGB with more than six digits.
     color: HEX_COLOR.test(color) ? color : null,
@@ -30,6 +35,11 @@ export function createCalendarSource() {
       return 'granted';
     }
     return reader.blockedStatuses.includes(status) ? 'blocked' : status;
+  }
+
+  function convertEvents(payloads, calendarIds, timeZone) {
+    const calendarIdByNativeId = new Map(calendarIds.map(id => [getNativeId(id), id]));
+    return convertEventPayloads({ payloads, calendarIdByNativeId, reader, timeZone });
   }
 
   return {
@@ -52,18 +62,18 @@ export function createCalendarSource() {
       const payloads = await CalendarEvents.fetchAllEvents(
         toIsoString(startAt - DAY_MS),
         toIsoString(endAt + DAY_MS),
-        calendarIds,
+        calendarIds.map(getNativeId),
       );
-      return convertEventPayloads({ payloads, reader, timeZone })
-        .filter(event => calendarIds.includes(event.calendarId))
-        .filter(createEventRangeFilter({ startAt, endAt, timeZone }));
+      return convertEvents(payloads, calendarIds, timeZone).filter(
+        createEventRangeFilter({ startAt, endAt, timeZone }),
+      );
     },
 
     /** Returns a one-off event at any date, or null. An occurrence of a series is always null. */
     async getEventById({ id, calendarId, timeZone }) {
       const payload = isOccurrenceId(id) ? null : await CalendarEvents.findEventById(id);
-      const events = convertEventPayloads({ payloads: payload ? [payload] : [], reader, timeZone });
-      return events.find(event => event.id === id && event.calendarId === calendarId) ?? null;
+      const events = convertEvents(payload ? [payload] : [], [calendarId], timeZone);
+      return events.find(event => event.id === id) ?? null;
     },
   };
 }

@@ -22,9 +22,9 @@ function readAlerts(reader, payload, startAt) {
 
 /**
  * Converts library payloads to device events with the platform's `reader`. Cancelled, declined and
- * unparseable events are omitted.
+ * unparseable events are omitted, and so are those of a calendar outside `calendarIdByNativeId`.
  */
-export function convertEventPayloads({ payloads, reader, timeZone }) {
+export function convertEventPayloads({ payloads, calendarIdByNativeId, reader, timeZone }) {
   const dateKeyByTimestamp = new Map();
 
   // Reading the date at midday keeps it right when EventKit and JavaScript disagree on the zone.
@@ -53,7 +53,7 @@ export function convertEventPayloads({ payloads, reader, timeZone }) {
           OCCURRENCE_SEPARATOR +
           formatEventDate(occurrence.originalStartAt, isAllDay)
         : payload.id,
-      calendarId: payload.calendar?.id,
+      calendarId: calendarIdByNativeId.get(payload.calendar.id),
       title: payload.title || null,
       startDate: formatEventDate(startAt, isAllDay),
       endDate: formatEventDate(endAt > startAt ? endAt : startAt, isAllDay),
@@ -66,5 +66,7 @@ export function convertEventPayloads({ payloads, reader, timeZone }) {
     };
   }
 
-  return payloads.filter(reader.isAttended).flatMap(convertPayload);
+  return payloads
+    .filter(payload => calendarIdByNativeId.has(payload.calendar?.id) && reader.isAttended(payload))
+    .flatMap(convertPayload);
 }

@@ -19,6 +19,7 @@ export function installFakeCalendarModule() {
     promptAnswer: 'granted',
     readMode: 'succeed',
     calendars: [],
+    deviceEvents: [],
     events: [],
   };
 
@@ -76,7 +77,9 @@ export function installFakeCalendarModule() {
     setPromptAnswer: promptAnswer => update({ promptAnswer }),
     setReadMode: readMode => update({ readMode }),
     setCalendars: calendars => update({ calendars: calendars.map(serializeCalendar) }),
-    setEvents: events => update({ events: events.map(event => serializeEvent(event)) }),
+    getEvents: () => state.deviceEvents,
+    setEvents: deviceEvents =>
+      update({ deviceEvents, events: deviceEvents.map(event => serializeEvent(event)) }),
     setEventPayloads: events => update({ events }),
   };
 }

@@ -69,7 +69,16 @@ export function serializeEvent(event, timeZone = 'Europe/London') {
   return Platform.OS === 'ios' ? serializeIosEvent(event, timeZone) : serializeAndroidEvent(event);
 }
 
-export function serializeCalendar({ id, title, color, accountName, isVisible = true }) {
+export function serializeCalendar({
+  id,
+  title,
+  color,
+  accountName,
+  ownerAccount,
+  isVisible = true,
+}) {
   const payload = { id, title, color, source: accountName, allowsModifications: true };
-  return Platform.OS === 'ios' ? payload : { ...payload, visible: isVisible ? '1' : '0' };
+  return Platform.OS === 'ios'
+    ? payload
+    : { ...payload, ownerAccount, visible: isVisible ? '1' : '0' };
 }

@@ -1,0 +1,27 @@
+// The adapter reads these payload keys, which only the patched library writes.
+import fs from 'node:fs';
+import path from 'node:path';
+
+const LIBRARY = 'node_modules/react-native-calendar-events';
+const JAVA_SOURCE = `${LIBRARY}/android/src/main/java/com/calendarevents/RNCalendarEvents.java`;
+const OBJECTIVE_C_SOURCE = `${LIBRARY}/ios/RNCalendarEvents.m`;
+
+const readSource = file => fs.readFileSync(path.join(__dirname, '../..', file), 'utf8');
+
+test.each([
+  ['method', 'calendarSourceAndroid'],
+  ['originalInstanceTime', 'calendarSourceAndroid'],
+  ['rdate', 'calendarSourceAndroid'],
+  ['selfAttendeeStatus', 'calendarSourceAndroid'],
+  ['status', 'calendarSourceAndroid'],
+  ['ownerAccount', 'calendarSource'],
+  ['visible', 'calendarSource'],
+])('Android writes the key %s that %s reads', (key, moduleName) => {
+  expect(readSource(JAVA_SOURCE)).toMatch(new RegExp(`putColumn\\(\\w+, "${key}"`));
+  expect(readSource(`src/adapters/${moduleName}.js`)).toMatch(new RegExp(`\\b${key}\\b`));
+});
+
+test.each(['eventIdentifier', 'isCancelled', 'isDeclined'])('iOS writes the key %s', key => {
+  expect(readSource(OBJECTIVE_C_SOURCE)).toContain(`forKey:@"${key}"`);
+  expect(readSource('src/adapters/calendarSourceIos.js')).toContain(`payload.${key}`);
+});
