@@ -22,10 +22,16 @@ export const selectEnabledCalendars = createSelector(
 
 export const selectEnabledCalendarCount = state => selectEnabledCalendars(state).length;
 
+const selectIsAccessMissing = state => (selectCalendarPermission(state) ?? 'granted') !== 'granted';
+
+/** True when alarms have stopped following their events because access was revoked. */
+export const selectIsSyncPaused = state =>
+  selectIsAccessMissing(state) && selectEnabledCalendarCount(state) > 0;
+
 /** 'loading', 'ready', or why there is no list: 'denied', 'blocked', 'failed' or 'empty'. */
 export function selectCalendarAvailability(state) {
   const { permission, listStatus, deviceCalendars } = state.calendars;
-  if (permission !== null && permission !== 'granted') {
+  if (selectIsAccessMissing(state)) {
     return permission === 'blocked' ? 'blocked' : 'denied';
   }
   if (listStatus === 'ready') {
@@ -34,7 +40,16 @@ export function selectCalendarAvailability(state) {
   return listStatus === 'failed' ? 'failed' : 'loading';
 }
 
-/** 'off', 'running', 'failed' or 'done'. An enabled calendar without a result has a sync queued. */
+/** The number of enabled calendars that are hidden or no longer listed. */
+export function selectUnsyncedCalendarCount(state) {
+  const visibleIds = state.calendars.deviceCalendars
+    .filter(({ isVisible }) => isVisible)
+    .map(({ id }) => id);
+  return selectEnabledCalendars(state).filter(({ calendarId }) => !visibleIds.includes(calendarId))
+    .length;
+}
+
+/** 'off', 'running', 'failed', 'partial' or 'done'. Without a result, a sync is queued. */
 export function selectSyncStatus(state) {
   const { isSyncing, syncError, syncCounts } = state.calendars;
   if (selectEnabledCalendarCount(state) === 0) {
@@ -43,7 +58,10 @@ export function selectSyncStatus(state) {
   if (isSyncing || !(syncError || syncCounts)) {
     return 'running';
   }
-  return syncError ? 'failed' : 'done';
+  if (syncError) {
+    return 'failed';
+  }
+  return selectUnsyncedCalendarCount(state) > 0 ? 'partial' : 'done';
 }
 
 export const selectLastSyncAt = state =>

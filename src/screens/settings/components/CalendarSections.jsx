@@ -2,28 +2,22 @@ import { faCalendarXmark } from '@fortawesome/free-solid-svg-icons/faCalendarXma
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { calendarToggleRequested } from '../../../store/calendars/actions';
-import { createErrorNotice } from '../../../store/notices/slice';
+import { useRequest } from '../../../store/useRequest';
 import { CalendarRow } from './CalendarRow';
 
 /** `sections` is `[{ heading, calendars }]`. A section without calendars is omitted. */
 export function CalendarSections({ sections }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const { sendRequest } = useRequest();
   // The dialog keeps its text while it fades out.
   const [confirmation, setConfirmation] = useState({ isVisible: false, alarmCount: 0 });
   const closeDialog = () => setConfirmation({ ...confirmation, isVisible: false });
 
-  async function saveToggle(toggle) {
-    const { error } = await dispatch(calendarToggleRequested(toggle));
-    if (error) {
-      dispatch(createErrorNotice(error));
-    }
-  }
+  const saveToggle = toggle => sendRequest(calendarToggleRequested(toggle));
 
   function handleToggle(toggle, alarmCount) {
     if (!toggle.enabled && alarmCount > 0) {

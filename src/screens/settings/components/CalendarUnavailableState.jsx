@@ -18,7 +18,12 @@ const DENIED_CONTENT = {
 
 const CONTENT_BY_REASON = {
   denied: DENIED_CONTENT,
-  blocked: { ...DENIED_CONTENT, icon: faLock, messageKey: 'sync.access.blockedMessage' },
+  blocked: {
+    ...DENIED_CONTENT,
+    icon: faLock,
+    titleKey: 'sync.access.blockedTitle',
+    messageKey: 'sync.access.blockedMessage',
+  },
   empty: {
     icon: faCalendarPlus,
     titleKey: 'sync.empty.title',

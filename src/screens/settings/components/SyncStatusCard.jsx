@@ -19,12 +19,14 @@ import {
   selectSyncCounts,
   selectSyncError,
   selectSyncStatus,
+  selectUnsyncedCalendarCount,
 } from '../../../store/calendars/selectors';
 
 const APPEARANCE_BY_STATUS = {
   off: { icon: faCalendarDays, tone: 'primary', titleKey: 'sync.status.offTitle' },
   running: { icon: faRotate, tone: 'primary', titleKey: 'sync.status.runningTitle' },
   done: { icon: faCheck, tone: 'solid', titleKey: 'sync.status.doneTitle' },
+  partial: { icon: faTriangleExclamation, tone: 'warning', titleKey: 'sync.status.partialTitle' },
   failed: { icon: faTriangleExclamation, tone: 'danger', titleKey: 'sync.status.failedTitle' },
 };
 
@@ -36,7 +38,7 @@ function useOutcomeText(status) {
   if (status === 'failed') {
     return error === 'readFailed' ? t('sync.status.readFailed') : t(`common.errors.${error}`);
   }
-  if (status !== 'done') {
+  if (status === 'off' || status === 'running') {
     return null;
   }
   const changes = Object.entries(counts).filter(([, count]) => count > 0);
@@ -60,6 +62,7 @@ export function SyncStatusCard() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const status = useSelector(selectSyncStatus);
+  const unsyncedCount = useSelector(selectUnsyncedCalendarCount);
   const outcomeText = useOutcomeText(status);
   const lastSyncText = useLastSyncText();
   // Only the outcome of a sync that the user asked for is spoken.
@@ -82,10 +85,10 @@ export function SyncStatusCard() {
         </View>
         <View className="flex-1">
           <AppText size="headline" weight="bold">
-            {t(titleKey)}
+            {t(titleKey, { count: unsyncedCount })}
           </AppText>
           {status !== 'off' && (
-            <AppText size="label" weight="medium" color={status === 'failed' ? color : 'primary'}>
+            <AppText size="label" weight="medium" color={status === 'done' ? 'primary' : color}>
               {outcomeText ?? t('sync.status.runningMessage')}
             </AppText>
           )}
