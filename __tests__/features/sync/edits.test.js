@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildCalendarRecord,
+  PERSONAL_CALENDAR,
+  WORK_CALENDAR,
+} from '../../../dev/sampleData/buildCalendarEvent';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
+import { buildEvent, EVENT_START, renderSyncApp } from '../../support/calendarSyncSteps';
+import { enterText, openAlarm, pressButton, pressSave, stepWheel } from '../../support/editorSteps';
+import { START_TIME } from '../../support/renderApp';
+import { chooseSound, getTriggerFileNames, openSoundSheet } from '../../support/soundSteps';
+
+const LATER_START = EVENT_START + 3 * HOUR_MS;
+
+async function editAlarm(edit) {
+  await openAlarm('Design review');
+  await edit();
+  await pressSave();
+}
+
+async function deleteAlarm() {
+  await openAlarm('Design review');
+  await pressButton('Delete alarm');
+  await pressButton('Delete');
+}
+
+function changeEvent(app, fields) {
+  app.calendar.setEvents([buildEvent(fields)]);
+  return app.moveToForeground();
+}
+
+test('a deleted alarm does not come back after a restart', async () => {
+  const app = await renderSyncApp();
+  await deleteAlarm();
+  await app.restart();
+  expect(app.getTriggerTimes()).toEqual([]);
+});
+
+test('a deleted alarm does not come back when its event is postponed by months', async () => {
+  const app = await renderSyncApp();
+  await deleteAlarm();
+  await changeEvent(app, { start: EVENT_START + 120 * DAY_MS });
+  await app.advanceClock(100 * DAY_MS);
+  await app.moveToForeground();
+  expect(app.getTriggerTimes()).toEqual([]);
+});
+
+test('a detached alarm neither follows its event nor gets a second alarm', async () => {
+  const app = await renderSyncApp();
+  await editAlarm(() => pressButton('Detach from source'));
+  await changeEvent(app, { start: LATER_START });
+  expect(app.getTriggerTimes()).toEqual([EVENT_START]);
+});
+
+test('an edited time stays when the event moves', async () => {
+  const app = await renderSyncApp();
+  await editAlarm(() => stepWheel('Hour', -1));
+  await changeEvent(app, { start: LATER_START });
+  expect(app.getTriggerTimes()).toEqual([EVENT_START - HOUR_MS]);
+});
+
+test('an edited title stays, and the alarm still moves', async () => {
+  const app = await renderSyncApp();
+  await editAlarm(() => enterText('Title', 'Bring the mock-ups'));
+  await changeEvent(app, { start: LATER_START, title: 'Renamed' });
+  expect(screen.getByRole('button', { name: /^Bring the mock-ups.*5:00 PM/ })).toBeOnTheScreen();
+});
+
+test('a chosen sound stays, and the alarm still moves', async () => {
+  const app = await renderSyncApp();
+  await editAlarm(async () => {
+    await openSoundSheet();
+    await chooseSound('Harp');
+  });
+  await changeEvent(app, { start: LATER_START });
+  expect(app.getTriggerTimes()).toEqual([LATER_START]);
+  expect(getTriggerFileNames(app)).toEqual(['harp.wav']);
+});
+
+test('an event that moves before its alert shows as missed and makes no sound', async () => {
+  const app = await renderSyncApp({ events: [buildEvent({ offsets: [-15] })] });
+  await changeEvent(app, { start: START_TIME + 10 * MINUTE_MS, offsets: [-15] });
+  await app.advanceClock(MINUTE_MS);
+  expect(screen.getByRole('button', { name: /^Design review.*Missed/ })).toBeOnTheScreen();
+  expect(app.adapters.alarmScheduler.controls.getAlerts()).toEqual([]);
+});
+
+test('one meeting in two calendars rings once', async () => {
+  const app = await renderSyncApp({
+    calendars: [buildCalendarRecord(WORK_CALENDAR), buildCalendarRecord(PERSONAL_CALENDAR)],
+    events: [buildEvent(), buildEvent({ id: '102', calendarId: PERSONAL_CALENDAR.id })],
+  });
+  expect(app.getTriggerTimes()).toEqual([EVENT_START]);
+});
+
+test('travel changes no fire time', async () => {
+  const events = [buildEvent(), buildEvent({ id: '102', start: '2027-01-13' })];
+  const app = await renderSyncApp({ events });
+  const timesBefore = app.getTriggerTimes();
+  app.adapters.deviceLocale.controls.set({ timeZone: 'Pacific/Kiritimati' });
+  await app.moveToForeground();
+  expect(app.getTriggerTimes()).toEqual(timesBefore);
+});

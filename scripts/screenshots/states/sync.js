@@ -1,0 +1,60 @@
+const LONG_CALENDARS = [
+  {
+    id: '1',
+    title: 'Northwind product and engineering leadership (shared with partners)',
+    color: '#3B82F6',
+    accountName: 'samantha.fitzgerald-okonkwo@engineering.northwind.example',
+    isVisible: false,
+  },
+  { id: '9', title: '', color: null },
+];
+
+/** `controlCalls` maps the name of a calendarSource control to its argument. */
+const setControls = controlCalls => page =>
+  page.evaluate(calls => {
+    const { controls } = window.preview.adapters.calendarSource;
+    Object.entries(calls).forEach(([controlName, value]) => controls[controlName](value));
+  }, controlCalls);
+
+async function openScreen(page) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /^Calendar sync/ }).click();
+}
+
+const syncNow = page => page.getByRole('button', { name: 'Sync now' }).click();
+const toggleWork = page => page.getByRole('switch', { name: /^Work/ }).click();
+const scrollToEnd = page => page.getByText('Updates by itself').scrollIntoViewIfNeeded();
+
+function createState(name, scenario, steps) {
+  return {
+    name: `sync-${name}`,
+    scenario,
+    async prepare(page) {
+      for (const step of steps) {
+        await step(page);
+      }
+    },
+  };
+}
+
+const withAccess = controlCalls => setControls({ setPermission: 'granted', ...controlCalls });
+
+module.exports = [
+  createState('on', 'sync', [openScreen]),
+  createState('guide', 'sync', [openScreen, scrollToEnd]),
+  createState('off', 'acceptance', [openScreen]),
+  createState('running', 'sync', [openScreen, setControls({ setReadMode: 'hang' }), syncNow]),
+  createState('failed', 'sync', [openScreen, setControls({ setReadMode: 'fail' }), syncNow]),
+  createState('turn-off', 'sync', [openScreen, toggleWork]),
+  createState('capacity', 'syncCapacity', [openScreen]),
+  createState('partial', 'sync', [
+    openScreen,
+    setControls({ setCalendars: LONG_CALENDARS }),
+    syncNow,
+  ]),
+  createState('denied', 'empty', [setControls({ setPermission: 'denied' }), openScreen]),
+  createState('blocked', 'sync', [setControls({ setPermission: 'blocked' }), openScreen]),
+  createState('empty', 'empty', [withAccess({ setCalendars: [] }), openScreen]),
+  createState('list-loading', 'empty', [withAccess({ setReadMode: 'hang' }), openScreen]),
+  createState('list-failed', 'empty', [withAccess({ setReadMode: 'fail' }), openScreen]),
+];
