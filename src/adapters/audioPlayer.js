@@ -3,6 +3,8 @@ import { SECOND_MS } from '../constants/time';
 
 // A file that cannot be decoded does not throw, and its error event can precede the listener.
 const LOAD_TIMEOUT_MS = 5 * SECOND_MS;
+// On iOS the load event can carry a duration of 0, and a paused player sends no further event.
+const LOAD_POLL_INTERVAL_MS = 100;
 
 /**
  * Loads `uri` and passes each status of the loaded player to `handleStatus(status, finish)`.
@@ -14,23 +16,29 @@ function openPlayer(uri, handleStatus) {
   let finish;
   let subscription;
   let timeoutId;
+  let intervalId;
+
+  function clearLoadTimers() {
+    clearTimeout(timeoutId);
+    clearInterval(intervalId);
+  }
 
   const result = new Promise((resolve, reject) => {
     const fail = reason => reject(new Error(`Cannot decode uri=${uri}: ${reason}`));
     const checkStatus = status => {
       if (status.error) {
         fail(status.error);
-      } else if (status.isLoaded) {
-        clearTimeout(timeoutId);
+      } else if (status.isLoaded && status.duration > 0) {
+        clearLoadTimers();
         handleStatus(status, resolve);
       }
     };
     finish = resolve;
     timeoutId = setTimeout(fail, LOAD_TIMEOUT_MS, `not loaded within ${LOAD_TIMEOUT_MS} ms`);
     subscription = player.addListener('playbackStatusUpdate', checkStatus);
-    checkStatus(player.currentStatus);
+    intervalId = setInterval(() => checkStatus(player.currentStatus), LOAD_POLL_INTERVAL_MS);
   }).finally(() => {
-    clearTimeout(timeoutId);
+    clearLoadTimers();
     subscription.remove();
     // `remove` only unregisters the player from its module; `release` ends the playback.
     player.remove();

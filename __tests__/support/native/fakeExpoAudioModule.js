@@ -1,5 +1,7 @@
 // The native side of expo-audio. Like the real one, it loads asynchronously and never throws for a
 // file that it cannot decode.
+import { Platform } from 'react-native';
+
 const LOAD_DURATION_MS = 20;
 
 /** `findFile(uri)` returns `{ durationSec, isErrorEventMissed }`, or undefined for no file. */
@@ -23,7 +25,8 @@ export function createFakeExpoAudioModule(findFile) {
       const file = findFile(this.uri);
       if (file?.durationSec) {
         Object.assign(this.currentStatus, { isLoaded: true, duration: file.durationSec });
-        this.emitStatus();
+        // AVPlayer can become ready after its item, whose event then has no duration.
+        this.emitStatus(Platform.OS === 'ios' ? { duration: 0 } : {});
         const emitEnd = () => this.playing && this.emitStatus({ didJustFinish: true });
         this.timeoutIds.push(setTimeout(emitEnd, file.durationSec * 1000));
       } else if (!file?.isErrorEventMissed) {

@@ -1,4 +1,5 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../Icon';
 import { PressableSurface } from '../PressableSurface';
@@ -6,13 +7,14 @@ import { PreviewButton } from './PreviewButton';
 import { SoundSummary } from './SoundSummary';
 
 export function SoundOption({ name, detail, isSelected, isPlaying, onSelect, onTogglePreview }) {
+  const { t } = useTranslation();
   const markClass = isSelected ? 'border-primary bg-primary' : 'border-text-muted';
   return (
     <View className="flex-row items-center gap-3">
       <PressableSurface
         role="radio"
         aria-checked={isSelected}
-        accessibilityLabel={`${name}, ${detail}`}
+        accessibilityLabel={`${name}, ${isPlaying ? t('sounds.playing') : detail}`}
         onPress={onSelect}
         className="min-h-14 flex-1 flex-row items-center gap-3 py-2.5"
       >
