@@ -34,7 +34,7 @@ function buildBundle(platform) {
   return bundlePath;
 }
 
-/** Compiles with the flags of React Native's Gradle plugin, and returns the bytecode's size. */
+/** Compiles with the flags that Gradle and Xcode use here, and returns the bytecode's size. */
 function compileBytecode(bundlePath) {
   const bytecodePath = bundlePath.replace(/\.js$/, '.hbc');
   const compilerPath = path.join(
