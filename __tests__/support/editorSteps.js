@@ -38,7 +38,8 @@ export function stepWheel(label, stepCount) {
 /** `hour` is 0 to 23 on both kinds of clock. */
 export function setTime(hour, minute) {
   stepWheel('Hour', hour - getWheel('Hour').props['aria-valuenow']);
-  stepWheel('Minute', minute - getWheel('Minute').props['aria-valuenow']);
+  // The minute wheel loops, so the shorter direction is taken.
+  stepWheel('Minute', ((minute - getWheel('Minute').props['aria-valuenow'] + 90) % 60) - 30);
 }
 
 export function openDateSheet() {
@@ -50,7 +51,7 @@ export async function chooseDate(year, month, day) {
   await openDateSheet();
   await pressButton(/choose month and year$/);
   await pressButton(String(year), 'radio');
-  await pressButton(`${month} ${year}`, 'radio');
+  await pressButton(month.slice(0, 3), 'radio');
   await pressButton(new RegExp(`day, ${month} ${day}$`));
 }
 

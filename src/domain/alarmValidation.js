@@ -46,7 +46,7 @@ export function validateFireTime(fireAt, now) {
 
 function validateLength(text, limit, code) {
   const excessCount = Array.from(text).length - limit;
-  return excessCount > 0 ? { code, count: excessCount, limit } : null;
+  return excessCount > 0 ? { code, count: excessCount } : null;
 }
 
 function omitValidFields(errors) {
@@ -62,7 +62,7 @@ export function validateTextLengths({ title, notes }) {
 }
 
 /**
- * Returns `{ [field]: { code, ...messageValues } }` for the invalid fields of normalized `values`,
+ * Returns `{ [field]: { code, count? } }` for the invalid fields of normalized `values`,
  * in the order of the form. The time limits apply only when `isTimeChanged`.
  */
 export function validateAlarm(values, { now, isTimeChanged }) {

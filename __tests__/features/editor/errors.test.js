@@ -34,7 +34,7 @@ test.each([
     'Choose a time within the next 5 years',
   ],
   ['an invalid link', () => enterText('Link', 'foo bar'), 'Enter a valid link'],
-  ['an over-long title', () => enterText('Title', 'a'.repeat(121)), /title by 1 character /],
+  ['an over-long title', () => enterText('Title', 'a'.repeat(121)), /title by 1 character$/],
   [
     'a failed write',
     ({ adapters }) => adapters.keyValueStorage.controls.setFailure('write'),

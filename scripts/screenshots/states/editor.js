@@ -12,7 +12,6 @@ function openNewAlarm(page) {
 
 async function fillNewAlarm(page) {
   await openNewAlarm(page);
-  await fillField(page, 'Notes', 'Hall B. Bring ID and calculator.');
   await fillField(page, 'Title', 'Statistics final exam');
   await clickButton(page, 'Tomorrow');
 }
@@ -55,8 +54,8 @@ module.exports = [
     scenario: 'empty',
     async prepare(page) {
       await openNewAlarm(page);
-      await fillField(page, 'Notes', 'Bring the signed contract and two copies. '.repeat(50));
       await fillField(page, 'Title', 'Quarterly planning with the regional teams '.repeat(3));
+      await fillField(page, 'Notes', 'Bring the signed contract and two copies. '.repeat(50));
     },
   },
   {

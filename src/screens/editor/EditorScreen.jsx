@@ -2,13 +2,13 @@ import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { DeleteAlarmDialog } from '../../components/DeleteAlarmDialog';
 import { AlarmFields } from './components/AlarmFields';
 import { EditorLayout } from './components/EditorLayout';
+import { FormScrollView } from './components/FormScrollView';
 import { useAlarmForm } from './useAlarmForm';
 import { useEditorExit } from './useEditorExit';
 import { useEditorRequests } from './useEditorRequests';
@@ -52,30 +52,23 @@ export function EditorScreen({ navigation, route: { params = {} } }) {
         </>
       }
     >
-      <ScrollView
-        ref={scrolling.scrollViewRef}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-        onLayout={scrolling.scrollToFocusedField}
-      >
-        <View ref={scrolling.contentRef} collapsable={false} className="gap-3 px-5 pb-3 pt-1">
-          <AlarmFields
-            alarmForm={alarmForm}
-            draft={params.draft}
-            errorMessages={errorMessages}
-            fieldRefs={scrolling.fieldRefs}
+      <FormScrollView scrolling={scrolling}>
+        <AlarmFields
+          alarmForm={alarmForm}
+          draft={params.draft}
+          errorMessages={errorMessages}
+          fieldRefs={scrolling.fieldRefs}
+        />
+        {!alarmForm.isNew && (
+          <Button
+            label={t('editor.delete')}
+            icon={faTrash}
+            variant="plainDanger"
+            size="medium"
+            onPress={() => setIsConfirmingDeletion(true)}
           />
-          {!alarmForm.isNew && (
-            <Button
-              label={t('editor.delete')}
-              icon={faTrash}
-              variant="plainDanger"
-              size="medium"
-              onPress={() => setIsConfirmingDeletion(true)}
-            />
-          )}
-        </View>
-      </ScrollView>
+        )}
+      </FormScrollView>
       <DeleteAlarmDialog
         isVisible={isConfirmingDeletion}
         alarm={alarmForm.initialValues}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
 import { useClock } from '../../context/ClockContext';
 import { useIdGenerator } from '../../context/IdGeneratorContext';
@@ -30,21 +30,21 @@ export function useAlarmForm({ alarmId, draft }) {
   const changedFields = getChangedFields(initial.values, values);
   const isTimeChanged = initial.isNew || changedFields.includes('fireAt');
 
-  function clearError(field) {
-    setReportedErrors(errors => ({ ...errors, [field]: null }));
-  }
-
-  function setField(field, value) {
+  // Both setters are stable, so that typing does not render the pickers, nor a wheel the fields.
+  const setField = useCallback((field, value) => {
     setForm(currentForm => ({ ...currentForm, [field]: value }));
-    clearError(field);
-  }
+    setReportedErrors(errors => ({ ...errors, [field]: null }));
+  }, []);
 
-  /** `getNextTime(time, now)` receives the latest time, because two wheels can move at once. */
-  function updateTime(getNextTime) {
-    const now = clock.getTime();
-    setForm(currentForm => ({ ...currentForm, time: getNextTime(currentForm.time, now) }));
-    clearError('time');
-  }
+  // `getNextTime(time, now)` receives the latest time, because two wheels can move at once.
+  const updateTime = useCallback(
+    getNextTime => {
+      const now = clock.getTime();
+      setForm(currentForm => ({ ...currentForm, time: getNextTime(currentForm.time, now) }));
+      setReportedErrors(errors => ({ ...errors, time: null }));
+    },
+    [clock],
+  );
 
   /** Shows and returns the errors for the current clock. */
   function validateForm() {

@@ -48,7 +48,7 @@ export function useEditorRequests({ id, form, values, changedFields, isTimeChang
   }
 
   function deleteAlarm() {
-    sendRequest(alarmDeleteRequested(id), { key: 'alarms.deletion.done' });
+    sendRequest(alarmDeleteRequested(id), { key: 'common.alarmDeleted' });
   }
 
   return { status, errorCode, saveAlarm, deleteAlarm };

@@ -8,7 +8,7 @@ export function useFieldErrors(errors, { fieldRefs, scrollToField }) {
   const [refusedErrors, reportErrors] = useState(null);
   const messageEntries = Object.entries(errors)
     .filter(([, error]) => error)
-    .map(([field, { code, ...values }]) => [field, t(`editor.errors.${code}`, values)]);
+    .map(([field, { code, count }]) => [field, t(`editor.errors.${code}`, { count })]);
   const errorMessages = Object.fromEntries(messageEntries);
 
   const revealErrors = useEffectEvent(() => {
@@ -30,6 +30,15 @@ export function useFieldErrors(errors, { fieldRefs, scrollToField }) {
       revealErrors();
     }
   }, [refusedErrors]);
+
+  // A long paste pushes the error below the notes out of view.
+  const hasNotesError = Boolean(errors.notes);
+  const revealNotes = useEffectEvent(() => scrollToField('notes'));
+  useEffect(() => {
+    if (hasNotesError) {
+      revealNotes();
+    }
+  }, [hasNotesError]);
 
   return { errorMessages, reportErrors };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { MIN_TOUCH_TARGET } from '../../constants/designTokens';
 import { useIsMotionReduced } from '../../context/ReducedMotionContext';
@@ -18,23 +18,34 @@ export function useWheelScroll({ optionCount, rowCount, selectedIndex, onChange 
   const scrollViewRef = useRef(null);
   const motion = useRef({ row: centerRow, isDragged: false, isAnimating: false }).current;
 
-  function scrollToRow(isAnimated = false) {
-    scrollViewRef.current?.scrollTo({ y: motion.row * WHEEL_ROW_HEIGHT, animated: isAnimated });
-  }
+  const scrollToRow = useCallback(
+    (isAnimated = false) => {
+      scrollViewRef.current?.scrollTo({ y: motion.row * WHEEL_ROW_HEIGHT, animated: isAnimated });
+    },
+    [motion],
+  );
 
-  function selectRow(row) {
-    if (row !== motion.row) {
-      motion.row = row;
-      setCenterRow(row);
-      onChange(row % optionCount);
-    }
-  }
+  const selectRow = useCallback(
+    row => {
+      if (row !== motion.row) {
+        motion.row = row;
+        setCenterRow(row);
+        onChange(row % optionCount);
+      }
+    },
+    [motion, onChange, optionCount],
+  );
 
-  function pressRow(row) {
-    selectRow(row);
-    motion.isAnimating = true;
-    scrollToRow(!isMotionReduced);
-  }
+  const pressRow = useCallback(
+    row => {
+      const isMove = row !== motion.row;
+      selectRow(row);
+      // Scrolling to the current offset sends no event that could end the animation.
+      motion.isAnimating ||= isMove;
+      scrollToRow(!isMotionReduced);
+    },
+    [isMotionReduced, motion, scrollToRow, selectRow],
+  );
 
   function handleScroll({ nativeEvent }) {
     const rowPosition = nativeEvent.contentOffset.y / WHEEL_ROW_HEIGHT;
@@ -47,7 +58,7 @@ export function useWheelScroll({ optionCount, rowCount, selectedIndex, onChange 
     clearTimeout(motion.settleTimer);
     // The platform snaps after a drag, but not after a mouse wheel or a trackpad.
     if (!isAligned && !motion.isDragged) {
-      motion.settleTimer = setTimeout(() => pressRow(motion.row), SETTLE_DELAY_MS);
+      motion.settleTimer = setTimeout(() => scrollToRow(!isMotionReduced), SETTLE_DELAY_MS);
     }
   }
 
@@ -57,18 +68,14 @@ export function useWheelScroll({ optionCount, rowCount, selectedIndex, onChange 
     Object.assign(motion, { isDragged: true, isAnimating: false });
   }
 
-  const jumpToSelection = useEffectEvent(() => {
-    motion.row = middleCycleRow + selectedIndex;
-    setCenterRow(motion.row);
-    scrollToRow();
-  });
-
   // Follows a value that a chip, another column or an accessibility action has set.
   useEffect(() => {
     if (centerRow % optionCount !== selectedIndex) {
-      jumpToSelection();
+      motion.row = middleCycleRow + selectedIndex;
+      setCenterRow(motion.row);
+      scrollToRow();
     }
-  }, [centerRow, optionCount, selectedIndex]);
+  }, [centerRow, middleCycleRow, motion, optionCount, scrollToRow, selectedIndex]);
 
   useEffect(() => () => clearTimeout(motion.settleTimer), [motion]);
 

@@ -47,9 +47,12 @@ export function AlarmFields({ alarmForm, draft, errorMessages, fieldRefs }) {
         onUpdateTime={updateTime}
       />
       <DetailsCard
-        form={form}
+        link={form.link}
+        notes={form.notes}
+        soundId={form.soundId}
         links={links}
-        errorMessages={errorMessages}
+        linkError={errorMessages.link}
+        notesError={errorMessages.notes}
         fieldRefs={fieldRefs}
         onChangeField={setField}
       />

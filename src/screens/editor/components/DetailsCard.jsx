@@ -1,5 +1,6 @@
 import { faAlignLeft } from '@fortawesome/free-solid-svg-icons/faAlignLeft';
 import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowGroup } from '../../../components/RowGroup';
@@ -11,7 +12,16 @@ import { SoundField } from './SoundField';
 // Long notes scroll inside their field, so that their error and the caret stay above the keyboard.
 const NOTES_STYLE = { maxHeight: SPACING[32] };
 
-export function DetailsCard({ form, links, errorMessages, fieldRefs, onChangeField }) {
+export const DetailsCard = memo(function MemoizedDetailsCard({
+  link,
+  notes,
+  soundId,
+  links,
+  linkError,
+  notesError,
+  fieldRefs,
+  onChangeField,
+}) {
   const { t } = useTranslation();
   return (
     <RowGroup>
@@ -21,8 +31,8 @@ export function DetailsCard({ form, links, errorMessages, fieldRefs, onChangeFie
           icon={faLink}
           label={t('editor.link')}
           placeholder={t('editor.linkPlaceholder')}
-          value={form.link}
-          error={errorMessages.link}
+          value={link}
+          error={linkError}
           onChangeText={text => onChangeField('link', text)}
           inputMode="url"
           autoCapitalize="none"
@@ -34,7 +44,7 @@ export function DetailsCard({ form, links, errorMessages, fieldRefs, onChangeFie
         />
         <LinkChoices
           links={links}
-          selectedUrl={form.link}
+          selectedUrl={link}
           onSelect={url => onChangeField('link', url)}
         />
       </View>
@@ -44,12 +54,12 @@ export function DetailsCard({ form, links, errorMessages, fieldRefs, onChangeFie
         icon={faAlignLeft}
         label={t('editor.notes')}
         placeholder={t('editor.notesPlaceholder')}
-        value={form.notes}
-        error={errorMessages.notes}
+        value={notes}
+        error={notesError}
         onChangeText={text => onChangeField('notes', text)}
         style={NOTES_STYLE}
       />
-      <SoundField soundId={form.soundId} onChange={soundId => onChangeField('soundId', soundId)} />
+      <SoundField soundId={soundId} onChange={id => onChangeField('soundId', id)} />
     </RowGroup>
   );
-}
+});

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip } from '../../../components/Chip';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { addMonths, getYearsInRange, setYear } from '../calendarMonths';
+import { GridChip } from './GridChip';
 
 const MONTH_INDEXES = Array.from({ length: 12 }, (_, index) => index);
 
-function ChipGrid({ label, children }) {
+function ChoiceGroup({ label, children }) {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {children}
@@ -24,36 +24,32 @@ export function MonthChooser({ month, minMonth, maxMonth, onSelectYear, onSelect
   return (
     <View className="pt-2">
       <SectionHeading isFirst title={t('editor.date.year')} />
-      <ChipGrid label={t('editor.date.year')}>
+      <ChoiceGroup label={t('editor.date.year')}>
         {getYearsInRange(minMonth, maxMonth).map(year => (
-          <Chip
+          <GridChip
             key={year}
             role="radio"
             label={year}
             isSelected={month.startsWith(year)}
-            className="grow basis-1/4"
+            columnCount={3}
             onPress={() => onSelectYear(setYear(month, year))}
           />
         ))}
-      </ChipGrid>
+      </ChoiceGroup>
       <SectionHeading title={t('editor.date.month')} />
-      <ChipGrid label={t('editor.date.month')}>
-        {MONTH_INDEXES.map(index => addMonths(january, index)).map(option => {
-          const isDisabled = option < minMonth || option > maxMonth;
-          return (
-            <Chip
-              key={option}
-              role="radio"
-              label={formatDateKey(option, 'monthName')}
-              accessibilityLabel={formatDateKey(option, 'month')}
-              isSelected={option === month}
-              disabled={isDisabled}
-              className={`grow basis-1/5 ${isDisabled ? 'opacity-40' : ''}`}
-              onPress={() => onSelectMonth(option)}
-            />
-          );
-        })}
-      </ChipGrid>
+      <ChoiceGroup label={t('editor.date.month')}>
+        {MONTH_INDEXES.map(index => addMonths(january, index)).map(option => (
+          <GridChip
+            key={option}
+            role="radio"
+            label={formatDateKey(option, 'monthName')}
+            isSelected={option === month}
+            disabled={option < minMonth || option > maxMonth}
+            columnCount={4}
+            onPress={() => onSelectMonth(option)}
+          />
+        ))}
+      </ChoiceGroup>
     </View>
   );
 }

@@ -44,7 +44,7 @@ function getDayAppearance({ isSelected, isToday }) {
   }
   return isToday
     ? { background: 'bg-primary-tint', color: 'primary', weight: 'bold' }
-    : { background: 'bg-card', color: 'text', weight: 'medium' };
+    : { background: 'bg-transparent', color: 'text', weight: 'medium' };
 }
 
 function DayCell({ date: { dateString: dateKey, day } }) {
@@ -65,7 +65,7 @@ function DayCell({ date: { dateString: dateKey, day } }) {
       onPress={() => onSelect(dateKey)}
       className={`h-12 w-full items-center justify-center ${isDisabled ? 'opacity-30' : ''}`}
     >
-      <View className={`h-10 w-10 items-center justify-center rounded-full ${background}`}>
+      <View className={`h-9 w-9 items-center justify-center rounded-full ${background}`}>
         <AppText weight={weight} color={color} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {day}
         </AppText>

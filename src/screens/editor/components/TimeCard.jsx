@@ -1,6 +1,6 @@
 import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
 import { faGlobe } from '@fortawesome/free-solid-svg-icons/faGlobe';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
@@ -19,7 +19,13 @@ import { TimeNotes } from './TimeNotes';
 import { TimeWheel } from './TimeWheel';
 import { TimeZoneList } from './TimeZoneList';
 
-export function TimeCard({ time, isTimeChanged, error, onUpdateTime, ref }) {
+export const TimeCard = memo(function MemoizedTimeCard({
+  time,
+  isTimeChanged,
+  error,
+  onUpdateTime,
+  ref,
+}) {
   const { t } = useTranslation();
   const { formatDateKey } = useTimeFormat();
   const [visibleSheet, setVisibleSheet] = useState(null);
@@ -35,9 +41,10 @@ export function TimeCard({ time, isTimeChanged, error, onUpdateTime, ref }) {
     setVisibleSheet(null);
   }
 
-  function changeWallClock(changes) {
-    onUpdateTime((current, now) => setWallClock(current, changes, now));
-  }
+  const changeWallClock = useCallback(
+    changes => onUpdateTime((current, now) => setWallClock(current, changes, now)),
+    [onUpdateTime],
+  );
 
   function selectDate(selectedKey) {
     changeWallClock({ dateKey: selectedKey });
@@ -95,4 +102,4 @@ export function TimeCard({ time, isTimeChanged, error, onUpdateTime, ref }) {
       </BottomSheet>
     </Card>
   );
-}
+});

@@ -1,8 +1,9 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
+import { padTwoDigits } from '../../../utils/timeFormat';
 import { WheelColumn } from './WheelColumn';
 
 function createOption(text, spokenText = text) {
@@ -10,9 +11,7 @@ function createOption(text, spokenText = text) {
 }
 
 function createPaddedOptions(length) {
-  return Array.from({ length }, (_, value) =>
-    createOption(String(value).padStart(2, '0'), String(value)),
-  );
+  return Array.from({ length }, (_, value) => createOption(padTwoDigits(value), String(value)));
 }
 
 // The column has all 24 hours on a 12-hour clock too, so that passing 12 changes AM to PM.
@@ -33,6 +32,8 @@ export function TimeWheel({ hour, minute, onChange }) {
     const hours = uses24HourClock ? createPaddedOptions(24) : createTwelveHourOptions(periods);
     return { periods, hours, minutes: createPaddedOptions(60) };
   }, [t, uses24HourClock]);
+  const changeHour = useCallback(index => onChange({ hour: index }), [onChange]);
+  const changeMinute = useCallback(index => onChange({ minute: index }), [onChange]);
 
   return (
     <View className="flex-row items-center justify-center">
@@ -42,9 +43,9 @@ export function TimeWheel({ hour, minute, onChange }) {
         label={t('editor.wheel.hour')}
         options={options.hours}
         selectedIndex={hour}
-        onChange={index => onChange({ hour: index })}
+        onChange={changeHour}
       />
-      <AppText aria-hidden size="display" weight="bold" className="pb-1">
+      <AppText aria-hidden allowFontScaling={false} size="display" weight="bold" className="pb-1">
         :
       </AppText>
       <WheelColumn
@@ -52,14 +53,14 @@ export function TimeWheel({ hour, minute, onChange }) {
         label={t('editor.wheel.minute')}
         options={options.minutes}
         selectedIndex={minute}
-        onChange={index => onChange({ minute: index })}
+        onChange={changeMinute}
       />
       {!uses24HourClock && (
         <WheelColumn
           label={t('editor.wheel.period')}
           options={options.periods}
           selectedIndex={Math.floor(hour / 12)}
-          onChange={index => onChange({ hour: index * 12 + (hour % 12) })}
+          onChange={index => changeHour(index * 12 + (hour % 12))}
         />
       )}
     </View>

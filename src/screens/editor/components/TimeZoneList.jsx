@@ -38,6 +38,7 @@ export function TimeZoneList({ time, onSelect }) {
         placeholder={t('editor.zone.searchPlaceholder')}
         value={query}
         onChangeText={setQuery}
+        autoFocus
         autoCorrect={false}
         enterKeyHint="search"
         clearButtonMode="while-editing"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { findSupportedName } from '../../../domain/timeZoneSearch';
+import { padTwoDigits } from '../../../utils/timeFormat';
 import { getUtcOffsetMinutes } from '../../../utils/zonedTime';
 
 const MAX_OTHER_CITIES = 2;
@@ -11,7 +12,7 @@ const MAX_OTHER_CITIES = 2;
 function formatUtcOffset(offsetMinutes) {
   const hours = Math.floor(Math.abs(offsetMinutes) / 60);
   const minutes = Math.abs(offsetMinutes) % 60;
-  return `${offsetMinutes < 0 ? '−' : '+'}${hours}${minutes ? `:${String(minutes).padStart(2, '0')}` : ''}`;
+  return `${offsetMinutes < 0 ? '−' : '+'}${hours}${minutes ? `:${padTwoDigits(minutes)}` : ''}`;
 }
 
 /** Shows the offset that `zone` has at the alarm's time. A zone that the phone lacks has no row. */

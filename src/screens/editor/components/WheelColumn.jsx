@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { LIMITED_FONT_SCALE } from '../../../constants/designTokens';
@@ -15,6 +15,28 @@ function getMountedRows(centerRow, rowCount) {
   const lastRow = Math.min(rowCount - 1, centerRow + MOUNTED_ROW_RADIUS);
   return Array.from({ length: lastRow - firstRow + 1 }, (_, index) => firstRow + index);
 }
+
+const WheelRow = memo(function MemoizedWheelRow({ row, text, isCentered, onPress }) {
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onPress(row)}
+      className="absolute inset-x-0 h-12 items-center justify-center"
+      style={{ top: (row + 1) * WHEEL_ROW_HEIGHT }}
+    >
+      <AppText
+        size={isCentered ? 'display' : 'title'}
+        weight={isCentered ? 'bold' : 'regular'}
+        color={isCentered ? 'text' : 'textMuted'}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        className="select-none"
+      >
+        {text}
+      </AppText>
+    </Pressable>
+  );
+});
 
 /** One column of a wheel. `options` holds `{ text, spokenText }`. It shows three rows. */
 export function WheelColumn({ label, options, selectedIndex, isLooping = false, onChange }) {
@@ -62,24 +84,13 @@ export function WheelColumn({ label, options, selectedIndex, isLooping = false, 
         {...scrollViewProps}
       >
         {getMountedRows(centerRow, rowCount).map(row => (
-          <Pressable
+          <WheelRow
             key={row}
-            accessible={false}
-            tabIndex={-1}
-            onPress={() => pressRow(row)}
-            className="absolute inset-x-0 h-12 items-center justify-center"
-            style={{ top: (row + 1) * WHEEL_ROW_HEIGHT }}
-          >
-            <AppText
-              size={row === centerRow ? 'display' : 'title'}
-              weight={row === centerRow ? 'bold' : 'regular'}
-              color={row === centerRow ? 'text' : 'textMuted'}
-              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-              className="select-none"
-            >
-              {options[row % optionCount].text}
-            </AppText>
-          </Pressable>
+            row={row}
+            text={options[row % optionCount].text}
+            isCentered={row === centerRow}
+            onPress={pressRow}
+          />
         ))}
       </ScrollView>
     </View>

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { Divider } from '../../../components/Divider';
+
+/** The scrolling form, with a line at each edge that cuts it off. See `useFieldScrolling`. */
+export function FormScrollView({ scrolling, children }) {
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+
+  function handleLayout({ nativeEvent }) {
+    setViewportHeight(nativeEvent.layout.height);
+    scrolling.scrollToFocusedField();
+  }
+
+  return (
+    <>
+      <Divider className={isScrolled ? '' : 'opacity-0'} />
+      <ScrollView
+        ref={scrolling.scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        onScrollBeginDrag={() => Keyboard.dismiss()}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onLayout={handleLayout}
+      >
+        <View ref={scrolling.contentRef} collapsable={false} className="gap-3 px-5 py-1">
+          {children}
+        </View>
+      </ScrollView>
+      <Divider className={contentHeight > viewportHeight ? '' : 'opacity-0'} />
+    </>
+  );
+}
