@@ -29,7 +29,10 @@ export function ConfirmDialog({
       onClose={onCancel}
       className="items-center justify-center px-6 py-12"
     >
-      <View className="w-full max-w-dialog shrink rounded-sheet bg-card" style={SHADOW.floating}>
+      <View
+        className="w-full max-w-dialog shrink rounded-sheet border border-card-outline bg-card"
+        style={SHADOW.floating}
+      >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 p-6">
           {icon && (
             <View

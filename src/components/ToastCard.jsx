@@ -5,11 +5,12 @@ import { SHADOW } from '../constants/designTokens';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 
+/** Touches pass through, so a toast never blocks the control below it. */
 export function ToastCard({ message, isError, isVisible }) {
   return (
     <View
       aria-hidden={!isVisible}
-      className="mx-5 flex-row items-center gap-3 self-stretch rounded-field bg-toast p-3"
+      className="pointer-events-none mx-5 flex-row items-center gap-3 self-stretch rounded-field bg-toast p-3"
       style={SHADOW.floating}
     >
       <IconTile

@@ -13,7 +13,7 @@ const fixedColors = {
   alertTextSecondary: '#DDF0E3',
   highlight: 'rgba(255, 255, 255, 0.14)',
   shade: 'rgba(4, 20, 11, 0.45)',
-  scrim: 'rgba(8, 13, 24, 0.6)',
+  scrim: 'rgba(3, 7, 14, 0.62)',
 };
 
 export const lightPalette = {

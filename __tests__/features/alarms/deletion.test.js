@@ -1,13 +1,22 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAlarmIn, getButton, queryButton } from '../../support/alertSteps';
-import { pressButton } from '../../support/editorSteps';
+import { isEditorOpen, pressButton } from '../../support/editorSteps';
 import { actOnDevice, renderApp } from '../../support/renderApp';
 
 let adapters;
 
 beforeEach(async () => {
   ({ adapters } = await renderApp({ alarms: [buildAlarmIn(60)] }));
-  await actOnDevice(() => fireEvent(getButton(/^Review/), 'swipeableWillOpen'));
+  const row = getButton(/^Review/);
+  await actOnDevice(() => {
+    fireEvent(row, 'swipeableOpenStartDrag');
+    fireEvent(row, 'swipeableWillOpen');
+    fireEvent.press(row);
+  });
+});
+
+test('the release of the swipe does not open the Editor', () => {
+  expect(isEditorOpen()).toBe(false);
 });
 
 test('a confirmed swipe deletes the alarm and its trigger', async () => {

@@ -21,7 +21,7 @@ const TAB_BY_ROUTE = {
 
 // Content fades out behind the bar, so that no text collides with the system's home bar.
 const FADE_COLORS = ['backgroundBottom', 'backgroundBottom', 'backgroundBottom'];
-const FADE_OPACITIES = [0, 0.94, 1];
+const FADE_OPACITIES = [0, 1, 1];
 
 function Tab({ route, isSelected, navigation }) {
   const { t } = useTranslation();

@@ -1,12 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast from 'react-native-toast-message';
 import { useSelector } from 'react-redux';
 import { ToastCard } from '../../components/ToastCard';
-import { SPACING } from '../../constants/designTokens';
+import { useTabBarClearance } from '../../context/useBottomClearance';
 import { selectLatestNotice } from '../../store/notices/slice';
 
 const VISIBILITY_MS_BY_TONE = { success: 3500, error: 6000 };
@@ -21,7 +20,7 @@ export function ToastHost() {
   const notice = useSelector(selectLatestNotice);
   // Android can recreate the activity, and so this component, while the store lives on.
   const [noticeBeforeMount] = useState(notice);
-  const { top } = useSafeAreaInsets();
+  const bottomOffset = useTabBarClearance();
 
   useEffect(() => {
     if (notice !== noticeBeforeMount) {
@@ -31,7 +30,9 @@ export function ToastHost() {
     }
   }, [notice, noticeBeforeMount, t]);
 
-  const toast = <Toast config={TOAST_CONFIG} topOffset={top + SPACING[2]} />;
+  const toast = (
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} swipeable={false} />
+  );
   // iOS presents a modal screen above the root view.
   return Platform.OS === 'ios' ? (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { SPACING } from '../../../constants/designTokens';
 import { MissedCard } from './MissedCard';
@@ -15,13 +15,26 @@ const CARD_BY_TYPE = {
 };
 const ROW_STYLE = { paddingBottom: SPACING[2.5] };
 
-export const AlarmRow = memo(function AlarmRow({ type, ...cardProps }) {
+export const AlarmRow = memo(function AlarmRow({ type, onEdit, ...cardProps }) {
   const AlarmCard = CARD_BY_TYPE[type];
   const { alarm, onDelete } = cardProps;
+  // A swipe with a mouse also ends in a press on the row.
+  const isSwipingRef = useRef(false);
+
+  function setIsSwiping(isSwiping) {
+    isSwipingRef.current = isSwiping;
+  }
+
+  function editAlarm() {
+    if (!isSwipingRef.current) {
+      onEdit(alarm);
+    }
+  }
+
   return (
     <Animated.View entering={FadeIn} exiting={FadeOut} style={ROW_STYLE}>
-      <SwipeToDelete onDelete={() => onDelete(alarm)}>
-        <AlarmCard {...cardProps} />
+      <SwipeToDelete onDelete={() => onDelete(alarm)} onSwipingChange={setIsSwiping}>
+        <AlarmCard onEdit={editAlarm} {...cardProps} />
       </SwipeToDelete>
     </Animated.View>
   );

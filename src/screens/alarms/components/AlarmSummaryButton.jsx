@@ -42,7 +42,7 @@ export function AlarmSummaryButton({
         accessibilityHint={t('alarms.actions.editHint')}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={() => onDelete(alarm)}
-        onPress={() => onEdit(alarm)}
+        onPress={onEdit}
         className="absolute inset-0 rounded-card"
         {...pressHandlers}
       />

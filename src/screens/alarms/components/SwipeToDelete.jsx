@@ -1,5 +1,5 @@
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -28,10 +28,8 @@ function DeleteBackdrop() {
 
 const renderDeleteBackdrop = () => <DeleteBackdrop />;
 
-export function SwipeToDelete({ onDelete, children }) {
+export function SwipeToDelete({ onDelete, onSwipingChange, children }) {
   const swipeable = useRef(null);
-  // The release of a swipe must not also press a button of the row.
-  const [isSwiping, setIsSwiping] = useState(false);
 
   function handleOpen() {
     swipeable.current.close();
@@ -44,13 +42,11 @@ export function SwipeToDelete({ onDelete, children }) {
       containerStyle={styles.container}
       overshootFriction={6}
       renderRightActions={renderDeleteBackdrop}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableWillOpen={handleOpen}
     >
-      <View collapsable={false} style={isSwiping ? styles.untouchable : undefined}>
-        {children}
-      </View>
+      {children}
     </Swipeable>
   );
 }
@@ -58,5 +54,4 @@ export function SwipeToDelete({ onDelete, children }) {
 const styles = StyleSheet.create({
   // The default clips the card's shadow.
   container: { overflow: 'visible' },
-  untouchable: { pointerEvents: 'none' },
 });
