@@ -1,4 +1,5 @@
 // Syncs in a process that has no screen.
+import { Platform } from 'react-native';
 import { buildAlarm } from '../../../dev/sampleData/buildAlarm';
 import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { startApp } from '../../support/alarmRequests';
@@ -45,8 +46,9 @@ test('an event that moves while the app is closed rings only at its new time', a
   expect(getAlerts()).toMatchObject([{ trigger: { fireAt: LATER_START }, isSounding: true }]);
 });
 
-test('Stop on the system alert syncs before the process may end', async () => {
-  const app = await closeSyncedApp();
+test('Stop on a notification syncs before the process may end', async () => {
+  // Only a notification action has a handler that the system awaits. AlarmKit has none.
+  const app = await closeSyncedApp({ platform: Platform.OS === 'ios' ? 'iosLegacy' : 'android' });
   await app.advanceClockTo(EVENT_START);
   app.calendar.setEvents([buildEvent({ start: LATER_START })]);
   const [{ trigger }] = app.getAlerts();
@@ -55,6 +57,16 @@ test('Stop on the system alert syncs before the process may end', async () => {
     app.adapters.alarmScheduler.controls.pressAction(trigger.id, 'stop'),
   );
 
+  expect(app.getTriggerTimes()).toEqual([LATER_START]);
+});
+
+test('Stop on the system alert syncs in a running process', async () => {
+  const app = await startApp(createSyncOptions());
+  await app.moveToForeground();
+  await app.advanceClock(EVENT_START - START_TIME);
+  app.adapters.calendarSource.controls.setEvents([buildEvent({ start: LATER_START })]);
+  const [{ trigger }] = app.system.getAlerts();
+  await app.run(() => app.system.pressAction(trigger.id, 'stop'));
   expect(app.getTriggerTimes()).toEqual([LATER_START]);
 });
 
