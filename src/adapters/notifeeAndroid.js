@@ -1,9 +1,17 @@
 import notifee, { AndroidNotificationSetting, AuthorizationStatus } from '@notifee/react-native';
 import { AlarmSystem } from '../../modules/alarm-system';
-import { ALARM_CHANNEL_ID, buildAndroidChannels, buildAndroidRequest } from './notifeePayload';
+import { ALERT_TIMEOUT_MS } from '../constants/limits';
+import {
+  ALARM_CHANNEL_ID,
+  buildAndroidChannels,
+  buildAndroidRequest,
+  parseTriggers,
+} from './notifeePayload';
 
 // AlarmManager reports its per-app limit only in the message of an IllegalStateException.
 const ALARM_LIMIT_PATTERN = /Maximum limit of concurrent alarms/;
+// Android silently drops a notification while the app shows 25 (50 on some versions).
+const MAX_MISSED_NOTIFICATIONS = 10;
 
 /** Returns the first system setting that keeps an alarm from ringing, or null. */
 async function findBlockingSetting() {
@@ -59,6 +67,18 @@ async function tryCreateTrigger(trigger) {
   }
 }
 
+/** A phone that was off delivers all its overdue triggers at once, and each stays displayed. */
+async function cancelExcessNotifications() {
+  const excessIds = parseTriggers(await notifee.getDisplayedNotifications())
+    .filter(trigger => trigger.fireAt + ALERT_TIMEOUT_MS <= Date.now())
+    .sort((first, second) => second.fireAt - first.fireAt)
+    .slice(MAX_MISSED_NOTIFICATIONS)
+    .map(trigger => trigger.id);
+  if (excessIds.length > 0) {
+    await notifee.cancelDisplayedNotifications(excessIds);
+  }
+}
+
 async function getRingingTriggers() {
   const serializedTriggers = await AlarmSystem.getRingingTriggers();
   return serializedTriggers.map(serializedTrigger => JSON.parse(serializedTrigger));
@@ -80,6 +100,7 @@ export const androidNotifications = {
   promptForPermission,
   openPermissionSettings,
   tryCreateTrigger,
+  cancelExcessNotifications,
   getRingingTriggers,
   stopSound: id => AlarmSystem.stopAlarmSound(id),
   getPendingActions,

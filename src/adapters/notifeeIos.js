@@ -35,6 +35,7 @@ export const iosNotifications = {
     notifee.requestPermission({ alert: true, sound: true, badge: false, carPlay: false }),
   openPermissionSettings: () => Linking.openSettings(),
   tryCreateTrigger,
+  cancelExcessNotifications: async () => {},
   getRingingTriggers: async () => [],
   stopSound: async () => {},
   getPendingActions: async () => [],

@@ -35,6 +35,10 @@ export function parseTrigger(notification) {
   return serializedTrigger ? JSON.parse(serializedTrigger) : null;
 }
 
+export function parseTriggers(entries) {
+  return entries.map(entry => parseTrigger(entry.notification)).filter(Boolean);
+}
+
 function escapeHtml(text) {
   return text
     .replace(/&/g, '&amp;')

@@ -2,7 +2,7 @@ import notifee, { EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { androidNotifications } from './notifeeAndroid';
 import { iosNotifications } from './notifeeIos';
-import { parseTrigger } from './notifeePayload';
+import { parseTrigger, parseTriggers } from './notifeePayload';
 
 const BLOCK_EVENT_TYPES = [EventType.APP_BLOCKED, EventType.CHANNEL_BLOCKED];
 
@@ -30,7 +30,7 @@ function toSchedulerEvent({ type, detail }) {
   }
 }
 
-function subscribe(handler) {
+function subscribeToEvents(handler) {
   let isSubscribed = true;
 
   async function handleEvent(notifeeEvent) {
@@ -47,10 +47,6 @@ function subscribe(handler) {
     isSubscribed = false;
     removeForegroundHandler();
   };
-}
-
-function parseTriggers(entries) {
-  return entries.map(entry => parseTrigger(entry.notification)).filter(Boolean);
 }
 
 export function createNotifeeScheduler() {
@@ -95,6 +91,15 @@ export function createNotifeeScheduler() {
 
   async function silenceAlert(id) {
     await Promise.all([platform.stopSound(id), notifee.cancelDisplayedNotification(id)]);
+  }
+
+  function subscribe(handler) {
+    return subscribeToEvents(async event => {
+      await handler(event);
+      if (event.type === 'delivered') {
+        await platform.cancelExcessNotifications();
+      }
+    });
   }
 
   return {
