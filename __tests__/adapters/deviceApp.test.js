@@ -15,10 +15,11 @@ let testingLibrary;
 // index.js runs once in a process, so each test loads every module again.
 function startPhone(platform) {
   jest.resetModules();
-  jest.useFakeTimers({ now: START_TIME, doNotFake: ['nextTick', 'queueMicrotask'] });
   phone = require('../support/native/fakeNativePhone').installFakeNativePhone(platform);
   reactNative = require('react-native');
   testingLibrary = require('@testing-library/react-native/pure');
+  // Loading the testing library resets an installed fake clock to the real time.
+  jest.useFakeTimers({ now: START_TIME, doNotFake: ['nextTick', 'queueMicrotask'] });
   jest.spyOn(reactNative.AppRegistry, 'registerComponent');
 }
 
