@@ -18,10 +18,15 @@ export function isHtml(text) {
   return text.includes('<') && KNOWN_TAG.test(text);
 }
 
+// A browser encodes a space in a URL and ignores a tab or a line break.
+function encodeHrefSpace(character) {
+  return character === ' ' ? '%20' : '';
+}
+
 function replaceAnchorTag(tag) {
   const match = HREF.exec(tag);
   const href = match && (match[1] ?? match[2] ?? match[3]);
-  return href ? ` <${href.trim().replace(/ /g, '%20')}> ` : ' ';
+  return href ? ` <${href.trim().replace(/\s/g, encodeHrefSpace)}> ` : ' ';
 }
 
 /**

@@ -8,6 +8,9 @@ import { parseLink } from './linkParsing';
 // Every link has a period or a colon before two letters or a slash. Matching that character first and
 // then widening to the whole word skips ordinary prose, where most of the time would go.
 const WORD_WITH_LINK_HINT = /[.:](?=[a-zA-Z]{2}|\/)(?<=(\S*))(\S*)/g;
+// Mail programs wrap long lines, and only angle brackets show that a link continues.
+const WRAPPED_LINK = /<https?:\/\/[^<>\s]+(?:\r?\n ?[^<>\s]+)+>/g;
+const INVISIBLE_BREAK = /[\u00ad\u200b\u2060]/g;
 const SEPARATOR_BEFORE_LINK = /[,;(\u2e80-\ud7ff](?=https?:\/\/)/g;
 
 // Letters of other scripts. Typographic and CJK punctuation, symbols and emoji end a link.
@@ -43,9 +46,16 @@ function isAbbreviation(link, previousLink, word) {
   return (word.endsWith('...') || word.endsWith('…')) && previousLink?.url.startsWith(link.url);
 }
 
+function joinWrappedLinks(text) {
+  return text.includes('<http')
+    ? text.replace(WRAPPED_LINK, link => link.replace(/\s/g, ''))
+    : text;
+}
+
 function prepareWord(rawWord) {
   // Strict decoding needs the semicolon, so a query parameter such as '&copy=1' is kept.
-  const word = rawWord.includes(';') ? decodeHTMLStrict(rawWord) : rawWord;
+  const decodedWord = rawWord.includes(';') ? decodeHTMLStrict(rawWord) : rawWord;
+  const word = decodedWord.replace(INVISIBLE_BREAK, '');
   const hasSeveralUrls = word.includes('://', word.indexOf('://') + 1);
   return hasSeveralUrls ? word.replace(SEPARATOR_BEFORE_LINK, '$& ') : word;
 }
@@ -61,7 +71,7 @@ function findMatches(text, globalPattern) {
 
 /** Returns the parsed links in plain-text or HTML `text`, in order. They may repeat. */
 export function scanLinks(text) {
-  const plainText = isHtml(text) ? exposeLinkTargets(text) : text;
+  const plainText = isHtml(text) ? exposeLinkTargets(text) : joinWrappedLinks(text);
   const words = findMatches(plainText, WORD_WITH_LINK_HINT).map(match => match[1] + match[2]);
   const links = [];
   words.forEach((rawWord, index) => {
