@@ -10,7 +10,6 @@ const VARIANTS = {
   secondary: TONES.primary,
   neutral: { background: 'bg-card-secondary', color: 'text' },
   danger: { background: 'bg-danger', color: 'white' },
-  dangerTint: TONES.danger,
   plain: { background: '', color: 'primary' },
   plainDanger: { background: '', color: 'dangerText' },
   // For the red alerting card and the green full-screen surfaces.

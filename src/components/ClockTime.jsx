@@ -3,7 +3,7 @@ import { LIMITED_FONT_SCALE } from '../constants/designTokens';
 import { useTimeFormat } from '../context/TimeFormatContext';
 import { AppText } from './AppText';
 
-const PERIOD_SIZE_BY_SIZE = { title: 'caption', time: 'caption', hero: 'body', clock: 'time' };
+const PERIOD_SIZE_BY_SIZE = { time: 'caption', clock: 'time' };
 
 /** A time of day with a smaller AM or PM. */
 export function ClockTime({ timestamp, size, color = 'text', periodColor = color }) {

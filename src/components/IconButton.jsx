@@ -6,11 +6,10 @@ import { TONES } from './tones';
 const VARIANTS = {
   ...TONES,
   card: { background: 'border border-card-outline bg-card', color: 'text', shadow: SHADOW.card },
-  plain: { background: '', color: 'textMuted' },
 };
 const DIAMETER_BY_SIZE = { medium: SPACING[10.5], small: SPACING[9] };
 
-/** A round button. `variant` is 'card', 'plain' or a key of TONES. */
+/** A round button. `variant` is 'card' or a key of TONES. */
 export function IconButton({
   icon,
   variant = 'card',

@@ -1,5 +1,6 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { View } from 'react-native';
+import { useHasLargeText } from '../context/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -24,6 +25,17 @@ export function ListRow({
   className = '',
   ...pressableProps
 }) {
+  const isValueBelowTitle = useHasLargeText();
+  const valueText = value ? (
+    <AppText
+      size="label"
+      color="textSecondary"
+      numberOfLines={1}
+      className={isValueBelowTitle ? '' : 'max-w-value'}
+    >
+      {value}
+    </AppText>
+  ) : null;
   const chevron = onPress ? <Icon icon={faChevronRight} size={12} color="textMuted" /> : null;
   const content = (
     <>
@@ -37,12 +49,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {isValueBelowTitle && valueText}
       </View>
-      {value ? (
-        <AppText size="label" color="textSecondary" numberOfLines={1} className="max-w-value">
-          {value}
-        </AppText>
-      ) : null}
+      {!isValueBelowTitle && valueText}
       {trailing === undefined ? chevron : trailing}
     </>
   );

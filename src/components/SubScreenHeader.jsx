@@ -6,8 +6,8 @@ import { LIMITED_FONT_SCALE } from '../constants/designTokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-/** Shows Back, or Close when `isModal`. `trailing` holds at most one IconButton. */
-export function SubScreenHeader({ title, onBack, isModal = false, trailing }) {
+/** Shows Back, or Close when `isModal`. */
+export function SubScreenHeader({ title, onBack, isModal = false }) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-3 px-5 py-3">
@@ -26,7 +26,7 @@ export function SubScreenHeader({ title, onBack, isModal = false, trailing }) {
       >
         {title}
       </AppText>
-      <View className="w-10.5">{trailing}</View>
+      <View className="w-10.5" />
     </View>
   );
 }

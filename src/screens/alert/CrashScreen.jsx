@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { AppText } from '../../components/AppText';
+import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { silenceAllRequested } from '../../store/alert/actions';
 
@@ -12,7 +13,8 @@ export function CrashScreen({ onRetry }) {
 
   return (
     <View className="flex-1 bg-background-top px-5 py-14">
-      <ScrollView contentContainerClassName="grow justify-center gap-2">
+      <ScrollView contentContainerClassName="grow items-center justify-center gap-2">
+        <BrandMark size={64} />
         <AppText role="heading" size="display" weight="bold" className="text-center">
           {t('alert.crash.title')}
         </AppText>

@@ -1,13 +1,13 @@
 import { faGlobe } from '@fortawesome/free-solid-svg-icons/faGlobe';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ClockTime } from '../../../components/ClockTime';
 import { Icon } from '../../../components/Icon';
-import { LIMITED_FONT_SCALE } from '../../../constants/designTokens';
 import { useClockValue } from '../../../context/ClockContext';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
+import { useHasLargeText } from '../../../context/useHasLargeText';
 import { getFireTime } from '../../../domain/alarmRecord';
 import { selectIsAlarmPermitted } from '../../../store/device/selectors';
 import { formatOwnZoneTime } from '../ownZoneTime';
@@ -29,7 +29,7 @@ export function UpcomingCard({ alarm, ...summaryProps }) {
   const status = useUpcomingStatus(alarm);
   const ownZoneTime = formatOwnZoneTime(alarm, useTimeFormat());
   // Large text leaves no room for Open beside the time.
-  const isOpenInCorner = useWindowDimensions().fontScale < LIMITED_FONT_SCALE;
+  const isOpenInCorner = !useHasLargeText();
   const fireTime = getFireTime(alarm);
 
   return (
