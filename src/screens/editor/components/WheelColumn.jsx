@@ -8,7 +8,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const STEP_BY_ACTION = { increment: 1, decrement: -1 };
 // A looping column repeats its options and mounts only the rows near the centre.
 const LOOP_CYCLE_COUNT = 7;
-const MOUNTED_ROW_RADIUS = 8;
+const MOUNTED_ROW_RADIUS = 11;
 
 function getMountedRows(centerRow, rowCount) {
   const firstRow = Math.max(0, centerRow - MOUNTED_ROW_RADIUS);
@@ -39,7 +39,13 @@ const WheelRow = memo(function MemoizedWheelRow({ row, text, isCentered, onPress
 });
 
 /** One column of a wheel. `options` holds `{ text, spokenText }`. It shows three rows. */
-export function WheelColumn({ label, options, selectedIndex, isLooping = false, onChange }) {
+export const WheelColumn = memo(function MemoizedWheelColumn({
+  label,
+  options,
+  selectedIndex,
+  isLooping = false,
+  onChange,
+}) {
   const optionCount = options.length;
   const rowCount = isLooping ? optionCount * LOOP_CYCLE_COUNT : optionCount;
   const { centerRow, pressRow, scrollViewProps } = useWheelScroll({
@@ -95,4 +101,4 @@ export function WheelColumn({ label, options, selectedIndex, isLooping = false, 
       </ScrollView>
     </View>
   );
-}
+});
