@@ -64,7 +64,7 @@ async function runStep(simulation, { command: { name, ...parameters }, fault, ov
   assertConfirmedChangesStored(simulation, storedAlarms);
   const isPermitted = (await simulation.device.alarmScheduler.getPermission()) === 'granted';
   if (simulation.model.isReconciled && isPermitted) {
-    assertTriggersMatch(simulation, storedAlarms);
+    await assertTriggersMatch(simulation, storedAlarms);
   }
 }
 

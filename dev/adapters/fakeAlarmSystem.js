@@ -74,8 +74,11 @@ export function createFakeAlarmSystem({ platform, persistence, clock, appLifecyc
     return Promise.all(dueEntries.map(({ trigger }) => deliverTrigger(trigger, now)));
   }
 
-  /** AlarmKit's Snooze intent schedules the next alarm without JavaScript. */
+  /** AlarmKit's Snooze intent schedules the next alarm without JavaScript, unless at the limit. */
   function scheduleNativeSnooze(trigger, pressedAt) {
+    if (Object.keys(state.pendingById).length >= (state.systemLimit ?? Infinity)) {
+      return undefined;
+    }
     const nextTrigger = { id: idGenerator.createId(), fireAt: getSnoozeTime(pressedAt) };
     state.pendingById[nextTrigger.id] = {
       trigger: { ...trigger, ...nextTrigger, previousFireAt: trigger.fireAt },
@@ -152,12 +155,13 @@ export function createFakeAlarmSystem({ platform, persistence, clock, appLifecyc
           update({ alertsById: {} });
         }
       },
-      /** A reboot removes the alerts and schedules every listed trigger again. */
+      /** A reboot removes the alerts and schedules every listed trigger again, overdue ones too. */
       reboot() {
         Object.values(state.pendingById).forEach(entry => {
           entry.isScheduled = true;
         });
         update({ alertsById: {} });
+        return handleTick();
       },
     },
   };

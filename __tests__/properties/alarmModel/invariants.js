@@ -31,16 +31,21 @@ export function assertConfirmedChangesStored({ model }, storedAlarms) {
   }
 }
 
-export function assertTriggersMatch(simulation, storedAlarms) {
+export async function assertTriggersMatch(simulation, storedAlarms) {
   const futureAlarms = storedAlarms.filter(
     alarm => isScheduled(alarm) && Date.parse(alarm.fireAt) > simulation.getTime(),
   );
   const distinctDescriptions = [...new Set(futureAlarms.map(describeTrigger))].sort();
   const getTime = description => parseInt(description, 10);
+  // A due trigger that a force-stop unscheduled holds its slot until the alarm times out.
+  const dueTriggers = (await simulation.device.alarmScheduler.listTriggers()).filter(
+    trigger => !trigger.isDelivered && trigger.fireAt <= simulation.getTime(),
+  );
+  const slotCount = (simulation.systemLimit ?? Infinity) - dueTriggers.length;
   const triggers = simulation.system.getPendingTriggers();
   assert.deepEqual(
     triggers.map(trigger => trigger.fireAt),
-    distinctDescriptions.slice(0, simulation.systemLimit ?? Infinity).map(getTime),
+    distinctDescriptions.slice(0, slotCount).map(getTime),
     'The triggers are not the nearest distinct alarms',
   );
   assert.equal(new Set(triggers.map(describeTrigger)).size, triggers.length, 'Duplicate triggers');
