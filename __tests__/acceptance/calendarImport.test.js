@@ -1,5 +1,7 @@
 // Acceptance check 6.
 import { screen } from '@testing-library/react-native';
+import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
+import { openFullScreenAlert } from '../support/alertSteps';
 import { pressButton, pressSave } from '../support/editorSteps';
 import { buildEventIn, pressAddAlarm, renderImport } from '../support/importSteps';
 import { readStoredRecords } from '../support/renderApp';
@@ -46,4 +48,13 @@ test('the room can be chosen in place of the meeting link', async () => {
   await pressSave();
 
   expect(readStoredRecords(app.adapters).alarms[0].link).toMatch(/maps.*query=Room%204$/);
+});
+
+test('with a lead time, the alert says when the event starts', async () => {
+  await pressButton('15 min before', 'radio');
+  await pressSave();
+  await app.advanceClock(DAY_MS - 15 * MINUTE_MS);
+  await openFullScreenAlert();
+
+  expect(screen.getByText('Starts in 15 min')).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
-import { LIMITED_FONT_SCALE } from '../../../constants/designTokens';
+import { useHasLargeText } from '../../../context/useHasLargeText';
 import { useIsCompactLayout } from '../../../context/useIsCompactLayout';
 import { extractSourceTitle } from '../../../domain/sourceContent';
 import { ItemAction } from './ItemAction';
@@ -16,7 +16,7 @@ import { ItemSummary } from './ItemSummary';
 export const ImportRow = memo(function ImportRow({ item, isFirst, isLast, isOverdue }) {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
-  const isStacked = useWindowDimensions().fontScale > LIMITED_FONT_SCALE;
+  const isStacked = useHasLargeText();
   const displayTitle = extractSourceTitle(item.title) ?? t('common.untitledEvent');
 
   return (
