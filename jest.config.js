@@ -24,6 +24,8 @@ function createPlatformTests(platform, otherPlatform) {
 
 module.exports = {
   testTimeout: 60000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...createNodeProject(),
