@@ -84,7 +84,7 @@ test('a moved occurrence keeps its id', async () => {
   };
   const [original] = await readEventPayloads([SERIES_PAYLOAD]);
   expect(await readEventPayloads([movedPayload])).toMatchObject([
-    { id: original.id, startDate: NEXT_WEEK.startDate, isRecurring: true },
+    { id: original.id, startDate: NEXT_WEEK.startDate },
   ]);
 });
 

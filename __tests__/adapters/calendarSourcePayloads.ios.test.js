@@ -39,7 +39,7 @@ const TOKYO = { timeZone: 'Asia/Tokyo' };
 
 test('empty strings become null', async () => {
   expect(await readEventPayloads([PAYLOAD])).toMatchObject([
-    { id: PAYLOAD.id, url: PAYLOAD.url, location: null, notes: null, isRecurring: false },
+    { id: PAYLOAD.id, url: PAYLOAD.url, location: null, notes: null },
   ]);
 });
 
@@ -90,7 +90,7 @@ test('a moved occurrence keeps its id', async () => {
   };
   const [original] = await readEventPayloads([SERIES_PAYLOAD]);
   expect(await readEventPayloads([movedPayload])).toMatchObject([
-    { id: original.id, startDate: NEXT_WEEK.startDate, isRecurring: true },
+    { id: original.id, startDate: NEXT_WEEK.startDate },
   ]);
 });
 

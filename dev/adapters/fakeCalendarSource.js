@@ -1,3 +1,4 @@
+import { isOccurrenceId } from '../../src/domain/eventId';
 import { createEventRangeFilter } from '../../src/domain/eventTime';
 import { isDateKey } from '../../src/utils/zonedTime';
 import { createFakePermission } from './fakePermission';
@@ -14,7 +15,6 @@ function toDeviceEvent({ isCancelled, isDeclined, ...event }) {
     title: null,
     endDate: event.startDate,
     isAllDay: isDateKey(event.startDate),
-    isRecurring: false,
     url: null,
     location: null,
     notes: null,
@@ -64,7 +64,7 @@ export function createFakeCalendarSource({ platform, persistence }) {
     },
     async getEventById({ id, calendarId }) {
       const events = await readEvents([calendarId]);
-      return events.find(event => event.id === id && !event.isRecurring) ?? null;
+      return events.find(event => event.id === id && !isOccurrenceId(id)) ?? null;
     },
     controls: {
       ...permission.controls,

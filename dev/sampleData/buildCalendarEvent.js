@@ -30,7 +30,6 @@ export function buildCalendarEvent({ start, offsets = [0], ...fields }) {
     startDate,
     endDate: startDate,
     isAllDay,
-    isRecurring: false,
     url: null,
     location: null,
     notes: null,

@@ -20,7 +20,6 @@ function listEvents({ getDateInDays, getTimeInDays }) {
   const standUps = [1, 2, 3, 4].map(dayCount => ({
     title: 'Stand-up',
     start: getStart(dayCount, 9, 30),
-    isRecurring: true,
     notes: 'https://meet.google.com/abc-defg-hij',
   }));
   return [

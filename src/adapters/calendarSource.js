@@ -1,10 +1,11 @@
 import { Platform } from 'react-native';
 import CalendarEvents from 'react-native-calendar-events';
 import { DAY_MS } from '../constants/time';
+import { isOccurrenceId } from '../domain/eventId';
 import { createEventRangeFilter } from '../domain/eventTime';
 import { toIsoString } from '../utils/zonedTime';
 import { androidPayloadReader } from './calendarSourceAndroid';
-import { convertEventPayloads, isOccurrenceId } from './calendarSourceEvents';
+import { convertEventPayloads } from './calendarSourceEvents';
 import { iosPayloadReader } from './calendarSourceIos';
 
 const IS_READ_ONLY = true;

@@ -1,11 +1,9 @@
 import { DAY_MS, MINUTE_MS } from '../constants/time';
+import { createOccurrenceId } from '../domain/eventId';
 import { ALL_DAY_ALERT_HOUR } from '../domain/eventTime';
 import { toIsoString } from '../utils/zonedTime';
 
-const OCCURRENCE_SEPARATOR = '|';
 const HALF_DAY_MS = DAY_MS / 2;
-
-export const isOccurrenceId = id => id.includes(OCCURRENCE_SEPARATOR);
 
 function readAlerts(reader, payload, startAt) {
   const isAllDay = Boolean(payload.allDay);
@@ -49,16 +47,16 @@ export function convertEventPayloads({ payloads, calendarIdByNativeId, reader, t
     const endAt = Date.parse(payload.endDate) - (isAllDay ? DAY_MS : 0);
     return {
       id: occurrence
-        ? occurrence.seriesId +
-          OCCURRENCE_SEPARATOR +
-          formatEventDate(occurrence.originalStartAt, isAllDay)
+        ? createOccurrenceId(
+            occurrence.seriesId,
+            formatEventDate(occurrence.originalStartAt, isAllDay),
+          )
         : payload.id,
       calendarId: calendarIdByNativeId.get(payload.calendar.id),
       title: payload.title || null,
       startDate: formatEventDate(startAt, isAllDay),
       endDate: formatEventDate(endAt > startAt ? endAt : startAt, isAllDay),
       isAllDay,
-      isRecurring: occurrence !== null,
       url: payload.url || null,
       location: payload.location || null,
       notes: payload.notes || payload.description || null,

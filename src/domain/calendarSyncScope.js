@@ -2,6 +2,7 @@
 import { CALENDAR_WINDOW_DAYS } from '../constants/limits';
 import { DAY_MS } from '../constants/time';
 import { isUnfired } from './alarmRecord';
+import { isOccurrenceId } from './eventId';
 
 // The window applies to the alert, which can be four weeks before its event or follow its start.
 const READ_DAYS_BEFORE = 2;
@@ -29,17 +30,25 @@ export function findCalendarAlarms(alarms, calendarId) {
 }
 
 /**
+ * False for an event that started before the range. Also false for an occurrence after the range,
+ * as when the clock is set back: it has no lookup by id and would count as deleted.
+ */
+function canVerifyEvent({ sourceId, sourceStartAt }, { startAt, endAt }) {
+  const eventStartAt = Date.parse(sourceStartAt);
+  return eventStartAt >= startAt && (eventStartAt <= endAt || !isOccurrenceId(sourceId));
+}
+
+/**
  * Returns `{ calendarId, id }` of each event that a record follows and `events` lacks. It has
- * either moved out of the read range or been deleted. An event that started before the range is
- * not missing.
+ * either moved out of the read range or been deleted.
  */
 export function findMissingEvents({ alarms, events, calendarIds, now }) {
-  const { startAt } = getReadRange(now);
+  const readRange = getReadRange(now);
   const missingByKey = new Map(
     alarms
       .filter(alarm => isSynced(alarm) && calendarIds.includes(alarm.sourceCalendarId))
       .filter(alarm => isUnfired(alarm) || isTombstone(alarm))
-      .filter(alarm => Date.parse(alarm.sourceStartAt) >= startAt)
+      .filter(alarm => canVerifyEvent(alarm, readRange))
       .map(alarm => [
         getSourceEventKey(alarm),
         { calendarId: alarm.sourceCalendarId, id: alarm.sourceId },

@@ -28,6 +28,10 @@ test('the event of a cancelled record is looked up', () => {
 
 test.each([
   ['that started before the read range', { sourceStartAt: toIsoString(NOW - 3 * DAY_MS) }],
+  [
+    'that is an occurrence after the read range',
+    { sourceId: '7|a', sourceStartAt: toIsoString(NOW + 89 * DAY_MS) },
+  ],
   ['of a fired alarm', { state: 'stopped' }],
   ['of an imported alarm', { source: 'calendar' }],
   ['in a calendar that was not read', { sourceCalendarId: '2' }],

@@ -87,13 +87,3 @@ test('an all-day alert for the day before rings at 09:00', async () => {
   const app = await renderSyncApp({ isNative, events });
   expect(app.getTriggerTimes()).toEqual([Date.parse('2027-01-12T09:00:00Z')]);
 });
-
-test('a missing occurrence of a series counts as deleted', async () => {
-  const nextStart = EVENT_START + 7 * DAY_MS;
-  const firstEvent = buildEvent({ id: '7|first', isRecurring: true });
-  const nextEvent = buildEvent({ id: '7|next', isRecurring: true, start: nextStart });
-  const app = await renderSyncApp({ events: [firstEvent, nextEvent] });
-  app.calendar.setEvents([nextEvent]);
-  await app.moveToForeground();
-  expect(app.getTriggerTimes()).toEqual([nextStart]);
-});

@@ -1,0 +1,63 @@
+// Recurring events, with the real adapter on raw payloads.
+import { DAY_MS, HOUR_MS } from '../../../src/constants/time';
+import { alarmDeleteRequested } from '../../../src/store/alarms/actions';
+import { selectUpcomingAlarms } from '../../../src/store/alarms/selectors';
+import { startApp } from '../../support/alarmRequests';
+import { buildEvent, createSyncOptions, EVENT_START } from '../../support/calendarSyncSteps';
+import { serializeEvent } from '../../support/native/fakeCalendarPayloads';
+
+const NEXT_START = EVENT_START + 7 * DAY_MS;
+
+async function syncSeries(app, starts, timeZone) {
+  app.adapters.calendarSource.controls.setEventPayloads(
+    starts.map(start => ({
+      ...serializeEvent(buildEvent({ start }), timeZone),
+      recurrence: 'weekly',
+    })),
+  );
+  await app.moveToForeground();
+}
+
+async function startWithSeries(starts) {
+  const app = await startApp(createSyncOptions({ isNative: true, events: [] }));
+  await syncSeries(app, starts);
+  return app;
+}
+
+test('a missing occurrence counts as deleted', async () => {
+  const app = await startWithSeries([EVENT_START, NEXT_START]);
+  await syncSeries(app, [NEXT_START]);
+  expect(app.getTriggerTimes()).toEqual([NEXT_START]);
+});
+
+test('an edited alarm survives a sync whose read range ends before its occurrence', async () => {
+  const app = await startWithSeries([EVENT_START]);
+  await app.editAlarm(app.select(selectUpcomingAlarms)[0].id, { fireAt: EVENT_START - HOUR_MS });
+
+  await app.advanceClock(-365 * DAY_MS);
+  await app.moveToForeground();
+  await app.advanceClock(365 * DAY_MS);
+  await app.moveToForeground();
+
+  expect(app.getTriggerTimes()).toEqual([EVENT_START - HOUR_MS]);
+});
+
+test('an all-day series rings at 09:00 on both sides of a clock change', async () => {
+  const app = await startWithSeries([]);
+  await app.advanceClock(60 * DAY_MS);
+  await syncSeries(app, ['2027-03-24', '2027-03-31']);
+  expect(app.getTriggerTimes()).toEqual(
+    ['2027-03-24T09:00:00Z', '2027-03-31T08:00:00Z'].map(Date.parse),
+  );
+});
+
+test('the deleted alarm of an all-day occurrence stays deleted after travel', async () => {
+  const dateKeys = ['2027-01-13', '2027-01-20'];
+  const app = await startWithSeries(dateKeys);
+  await app.dispatch(alarmDeleteRequested(app.select(selectUpcomingAlarms)[0].id));
+
+  app.adapters.deviceLocale.controls.set({ timeZone: 'Asia/Tokyo' });
+  await syncSeries(app, dateKeys, 'Asia/Tokyo');
+
+  expect(app.getTriggerTimes()).toEqual([Date.parse('2027-01-20T09:00:00Z')]);
+});
