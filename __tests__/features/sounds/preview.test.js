@@ -55,3 +55,11 @@ test('an unreadable file plays the default sound and says so', async () => {
   expect(getPlayingFileName(app)).toBe('harp.wav');
   expect(screen.getByText(/the default sound plays instead/)).toBeOnTheScreen();
 });
+
+test('a preview that no sound can replace is reported as failed', async () => {
+  const app = await renderSoundLibrary({ sounds: [bell] });
+  jest.spyOn(app.adapters.audioPlayer, 'play').mockRejectedValue(new Error('No audio session'));
+  await pressButton('Preview Bell');
+
+  expect(screen.getByText(/Couldn't play the sound/)).toBeOnTheScreen();
+});

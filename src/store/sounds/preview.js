@@ -1,4 +1,4 @@
-import { call, put, race, select, take } from 'redux-saga/effects';
+import { call, getContext, put, race, select, take } from 'redux-saga/effects';
 import { DEFAULT_SOUND_ID } from '../../constants/systemSounds';
 import { attemptAdapterCall, callAdapter } from '../adapterEffects';
 import { selectRingingAlerts } from '../alert/selectors';
@@ -8,31 +8,21 @@ import { previewStopRequested } from './actions';
 import { selectSoundResolver } from './selectors';
 import { previewEnded, previewStarted } from './slice';
 
-/** Returns whether the file could be played. */
-function* playFile(sound) {
-  const uri = yield call(callAdapter, 'soundFiles', 'getUri', sound);
-  const { error } = yield call(attemptAdapterCall, 'audioPlayer', 'play', uri);
-  return !error;
-}
-
 /** Substitutes the default sound for an unreadable file, and the bundled tone for that. */
 function* playWithFallback(soundId) {
+  const soundFiles = yield getContext('soundFiles');
   const resolveSound = yield select(selectSoundResolver);
-  const sounds = [soundId, null, DEFAULT_SOUND_ID].map(resolveSound);
-  const [requestedSound, ...fallbackSounds] = new Map(
-    sounds.map(sound => [sound.fileName, sound]),
-  ).values();
-
-  if (yield call(playFile, requestedSound)) {
-    return;
-  }
-  const key = fallbackSounds.length > 0 ? 'sounds.playingDefault' : 'sounds.previewFailed';
-  yield put(noticePosted({ key, tone: 'error' }));
-  for (const sound of fallbackSounds) {
-    if (yield call(playFile, sound)) {
+  const uris = [soundId, null, DEFAULT_SOUND_ID].map(id => soundFiles.getUri(resolveSound(id)));
+  for (const uri of new Set(uris)) {
+    if (uri !== uris[0]) {
+      yield put(noticePosted({ key: 'sounds.playingDefault', tone: 'error' }));
+    }
+    const { error } = yield call(attemptAdapterCall, 'audioPlayer', 'play', uri);
+    if (!error) {
       return;
     }
   }
+  yield put(noticePosted({ key: 'sounds.previewFailed', tone: 'error' }));
 }
 
 function* waitForNewAlert() {
