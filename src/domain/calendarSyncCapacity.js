@@ -13,14 +13,14 @@ export function allocateCapacity(alarms, alerts) {
   const freeSlotCount = Math.max(0, MAX_SCHEDULED_ALARMS - scheduledAlarms.length);
   const slotCount = yieldingAlarms.length + freeSlotCount;
   // The sort is stable, so an existing alarm wins a tie and a repeated sync changes nothing.
-  const claims = [
+  const candidates = [
     ...yieldingAlarms.map(alarm => ({ fireAt: getFireTime(alarm), alarmId: alarm.id })),
     ...alerts,
-  ].sort((a, b) => a.fireAt - b.fireAt);
-  const skippedClaims = claims.slice(slotCount);
+  ].sort((first, second) => first.fireAt - second.fireAt);
+  const skippedCandidates = candidates.slice(slotCount);
   return {
-    acceptedAlerts: claims.slice(0, slotCount).filter(claim => !claim.alarmId),
-    yieldedIds: skippedClaims.map(claim => claim.alarmId).filter(Boolean),
-    skippedCount: skippedClaims.length,
+    acceptedAlerts: candidates.slice(0, slotCount).filter(candidate => !candidate.alarmId),
+    yieldedIds: skippedCandidates.map(candidate => candidate.alarmId).filter(Boolean),
+    skippedCount: skippedCandidates.length,
   };
 }

@@ -12,11 +12,11 @@ import { getEventKey, getSourceEventKey, isSynced, isTombstone } from './calenda
 import { getAlertTime } from './eventTime';
 import { extractSourceContent } from './sourceContent';
 
-function readCached(cache, key, compute) {
-  if (!cache.has(key)) {
-    cache.set(key, compute());
+function getOrCreateEntry(map, key, createValue) {
+  if (!map.has(key)) {
+    map.set(key, createValue());
   }
-  return cache.get(key);
+  return map.get(key);
 }
 
 // Link detection and all-day times (Intl) are the two slow steps, so each result is computed once.
@@ -28,15 +28,15 @@ function createContext({ now, timeZone, createId, untitledTitle }) {
     timeZone,
     createId,
     getContent: event =>
-      readCached(contentByEvent, event, () => {
+      getOrCreateEntry(contentByEvent, event, () => {
         const { title, notes, links } = extractSourceContent(event);
         return { title: title ?? untitledTitle, link: links[0]?.url ?? null, notes };
       }),
     getFireAt({ startDate, isAllDay }, offsetMinutes) {
-      const compute = () => getAlertTime({ startDate, offsetMinutes, timeZone });
+      const computeAlertTime = () => getAlertTime({ startDate, offsetMinutes, timeZone });
       return isAllDay
-        ? readCached(allDayTimeByAlert, `${startDate} ${offsetMinutes}`, compute)
-        : compute();
+        ? getOrCreateEntry(allDayTimeByAlert, `${startDate} ${offsetMinutes}`, computeAlertTime)
+        : computeAlertTime();
     },
   };
 }
@@ -94,7 +94,7 @@ function createSyncedAlarm(alert, { now, timeZone, createId, getContent }) {
 function compareWithEvents({ alarms, events, deletedEvents, calendarIds }, context) {
   const recordsByEventKey = new Map();
   alarms.filter(isSynced).forEach(alarm => {
-    readCached(recordsByEventKey, getSourceEventKey(alarm), () => []).push(alarm);
+    getOrCreateEntry(recordsByEventKey, getSourceEventKey(alarm), () => []).push(alarm);
   });
   const isInScope = event => calendarIds.includes(event.calendarId);
   const eventByKey = new Map(events.filter(isInScope).map(event => [getEventKey(event), event]));

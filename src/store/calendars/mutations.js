@@ -9,7 +9,7 @@ import { reconcileAlarms } from '../alarms/reconciliation';
 import { selectAllAlarms, selectNextTransitionTime } from '../alarms/selectors';
 import { writeRecord } from '../storage/records';
 import { syncRequested } from './actions';
-import { selectEnabledCalendars } from './selectors';
+import { selectEnabledCalendarIds } from './selectors';
 import { calendarRecordSaved } from './slice';
 
 function* saveCalendarRecord(record) {
@@ -25,7 +25,7 @@ export function* applyCalendarRead({ calendars, events, deletedEvents, timeZone 
     yield call(reconcileAlarms);
   }
   // The user can turn a calendar off during the read.
-  const enabledIds = (yield select(selectEnabledCalendars)).map(record => record.calendarId);
+  const enabledIds = yield select(selectEnabledCalendarIds);
   const syncedCalendars = calendars.filter(({ id }) => enabledIds.includes(id));
 
   const now = clock.getTime();

@@ -20,6 +20,10 @@ export const selectEnabledCalendars = createSelector(
   recordsById => Object.values(recordsById).filter(record => record.enabled),
 );
 
+export const selectEnabledCalendarIds = createSelector(selectEnabledCalendars, records =>
+  records.map(record => record.calendarId),
+);
+
 export const selectEnabledCalendarCount = state => selectEnabledCalendars(state).length;
 
 const selectIsAccessMissing = state => (selectCalendarPermission(state) ?? 'granted') !== 'granted';
@@ -45,8 +49,7 @@ export function selectUnsyncedCalendarCount(state) {
   const visibleIds = state.calendars.deviceCalendars
     .filter(({ isVisible }) => isVisible)
     .map(({ id }) => id);
-  return selectEnabledCalendars(state).filter(({ calendarId }) => !visibleIds.includes(calendarId))
-    .length;
+  return selectEnabledCalendarIds(state).filter(id => !visibleIds.includes(id)).length;
 }
 
 /** 'off', 'running', 'failed', 'partial' or 'done'. Without a result, a sync is queued. */

@@ -19,7 +19,7 @@ import { RequestError } from '../requests';
 import { waitUntilLoaded } from '../storage/records';
 import { readCalendars, readPermission } from './access';
 import { calendarReadApplyRequested, syncRequested, syncRunRequested } from './actions';
-import { selectEnabledCalendarCount, selectEnabledCalendars } from './selectors';
+import { selectEnabledCalendarCount, selectEnabledCalendarIds } from './selectors';
 import { syncFinished } from './slice';
 
 // Syncs run one at a time, so a read that never ends would block every later one.
@@ -34,7 +34,7 @@ function* readEvents() {
   const now = yield call(callAdapter, 'clock', 'getTime');
   // The store's time zone is refreshed only in the foreground.
   const { timeZone } = yield call(callAdapter, 'deviceLocale', 'read');
-  const enabledIds = (yield select(selectEnabledCalendars)).map(record => record.calendarId);
+  const enabledIds = yield select(selectEnabledCalendarIds);
   const calendarIds = (yield call(readVisibleCalendars, enabledIds)).map(({ id }) => id);
   const query = { calendarIds, ...getReadRange(now), timeZone };
   const events = yield call(callAdapter, 'calendarSource', 'getEvents', query);
