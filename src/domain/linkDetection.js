@@ -1,6 +1,6 @@
 import { findMeeting, hasPasscode } from './linkConferences';
 import { createMapSearchUrl, isMapLink } from './linkMaps';
-import { parseLink, removeWwwPrefix } from './linkParsing';
+import { decodePercentEscapes, parseLink, removeWwwPrefix } from './linkParsing';
 import { scanLinks } from './linkScanning';
 import { normalizeLink } from './linkValidation';
 import { unwrapLink } from './linkWrappers';
@@ -8,10 +8,18 @@ import { getLocationQuery } from './locationQuery';
 
 const MAX_FIELD_LENGTH = 200000;
 const ORIGINS = ['url', 'location', 'notes', 'title'];
+// In 'Crypto.com Arena', the domain is part of the venue's name.
+const DOMAIN_IN_VENUE_NAME = /(?:^|\s)[A-Z][a-z]+\.com(?= [A-Z])/g;
 
 /** Returns the part of an event's field that is read, or '' when the field is not text. */
 export function readField(value) {
   return typeof value === 'string' ? value.slice(0, MAX_FIELD_LENGTH) : '';
+}
+
+function findLinksInLocation(text) {
+  const links = scanLinks(text.replace(DOMAIN_IN_VENUE_NAME, ''));
+  const query = links.length === 0 && getLocationQuery(text);
+  return query ? [parseLink(createMapSearchUrl(query))] : links;
 }
 
 function findLinksInField(text, origin) {
@@ -20,15 +28,14 @@ function findLinksInField(text, origin) {
   if (wholeUrl) {
     return [parseLink(wholeUrl)];
   }
-  const links = scanLinks(text);
-  const query = origin === 'location' && links.length === 0 && getLocationQuery(text);
-  return query ? [parseLink(createMapSearchUrl(query))] : links;
+  return origin === 'location' ? findLinksInLocation(text) : scanLinks(text);
 }
 
-// Copies that differ only in scheme, 'www.', a default port or a trailing slash open the same page.
+// Copies that differ only in scheme, 'www.', a default port, percent-encoding or a trailing slash
+// open the same page.
 function getPageKey({ host, port, path }) {
   const pathWithoutSlash = path.endsWith('/') ? path.slice(0, -1) : path.replace('/?', '?');
-  return `${removeWwwPrefix(host)}:${port}${pathWithoutSlash}`;
+  return `${removeWwwPrefix(host)}:${port}${decodePercentEscapes(pathWithoutSlash) ?? pathWithoutSlash}`;
 }
 
 function classifyLink(link) {

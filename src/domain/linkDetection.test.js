@@ -58,6 +58,7 @@ describe('duplicates', () => {
     [`${TEAMS} ${TEAMS}?p=a`, `${TEAMS}?p=a`],
     [`${MEET}?hs=224 meet.google.com/abc-defg-hij`, `${MEET}?hs=224`],
     ['https://example.org/a/ HTTP://WWW.EXAMPLE.ORG/a', 'https://example.org/a/'],
+    ['https://example.org/Köln https://example.org/K%C3%B6ln', 'https://example.org/Köln'],
     ['https://example.org example.org/ https://example.org:443', 'https://example.org'],
   ])('%s is one link', (notes, expectedUrl) => {
     expect(detectUrls({ notes })).toEqual([expectedUrl]);
@@ -82,6 +83,9 @@ describe('location', () => {
     '東京都千代田区1-1',
     "St.Mary's Hospital, Bldg.A",
     'Zoom Café',
+    'Crypto.com Arena, 1 Example Street',
+    'The Link, 12 High Street',
+    'Main Hall, 1 High Street, or Microsoft Teams',
     'Meeting room 2',
     'Riverside',
     'Room:4',
@@ -103,7 +107,16 @@ describe('location', () => {
   test.each([
     'Zoom',
     'Zoom Meeting (link below)',
+    'Zoom - link in email',
+    'Teams link will be emailed',
     'Google Meet',
+    'Google Meet (instructions in description)',
+    'Собрание Microsoft Teams',
+    'Spotkanie w aplikacji Microsoft Teams',
+    'Web conference',
+    'See description',
+    'To be confirmed',
+    'In person',
     'Online',
     'Virtual - see notes',
     'Cisco Webex Meeting',
@@ -120,6 +133,10 @@ describe('location', () => {
     'mira@example.org',
   ])('%s is no map search', location => {
     expect(detectMapQuery(location)).toBeNull();
+  });
+
+  test.each(['Example.com', 'Online at example.com Room 4'])('%s is a web link', location => {
+    expect(detectUrls({ location })).toEqual(['https://example.com']);
   });
 
   test('text beside a URL is no map search', () => {

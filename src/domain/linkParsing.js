@@ -5,7 +5,7 @@ import { MEETING_APP_BY_SCHEME } from '../constants/conferenceHosts';
 const MAX_LINK_LENGTH = 8192;
 const MAX_AUTHORITY_LENGTH = 512;
 
-const LINK_START = /^([a-z][a-z-]*):(?:\/\/([^/?#\\]*))?/i;
+const LINK_START = /^([a-z][a-z-]*):(?:\/\/([^/?#]*))?/i;
 // eslint-disable-next-line no-control-regex
 const NO_SPACE_OR_CONTROL = /^[^\s\u0000-\u001f\u007f]+$/;
 const ASCII_DOMAIN = /^(?:[a-z\d-]{1,63}\.){1,8}[a-z]{2,63}$/i;
@@ -24,6 +24,10 @@ function parseAuthority(authority) {
     return { host: authority.toLowerCase(), port: '' };
   }
   if (authority.length > MAX_AUTHORITY_LENGTH || OVERLONG_LABEL.test(authority)) {
+    return null;
+  }
+  // A backslash ends the host here, but no longer once it is percent-encoded for opening.
+  if (authority.includes('\\')) {
     return null;
   }
   const parsedUrl = URL.parse(`https://${authority}`);
@@ -61,7 +65,7 @@ export function parseLink(text) {
 /** Returns `text` with its percent escapes decoded, or null when they are malformed. */
 export function decodePercentEscapes(text) {
   try {
-    return decodeURIComponent(text);
+    return text.includes('%') ? decodeURIComponent(text) : text;
   } catch {
     return null;
   }

@@ -2,7 +2,7 @@ import { decodeHTMLStrict } from 'entities/decode';
 import { MEETING_APP_BY_SCHEME } from '../constants/conferenceHosts';
 import { exposeLinkTargets, isHtml } from './htmlText';
 import { parseBareDomainInProse } from './linkBareDomains';
-import { trimSurroundingText } from './linkBoundaries';
+import { cutAtPipe, trimSurroundingText } from './linkBoundaries';
 import { parseLink } from './linkParsing';
 
 // Every link has a period or a colon before two letters or a slash. Matching that character first and
@@ -11,11 +11,11 @@ const WORD_WITH_LINK_HINT = /[.:](?=[a-zA-Z]{2}|\/)(?<=(\S*))(\S*)/g;
 // Mail programs wrap long lines, and only angle brackets show that a link continues.
 const WRAPPED_LINK = /<https?:\/\/[^<>\s]+(?:\r?\n ?[^<>\s]+)+>/g;
 const INVISIBLE_BREAK = /[\u00ad\u200b\u2060]/g;
-const SEPARATOR_BEFORE_LINK = /[,;(\u2e80-\ud7ff](?=https?:\/\/)/g;
+const SEPARATOR_BEFORE_LINK = /[,;(|\u2e80-\ud7ff](?=https?:\/\/)/g;
 
 // Letters of other scripts. Typographic and CJK punctuation, symbols and emoji end a link.
 const LETTERS = String.raw`\u00c0-\u060b\u0620-\u1fff\u3005\u3040-\ud7ff`;
-const PATH_TEXT = String.raw`[!#-;=?-\[\]^_a-z~\u2013${LETTERS}]*`;
+const PATH_TEXT = String.raw`[!#-;=?-\[\]^_a-z|~\u2013${LETTERS}]*`;
 // Unencoded JSON in braces occurs in Teams links.
 const PATH = String.raw`${PATH_TEXT}(?:\{[^\s<>{}]*\}${PATH_TEXT})*`;
 const APP_SCHEMES = [...MEETING_APP_BY_SCHEME.keys()].join('|');
@@ -28,13 +28,19 @@ const BARE_DOMAIN =
   String.raw`[a-z]{2,24}(?![\w@+\u00c0-\u024f-]|\.\w|://)(?::\d{2,5})?(?:[/?#]${PATH})?`;
 // Consumed whole, so that a host or a URL inside it is not offered.
 const OTHER_URL = String.raw`(?:://|\b(?:javascript|vbscript|data|file|intent|blob|view-source|mailto|sips?):)[^\s<>]*`;
+// Outlook writes an image as '[url]' in plain text, and escaped HTML keeps its attributes.
+const IMAGE = String.raw`\[https?://[^\s[\]?]+\.(?:png|jpe?g|gif|svg|webp)(?:\?[^\s[\]]*)?\]|\bsrc=[^\s<>]*`;
 
-const LINK_CANDIDATE = new RegExp(`(${WEB_URL}|${APP_URL})|${OTHER_URL}|(${BARE_DOMAIN})`, 'gi');
+const LINK_CANDIDATE = new RegExp(
+  `(${WEB_URL}|${APP_URL})|${OTHER_URL}|${IMAGE}|(${BARE_DOMAIN})`,
+  'gi',
+);
 
-function parseCandidate({ 0: candidate, 1: absoluteUrl, 2: bareDomain, index, input }) {
+function parseCandidate({ 1: absoluteUrl, 2: bareDomain, index, input }) {
   if (!absoluteUrl && !bareDomain) {
     return null;
   }
+  const candidate = cutAtPipe(absoluteUrl ?? bareDomain);
   const precedingCharacter = input[index - 1];
   const isDelimited = precedingCharacter === '<' && input[index + candidate.length] === '>';
   const text = isDelimited ? candidate : trimSurroundingText(candidate, precedingCharacter);

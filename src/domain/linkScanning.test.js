@@ -14,6 +14,9 @@ describe('surrounding text', () => {
     `${ZOOM}...`,
     `${ZOOM}…`,
     `${ZOOM}; then lunch`,
+    `${ZOOM};Room 2`,
+    `${ZOOM},see you`,
+    `${ZOOM}(passcode 12)`,
     `(${ZOOM})`,
     `(see ${ZOOM}).`,
     `(${ZOOM}),then`,
@@ -28,6 +31,7 @@ describe('surrounding text', () => {
     `_${ZOOM}_`,
     `[${ZOOM}](${ZOOM})`,
     `<${ZOOM}|Join>`,
+    `|${ZOOM}|Room 2|`,
     `Link:${ZOOM}`,
     `Join<${ZOOM.replace('0005', '0005\r\n').replace('pwd', '\n pwd')}>`,
     ZOOM.replace('0005', '0005\u200b').replace('pwd', '\u00adpwd'),
@@ -58,6 +62,10 @@ describe('surrounding text', () => {
     'https://example.org/café?q=crème',
     'https://example.org/?ids[]=1&ids[]=2',
     'https://example.org/?a=1&copy=2&reg=3',
+    'https://example.org/?data=05|01|a&signature=b',
+    'https://example.org/place/Paris,France;session=1',
+    'https://teams.microsoft.com/l/meetup-join/19:a@thread.v2/0?context={"Tid":"a","Oid":"b"}',
+    'https://example.org/ticket.png',
     'https://example.org/d/abc_-',
     'https://example.org/?token=YQ==',
     'https://example.org:8443/a',
@@ -69,12 +77,15 @@ describe('surrounding text', () => {
     expect(detectUrls(`Read (${url}), then come.`)).toEqual([url]);
   });
 
-  test.each([`${PAGE},${ZOOM}`, `${PAGE};${ZOOM}`, `${PAGE}或者${ZOOM}`, `${PAGE}(${ZOOM})`])(
-    '%s is two links',
-    notes => {
-      expect(detectUrls(notes)).toEqual([ZOOM, PAGE]);
-    },
-  );
+  test.each([
+    `${PAGE},${ZOOM}`,
+    `${PAGE};${ZOOM}`,
+    `${PAGE}或者${ZOOM}`,
+    `${PAGE}(${ZOOM})`,
+    `${PAGE}|${ZOOM}`,
+  ])('%s is two links', notes => {
+    expect(detectUrls(notes)).toEqual([ZOOM, PAGE]);
+  });
 
   test('a link in angle brackets keeps its last period', () => {
     expect(detectUrls('About<https://example.org/Acme_Inc.>')).toEqual([
@@ -110,6 +121,16 @@ describe('HTML', () => {
   test('an escaped ampersand is decoded in text without tags', () => {
     expect(detectUrls(`${PAGE}?a=1&amp;b=2`)).toEqual([`${PAGE}?a=1&b=2`]);
   });
+});
+
+test.each([
+  '[https://cdn.example.org/logo.png]',
+  '[https://cdn.example.org/logo.JPG?width=80]',
+  '[cid:image001.png@01DA0000.00000000]',
+  '<img alt="a > b" src="https://cdn.example.org/logo">',
+  '&lt;img src=&quot;https://cdn.example.org/logo&quot;&gt;',
+])('the embedded image %s is no link', image => {
+  expect(detectUrls(`${image}\nCheck in [${PAGE}]`)).toEqual([PAGE]);
 });
 
 describe('bare domains', () => {

@@ -36,6 +36,8 @@ test.each([
   'https://example.org,a',
   'https://example.org:99999',
   'https:example.org',
+  'https://mira.whereby.com\\@example.org/a',
+  'mira.whereby.com\\.example.org',
   `https://${'会'.repeat(70)}.example`,
   'htps://example.org',
   '//example.org',

@@ -1,21 +1,25 @@
 // Invitations fill the location field with text such as "Microsoft Teams Meeting", which names
-// no place. A part of the field is such a placeholder when it has a remote word and all its other
-// words are remote words, filler words or numbers, so "Zoom Café" remains a place.
+// no place. A part of the field is such a placeholder when it has a placeholder word and either
+// refers to a link or has only filler words and numbers besides, so "Zoom Café" remains a place.
 
 function createWordSet(words) {
   return new Set(words.split(/\s+/));
 }
 
-const REMOTE_WORDS = createWordSet(`zoom zoomgov teams meet hangout hangouts webex skype facetime
-  whereby jitsi chime discord slack huddle gotomeeting gotowebinar goto ringcentral whatsapp voov
-  online virtual virtually remote remotely video videocall videoconference teleconference webinar
-  phone telephone call telehealth livestream tbd tba tbc n/a none ligne línea virtuell
-  videokonferenz visioconférence videollamada オンライン 线上 線上 腾讯会议 온라인`);
+const PLACEHOLDER_WORDS = createWordSet(`zoom zoomgov teams meet hangout hangouts webex skype
+  facetime whereby jitsi chime discord slack huddle gotomeeting gotowebinar goto ringcentral whatsapp
+  voov online virtual virtually remote remotely video videocall videoconference teleconference
+  webinar phone telephone call telehealth livestream tbd tba tbc confirmed determined announced n/a
+  none description web person hybrid ligne línea virtuell videokonferenz visioconférence
+  videollamada オンライン 线上 線上 腾讯会议 온라인`);
 const FILLER_WORDS = createWordSet(`microsoft ms google cisco amazon apple meeting meetings
   conference event session class appointment visit room personal only for business via on by over in
-  at the a an or and to be will see link links below above follow sent provided details notes
-  description invite invitation id passcode password code pin join dial besprechung réunion reunión
-  reunião riunione vergadering möte møde møte kokous spotkanie de di do en 会議 会议 會議 모임`);
+  at the a an or and to be will see below above follow sent provided notes id passcode
+  password code pin join dial besprechung réunion reunión reunião riunione vergadering möte møde
+  møte kokous spotkanie de di do en 会議 会议 會議 모임`);
+const LINK_REFERENCE_WORDS = createWordSet('link links url details instructions invite invitation');
+// Outlook translates the words around the name. With a comma, the text can also hold an address.
+const SERVICE_NAME_WITHOUT_ADDRESS = /^[^,]*(?:microsoft\steams|google\smeet\b)[^,]*$/i;
 
 const PART_SEPARATOR = /[;|\n]| \/ /;
 const WORD_SEPARATOR = /(?:[\s,.:()[\]#!?+\-–—]|(?<!\bn)\/)+/;
@@ -26,14 +30,17 @@ const NO_LETTER_OR_DIGIT = /^[^a-z\d\u00c0-\u1fff\u2e80-\ud7ff]*$/i;
 
 function isPlaceholder(part) {
   const words = part.toLowerCase().split(WORD_SEPARATOR);
+  const otherWords = words.filter(word => !PLACEHOLDER_WORDS.has(word));
   return (
-    words.some(word => REMOTE_WORDS.has(word)) &&
-    words.every(word => REMOTE_WORDS.has(word) || FILLER_WORDS.has(word) || /^\d*$/.test(word))
+    otherWords.length < words.length &&
+    (otherWords.some(word => LINK_REFERENCE_WORDS.has(word)) ||
+      otherWords.every(word => FILLER_WORDS.has(word) || /^\d*$/.test(word)))
   );
 }
 
 function isPlace(part) {
   return !(
+    SERVICE_NAME_WITHOUT_ADDRESS.test(part) ||
     isPlaceholder(part) ||
     NO_LETTER_OR_DIGIT.test(part) ||
     PHONE_NUMBER.test(part) ||
