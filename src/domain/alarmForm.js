@@ -1,5 +1,6 @@
 // The Editor's form is `{ title, link, notes, soundId, time, sourceFields, isDetached }`. The text
 // fields hold what the user typed, and `time` is described in formTime.js.
+import { MAX_NOTES_LENGTH } from '../constants/limits';
 import { isSupportedTimeZone, toIsoString } from '../utils/zonedTime';
 import { getFireTime, MANUAL_SOURCE_FIELDS } from './alarmRecord';
 import { normalizeAlarmText } from './alarmValidation';
@@ -55,11 +56,16 @@ export function getChangedFields(initialValues, values) {
   return Object.keys(values).filter(field => values[field] !== initialValues[field]);
 }
 
+// Notes at the length limit are truncated, and their last word can be part of a link.
+function removeTruncatedWord(notes) {
+  return notes.length < MAX_NOTES_LENGTH ? notes : notes.replace(/(?:^|\s)\S+$/, '');
+}
+
 /** Returns the links that an alarm from a source still holds, as `DetectedLink[]`. */
 export function getLinkChoices({ title, link, notes, sourceFields }) {
   return sourceFields.source === 'manual'
     ? []
-    : extractSourceContent({ title, url: link, location: null, notes }).links;
+    : extractSourceContent({ title, url: link, notes: removeTruncatedWord(notes) }).links;
 }
 
 /** Lead times count back from the source's start, so they are of use only before it. */

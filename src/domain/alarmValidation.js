@@ -16,15 +16,25 @@ function trimToNull(text) {
   return VISIBLE_CHARACTER.test(text) ? text.trim() : null;
 }
 
+/** Returns `title` as one line, or '' when it has no visible character. */
+export function normalizeTitle(title) {
+  return trimToNull(title.replace(TITLE_SEPARATORS, ' ')) ?? '';
+}
+
+/** Returns `notes` with '\n' for each line break, or null when it has no visible character. */
+export function normalizeNotes(notes) {
+  return trimToNull(notes.replace(LINE_BREAKS, '\n'));
+}
+
 /**
  * Returns typed text in the form in which it is stored. Nothing is truncated, and an invalid link
  * stays as typed, so that `validateAlarm` can report both.
  */
 export function normalizeAlarmText({ title, link, notes }) {
   return {
-    title: trimToNull(title.replace(TITLE_SEPARATORS, ' ')) ?? '',
+    title: normalizeTitle(title),
     link: normalizeLink(link) ?? trimToNull(link),
-    notes: trimToNull(notes.replace(LINE_BREAKS, '\n')),
+    notes: normalizeNotes(notes),
   };
 }
 

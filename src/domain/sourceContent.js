@@ -1,5 +1,6 @@
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../constants/limits';
 import { truncateText } from '../utils/textTruncation';
+import { normalizeNotes, normalizeTitle } from './alarmValidation';
 import { convertHtmlToText, isHtml } from './htmlText';
 import { detectLinks, readField } from './linkDetection';
 
@@ -7,17 +8,17 @@ import { detectLinks, readField } from './linkDetection';
 const MAX_LINK_CHOICES = 20;
 
 function fitText(text, maxLength) {
-  return truncateText(text.trim(), maxLength).trimEnd() || null;
+  return text ? truncateText(text, maxLength).trimEnd() : null;
 }
 
 /** Returns `title` as one line within the alarm's limit, or null when it is empty. */
 export function extractSourceTitle(title) {
-  return fitText(readField(title).replace(/\s+/g, ' '), MAX_TITLE_LENGTH);
+  return fitText(normalizeTitle(readField(title)), MAX_TITLE_LENGTH);
 }
 
 function extractNotes(notes) {
-  const text = readField(notes).replace(/\r\n?/g, '\n');
-  return fitText(isHtml(text) ? convertHtmlToText(text) : text, MAX_NOTES_LENGTH);
+  const text = readField(notes);
+  return fitText(normalizeNotes(isHtml(text) ? convertHtmlToText(text) : text), MAX_NOTES_LENGTH);
 }
 
 /**

@@ -1,11 +1,17 @@
 import { extractSourceContent } from './sourceContent';
 
-test.each([null, '', ' \n '])('the title %j is null', title => {
+test.each([null, '', ' \n ', '\u200b'])('the title %j is null', title => {
   expect(extractSourceContent({ title }).title).toBeNull();
 });
 
 test('a title becomes one line and keeps its markup as text', () => {
   expect(extractSourceContent({ title: ' Use <b>\n tags ' }).title).toBe('Use <b> tags');
+});
+
+test('text is in the form that the Editor stores, so that an imported and a synced alarm match', () => {
+  const source = { title: 'Design\u0007review', notes: 'One\u2028Two' };
+
+  expect(extractSourceContent(source)).toMatchObject({ title: 'Design review', notes: 'One\nTwo' });
 });
 
 test('text is truncated by code point', () => {
