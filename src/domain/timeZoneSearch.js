@@ -94,9 +94,7 @@ export function searchTimeZones(query, pinnedNames = []) {
   const wordStarts = queryText.split(' ').map(word => ` ${word}`);
   return getZones()
     .filter(zone => wordStarts.every(wordStart => zone.searchText.includes(wordStart)))
-    .map((zone, index) => ({ zone, index, rank: getRank(zone, queryText) }))
-    .sort((first, second) => first.rank - second.rank || first.index - second.index)
-    .map(({ zone }) => zone);
+    .sort((first, second) => getRank(first, queryText) - getRank(second, queryText));
 }
 
 /** Returns the first name of `zone` that this phone knows, such as Europe/Kiev for Europe/Kyiv. */
