@@ -48,9 +48,9 @@ export function advanceTimers(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Opens the in-app alert from the first alerting card and waits until it accepts touches. */
+/** Opens the in-app alert on its first alarm, the last card, and waits until it accepts touches. */
 export async function openFullScreenAlert() {
-  const [button] = screen.getAllByRole('button', { name: 'Show full screen' });
+  const button = screen.getAllByRole('button', { name: 'Show full screen' }).at(-1);
   await actOnDevice(() => fireEvent.press(button));
   await advanceTimers(500);
 }

@@ -1,7 +1,14 @@
 // Plans for the user's edits. A plan is `{ upserts, removedIds }`.
 import { toIsoString } from '../utils/zonedTime';
 import { findIdsToYield } from './alarmCapacity';
-import { createAlarm, isUnfired, MANUAL_SOURCE_FIELDS, rescheduleAlarm } from './alarmRecord';
+import {
+  createAlarm,
+  findDuplicates,
+  isAwaitingResponse,
+  isUnfired,
+  MANUAL_SOURCE_FIELDS,
+  rescheduleAlarm,
+} from './alarmRecord';
 import { applyTransition } from './alarmTransitions';
 
 const CONTENT_FIELDS = ['title', 'link', 'notes'];
@@ -71,7 +78,11 @@ export function planDeletion(alarm, now) {
     : { upserts: [], removedIds: [alarm.id] };
 }
 
-export function planDismissal(alarm, now) {
-  const dismissedAlarm = applyTransition(alarm, 'dismiss', now, { dismissedAt: toIsoString(now) });
-  return { upserts: [dismissedAlarm], removedIds: [] };
+export function planDismissal(alarm, now, alarms) {
+  const upserts = findDuplicates(alarms, alarm)
+    .filter(isAwaitingResponse)
+    .map(duplicate =>
+      applyTransition(duplicate, 'dismiss', now, { dismissedAt: toIsoString(now) }),
+    );
+  return { upserts, removedIds: [] };
 }

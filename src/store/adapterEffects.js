@@ -1,5 +1,6 @@
 import { buffers, eventChannel } from 'redux-saga';
-import { call, getContext, takeEvery, join } from 'redux-saga/effects';
+import { call, getContext, join, takeEvery } from 'redux-saga/effects';
+import { respondWith } from './requests';
 
 export function* callAdapter(adapterName, methodName, ...parameters) {
   const adapter = yield getContext(adapterName);
@@ -22,16 +23,12 @@ export function* attemptAdapterCall(adapterName, methodName, ...parameters) {
 export function* watchAdapter(adapterName, saga) {
   const adapter = yield getContext(adapterName);
   const channel = eventChannel(
-    emit => adapter.subscribe(event => new Promise(resolve => emit({ event, resolve }))),
+    emit =>
+      adapter.subscribe(payload => new Promise(respond => emit({ payload, meta: { respond } }))),
     buffers.expanding(),
   );
   try {
-    yield join(
-      yield takeEvery(channel, function* handleEvent({ event, resolve }) {
-        yield call(saga, event);
-        resolve();
-      }),
-    );
+    yield join(yield takeEvery(channel, respondWith(saga)));
   } finally {
     channel.close();
   }

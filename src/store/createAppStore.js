@@ -2,7 +2,7 @@ import { configureStore, Tuple } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
 import { requestMiddleware } from './requests';
 import { rootReducer } from './rootReducer';
-import { rootSaga } from './rootSaga';
+import { rootSagas } from './rootSagas';
 
 /** Creates the store and starts its sagas, which subscribe to `adapters` before this returns. */
 export function createAppStore(adapters) {
@@ -13,6 +13,6 @@ export function createAppStore(adapters) {
     reducer: rootReducer,
     middleware: () => new Tuple(requestMiddleware, sagaMiddleware),
   });
-  const rootTask = sagaMiddleware.run(rootSaga);
-  return { store, stop: () => rootTask.cancel() };
+  const rootTasks = rootSagas.map(saga => sagaMiddleware.run(saga));
+  return { store, stop: () => rootTasks.forEach(task => task.cancel()) };
 }

@@ -27,7 +27,7 @@ export class RequestError extends Error {
 
 /**
  * Wraps `saga(payload)` as a request handler. The request resolves to the saga's result, or to
- * `{ error: null }` without one. No exception reaches the root saga, which would end all sagas.
+ * `{ error: null }` without one. No exception reaches the watcher, which it would end.
  */
 export function respondWith(saga) {
   return function* handleRequest({ payload, meta }) {

@@ -1,5 +1,7 @@
 import { buildAlarm } from '../../../dev/sampleData/buildAlarm';
 import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
+import { alarmDismissRequested } from '../../../src/store/alarms/actions';
+import { selectAlertingAlarms } from '../../../src/store/alarms/selectors';
 import { lockScreenAlertEmptied } from '../../../src/store/alert/actions';
 import { selectIsAlertPresented, selectRingingAlerts } from '../../../src/store/alert/selectors';
 import { selectLatestNotice } from '../../../src/store/notices/slice';
@@ -153,6 +155,13 @@ describe('simultaneous alarms', () => {
       'stopped',
       'stopped',
     ]);
+  });
+
+  test('Dismiss applies to every duplicate', async () => {
+    const app = await startRinging(buildDuplicates());
+    await app.advanceClock(10 * MINUTE_MS);
+    await app.dispatch(alarmDismissRequested('copy'));
+    expect(app.select(selectAlertingAlarms)).toEqual([]);
   });
 
   test('snoozed duplicates fire once again', async () => {

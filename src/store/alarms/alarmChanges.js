@@ -49,6 +49,14 @@ function* writeAlarmsOrDefer(alarmsById, ids) {
   return writtenCount === pendingIds.length;
 }
 
+/**
+ * Makes the stored records of `ids` equal the store's again. An id whose write failed needs this
+ * too: on iOS the value stays in AsyncStorage's manifest, which the next write persists.
+ */
+function* restoreAlarms(ids) {
+  yield call(writeAlarmsOrDefer, yield select(selectAlarmsById), ids);
+}
+
 export function* refreshTriggers() {
   yield call(updateTriggers, yield select(selectAlarmsById));
 }
@@ -64,8 +72,7 @@ export function* commitAlarmChanges(changes) {
     }
     yield call(updateTriggers, alarmsById, { requiredAlarmIds: ids });
   } catch (error) {
-    const writtenIds = ids.slice(0, writtenCount).reverse();
-    yield call(writeAlarmsOrDefer, yield select(selectAlarmsById), writtenIds);
+    yield call(restoreAlarms, ids.slice(0, writtenCount + 1).reverse());
     yield call(refreshTriggers);
     throw error;
   }
@@ -86,6 +93,7 @@ export function* applyAlarmChanges(changes) {
     yield put(alarmsChanged(writtenChanges));
   }
   if (writtenCount < ids.length) {
+    yield call(restoreAlarms, [ids[writtenCount]]);
     throw new RequestError('writeFailed');
   }
 }

@@ -40,9 +40,9 @@ function* registerSnoozes({ appliedActions, upserts }) {
 }
 
 function* openLinks(appliedActions) {
-  for (const { kind, alarm, pressedAt } of appliedActions) {
+  for (const { kind, trigger, alarm, pressedAt } of appliedActions) {
     if (kind === 'open' && alarm.link) {
-      yield put(alertLinkOpenRequested({ url: alarm.link, pressedAt }));
+      yield put(alertLinkOpenRequested({ triggerId: trigger.id, url: alarm.link, pressedAt }));
     }
   }
 }

@@ -1,10 +1,10 @@
-import { call, getContext, putResolve, select } from 'redux-saga/effects';
+import { call, getContext, select } from 'redux-saga/effects';
 import { TEST_ALARM_DELAY_MS } from '../../constants/limits';
 import { planDeletion, planDismissal, planSave } from '../../domain/alarmEditPlan';
 import { createAlarm } from '../../domain/alarmRecord';
 import { i18n } from '../../localization/i18n';
 import { toIsoString } from '../../utils/zonedTime';
-import { callAdapter, watchAdapter } from '../adapterEffects';
+import { callAdapter } from '../adapterEffects';
 import { selectTimeZone } from '../device/selectors';
 import { RequestError } from '../requests';
 import {
@@ -16,7 +16,7 @@ import {
 } from './actions';
 import { commitAlarmChanges } from './alarmChanges';
 import { reconcileAlarms } from './reconciliation';
-import { selectAlarmById, selectAllAlarms, selectNextTransitionTime } from './selectors';
+import { selectAlarmById, selectAllAlarms } from './selectors';
 
 function* saveAlarm(edit) {
   const idGenerator = yield getContext('idGenerator');
@@ -35,7 +35,7 @@ function* changeAlarm(planChanges, id) {
   const alarm = yield select(selectAlarmById, id);
   if (alarm) {
     const now = yield call(callAdapter, 'clock', 'getTime');
-    yield call(commitAlarmChanges, planChanges(alarm, now));
+    yield call(commitAlarmChanges, planChanges(alarm, now, yield select(selectAllAlarms)));
   }
 }
 
@@ -60,16 +60,3 @@ export const alarmMutationHandlers = {
   [alarmDismissRequested.type]: id => changeAlarm(planDismissal, id),
   [testAlarmRequested.type]: createTestAlarm,
 };
-
-/** Reconciles when the clock reaches a fire time or a timeout, for which no system event exists. */
-export function* watchClock() {
-  let isReconciling = false;
-  yield call(watchAdapter, 'clock', function* handleTick() {
-    const now = yield call(callAdapter, 'clock', 'getTime');
-    if (!isReconciling && now >= (yield select(selectNextTransitionTime))) {
-      isReconciling = true;
-      yield putResolve(reconcileRequested());
-      isReconciling = false;
-    }
-  });
-}

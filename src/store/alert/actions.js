@@ -2,14 +2,18 @@ import { createAction } from '@reduxjs/toolkit';
 import { createRequest } from '../requests';
 
 export const alarmActionRequested = createRequest('alert/alarmActionRequested');
-export const systemAlarmsChanged = createAction('alert/systemAlarmsChanged');
 export const silenceAllRequested = createAction('alert/silenceAllRequested');
 
 export const linkOpenRequested = createAction('alert/linkOpenRequested');
 export const alertLinkOpenRequested = createAction('alert/alertLinkOpenRequested');
 export const alertLinkOpenFinished = createAction('alert/alertLinkOpenFinished');
 
+/** The payload is the id of the alarm to show first. */
 export const alertPresented = createAction('alert/presented');
 export const alertClosed = createAction('alert/closed');
 export const lockScreenAlertOpened = createAction('alert/lockScreenAlertOpened');
 export const lockScreenAlertEmptied = createAction('alert/lockScreenAlertEmptied');
+
+/** The payload is the title of the alarm whose snooze the system refused. */
+export const snoozeFailed = createAction('alert/snoozeFailed');
+export const snoozeFailureDismissed = createAction('alert/snoozeFailureDismissed');

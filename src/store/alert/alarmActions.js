@@ -9,7 +9,11 @@ import { selectAlertingAlarms } from '../alarms/selectors';
 import { convertTriggerToAlarm } from '../alarms/triggerContent';
 import { registerAlarm } from '../alarms/triggers';
 import { alertLinkOpenRequested } from './actions';
-import { selectIsAlarmUnavailable, selectSilencedTriggerIds } from './selectors';
+import {
+  selectIsAlarmUnavailable,
+  selectSilencedTriggerIds,
+  selectUnavailableAlarms,
+} from './selectors';
 import { alarmActionFinished, alarmActionStarted } from './slice';
 
 export function* silenceTriggers(triggerIds) {
@@ -17,31 +21,39 @@ export function* silenceTriggers(triggerIds) {
   yield all(triggerIds.map(id => call(attemptAdapterCall, 'alarmScheduler', 'silenceAlert', id)));
 }
 
-/** Of several duplicates only one has a trigger, and it need not be the pressed one. */
+/** The trigger that rings for a group of duplicates need not belong to the pressed alarm. */
 function* selectGroupTriggerIds(trigger) {
-  const alarms = yield select(selectAlertingAlarms);
+  const alarms = [
+    ...(yield select(selectAlertingAlarms)),
+    ...(yield select(selectUnavailableAlarms)),
+  ];
   const duplicates = findDuplicates(alarms, convertTriggerToAlarm(trigger));
   return [...new Set([trigger.id, ...duplicates.map(alarm => alarm.systemAlarmId)])];
 }
 
-/** Open and Snooze work from the trigger's payload when the alarm's record cannot be read. */
-function* performWithoutRecord({ kind, trigger, pressedAt, nextTrigger }) {
-  if (kind === 'open' && trigger.link) {
-    yield put(alertLinkOpenRequested({ url: trigger.link, pressedAt }));
+/** Opens the link of the trigger's payload if `action` is an Open whose record cannot be read. */
+export function* openLinkWithoutRecord({ kind, trigger, pressedAt }) {
+  if (
+    kind === 'open' &&
+    trigger.link &&
+    (yield select(selectIsAlarmUnavailable, trigger.alarmId))
+  ) {
+    yield put(alertLinkOpenRequested({ triggerId: trigger.id, url: trigger.link, pressedAt }));
   }
-  if (kind === 'snooze' && !nextTrigger) {
-    const snoozedAlarm = {
-      ...convertTriggerToAlarm(trigger),
-      systemAlarmId: yield call(callAdapter, 'idGenerator', 'createId'),
-      fireAt: toIsoString(getSnoozeTime(pressedAt)),
-    };
-    try {
-      yield call(registerAlarm, snoozedAlarm, trigger.fireAt);
-    } catch {
-      return { error: 'schedulingFailed' };
-    }
+}
+
+function* snoozeWithoutRecord({ trigger, pressedAt }) {
+  const snoozedAlarm = {
+    ...convertTriggerToAlarm(trigger),
+    systemAlarmId: yield call(callAdapter, 'idGenerator', 'createId'),
+    fireAt: toIsoString(getSnoozeTime(pressedAt)),
+  };
+  try {
+    yield call(registerAlarm, snoozedAlarm, trigger.fireAt);
+    return { error: null };
+  } catch {
+    return { error: 'schedulingFailed' };
   }
-  return { error: null };
 }
 
 /** Silences outside the mutation queue, so that neither storage nor a running sync delays it. */
@@ -53,7 +65,8 @@ export function* performAction(action) {
   yield call(silenceTriggers, triggerIds);
   let result = yield putResolve(reconcileRequested({ action }));
   if (isFirstPress && (yield select(selectIsAlarmUnavailable, trigger.alarmId))) {
-    result = yield call(performWithoutRecord, action);
+    yield call(openLinkWithoutRecord, action);
+    result = action.kind === 'snooze' ? yield call(snoozeWithoutRecord, action) : { error: null };
   }
   yield put(alarmActionFinished());
   return result;

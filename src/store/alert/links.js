@@ -13,7 +13,7 @@ function* openLink(url) {
 }
 
 /** The system opens links only for an active app on an unlocked phone. */
-function* openAlertLink({ payload: { url, pressedAt } }) {
+function* openAlertLink({ url, pressedAt }) {
   if (!(yield call(callAdapter, 'appLifecycle', 'isActive'))) {
     yield take(appForegrounded.type);
   }
@@ -25,10 +25,18 @@ function* openAlertLink({ payload: { url, pressedAt } }) {
       yield call(openLink, url);
     }
   }
-  yield put(alertLinkOpenFinished());
 }
 
 export function* watchLinks() {
   yield takeEvery(linkOpenRequested.type, ({ payload: url }) => openLink(url));
-  yield takeEvery(alertLinkOpenRequested.type, openAlertLink);
+
+  // A press that was answered without its record is applied again once storage loads.
+  const openedTriggerIds = new Set();
+  yield takeEvery(alertLinkOpenRequested.type, function* openAlertLinkOnce({ payload }) {
+    if (!openedTriggerIds.has(payload.triggerId)) {
+      openedTriggerIds.add(payload.triggerId);
+      yield call(openAlertLink, payload);
+    }
+    yield put(alertLinkOpenFinished());
+  });
 }

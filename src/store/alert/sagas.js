@@ -1,15 +1,4 @@
-import { buffers } from 'redux-saga';
-import {
-  actionChannel,
-  all,
-  call,
-  fork,
-  put,
-  putResolve,
-  select,
-  take,
-  takeEvery,
-} from 'redux-saga/effects';
+import { all, call, put, putResolve, select, takeEvery } from 'redux-saga/effects';
 import { ALERT_TIMEOUT_MS } from '../../constants/limits';
 import { attemptAdapterCall, callAdapter, watchAdapter } from '../adapterEffects';
 import { reconcileRequested } from '../alarms/actions';
@@ -25,10 +14,10 @@ import {
   lockScreenAlertEmptied,
   lockScreenAlertOpened,
   silenceAllRequested,
-  systemAlarmsChanged,
+  snoozeFailed,
 } from './actions';
-import { performAction, silenceTriggers } from './alarmActions';
-import { selectIsAlertFinished, selectRingingAlerts } from './selectors';
+import { openLinkWithoutRecord, performAction, silenceTriggers } from './alarmActions';
+import { selectIsAlertFinished, selectNextRefreshTime, selectRingingAlerts } from './selectors';
 import { ringingTriggersRead } from './slice';
 
 function* listDeliveredTriggers() {
@@ -48,14 +37,22 @@ function* closeAlertIfSilent() {
   }
 }
 
-/** The system's alerts are read beside the reconcile, so that the alert does not wait for storage. */
+/**
+ * The system's alerts are read beside the reconcile, so that the alert does not wait for storage.
+ * The pending actions are read before the reconcile acknowledges them.
+ */
 export function* refreshAlerts(reconcilePayload) {
-  const [result] = yield all([
+  const [{ value: pendingActions = [] }, { hasAppliedAction }] = yield all([
+    call(attemptAdapterCall, 'alarmScheduler', 'getPendingActions'),
     putResolve(reconcileRequested(reconcilePayload)),
     call(readRingingTriggers),
   ]);
+  // AlarmKit reports a press only as a pending action, often before this process has subscribed.
+  yield all(pendingActions.map(action => call(openLinkWithoutRecord, action)));
   yield call(closeAlertIfSilent);
-  return result;
+  if (hasAppliedAction) {
+    yield put(syncRequested());
+  }
 }
 
 function* handleSystemEvent({ type, trigger, action }) {
@@ -66,25 +63,13 @@ function* handleSystemEvent({ type, trigger, action }) {
       yield putResolve(syncRequested());
       break;
     case 'changed':
-      yield put(systemAlarmsChanged());
+      yield call(refreshAlerts);
       break;
     default:
       if (type === 'pressed') {
-        yield put(alertPresented());
+        yield put(alertPresented(trigger.alarmId));
       }
       yield call(refreshAlerts, { deliveredTrigger: { ...trigger, isDelivered: true } });
-  }
-}
-
-/** AlarmKit reports rings and presses only as changes. A burst of changes shares one reconcile. */
-function* watchSystemChanges() {
-  const changes = yield actionChannel(systemAlarmsChanged.type, buffers.sliding(1));
-  while (true) {
-    yield take(changes);
-    const { hasAppliedAction } = yield call(refreshAlerts);
-    if (hasAppliedAction) {
-      yield put(syncRequested());
-    }
   }
 }
 
@@ -92,6 +77,9 @@ function* handleScreenAction({ kind, alarm }) {
   const pressedAt = yield call(callAdapter, 'clock', 'getTime');
   const trigger = convertAlarmToTrigger(alarm);
   const result = yield call(performAction, { kind, trigger, pressedAt });
+  if (kind === 'snooze' && result.error === 'schedulingFailed') {
+    yield put(snoozeFailed(alarm.title));
+  }
   if (result.error) {
     yield put(createErrorNotice(result.error));
   }
@@ -125,6 +113,18 @@ export function* watchAlerts() {
   yield takeEvery(alarmActionRequested.type, respondWith(handleScreenAction));
   yield takeEvery(silenceAllRequested.type, stopAllAlerts);
   yield takeEvery(lockScreenAlertEmptied.type, closeLockScreenAlert);
-  yield fork(watchSystemChanges);
   yield call(watchAdapter, 'alarmScheduler', handleSystemEvent);
+}
+
+/** Refreshes when the clock reaches a fire time or a timeout, for which no system event exists. */
+export function* watchClock() {
+  let isRefreshing = false;
+  yield call(watchAdapter, 'clock', function* handleTick() {
+    const now = yield call(callAdapter, 'clock', 'getTime');
+    if (!isRefreshing && now >= (yield select(selectNextRefreshTime))) {
+      isRefreshing = true;
+      yield call(refreshAlerts);
+      isRefreshing = false;
+    }
+  });
 }

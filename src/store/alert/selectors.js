@@ -1,16 +1,24 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { getNextTransitionTime } from '../../domain/alarmReconciliation';
 import { compareByFireTime, removeDuplicates } from '../../domain/alarmRecord';
-import { selectAlertingAlarms, selectIsReconciled } from '../alarms/selectors';
+import {
+  selectAlertingAlarms,
+  selectIsReconciled,
+  selectNextTransitionTime,
+} from '../alarms/selectors';
 import { convertTriggerToAlarm } from '../alarms/triggerContent';
 import { selectUnreadableAlarmIds } from '../storage/selectors';
 
+export const selectPresentedAlarmId = state => state.alert.presentedAlarmId;
+export const selectFailedSnoozeTitle = state => state.alert.failedSnoozeTitle;
 export const selectSilencedTriggerIds = state => state.alert.silencedTriggerIds;
 
 /** True if the store cannot tell the state of the alarm, so that only its trigger describes it. */
 export const selectIsAlarmUnavailable = (state, alarmId) =>
   !selectIsReconciled(state) || selectUnreadableAlarmIds(state).includes(alarmId);
 
-const selectUnavailableAlarms = createSelector(
+export const selectUnavailableAlarms = createSelector(
   state => state.alert.ringingTriggers,
   selectIsReconciled,
   selectUnreadableAlarmIds,
@@ -32,10 +40,21 @@ export const selectRingingAlerts = createSelector(
     ])
       .filter(alarm => !silencedIds.includes(alarm.systemAlarmId))
       .sort(compareByFireTime),
+  // Every refresh stores a new trigger list, and a new result would render the whole alarm list.
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
+/** Includes the timeouts of alerts that have no record. */
+export const selectNextRefreshTime = state =>
+  Math.min(
+    selectNextTransitionTime(state),
+    ...selectRingingAlerts(state).map(alarm => getNextTransitionTime(alarm, true)),
+  );
+
 export const selectIsAlertPresented = state =>
-  state.alert.isPresented && selectRingingAlerts(state).length > 0;
+  selectPresentedAlarmId(state) !== null && selectRingingAlerts(state).length > 0;
 
 export const selectIsAlertFinished = state =>
-  state.alert.operationCount === 0 && selectRingingAlerts(state).length === 0;
+  state.alert.operationCount === 0 &&
+  selectFailedSnoozeTitle(state) === null &&
+  selectRingingAlerts(state).length === 0;

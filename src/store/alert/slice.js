@@ -1,20 +1,25 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import {
   alertClosed,
   alertLinkOpenFinished,
   alertLinkOpenRequested,
   alertPresented,
+  lockScreenAlertOpened,
+  snoozeFailed,
+  snoozeFailureDismissed,
 } from './actions';
 
 const slice = createSlice({
   name: 'alert',
   initialState: {
-    isPresented: false,
+    presentedAlarmId: null,
     // The system's ringing alerts, which stand in for alarms that storage has not delivered.
     ringingTriggers: [],
     silencedTriggerIds: [],
     // Actions and link launches in progress. The lock-screen alert stays open until they end.
     operationCount: 0,
+    // The lock-screen alert also stays open until the user dismisses this failure.
+    failedSnoozeTitle: null,
   },
   reducers: {
     ringingTriggersRead(state, { payload }) {
@@ -30,17 +35,24 @@ const slice = createSlice({
   },
   extraReducers: builder => {
     builder
-      .addCase(alertPresented, state => {
-        state.isPresented = true;
+      .addCase(alertPresented, (state, { payload: alarmId }) => {
+        state.presentedAlarmId = alarmId;
       })
       .addCase(alertClosed, state => {
-        state.isPresented = false;
+        state.presentedAlarmId = null;
       })
       .addCase(alertLinkOpenRequested, state => {
         state.operationCount += 1;
       })
       .addCase(alertLinkOpenFinished, state => {
         state.operationCount -= 1;
+      })
+      .addCase(snoozeFailed, (state, { payload: title }) => {
+        state.failedSnoozeTitle = title;
+      })
+      // A failure from before the lock-screen alert opened was shown in a toast.
+      .addMatcher(isAnyOf(snoozeFailureDismissed, lockScreenAlertOpened), state => {
+        state.failedSnoozeTitle = null;
       });
   },
 });
