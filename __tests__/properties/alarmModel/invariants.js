@@ -122,10 +122,12 @@ export function assertAlarmsMatchEvents(simulation, visibleCalendarIds) {
         .forEach(alarm => matchedAlarms.add(alarm));
     }
   }
+  // Sync no longer reads an event that started over 2 days ago, so an edited alarm may outlast it.
   const strayAlarm = syncedAlarms.find(
     alarm =>
       isUnfired(alarm) &&
       Date.parse(alarm.fireAt) > now &&
+      Date.parse(alarm.sourceStartAt) >= now - 2 * DAY_MS &&
       calendarIds.includes(alarm.sourceCalendarId) &&
       !matchedAlarms.has(alarm),
   );

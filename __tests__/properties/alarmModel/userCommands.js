@@ -7,6 +7,7 @@ import {
   alarmDeleteRequested,
   alarmDismissRequested,
   alarmSaveRequested,
+  reconcileRequested,
 } from '../../../src/store/alarms/actions';
 import { selectAlertingAlarms } from '../../../src/store/alarms/selectors';
 import { alarmActionRequested } from '../../../src/store/alert/actions';
@@ -82,21 +83,24 @@ async function deleteAlarm(simulation, { index }) {
   }
 }
 
-async function dismissAlarm(simulation, { index }) {
-  const alarms = simulation.select(selectAlertingAlarms).filter(({ state }) => state === 'missed');
-  const alarm = pickItem(alarms, index);
-  simulation.model.confirmedFieldsById.delete(alarm?.id);
-  if (alarm && (await simulation.confirm(alarmDismissRequested(alarm.id)))) {
-    simulation.model.forbiddenKeys.add(getFiringKey(alarm.id, alarm.fireAt));
-  }
-}
-
 /** A response ends the promise about the time and, through retention, about the record. */
 function releaseAlarmsAt({ model }, fireAt) {
   for (const [id, fields] of model.confirmedFieldsById) {
     if (fields.fireAt === undefined || Date.parse(fields.fireAt) === fireAt) {
       model.confirmedFieldsById.delete(id);
     }
+  }
+}
+
+async function dismissAlarm(simulation, { index }) {
+  const alarms = simulation.select(selectAlertingAlarms).filter(({ state }) => state === 'missed');
+  const alarm = pickItem(alarms, index);
+  if (!alarm) {
+    return;
+  }
+  releaseAlarmsAt(simulation, Date.parse(alarm.fireAt));
+  if (await simulation.confirm(alarmDismissRequested(alarm.id))) {
+    simulation.model.forbiddenKeys.add(getFiringKey(alarm.id, alarm.fireAt));
   }
 }
 
@@ -107,7 +111,10 @@ async function pressInApp(simulation, { index, kind }) {
   }
   releaseAlarmsAt(simulation, Date.parse(alarm.fireAt));
   const isStored = simulation.getVisibleAlarms().some(({ id }) => id === alarm.id);
-  if (!(await simulation.confirm(alarmActionRequested({ kind, alarm }))) || !isStored) {
+  // An earlier press that the app has failed to read takes precedence.
+  const pendingActions = await simulation.device.alarmScheduler.getPendingActions();
+  const isConfirmed = await simulation.confirm(alarmActionRequested({ kind, alarm }));
+  if (!isConfirmed || !isStored || pendingActions.length > 0) {
     return;
   }
   simulation.model.forbiddenKeys.add(getFiringKey(alarm.id, alarm.fireAt));
@@ -144,6 +151,8 @@ async function repeatSystemAction(simulation, { index }) {
     const { alarms, openedLinks } = getDeviceSnapshot(simulation);
     return { alarm: alarms.find(({ id }) => id === action.trigger.alarmId), openedLinks };
   };
+  // The event causes a reconcile, whose own effects, such as a purge, must not count.
+  await simulation.confirm(reconcileRequested());
   if (action && simulation.model.isReconciled) {
     const stateBefore = getState();
     simulation.system.emitEvent({ type: 'action', action });
