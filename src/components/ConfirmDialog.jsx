@@ -18,6 +18,7 @@ export function ConfirmDialog({
   isDestructive = false,
   onConfirm,
   onCancel,
+  onDismiss,
   children,
 }) {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ export function ConfirmDialog({
       isVisible={isVisible}
       title={title}
       onClose={onCancel}
+      onDismiss={onDismiss}
       className="items-center justify-center px-6 py-12"
     >
       <View

@@ -2,13 +2,12 @@ import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './ConfirmDialog';
 
-export function DeleteAlarmDialog({ alarm, isVisible, onConfirm, onCancel }) {
+export function DeleteAlarmDialog({ alarm, ...dialogProps }) {
   const { t } = useTranslation();
   const { title, source } = alarm;
   return (
     <ConfirmDialog
       isDestructive
-      isVisible={isVisible}
       icon={faTrash}
       title={t('common.deletion.title')}
       message={
@@ -17,8 +16,7 @@ export function DeleteAlarmDialog({ alarm, isVisible, onConfirm, onCancel }) {
           : t('common.deletion.message', { title })
       }
       confirmLabel={t('common.delete')}
-      onConfirm={onConfirm}
-      onCancel={onCancel}
+      {...dialogProps}
     />
   );
 }

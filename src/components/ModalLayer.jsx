@@ -1,10 +1,40 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useIsMotionReduced } from '../context/ReducedMotionContext';
+import { useIsAlertPresented } from '../context/useIsAlertPresented';
 import { PaletteScope } from './PaletteScope';
 
-/** A dimmed window above the screen. The scrim, Android's Back and VoiceOver's escape close it. */
-export function ModalLayer({ isVisible, title, onClose, className, children }) {
+/** Android draws a Modal above the alert, and iOS dismisses it without telling its owner. */
+function useCloseForAlert(isVisible, onClose) {
+  const isBlockingAlert = useIsAlertPresented() && isVisible;
+  const closeModal = useEffectEvent(onClose);
+  useEffect(() => {
+    if (isBlockingAlert) {
+      closeModal();
+    }
+  }, [isBlockingAlert]);
+}
+
+/** Modal does not call `onDismiss` on Android. */
+function useAndroidDismissEvent(isVisible, onDismiss) {
+  const reportDismissal = useEffectEvent(() => onDismiss?.());
+  const wasVisibleRef = useRef(false);
+  useEffect(() => {
+    if (Platform.OS === 'android' && wasVisibleRef.current && !isVisible) {
+      reportDismissal();
+    }
+    wasVisibleRef.current = isVisible;
+  }, [isVisible]);
+}
+
+/**
+ * A dimmed window above the screen. The scrim, Android's Back, VoiceOver's escape and the in-app
+ * alert call `onClose`. `onDismiss` follows once the window is gone.
+ */
+export function ModalLayer({ isVisible, title, onClose, onDismiss, className, children }) {
   const isMotionReduced = useIsMotionReduced();
+  useCloseForAlert(isVisible, onClose);
+  useAndroidDismissEvent(isVisible, onDismiss);
   return (
     <Modal
       transparent
@@ -14,6 +44,7 @@ export function ModalLayer({ isVisible, title, onClose, className, children }) {
       visible={isVisible}
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
+      onDismiss={onDismiss}
     >
       <PaletteScope>
         <Pressable

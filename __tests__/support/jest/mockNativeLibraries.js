@@ -1,5 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: require('./FakeModal').FakeModal,
+}));
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -1,6 +1,5 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -10,6 +9,7 @@ import { AlarmFields } from './components/AlarmFields';
 import { EditorLayout } from './components/EditorLayout';
 import { FormScrollView } from './components/FormScrollView';
 import { useAlarmForm } from './useAlarmForm';
+import { useConfirmation } from './useConfirmation';
 import { useEditorExit } from './useEditorExit';
 import { useEditorRequests } from './useEditorRequests';
 import { useFieldErrors } from './useFieldErrors';
@@ -19,13 +19,13 @@ export function EditorScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const alarmForm = useAlarmForm(params);
   const { status, errorCode, saveAlarm, deleteAlarm } = useEditorRequests(alarmForm);
-  const { isConfirmingDiscard, confirmDiscard, cancelDiscard } = useEditorExit({
+  const discardDialogProps = useEditorExit({
     hasChanges: alarmForm.changedFields.length > 0,
     isFinished: status === 'finished',
   });
   const scrolling = useFieldScrolling();
   const { errorMessages, reportErrors } = useFieldErrors(alarmForm.errors, scrolling);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const deletion = useConfirmation();
 
   function handleSave() {
     const errors = alarmForm.validateForm();
@@ -34,11 +34,6 @@ export function EditorScreen({ navigation, route: { params = {} } }) {
     } else {
       saveAlarm();
     }
-  }
-
-  function confirmDeletion() {
-    setIsConfirmingDeletion(false);
-    deleteAlarm();
   }
 
   return (
@@ -65,26 +60,19 @@ export function EditorScreen({ navigation, route: { params = {} } }) {
             icon={faTrash}
             variant="plainDanger"
             size="medium"
-            onPress={() => setIsConfirmingDeletion(true)}
+            onPress={() => deletion.requestConfirmation(deleteAlarm)}
           />
         )}
       </FormScrollView>
-      <DeleteAlarmDialog
-        isVisible={isConfirmingDeletion}
-        alarm={alarmForm.initialValues}
-        onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirmingDeletion(false)}
-      />
+      <DeleteAlarmDialog alarm={alarmForm.initialValues} {...deletion.dialogProps} />
       <ConfirmDialog
         isDestructive
-        isVisible={isConfirmingDiscard}
         icon={faPen}
         title={t('editor.discard.title')}
         message={t('editor.discard.message')}
         confirmLabel={t('editor.discard.confirm')}
         cancelLabel={t('editor.discard.cancel')}
-        onConfirm={confirmDiscard}
-        onCancel={cancelDiscard}
+        {...discardDialogProps}
       />
     </EditorLayout>
   );

@@ -1,20 +1,21 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { ROUTES } from '../../constants/routes';
+import { useConfirmation } from './useConfirmation';
 
 /**
  * Returns to the alarm list once `isFinished`. Until then, with `hasChanges`, Close, Android's Back
- * and the iOS swipe wait for `confirmDiscard`.
+ * and the iOS swipe wait for the dialog whose props this hook returns.
  */
 export function useEditorExit({ hasChanges, isFinished }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const [blockedAction, setBlockedAction] = useState(null);
+  const { requestConfirmation, dialogProps } = useConfirmation();
 
   usePreventRemove(hasChanges && !isFinished, ({ data }) => {
     Keyboard.dismiss();
-    setBlockedAction(data.action);
+    requestConfirmation(() => navigation.dispatch(data.action));
   });
 
   useEffect(() => {
@@ -24,12 +25,5 @@ export function useEditorExit({ hasChanges, isFinished }) {
     }
   }, [isFinished, isFocused, navigation]);
 
-  return {
-    isConfirmingDiscard: blockedAction !== null,
-    confirmDiscard() {
-      setBlockedAction(null);
-      navigation.dispatch(blockedAction);
-    },
-    cancelDiscard: () => setBlockedAction(null),
-  };
+  return dialogProps;
 }
