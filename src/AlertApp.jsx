@@ -3,7 +3,7 @@
 import { useEffect } from 'react';
 import { Provider, useDispatch, useSelector } from 'react-redux';
 import { AppProviders } from './AppProviders';
-import { AlertScreen } from './screens/alert/AlertScreen';
+import { LockScreenAlertScreen } from './screens/alert/LockScreenAlertScreen';
 import { lockScreenAlertEmptied, lockScreenAlertOpened } from './store/alert/actions';
 import { selectIsAlertFinished } from './store/alert/selectors';
 
@@ -30,7 +30,7 @@ export function AlertApp({ store, clock }) {
     <Provider store={store}>
       <AlertLifecycle />
       <AppProviders clock={clock}>
-        <AlertScreen />
+        <LockScreenAlertScreen />
       </AppProviders>
     </Provider>
   );

@@ -19,8 +19,12 @@ async function openScenario(page, port, { scenario, platform }) {
   await page.evaluate('document.fonts.ready');
 }
 
-/** Calls `visit(page)` on a fresh device. Rejects if it fails or the page logs an error. */
-async function visitScenario({ browser, port, scale }, { viewport, ...device }, visit) {
+/**
+ * Calls `visit(page)` on a fresh device. Rejects if it fails, or if the page logs an error that does
+ * not match the pattern `expectedError`.
+ */
+async function visitScenario({ browser, port, scale }, options, visit) {
+  const { viewport, expectedError, ...device } = options;
   const page = await browser.newPage({
     viewport,
     locale: 'en-US',
@@ -31,7 +35,7 @@ async function visitScenario({ browser, port, scale }, { viewport, ...device }, 
   const errors = [];
   page.on('pageerror', error => errors.push(`Uncaught exception: ${error.stack}`));
   page.on('console', message => {
-    if (message.type() === 'error') {
+    if (message.type() === 'error' && !expectedError?.test(message.text())) {
       errors.push(`Console error: ${message.text()} (${message.location().url})`);
     }
   });

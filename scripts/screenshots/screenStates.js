@@ -21,8 +21,8 @@ function loadStates(filters) {
 
 /** Brings the preview into `state`, then calls `inspect(page, colorScheme)` for light and dark. */
 function inspectState(visit, state, viewport, inspect) {
-  const { scenario, platform, prepare } = state;
-  return visit({ scenario, platform, viewport }, async page => {
+  const { scenario, platform, expectedError, prepare } = state;
+  return visit({ scenario, platform, viewport, expectedError }, async page => {
     await prepare?.(page);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });

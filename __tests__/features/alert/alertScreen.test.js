@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated, Dimensions } from 'react-native';
 import { MINUTE_MS } from '../../../src/constants/time';
 import { toIsoString } from '../../../src/utils/zonedTime';
@@ -13,7 +13,7 @@ import {
   renderRingingAlarms,
 } from '../../support/alertSteps';
 import { pressButton } from '../../support/editorSteps';
-import { START_TIME } from '../../support/renderApp';
+import { actOnDevice, START_TIME } from '../../support/renderApp';
 
 const TWO_ALARMS = [{ title: 'First' }, { title: 'Second' }];
 
@@ -103,6 +103,19 @@ test('an all-day event has no start label', async () => {
 });
 
 describe('with two alarms', () => {
+  // The list shows the latest alarm first.
+  test.each([
+    [0, 'Second'],
+    [1, 'First'],
+  ])('the card at index %i opens the alert on %s', async (cardIndex, expectedTitle) => {
+    await renderRingingAlarms(TWO_ALARMS);
+    const buttons = screen.getAllByRole('button', { name: 'Show full screen' });
+
+    await actOnDevice(() => fireEvent.press(buttons[cardIndex]));
+
+    expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+
   test('stopping the first shows the second', async () => {
     await renderAlert(TWO_ALARMS);
 

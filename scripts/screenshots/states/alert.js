@@ -21,4 +21,32 @@ module.exports = [
       await page.getByRole('button', { name: 'Hold to stop' }).click({ delay: 150 });
     },
   },
+  {
+    name: 'alert-snooze-failed',
+    scenario: 'alerting',
+    platform: 'android',
+    async prepare(page) {
+      await page.evaluate(() => {
+        window.preview.adapters.alarmScheduler.registerTrigger = () =>
+          Promise.reject(new Error('registerTrigger refused'));
+      });
+      await lockPhone(page);
+      await page.locator('#alert-root').getByRole('button', { name: 'Snooze 5 min' }).click();
+    },
+  },
+  {
+    name: 'alert-crash',
+    scenario: 'default',
+    expectedError: /createId failed/,
+    async prepare(page) {
+      // The Editor allocates the id of a new alarm during its first render.
+      await page.evaluate(() => {
+        window.preview.adapters.idGenerator.createId = () => {
+          throw new Error('createId failed');
+        };
+      });
+      await page.getByRole('button', { name: 'Add a new alarm' }).click();
+      await page.getByText('Something went wrong').waitFor();
+    },
+  },
 ];

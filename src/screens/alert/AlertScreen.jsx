@@ -1,5 +1,4 @@
-import { Fragment, useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { Fragment, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { selectRingingAlerts } from '../../store/alert/selectors';
@@ -8,26 +7,15 @@ import { AlertBackground } from './components/AlertBackground';
 import { AlertDetails } from './components/AlertDetails';
 import { AlertTopBar } from './components/AlertTopBar';
 
-function useBlockedBackButton() {
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
-}
-
 /** Shows the ringing alarms one at a time. `onMinimize` is absent on the lock screen. */
-export function AlertScreen({ onMinimize }) {
+export function AlertScreen({ initialAlarmId, onMinimize }) {
   const alarms = useSelector(selectRingingAlerts);
-  const [selectedId, setSelectedId] = useState(null);
+  const [selectedId, setSelectedId] = useState(initialAlarmId);
   const index = Math.max(
     0,
     alarms.findIndex(({ id }) => id === selectedId),
   );
   const alarm = alarms[index];
-  useBlockedBackButton();
   useAnnouncement(alarm?.title);
 
   return (

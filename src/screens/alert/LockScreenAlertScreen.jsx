@@ -1,0 +1,15 @@
+import { useSelector } from 'react-redux';
+import { selectFailedSnoozeTitle, selectRingingAlerts } from '../../store/alert/selectors';
+import { AlertScreen } from './AlertScreen';
+import { SnoozeFailure } from './components/SnoozeFailure';
+
+/** The lock screen has no toast, so a failed snooze gets a screen once nothing else rings. */
+export function LockScreenAlertScreen() {
+  const isRinging = useSelector(selectRingingAlerts).length > 0;
+  const failedSnoozeTitle = useSelector(selectFailedSnoozeTitle);
+  return failedSnoozeTitle === null || isRinging ? (
+    <AlertScreen />
+  ) : (
+    <SnoozeFailure alarmTitle={failedSnoozeTitle} />
+  );
+}
