@@ -2,6 +2,9 @@
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
+const { isDeepStrictEqual } = require('node:util');
+const licenses = require('../src/constants/licenses.json');
+const { buildBundleLicenses } = require('./licenses/generateLicenses');
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/bundles');
@@ -86,5 +89,8 @@ function checkPlatform(platform) {
 fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 // In sequence, because each build rewrites NativeWind's style cache for both platforms.
 const problems = ['android', 'ios'].flatMap(checkPlatform);
+if (!isDeepStrictEqual(licenses, buildBundleLicenses())) {
+  problems.push('licenses.json differs from the bundles. Run `npm run generate:licenses`.');
+}
 problems.forEach(problem => console.error(problem));
 process.exitCode = problems.length > 0 ? 1 : 0;

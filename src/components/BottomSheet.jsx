@@ -65,7 +65,11 @@ function SheetPanel({ title, onClose, isScrollable, isTall, children }) {
           </View>
         </View>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-6 pb-2">
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="px-6 pb-2"
+          >
             {children}
           </ScrollView>
         ) : (

@@ -96,12 +96,13 @@ test.each(['Default sound', 'Sound library', 'Calendar sync'])(
   },
 );
 
-test('About shows the version and the components under a licence', async () => {
+test('About shows the version and the components and text of a licence', async () => {
   await renderSettings();
   await pressButton(/^On the Dot/);
   expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
 
   await pressButton(/^OFL-1.1/);
 
-  expect(screen.getByText('Reddit Sans')).toBeOnTheScreen();
+  expect(screen.getByText(/^Copyright .* Reddit/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Permission is hereby granted/)).toBeOnTheScreen();
 });

@@ -12,6 +12,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SubScreenHeader } from '../../components/SubScreenHeader';
 import appInfo from '../../constants/appInfo.json';
+import licenses from '../../constants/licenses.json';
 import { LicenseRow } from './components/LicenseRow';
 
 export function AboutScreen({ navigation }) {
@@ -51,7 +52,7 @@ export function AboutScreen({ navigation }) {
         </RowGroup>
         <SectionHeading title={t('settings.about.licenses')} />
         <RowGroup>
-          {appInfo.licenses.map(license => (
+          {licenses.map(license => (
             <LicenseRow key={license.id} {...license} />
           ))}
         </RowGroup>

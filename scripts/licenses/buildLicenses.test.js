@@ -1,0 +1,30 @@
+const { buildLicenses } = require('./buildLicenses');
+
+function getNotices(id, packageNames) {
+  const licenses = buildLicenses(packageNames.map(name => `/node_modules/${name}/index.js`));
+  return licenses.find(license => license.id === id).notices;
+}
+
+test('packages with the same text share a notice and keep their copyright lines', () => {
+  expect(getNotices('MIT', ['react', 'redux'])).toEqual([
+    {
+      components: [
+        { name: 'react', copyright: expect.stringContaining('Meta Platforms') },
+        { name: 'redux', copyright: expect.stringContaining('Dan Abramov') },
+      ],
+      paragraphs: expect.arrayContaining([expect.stringMatching(/^Permission is hereby granted/)]),
+    },
+  ]);
+});
+
+test('a package without a licence file gets the MIT text in the name of its author', () => {
+  const [{ components }] = getNotices('MIT', ['xdate']);
+
+  expect(components).toEqual([{ name: 'xdate', copyright: 'Copyright (c) Adam Shaw' }]);
+});
+
+test('an Apache notice includes the terms', () => {
+  const [{ paragraphs }] = getNotices('Apache-2.0', ['@notifee/react-native']);
+
+  expect(paragraphs).toContain('END OF TERMS AND CONDITIONS');
+});
