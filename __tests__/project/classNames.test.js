@@ -8,8 +8,12 @@ import tailwindConfig from '../../tailwind.config';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../src');
 
-function listClassNames(fileName) {
-  const source = fs.readFileSync(path.join(SOURCE_DIRECTORY, fileName), 'utf8');
+const COMPONENT_SOURCES = fs
+  .readdirSync(SOURCE_DIRECTORY, { recursive: true })
+  .filter(fileName => fileName.endsWith('.jsx'))
+  .map(fileName => fs.readFileSync(path.join(SOURCE_DIRECTORY, fileName), 'utf8'));
+
+function listClassNames(source) {
   const ast = parseSync(source, { configFile: false, parserOpts: { plugins: ['jsx'] } });
   const texts = [];
   const collectTexts = {
@@ -34,10 +38,7 @@ function listClassNames(fileName) {
 }
 
 test('every class in src exists in the theme', async () => {
-  const classNames = fs
-    .readdirSync(SOURCE_DIRECTORY, { recursive: true })
-    .filter(fileName => fileName.endsWith('.jsx'))
-    .flatMap(listClassNames);
+  const classNames = COMPONENT_SOURCES.flatMap(listClassNames);
   const config = { ...tailwindConfig, content: [{ raw: classNames.join(' ') }] };
 
   const { css } = await postcss(tailwind(config)).process('@tailwind utilities', {
@@ -46,4 +47,11 @@ test('every class in src exists in the theme', async () => {
 
   const definedNames = css.match(/\.(\\.|[\w-])+/g).map(name => name.slice(1).replaceAll('\\', ''));
   expect(classNames.filter(name => !definedNames.includes(name))).toEqual([]);
+});
+
+// On a phone `px-4` sets paddingLeft and paddingRight, which Yoga prefers to paddingHorizontal.
+test('no inline style overrides a class with an axis property', () => {
+  const inlineStyles = COMPONENT_SOURCES.flatMap(source => source.match(/ style=\{\{[^}]*/g) ?? []);
+
+  expect(inlineStyles.filter(style => /(Horizontal|Vertical):/.test(style))).toEqual([]);
 });

@@ -16,13 +16,15 @@ export const padTwoDigits = number => String(number).padStart(2, '0');
 /** Returns formatters bound to a device locale. Intl objects are created on first use and kept. */
 export function createTimeFormat({ timeZone, uses24HourClock, languageTag }) {
   const formatterByDateStyle = new Map();
+  // The month grid is Gregorian. Hermes on iOS applies this extension but not the calendar option.
+  const locale = `${languageTag}-u-ca-gregory`;
 
   /** `dateStyle` is a key of OPTIONS_BY_DATE_STYLE. */
   function formatDateKey(dateKey, dateStyle = 'day') {
     if (!formatterByDateStyle.has(dateStyle)) {
       // A date key parses as midnight UTC.
       const options = { ...OPTIONS_BY_DATE_STYLE[dateStyle], timeZone: 'UTC' };
-      formatterByDateStyle.set(dateStyle, new Intl.DateTimeFormat(languageTag, options));
+      formatterByDateStyle.set(dateStyle, new Intl.DateTimeFormat(locale, options));
     }
     return formatterByDateStyle.get(dateStyle).format(Date.parse(dateKey));
   }

@@ -29,6 +29,12 @@ test("dates follow the locale's order", () => {
   expect(formatDateKey('2027-01-13', 'shortDay')).toBe('13 Jan');
 });
 
+test('a locale with another calendar names the Gregorian month and year', () => {
+  const { formatDateKey } = createTimeFormat({ ...LOCALE, languageTag: 'th-TH' });
+
+  expect(formatDateKey('2027-01-01', 'month')).toContain('2027');
+});
+
 test("the day of a timestamp is the device zone's", () => {
   const { formatDayAndTime } = createTimeFormat({ ...LOCALE, timeZone: 'Pacific/Kiritimati' });
 

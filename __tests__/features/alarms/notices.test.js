@@ -48,6 +48,10 @@ describe('without alarm permission', () => {
     expect(queryButton(PERMISSION_BANNER)).toBeNull();
   });
 
+  test('the header promises no next alarm', () => {
+    expect(screen.queryByText(/^Next alarm/)).toBeNull();
+  });
+
   test('an overdue row says that it did not ring', async () => {
     await app.advanceClock(61 * MINUTE_MS);
 

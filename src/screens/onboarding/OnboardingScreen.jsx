@@ -37,7 +37,8 @@ export function OnboardingScreen() {
   const { t } = useTranslation();
   const { showsFullScreen, ringsInSilentMode } = useSelector(selectCapabilities);
   const { sendRequest, isPending } = useRequest();
-  const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  const { height, fontScale } = useWindowDimensions();
+  const isTall = height / Math.max(fontScale, 1) >= MIN_HEIGHT_FOR_ILLUSTRATION;
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomClearance();
   const complete = shouldRequestPermission =>

@@ -5,10 +5,12 @@ import { FullWindowOverlay } from 'react-native-screens';
 import Toast from 'react-native-toast-message';
 import { useSelector } from 'react-redux';
 import { ToastCard } from '../../components/ToastCard';
+import { useIsMotionReduced } from '../../context/ReducedMotionContext';
 import { useTabBarClearance } from '../../context/useBottomClearance';
 import { selectLatestNotice } from '../../store/notices/slice';
 
 const VISIBILITY_MS_BY_TONE = { success: 3500, error: 6000 };
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 // The library renders a toast, off screen, before the first and after the last message.
 const renderToast = ({ text1, type, isVisible }) =>
@@ -21,6 +23,7 @@ export function ToastHost() {
   // Android can recreate the activity, and so this component, while the store lives on.
   const [noticeBeforeMount] = useState(notice);
   const bottomOffset = useTabBarClearance();
+  const animationConfig = useIsMotionReduced() ? NO_ANIMATION : undefined;
 
   useEffect(() => {
     if (notice !== noticeBeforeMount) {
@@ -31,7 +34,13 @@ export function ToastHost() {
   }, [notice, noticeBeforeMount, t]);
 
   const toast = (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} swipeable={false} />
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottomOffset}
+      swipeable={false}
+      animationConfig={animationConfig}
+    />
   );
   // iOS presents a modal screen above the root view.
   return Platform.OS === 'ios' ? (

@@ -62,6 +62,8 @@ export function AlarmList({ onCreate, onImport, onEdit, onDelete }) {
         initialNumToRender={11}
         maxToRenderPerBatch={6}
         windowSize={3}
+        // Android's default detaches rows natively while Reanimated still animates them.
+        removeClippedSubviews={false}
         itemLayoutAnimation={LinearTransition}
         skipEnteringExitingAnimations
         contentContainerStyle={contentStyle}

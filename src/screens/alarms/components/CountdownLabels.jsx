@@ -6,6 +6,7 @@ import { useClockValue } from '../../../context/ClockContext';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { getFireTime } from '../../../domain/alarmRecord';
 import { selectUpcomingAlarms } from '../../../store/alarms/selectors';
+import { selectIsAlarmPermitted } from '../../../store/device/selectors';
 import { formatElapsedTime, formatTimeSpan } from '../../../utils/timeSpanFormat';
 
 export function CountdownLabel({ fireTime, ...textProps }) {
@@ -36,13 +37,14 @@ export function RingingCountdownLabel({ fireTime }) {
   );
 }
 
-/** The header's subtitle: the time to the next alarm, or today's date without one. */
+/** The header's subtitle: the time to the next alarm, or today's date if none will ring. */
 export function NextAlarmCountdownLabel({ todayKey }) {
   const { t } = useTranslation();
   const { formatDateKey } = useTimeFormat();
   const alarms = useSelector(selectUpcomingAlarms);
+  const canRing = useSelector(selectIsAlarmPermitted);
   const span = useClockValue(now => {
-    const nextAlarm = alarms.find(alarm => getFireTime(alarm) > now);
+    const nextAlarm = canRing && alarms.find(alarm => getFireTime(alarm) > now);
     return nextAlarm ? formatTimeSpan(getFireTime(nextAlarm) - now) : null;
   });
   return span ? t('alarms.nextAlarm', { span }) : formatDateKey(todayKey, 'fullDay');

@@ -9,7 +9,7 @@ export function GridChip({ columnCount, disabled, ...chipProps }) {
     <Chip
       disabled={disabled}
       className={`grow ${disabled ? 'opacity-40' : ''}`}
-      style={{ minWidth, paddingHorizontal: SPACING[1] }}
+      style={{ minWidth, paddingLeft: SPACING[1], paddingRight: SPACING[1] }}
       {...chipProps}
     />
   );

@@ -79,6 +79,8 @@ export const WheelColumn = memo(function MemoizedWheelColumn({
     >
       <ScrollView
         aria-hidden
+        // A native ScrollView ignores aria-hidden, and TalkBack would stop on it.
+        importantForAccessibility="no-hide-descendants"
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}

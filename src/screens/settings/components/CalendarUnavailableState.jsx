@@ -21,6 +21,7 @@ const CONTENT_BY_REASON = {
   blocked: {
     ...DENIED_CONTENT,
     icon: faLock,
+    tone: 'warning',
     titleKey: 'sync.access.blockedTitle',
     messageKey: 'sync.access.blockedMessage',
   },
