@@ -6,6 +6,7 @@ import { CALENDAR_COMMANDS } from './alarmModel/calendarCommands';
 import { DEVICE_COMMANDS, openApp } from './alarmModel/deviceCommands';
 import {
   assertConfirmedChangesStored,
+  assertDeletedAlertsStayDeleted,
   assertFiringsAllowed,
   assertTriggersMatch,
 } from './alarmModel/invariants';
@@ -62,6 +63,7 @@ async function runStep(simulation, { command: { name, ...parameters }, fault, ov
   const storedAlarms = simulation.getStoredAlarms();
   assertFiringsAllowed(simulation);
   assertConfirmedChangesStored(simulation, storedAlarms);
+  assertDeletedAlertsStayDeleted(simulation, storedAlarms);
   const isPermitted = (await simulation.device.alarmScheduler.getPermission()) === 'granted';
   if (simulation.model.isReconciled && isPermitted) {
     await assertTriggersMatch(simulation, storedAlarms);

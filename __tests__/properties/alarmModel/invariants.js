@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { MAX_SCHEDULED_ALARMS } from '../../../src/constants/limits';
+import { MAX_SCHEDULED_ALARMS, RETENTION_MS } from '../../../src/constants/limits';
 import { DAY_MS } from '../../../src/constants/time';
 import { getAlertTime } from '../../../src/domain/eventTime';
 import { readStoredRecords } from '../../support/startTestProcess';
@@ -28,6 +28,21 @@ export function assertConfirmedChangesStored({ model }, storedAlarms) {
   }
   for (const alarm of storedAlarms.filter(({ id }) => model.deletedIds.has(id))) {
     assert.equal(alarm.state, 'cancelled', `Deleted alarm ${alarm.id} is back`);
+  }
+}
+
+/** Until retention may purge the cancelled record, sync creates no alarm for a deleted alert. */
+export function assertDeletedAlertsStayDeleted(simulation, storedAlarms) {
+  const { model } = simulation;
+  const getAlertKey = alarm => `${alarm.sourceId} ${alarm.sourceAlertOffsetMin}`;
+  model.deletedAlerts = model.deletedAlerts.filter(
+    ({ alarm }) => simulation.getTime() < Date.parse(alarm.fireAt) + RETENTION_MS,
+  );
+  for (const { alarm: deletedAlarm, knownIds } of model.deletedAlerts) {
+    const alertKey = getAlertKey(deletedAlarm);
+    const isRecreated = alarm =>
+      isUnfired(alarm) && getAlertKey(alarm) === alertKey && !knownIds.includes(alarm.id);
+    assert(!storedAlarms.some(isRecreated), `Deleted alert ${alertKey} has a new alarm`);
   }
 }
 

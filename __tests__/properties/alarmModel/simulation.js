@@ -18,6 +18,8 @@ function createModel() {
     // The fields that the user saw saved, by alarm id.
     confirmedFieldsById: new Map(),
     deletedIds: new Set(),
+    // Each deleted synced alarm, with the ids that were stored at that time.
+    deletedAlerts: [],
     // Firing keys that have fired, and those that a Stop, Delete or time edit has ruled out.
     firedKeys: new Set(),
     forbiddenKeys: new Set(),

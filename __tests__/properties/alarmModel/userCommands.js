@@ -76,9 +76,13 @@ async function editAlarm(simulation, { index, edit: { minutes, isDetached, ...ch
 async function deleteAlarm(simulation, { index }) {
   const { model } = simulation;
   const alarm = pickItem(simulation.getVisibleAlarms(), index);
+  const knownIds = simulation.getStoredAlarms().map(({ id }) => id);
   model.confirmedFieldsById.delete(alarm?.id);
   if (alarm && (await simulation.confirm(alarmDeleteRequested(alarm.id)))) {
     model.deletedIds.add(alarm.id);
+    if (alarm.source === 'calendarSync') {
+      model.deletedAlerts.push({ alarm, knownIds });
+    }
     model.forbiddenKeys.add(getFiringKey(alarm.id, alarm.fireAt));
   }
 }
