@@ -2,7 +2,7 @@ import { errorCodes, pick, types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import { AlarmSystem } from '../../modules/alarm-system';
-import { MAX_SOUND_BYTES } from '../constants/soundLimits';
+import { MAX_SOUND_BYTES } from '../constants/limits';
 
 const STAGING_DIRECTORY_NAME = 'sound-import';
 // The iOS picker puts its own copy of the file in the temporary directory `<bundle id>-Inbox`.

@@ -1,17 +1,18 @@
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useTranslation } from 'react-i18next';
+import { isSynced } from '../domain/alarmRecord';
 import { ConfirmDialog } from './ConfirmDialog';
 
 export function DeleteAlarmDialog({ alarm, ...dialogProps }) {
   const { t } = useTranslation();
-  const { title, source } = alarm;
+  const { title } = alarm;
   return (
     <ConfirmDialog
       isDestructive
       icon={faTrash}
       title={t('common.deletion.title')}
       message={
-        source === 'calendarSync'
+        isSynced(alarm)
           ? t('common.deletion.syncedMessage', { title })
           : t('common.deletion.message', { title })
       }

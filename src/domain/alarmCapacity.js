@@ -1,10 +1,10 @@
 import { MAX_SCHEDULED_ALARMS } from '../constants/limits';
-import { compareByFireTime, isUnfired } from './alarmRecord';
+import { compareByFireTime, isSynced, isUnfired } from './alarmRecord';
 
 /** True if `alarm` may be removed at capacity, because a later sync can recreate it exactly. */
-export function canYield(alarm) {
+export function isEvictable(alarm) {
   return (
-    alarm.source === 'calendarSync' &&
+    isSynced(alarm) &&
     isUnfired(alarm) &&
     !alarm.userEdited &&
     !alarm.contentEdited &&
@@ -12,12 +12,12 @@ export function canYield(alarm) {
   );
 }
 
-/** Returns the ids to remove so that one more alarm can be scheduled, or null if none can yield. */
-export function findIdsToYield(alarms) {
+/** Returns the ids to remove so that one more alarm can be scheduled, or null if none is evictable. */
+export function findIdsToEvict(alarms) {
   const scheduledAlarms = alarms.filter(alarm => alarm.state === 'scheduled');
   if (scheduledAlarms.length < MAX_SCHEDULED_ALARMS) {
     return [];
   }
-  const furthestAlarm = scheduledAlarms.filter(canYield).sort(compareByFireTime).pop();
+  const furthestAlarm = scheduledAlarms.filter(isEvictable).sort(compareByFireTime).pop();
   return furthestAlarm ? [furthestAlarm.id] : null;
 }

@@ -1,10 +1,12 @@
 // Plans for the user's edits. A plan is `{ upserts, removedIds }`.
 import { toIsoString } from '../utils/zonedTime';
-import { findIdsToYield } from './alarmCapacity';
+import { findIdsToEvict } from './alarmCapacity';
 import {
   createAlarm,
   findDuplicates,
   isAwaitingResponse,
+  isCancelled,
+  isSynced,
   isUnfired,
   MANUAL_SOURCE_FIELDS,
   rescheduleAlarm,
@@ -26,16 +28,16 @@ function createCancelledRecord(alarm, id, now) {
 
 function planCreation({ id, values, isDetached, now, createId }) {
   // Only sync creates synced alarms. Here sync removed the alarm while the Editor was open.
-  const isManual = isDetached || values.source === 'calendarSync';
+  const isManual = isDetached || isSynced(values);
   const sourceFields = isManual ? MANUAL_SOURCE_FIELDS : {};
   return [createAlarm({ ...values, ...sourceFields, id, systemAlarmId: createId(), now })];
 }
 
 function planUpdate(storedAlarm, { values, changedFields, isDetached, now, createId }) {
-  const isSynced = storedAlarm.source === 'calendarSync';
   const isTimeChanged = changedFields.includes('fireAt') && values.fireAt !== storedAlarm.fireAt;
   const isContentChanged = CONTENT_FIELDS.some(field => changedFields.includes(field));
-  const becomesManual = isDetached || (isSynced && isTimeChanged && !isUnfired(storedAlarm));
+  const becomesManual =
+    isDetached || (isSynced(storedAlarm) && isTimeChanged && !isUnfired(storedAlarm));
 
   const editedAlarm = {
     ...storedAlarm,
@@ -45,7 +47,7 @@ function planUpdate(storedAlarm, { values, changedFields, isDetached, now, creat
     contentEdited: storedAlarm.contentEdited || isContentChanged,
     updatedAt: toIsoString(now),
   };
-  if (editedAlarm.source === 'calendarSync') {
+  if (isSynced(editedAlarm)) {
     // The offset is part of the key by which sync recognises the alarm.
     editedAlarm.sourceAlertOffsetMin = storedAlarm.sourceAlertOffsetMin;
   }
@@ -54,26 +56,26 @@ function planUpdate(storedAlarm, { values, changedFields, isDetached, now, creat
     ? rescheduleAlarm(editedAlarm, { fireAt, systemAlarmId: createId(), now })
     : editedAlarm;
 
-  return isSynced && becomesManual
+  return isSynced(storedAlarm) && becomesManual
     ? [createCancelledRecord(storedAlarm, createId(), now), alarm]
     : [alarm];
 }
 
 /**
  * `edit` is `{ id, values, changedFields, isDetached, now, createId }`. Returns null when the
- * alarm would exceed the capacity and no other alarm can yield.
+ * alarm would exceed the capacity and no other alarm is evictable.
  */
 export function planSave(alarms, edit) {
-  const storedAlarm = alarms.find(alarm => alarm.id === edit.id && alarm.state !== 'cancelled');
+  const storedAlarm = alarms.find(alarm => alarm.id === edit.id && !isCancelled(alarm));
   const upserts = storedAlarm ? planUpdate(storedAlarm, edit) : planCreation(edit);
   const isNewlyScheduled =
     storedAlarm?.state !== 'scheduled' && upserts.some(alarm => alarm.state === 'scheduled');
-  const removedIds = isNewlyScheduled ? findIdsToYield(alarms) : [];
+  const removedIds = isNewlyScheduled ? findIdsToEvict(alarms) : [];
   return removedIds && { upserts, removedIds };
 }
 
 export function planDeletion(alarm, now) {
-  return alarm.source === 'calendarSync'
+  return isSynced(alarm)
     ? { upserts: [createCancelledRecord(alarm, alarm.id, now)], removedIds: [] }
     : { upserts: [], removedIds: [alarm.id] };
 }

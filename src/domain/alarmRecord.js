@@ -42,6 +42,15 @@ export function getFireTime(alarm) {
   return Date.parse(alarm.fireAt);
 }
 
+export function isSynced(alarm) {
+  return alarm.source === 'calendarSync';
+}
+
+/** True for the hidden record that Delete or Detach leaves so that sync does not recreate it. */
+export function isCancelled(alarm) {
+  return alarm.state === 'cancelled';
+}
+
 export function isUnfired(alarm) {
   return alarm.state === 'scheduled' && alarm.snoozeCount === 0;
 }
@@ -56,7 +65,7 @@ export function isFinished(alarm) {
 }
 
 /** Alarms with equal keys fire once, and an action on one of them applies to all. */
-export function getDuplicateKey(alarm) {
+function getDuplicateKey(alarm) {
   return JSON.stringify([alarm.fireAt, alarm.title, alarm.link]);
 }
 

@@ -1,3 +1,5 @@
+import { toIsoString } from '../utils/zonedTime';
+
 // The next state for each state and event. An event that a row omits does not apply in that state.
 const TRANSITIONS = {
   scheduled: { fire: 'alerting', timeout: 'missed', reschedule: 'scheduled', cancel: 'cancelled' },
@@ -28,5 +30,5 @@ export const ALARM_STATES = Object.keys(TRANSITIONS);
 /** Returns `alarm` after `event`, with `fields` set, or the same object if `event` does not apply. */
 export function applyTransition(alarm, event, now, fields = {}) {
   const state = TRANSITIONS[alarm.state][event];
-  return state ? { ...alarm, ...fields, state, updatedAt: new Date(now).toISOString() } : alarm;
+  return state ? { ...alarm, ...fields, state, updatedAt: toIsoString(now) } : alarm;
 }

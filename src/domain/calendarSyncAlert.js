@@ -2,10 +2,9 @@
 import { CALENDAR_WINDOW_DAYS } from '../constants/limits';
 import { DAY_MS } from '../constants/time';
 import { getDateKey } from '../utils/zonedTime';
-import { getFireTime, isUnfired, rescheduleAlarm } from './alarmRecord';
-import { isTombstone } from './calendarSyncScope';
+import { getFireTime, isCancelled, isUnfired, rescheduleAlarm } from './alarmRecord';
 
-const hasFired = alarm => !isUnfired(alarm) && !isTombstone(alarm);
+const hasFired = alarm => !isUnfired(alarm) && !isCancelled(alarm);
 
 const hasFiredForStart = ({ event, records }) =>
   records.some(record => hasFired(record) && record.sourceStartAt === event.startDate);
@@ -64,8 +63,8 @@ export function followEventTime(alarm, alert, context) {
   return fireAt > now ? movedAlarm : { ...movedAlarm, state: 'missed' };
 }
 
-/** Retention counts from `sourceStartAt`, so a tombstone follows a postponed event to outlive it. */
-export function followPostponement(tombstone, event) {
-  const isPostponed = Date.parse(event.startDate) > Date.parse(tombstone.sourceStartAt);
-  return isPostponed ? { ...tombstone, sourceStartAt: event.startDate } : tombstone;
+/** Retention counts from `sourceStartAt`, so a cancelled record follows its postponed event. */
+export function followPostponement(cancelledRecord, event) {
+  const isPostponed = Date.parse(event.startDate) > Date.parse(cancelledRecord.sourceStartAt);
+  return isPostponed ? { ...cancelledRecord, sourceStartAt: event.startDate } : cancelledRecord;
 }

@@ -134,28 +134,28 @@ describe('a fired alarm', () => {
 });
 
 describe('a cancelled record', () => {
-  const tombstone = createSyncedAlarm(event, { state: 'cancelled' });
+  const cancelledRecord = createSyncedAlarm(event, { state: 'cancelled' });
 
   test('keeps the alarm from returning', () => {
-    expect(planSync({ alarms: [tombstone], events: [event] })).toMatchObject(NO_CHANGES);
+    expect(planSync({ alarms: [cancelledRecord], events: [event] })).toMatchObject(NO_CHANGES);
   });
 
   test('follows a postponed event without being counted or revived', () => {
-    const plan = planSync({ alarms: [tombstone], events: [laterEvent] });
+    const plan = planSync({ alarms: [cancelledRecord], events: [laterEvent] });
     expect(plan).toMatchObject({
       create: [],
-      update: [{ ...tombstone, sourceStartAt: laterEvent.startDate }],
+      update: [{ ...cancelledRecord, sourceStartAt: laterEvent.startDate }],
       counts: { moved: 0, updated: 0 },
     });
   });
 
   test('does not affect the other alerts of the event', () => {
     const events = [buildEvent({ offsets: [0, -15] })];
-    expect(getFireTimes(planSync({ alarms: [tombstone], events }).create)).toEqual([START]);
+    expect(getFireTimes(planSync({ alarms: [cancelledRecord], events }).create)).toEqual([START]);
   });
 
   test('does not keep a live alarm of its key from moving', () => {
-    const alarms = [tombstone, createSyncedAlarm(event)];
+    const alarms = [cancelledRecord, createSyncedAlarm(event)];
     expect(planSync({ alarms, events: [laterEvent] }).counts.moved).toBe(1);
   });
 });

@@ -1,26 +1,26 @@
 import { MAX_SCHEDULED_ALARMS } from '../constants/limits';
-import { canYield } from './alarmCapacity';
+import { isEvictable } from './alarmCapacity';
 import { getFireTime } from './alarmRecord';
 
 /**
- * Shares the capacity, nearest first, between the alarms that can yield and the new `alerts`.
- * Returns the alerts that fit, the ids of the alarms that yield, and how many of both are left out.
+ * Shares the capacity, nearest first, between the evictable alarms and the new `alerts`.
+ * Returns the alerts that fit, the ids of the evicted alarms, and how many of both are left out.
  */
 export function allocateCapacity(alarms, alerts) {
   const scheduledAlarms = alarms.filter(alarm => alarm.state === 'scheduled');
-  const yieldingAlarms = scheduledAlarms.filter(canYield);
-  // A snooze may exceed the limit. Nothing yields unless a nearer alert takes its slot.
+  const evictableAlarms = scheduledAlarms.filter(isEvictable);
+  // A snooze may exceed the limit. Nothing is evicted unless a nearer alert takes its slot.
   const freeSlotCount = Math.max(0, MAX_SCHEDULED_ALARMS - scheduledAlarms.length);
-  const slotCount = yieldingAlarms.length + freeSlotCount;
+  const slotCount = evictableAlarms.length + freeSlotCount;
   // The sort is stable, so an existing alarm wins a tie and a repeated sync changes nothing.
   const candidates = [
-    ...yieldingAlarms.map(alarm => ({ fireAt: getFireTime(alarm), alarmId: alarm.id })),
+    ...evictableAlarms.map(alarm => ({ fireAt: getFireTime(alarm), alarmId: alarm.id })),
     ...alerts,
   ].sort((first, second) => first.fireAt - second.fireAt);
   const skippedCandidates = candidates.slice(slotCount);
   return {
     acceptedAlerts: candidates.slice(0, slotCount).filter(candidate => !candidate.alarmId),
-    yieldedIds: skippedCandidates.map(candidate => candidate.alarmId).filter(Boolean),
+    evictedIds: skippedCandidates.map(candidate => candidate.alarmId).filter(Boolean),
     skippedCount: skippedCandidates.length,
   };
 }

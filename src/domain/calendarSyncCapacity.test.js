@@ -33,7 +33,7 @@ test('finished alarms do not count toward the limit', () => {
   expect(planSync({ alarms, events: fullEvents }).create).toHaveLength(200);
 });
 
-test('the furthest alarm yields to a nearer alert', () => {
+test('the furthest alarm is evicted by a nearer alert', () => {
   const plan = planSync({ alarms: fullAlarms, events: [...fullEvents, nearEvent] });
   expect(plan).toMatchObject({
     create: [{ sourceId: 'near' }],
@@ -46,19 +46,19 @@ test.each([
   ['an edited time', { userEdited: true }],
   ['edited content', { contentEdited: true }],
   ['a chosen sound', { soundId: 'harp' }],
-])('an alarm with %s does not yield', (description, fields) => {
+])('an alarm with %s is not evicted', (description, fields) => {
   const alarms = [...fullAlarms.slice(0, 199), { ...fullAlarms[199], ...fields }];
   const { cancel } = planSync({ alarms, events: [...fullEvents, nearEvent] });
   expect(cancel).toEqual([fullAlarms[198].id]);
 });
 
-test('an alarm that yielded returns when there is room', () => {
+test('an evicted alarm is recreated when capacity is free', () => {
   const alarms = applySync({ alarms: fullAlarms, events: [...fullEvents, nearEvent] });
   const { create } = planSync({ alarms, events: fullEvents, deletedEvents: [nearEvent] });
   expect(create).toMatchObject([{ sourceId: 'event-199' }]);
 });
 
-test('an alarm that moves behind a skipped alert yields to it', () => {
+test('an alarm that moves behind a skipped alert is evicted by it', () => {
   const [firstEvent, ...otherEvents] = buildHourlyEvents(201);
   const movedEvent = buildEvent({ id: firstEvent.id, start: START + 500 * HOUR_MS });
   expect(planSync({ alarms: fullAlarms, events: [movedEvent, ...otherEvents] })).toMatchObject({

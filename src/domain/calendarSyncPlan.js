@@ -1,5 +1,5 @@
 import { toIsoString } from '../utils/zonedTime';
-import { createAlarm, isUnfired } from './alarmRecord';
+import { createAlarm, isSynced, isCancelled, isUnfired } from './alarmRecord';
 import {
   findUnfiredAlarm,
   followEventTime,
@@ -8,7 +8,7 @@ import {
   needsAlarm,
 } from './calendarSyncAlert';
 import { allocateCapacity } from './calendarSyncCapacity';
-import { getEventKey, getSourceEventKey, isSynced, isTombstone } from './calendarSyncScope';
+import { getEventKey, getSourceEventKey } from './calendarSyncScope';
 import { getAlertTime } from './eventTime';
 import { extractSourceContent } from './sourceContent';
 
@@ -62,7 +62,7 @@ function followEventContent(alarm, event, context) {
 
 /** Returns `record` itself when it is current, its next version, or null to remove it. */
 function reviseRecord(record, event, alerts, context) {
-  if (isTombstone(record)) {
+  if (isCancelled(record)) {
     return followPostponement(record, event);
   }
   if (!isUnfired(record)) {
@@ -129,12 +129,12 @@ export function planCalendarSync(input) {
   const getRevision = alarm => (revisionById.has(alarm.id) ? revisionById.get(alarm.id) : alarm);
 
   const capacity = allocateCapacity(alarms.map(getRevision).filter(Boolean), newAlerts);
-  capacity.yieldedIds.forEach(id => revisionById.set(id, null));
+  capacity.evictedIds.forEach(id => revisionById.set(id, null));
 
   const changedAlarms = alarms.filter(alarm => getRevision(alarm) !== alarm);
   const cancel = changedAlarms.filter(alarm => !getRevision(alarm)).map(alarm => alarm.id);
   const revisedAlarms = changedAlarms.filter(getRevision);
-  const visibleAlarms = revisedAlarms.filter(alarm => !isTombstone(alarm));
+  const visibleAlarms = revisedAlarms.filter(alarm => !isCancelled(alarm));
   const movedAlarms = visibleAlarms.filter(alarm => getRevision(alarm).fireAt !== alarm.fireAt);
   return {
     create: capacity.acceptedAlerts.map(alert => createSyncedAlarm(alert, context)),

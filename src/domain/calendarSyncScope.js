@@ -1,17 +1,12 @@
 // Which events a sync reads and which alarms it may change.
 import { CALENDAR_WINDOW_DAYS } from '../constants/limits';
 import { DAY_MS } from '../constants/time';
-import { isUnfired } from './alarmRecord';
+import { isCancelled, isSynced, isUnfired } from './alarmRecord';
 import { isOccurrenceId } from './eventId';
 
 // The window applies to the alert, which can be four weeks before its event or follow its start.
 const READ_DAYS_BEFORE = 2;
 const READ_DAYS_AFTER = CALENDAR_WINDOW_DAYS + 28;
-
-export const isSynced = alarm => alarm.source === 'calendarSync';
-
-/** A hidden record that the user's Delete or Detach leaves so that sync does not recreate it. */
-export const isTombstone = alarm => alarm.state === 'cancelled';
 
 export const getEventKey = ({ calendarId, id }) => `${calendarId}\n${id}`;
 
@@ -47,7 +42,7 @@ export function findMissingEvents({ alarms, events, calendarIds, now }) {
   const missingByKey = new Map(
     alarms
       .filter(alarm => isSynced(alarm) && calendarIds.includes(alarm.sourceCalendarId))
-      .filter(alarm => isUnfired(alarm) || isTombstone(alarm))
+      .filter(alarm => isUnfired(alarm) || isCancelled(alarm))
       .filter(alarm => canVerifyEvent(alarm, readRange))
       .map(alarm => [
         getSourceEventKey(alarm),

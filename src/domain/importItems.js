@@ -2,7 +2,7 @@
 // that links are detected in, `startAt` (a timestamp, midnight UTC when `isAllDay`) and `color`.
 import { CALENDAR_WINDOW_DAYS, MAX_YEARS_AHEAD } from '../constants/limits';
 import { addDaysToDateKey, getDateKey, getStartOfDay, isDateKey } from '../utils/zonedTime';
-import { compareByFireTime } from './alarmRecord';
+import { compareByFireTime, isCancelled } from './alarmRecord';
 
 // EventKit reads at most four years per query, so later events are read one year at a time.
 const PAGE_DAYS = 365;
@@ -85,7 +85,7 @@ export function createReminderItems(reminders) {
 /** Maps an item's `key` to the id of its next scheduled alarm, or else of one that has fired. */
 export function mapItemKeysToAlarmIds(alarms) {
   const alarmIdByKey = new Map();
-  const sourcedAlarms = alarms.filter(alarm => alarm.sourceId && alarm.state !== 'cancelled');
+  const sourcedAlarms = alarms.filter(alarm => alarm.sourceId && !isCancelled(alarm));
   for (const alarm of sourcedAlarms.sort(compareByFireTime).reverse()) {
     const startAt = Date.parse(alarm.sourceStartAt);
     const key = getSourceKey(alarm.sourceCalendarId, alarm.sourceId, startAt);

@@ -18,7 +18,7 @@ function createDateKeyReader(timeZone) {
 function groupItems({ items, now, timeZone }) {
   const readDateKey = createDateKeyReader(timeZone);
   const itemsByGroup = new Map();
-  function addItem(group, item) {
+  function appendToGroup(group, item) {
     if (!itemsByGroup.has(group)) {
       itemsByGroup.set(group, []);
     }
@@ -27,11 +27,15 @@ function groupItems({ items, now, timeZone }) {
 
   // Two equal keys would make the list drop or repeat rows.
   const distinctItems = [...new Map(items.map(item => [item.key, item])).values()];
-  distinctItems.filter(item => item.isAllDay).forEach(item => addItem(item.sourceStartAt, item));
+  distinctItems
+    .filter(item => item.isAllDay)
+    .forEach(item => appendToGroup(item.sourceStartAt, item));
   distinctItems
     .filter(item => !item.isAllDay)
     .sort((first, second) => first.startAt - second.startAt)
-    .forEach(item => addItem(item.startAt < now ? OVERDUE_GROUP : readDateKey(item.startAt), item));
+    .forEach(item =>
+      appendToGroup(item.startAt < now ? OVERDUE_GROUP : readDateKey(item.startAt), item),
+    );
   return itemsByGroup;
 }
 

@@ -1,4 +1,4 @@
-import { MAX_SOUND_NAME_LENGTH } from '../constants/soundLimits';
+import { MAX_SOUND_NAME_LENGTH } from '../constants/limits';
 import { truncateText } from '../utils/textTruncation';
 import { getFormatFromFileName } from './soundValidation';
 

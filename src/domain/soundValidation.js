@@ -1,5 +1,5 @@
 // Each `get…Error` function returns an error code, or null for a valid value.
-import { MAX_SOUND_BYTES, MAX_SOUND_DURATION_SEC } from '../constants/soundLimits';
+import { MAX_SOUND_BYTES, MAX_SOUND_DURATION_SEC } from '../constants/limits';
 
 // An mp3 or AAC encoder pads a file to whole frames, by about 0.2 s at the lowest sample rate.
 const ENCODER_PADDING_SEC = 0.3;

@@ -105,14 +105,14 @@ describe('at 200 scheduled alarms', () => {
       buildAlarm({ id: `alarm${index}`, fireAt: FIRE_AT + index * MINUTE_MS, ...fields }),
     );
 
-  test('the furthest unedited synced alarm yields to a new one', async () => {
+  test('the furthest unedited synced alarm is evicted by a new one', async () => {
     const app = await startApp({ alarms: buildAlarms(SYNC_KEY) });
     await app.createAlarm('exam', { fireAt: FIRE_AT + 100 * HOUR_MS });
     expect(app.getAlarm('alarm199')).toBeUndefined();
     expect(app.getTriggerTimes()).toHaveLength(200);
   });
 
-  test('Save is refused when no alarm can yield', async () => {
+  test('Save is refused when no alarm is evictable', async () => {
     const app = await startApp({ alarms: buildAlarms() });
     expect(await app.createAlarm('exam', { fireAt: FIRE_AT })).toEqual({
       error: 'capacityReached',

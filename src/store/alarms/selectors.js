@@ -1,6 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getNextTransitionTime } from '../../domain/alarmReconciliation';
-import { compareByFireTime, isAwaitingResponse, isFinished } from '../../domain/alarmRecord';
+import {
+  compareByFireTime,
+  isAwaitingResponse,
+  isCancelled,
+  isFinished,
+} from '../../domain/alarmRecord';
 import { selectIsAlarmPermitted } from '../device/selectors';
 
 export const selectAlarmsById = state => state.alarms.alarmsById;
@@ -25,7 +30,7 @@ export const selectUpcomingAlarms = createSelector(selectAllAlarms, alarms =>
 
 export const selectPastAlarms = createSelector(selectAllAlarms, alarms =>
   alarms
-    .filter(alarm => isFinished(alarm) && alarm.state !== 'cancelled')
+    .filter(alarm => isFinished(alarm) && !isCancelled(alarm))
     .sort(compareByFireTime)
     .reverse(),
 );
