@@ -1,7 +1,7 @@
 import { actionChannel, call, select, take } from 'redux-saga/effects';
 import { reconcileRequested } from './alarms/actions';
-import { RequestError, respondWith } from './requests';
-import { loadRecords } from './storage/records';
+import { respondWith } from './requests';
+import { assertLoaded, loadRecords } from './storage/records';
 import { selectStorageStatus } from './storage/selectors';
 
 function* runMutation(handler, { type, payload }) {
@@ -9,9 +9,7 @@ function* runMutation(handler, { type, payload }) {
   if (type === reconcileRequested.type && (yield select(selectStorageStatus)) !== 'ready') {
     yield call(loadRecords);
   }
-  if ((yield select(selectStorageStatus)) !== 'ready') {
-    throw new RequestError('storageUnavailable');
-  }
+  yield call(assertLoaded);
   return yield call(handler, payload);
 }
 

@@ -7,7 +7,7 @@ import { selectCalendarListStatus } from './selectors';
 import { calendarListFailed, calendarListRead, calendarPermissionRead } from './slice';
 
 /** Returns undefined after a failed read, which keeps the last known permission in the store. */
-export function* readPermission(methodName = 'getPermission') {
+export function* readCalendarPermission(methodName = 'getPermission') {
   const { value: permission } = yield call(attemptAdapterCall, 'calendarSource', methodName);
   if (permission) {
     yield put(calendarPermissionRead(permission));
@@ -23,7 +23,7 @@ export function* readCalendars() {
 
 /** Reads the permission, and the list once it is in use. */
 export function* refreshCalendarList() {
-  const permission = yield call(readPermission);
+  const permission = yield call(readCalendarPermission);
   const isRefused = permission !== undefined && permission !== 'granted';
   if (isRefused || (yield select(selectCalendarListStatus)) === 'unused') {
     return;
@@ -35,10 +35,10 @@ export function* refreshCalendarList() {
   }
 }
 
-export function* requestAccess() {
-  if ((yield call(readPermission)) === 'blocked') {
+export function* requestCalendarAccess() {
+  if ((yield call(readCalendarPermission)) === 'blocked') {
     yield put(appSettingsRequested());
-  } else if ((yield call(readPermission, 'requestPermission')) === 'granted') {
+  } else if ((yield call(readCalendarPermission, 'requestPermission')) === 'granted') {
     yield put(syncRequested());
     yield call(refreshCalendarList);
   }
@@ -46,6 +46,6 @@ export function* requestAccess() {
 
 /** Opening the screen is the first use of sync, and the only time that it prompts unasked. */
 export function* prepareSyncScreen() {
-  const isFirstUse = (yield call(readPermission)) === 'undetermined';
-  yield call(isFirstUse ? requestAccess : refreshCalendarList);
+  const isFirstUse = (yield call(readCalendarPermission)) === 'undetermined';
+  yield call(isFirstUse ? requestCalendarAccess : refreshCalendarList);
 }

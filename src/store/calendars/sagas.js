@@ -4,23 +4,15 @@ import { reconcileRequested } from '../alarms/actions';
 import { appForegrounded, appLaunched } from '../device/actions';
 import { respondWith } from '../requests';
 import { storageLoaded, storageLoadFailed } from '../storage/slice';
-import { prepareSyncScreen, refreshCalendarList, requestAccess } from './access';
+import { prepareSyncScreen, refreshCalendarList, requestCalendarAccess } from './access';
 import {
   calendarAccessRequested,
   calendarListRetried,
-  calendarReadApplyRequested,
   calendarSyncOpened,
-  calendarToggleRequested,
   syncRequested,
   syncRunRequested,
 } from './actions';
-import { applyCalendarRead, toggleCalendar } from './mutations';
 import { runSync, watchSyncRequests } from './sync';
-
-export const calendarMutationHandlers = {
-  [calendarReadApplyRequested.type]: applyCalendarRead,
-  [calendarToggleRequested.type]: toggleCalendar,
-};
 
 function* refreshAndSync() {
   yield put(syncRequested());
@@ -47,7 +39,7 @@ export function* watchCalendars() {
     [appLaunched.type, appForegrounded.type, calendarListRetried.type],
     refreshAndSync,
   );
-  yield takeEvery(calendarAccessRequested.type, respondWith(requestAccess));
+  yield takeEvery(calendarAccessRequested.type, respondWith(requestCalendarAccess));
   yield takeEvery(calendarSyncOpened.type, prepareSyncScreen);
   yield call(watchAdapter, 'backgroundTask', handleBackgroundTask);
 }

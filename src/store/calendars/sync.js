@@ -1,23 +1,13 @@
 // The part of a sync that runs outside the mutation queue, so that a slow read delays no alarm.
-import {
-  actionChannel,
-  all,
-  call,
-  delay,
-  flush,
-  put,
-  putResolve,
-  race,
-  select,
-  take,
-} from 'redux-saga/effects';
+import { actionChannel, all, call, flush, put, putResolve, select, take } from 'redux-saga/effects';
 import { MINUTE_MS } from '../../constants/time';
 import { findMissingEvents, getReadRange } from '../../domain/calendarSyncScope';
 import { callAdapter } from '../adapterEffects';
 import { selectAllAlarms } from '../alarms/selectors';
 import { RequestError } from '../requests';
 import { waitUntilLoaded } from '../storage/records';
-import { readCalendars, readPermission } from './access';
+import { callWithTimeout } from '../timeout';
+import { readCalendars, readCalendarPermission } from './access';
 import { calendarReadApplyRequested, syncRequested, syncRunRequested } from './actions';
 import { selectEnabledCalendarCount, selectEnabledCalendarIds } from './selectors';
 import { syncFinished } from './slice';
@@ -57,24 +47,18 @@ function* readEvents() {
 
 function* readEventsWithTimeout() {
   try {
-    const [calendarRead] = yield race([call(readEvents), delay(READ_TIMEOUT_MS)]);
-    if (!calendarRead) {
-      throw new Error(`Calendar read exceeded ${READ_TIMEOUT_MS} ms`);
-    }
-    return calendarRead;
+    return yield call(callWithTimeout, READ_TIMEOUT_MS, readEvents);
   } catch (error) {
     throw new RequestError('readFailed', { cause: error });
   }
 }
 
 export function* runSync() {
-  if (!(yield call(waitUntilLoaded))) {
-    throw new RequestError('storageUnavailable');
-  }
+  yield call(waitUntilLoaded);
   if ((yield select(selectEnabledCalendarCount)) === 0) {
     return { error: null };
   }
-  if ((yield call(readPermission)) !== 'granted') {
+  if ((yield call(readCalendarPermission)) !== 'granted') {
     throw new RequestError('readFailed');
   }
   return yield putResolve(calendarReadApplyRequested(yield call(readEventsWithTimeout)));

@@ -13,7 +13,7 @@ import {
 } from './actions';
 import { alarmPermissionRead, capabilitiesRead, localeRead, readinessChecksRead } from './slice';
 
-export function* readLocale() {
+function* readLocale() {
   yield put(localeRead(yield call(callAdapter, 'deviceLocale', 'read')));
 }
 

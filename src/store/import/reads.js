@@ -1,5 +1,5 @@
 // Each saga here needs access to its source and throws when a read fails.
-import { call, delay, put, race, select } from 'redux-saga/effects';
+import { call, delay, put, select } from 'redux-saga/effects';
 import { SECOND_MS } from '../../constants/time';
 import {
   createEventItems,
@@ -10,6 +10,7 @@ import {
 } from '../../domain/importItems';
 import { callAdapter } from '../adapterEffects';
 import { selectTimeZone } from '../device/selectors';
+import { callWithTimeout } from '../timeout';
 import { selectImportList } from './selectors';
 import { importItemsRead } from './slice';
 
@@ -17,15 +18,8 @@ const READ_TIMEOUT_MS = 30 * SECOND_MS;
 const NEAREST_DAYS = { firstDayOffset: 0, lastDayOffset: 2 };
 const SCREENFUL_ITEM_COUNT = 8;
 
-function* readWithTimeout(adapterName, methodName, ...parameters) {
-  const [result] = yield race([
-    call(callAdapter, adapterName, methodName, ...parameters),
-    delay(READ_TIMEOUT_MS),
-  ]);
-  if (!result) {
-    throw new Error(`${adapterName}.${methodName} timed out after ${READ_TIMEOUT_MS} ms`);
-  }
-  return result;
+function readWithTimeout(adapterName, methodName, ...parameters) {
+  return callWithTimeout(READ_TIMEOUT_MS, callAdapter, adapterName, methodName, ...parameters);
 }
 
 function* createReadContext() {

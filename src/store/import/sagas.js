@@ -8,18 +8,17 @@ import {
   takeLatest,
 } from 'redux-saga/effects';
 import { attemptAdapterCall } from '../adapterEffects';
-import { readPermission } from '../calendars/access';
+import { readCalendarPermission } from '../calendars/access';
 import { calendarAccessRequested } from '../calendars/actions';
 import { appForegrounded, appSettingsRequested } from '../device/actions';
 import { noticePosted } from '../notices/slice';
+import { importAccessRequested, importReadRequested } from './actions';
 import { readEvents, readLaterEvents, readReminders } from './reads';
 import { selectVisibleSource } from './selectors';
 import {
   importAccessMissing,
-  importAccessRequested,
   importListShown,
   importReadFailed,
-  importReadRequested,
   importReadStarted,
   importRefreshRequested,
   laterEventsFailed,
@@ -48,7 +47,11 @@ function* requestCalendarAccess() {
 
 // `readPermission` returns undefined when the permission cannot be read.
 const SAGAS_BY_SOURCE = {
-  calendar: { readPermission, requestAccess: requestCalendarAccess, readItems: readEvents },
+  calendar: {
+    readPermission: readCalendarPermission,
+    requestAccess: requestCalendarAccess,
+    readItems: readEvents,
+  },
   reminder: {
     readPermission: readReminderPermission,
     requestAccess: requestReminderAccess,

@@ -1,4 +1,4 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 
 // `status` is 'loading', 'ready', 'failed', 'denied', 'blocked' or 'unavailable'. `pageCount` is
 // the number of calendar pages that `items` holds in full.
@@ -53,12 +53,6 @@ const slice = createSlice({
     },
   },
 });
-
-/** Prompts for access to the source in the payload, or opens the app's settings when blocked. */
-export const importAccessRequested = createAction('import/accessRequested');
-
-/** Reads the visible list again without a progress indicator. */
-export const importReadRequested = createAction('import/readRequested');
 
 export const importReducer = slice.reducer;
 export const {

@@ -71,9 +71,7 @@ function* addSound(pickedFile) {
 }
 
 export function* importSound() {
-  if (!(yield call(waitUntilLoaded))) {
-    throw new RequestError('storageUnavailable');
-  }
+  yield call(waitUntilLoaded);
   yield put(previewStopRequested());
   yield put(importStatusChanged('picking'));
   try {

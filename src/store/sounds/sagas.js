@@ -7,8 +7,6 @@ import { importSound } from './fileImport';
 import { scanSoundFiles } from './fileScan';
 import { runPreview } from './preview';
 
-export { soundMutationHandlers } from './mutationHandlers';
-
 export function* watchSounds() {
   yield takeLatest(previewRequested, runPreview);
 

@@ -1,30 +1,37 @@
-import { call, getContext, put, select, take } from 'redux-saga/effects';
+import { call, put, select, take } from 'redux-saga/effects';
 import { getRecordKey, parseEntries, serializeRecord } from '../../domain/storageSchema';
+import { callAdapter } from '../adapterEffects';
 import { RequestError } from '../requests';
 import { selectStorageStatus, selectUnreadableRecords } from './selectors';
 import { storageLoaded, storageLoadFailed } from './slice';
 
 export function* loadRecords() {
-  const storage = yield getContext('keyValueStorage');
   try {
-    yield put(storageLoaded(parseEntries(yield call([storage, 'getAllEntries']))));
+    yield put(
+      storageLoaded(parseEntries(yield call(callAdapter, 'keyValueStorage', 'getAllEntries'))),
+    );
   } catch {
     yield put(storageLoadFailed());
   }
 }
 
-/** Waits for the first load to end, and returns whether storage is loaded. */
+export function* assertLoaded() {
+  if ((yield select(selectStorageStatus)) !== 'ready') {
+    throw new RequestError('storageUnavailable');
+  }
+}
+
+/** Waits for the first load to end. Throws 'storageUnavailable' if it failed. */
 export function* waitUntilLoaded() {
   if ((yield select(selectStorageStatus)) === 'loading') {
     yield take([storageLoaded.type, storageLoadFailed.type]);
   }
-  return (yield select(selectStorageStatus)) === 'ready';
+  yield call(assertLoaded);
 }
 
 function* callStorage(methodName, ...parameters) {
-  const storage = yield getContext('keyValueStorage');
   try {
-    yield call([storage, methodName], ...parameters);
+    yield call(callAdapter, 'keyValueStorage', methodName, ...parameters);
   } catch (error) {
     throw new RequestError('writeFailed', { cause: error });
   }

@@ -9,7 +9,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { LoadingState } from '../../../components/LoadingState';
 import { ICON_BY_SOURCE } from '../../../constants/icons';
 import { ROUTES } from '../../../constants/routes';
-import { importAccessRequested, importReadRequested } from '../../../store/import/slice';
+import { importAccessRequested, importReadRequested } from '../../../store/import/actions';
 import { LaterEventsButton } from './LaterEventsButton';
 
 const APPEARANCE_BY_STATUS = {

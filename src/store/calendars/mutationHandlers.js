@@ -1,4 +1,3 @@
-// Handlers that run in the mutation queue.
 import { call, getContext, put, select } from 'redux-saga/effects';
 import { planCalendarSync } from '../../domain/calendarSyncPlan';
 import { findCalendarAlarms } from '../../domain/calendarSyncScope';
@@ -8,7 +7,7 @@ import { applyAlarmChanges } from '../alarms/alarmChanges';
 import { reconcileAlarms } from '../alarms/reconciliation';
 import { selectAllAlarms, selectNextTransitionTime } from '../alarms/selectors';
 import { writeRecord } from '../storage/records';
-import { syncRequested } from './actions';
+import { calendarReadApplyRequested, calendarToggleRequested, syncRequested } from './actions';
 import { selectEnabledCalendarIds } from './selectors';
 import { calendarRecordSaved } from './slice';
 
@@ -17,7 +16,7 @@ function* saveCalendarRecord(record) {
   yield put(calendarRecordSaved(record));
 }
 
-export function* applyCalendarRead({ calendars, events, deletedEvents, timeZone }) {
+function* applyCalendarRead({ calendars, events, deletedEvents, timeZone }) {
   const clock = yield getContext('clock');
   const idGenerator = yield getContext('idGenerator');
   // An alarm that began to ring during the read must not be planned as unfired.
@@ -52,7 +51,7 @@ export function* applyCalendarRead({ calendars, events, deletedEvents, timeZone 
  * The alarms go before the record changes. After an interruption the calendar is still on and the
  * next sync restores them; in the other order they would stay with nothing to follow their events.
  */
-export function* toggleCalendar({ calendarId, title, color, enabled }) {
+function* toggleCalendar({ calendarId, title, color, enabled }) {
   try {
     if (!enabled) {
       const alarms = findCalendarAlarms(yield select(selectAllAlarms), calendarId);
@@ -64,3 +63,8 @@ export function* toggleCalendar({ calendarId, title, color, enabled }) {
     yield put(syncRequested());
   }
 }
+
+export const calendarMutationHandlers = {
+  [calendarReadApplyRequested.type]: applyCalendarRead,
+  [calendarToggleRequested.type]: toggleCalendar,
+};
