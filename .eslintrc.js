@@ -10,7 +10,7 @@ const ALLOWED_IMPORTS = {
   domain: ['constants', 'utils'],
   adapters: BASE_LAYERS,
   store: BASE_LAYERS,
-  context: [...BASE_LAYERS, 'store'],
+  context: BASE_LAYERS,
   components: [...BASE_LAYERS, 'context'],
   screens: [...BASE_LAYERS, 'context', 'components', 'store'],
   stacks: [...BASE_LAYERS, 'context', 'components', 'store', 'screens'],

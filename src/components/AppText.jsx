@@ -23,7 +23,6 @@ export function AppText({
   weight = 'regular',
   color = 'text',
   className = '',
-  style,
   ...textProps
 }) {
   const palette = usePalette();
@@ -31,7 +30,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE_BY_SIZE[size] ?? 2}
       className={`${CLASS_BY_SIZE[size]} ${CLASS_BY_WEIGHT[weight]} ${className}`}
-      style={{ color: palette[color], ...style }}
+      style={{ color: palette[color] }}
       {...textProps}
     />
   );

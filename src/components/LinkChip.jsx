@@ -1,4 +1,4 @@
-import { ICON_BY_LINK_KIND } from '../constants/icons';
+import { ICON_BY_LINK_KIND } from '../constants/iconMaps';
 import { describeLink } from '../domain/linkDescription';
 import { Badge } from './Badge';
 

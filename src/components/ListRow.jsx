@@ -22,7 +22,6 @@ export function ListRow({
   trailing,
   onPress,
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
-  className = '',
   ...pressableProps
 }) {
   const isValueBelowTitle = useHasLargeText();
@@ -58,12 +57,7 @@ export function ListRow({
 
   if (!onPress) {
     return (
-      <View
-        accessible
-        role="group"
-        aria-label={accessibilityLabel}
-        className={`${ROW_CLASS} ${className}`}
-      >
+      <View accessible role="group" aria-label={accessibilityLabel} className={ROW_CLASS}>
         {content}
       </View>
     );
@@ -72,7 +66,7 @@ export function ListRow({
     <PressableSurface
       accessibilityLabel={accessibilityLabel}
       onPress={onPress}
-      className={`${ROW_CLASS} ${className}`}
+      className={ROW_CLASS}
       {...pressableProps}
     >
       {content}

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useIsAlertPresented } from '../context/AlertPresentedContext';
 import { useIsMotionReduced } from '../context/ReducedMotionContext';
-import { useIsAlertPresented } from '../context/useIsAlertPresented';
 import { PaletteScope } from './PaletteScope';
 
 /** Android draws a Modal above the alert, and iOS dismisses it without telling its owner. */

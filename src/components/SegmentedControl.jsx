@@ -6,11 +6,11 @@ import { PressableSurface } from './PressableSurface';
 const HIT_SLOP = { top: 4, bottom: 4 };
 
 /** `options` is `[{ value, label }]`. Each segment has the role 'tab'. */
-export function SegmentedControl({ options, value, onChange, className = '' }) {
+export function SegmentedControl({ options, value, onChange }) {
   return (
     <View
       role="tablist"
-      className={`flex-row rounded-field border border-card-outline bg-card p-1 ${className}`}
+      className="flex-row rounded-field border border-card-outline bg-card p-1"
       style={SHADOW.card}
     >
       {options.map(option => {

@@ -15,16 +15,7 @@ function getBorderClass({ hasError, isFocused }) {
  * An outlined field or, with `icon`, a borderless row for a card. `label` is its accessibility
  * label. Other props, `ref` included, go to the TextInput.
  */
-export function TextField({
-  label,
-  icon,
-  error,
-  trailing,
-  className = '',
-  onFocus,
-  onBlur,
-  ...inputProps
-}) {
+export function TextField({ label, icon, error, className = '', ...inputProps }) {
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const boxClass = icon
@@ -46,17 +37,10 @@ export function TextField({
           cursorColor={palette.primary}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={`relative min-h-12 min-w-0 flex-1 px-0 text-text outline-none ${icon ? 'py-3.5 font-regular text-input' : 'py-3 font-medium text-input-large'}`}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={event => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           {...inputProps}
         />
-        {trailing ? <View className="min-h-12 justify-center">{trailing}</View> : null}
       </View>
       <FieldError message={error} className={icon ? 'pb-3 pl-12' : 'px-4 pt-1.5'} />
     </View>

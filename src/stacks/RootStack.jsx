@@ -9,6 +9,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ROUTES } from '../constants/routes';
+import { AlertPresentedContext } from '../context/AlertPresentedContext';
 import { usePalette } from '../context/usePalette';
 import { selectIsAlertPresented } from '../store/alert/selectors';
 import { selectIsOnboardingDone } from '../store/settings/selectors';
@@ -50,31 +51,43 @@ export function RootStack() {
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {isFirstRun ? (
-          <Stack.Screen
-            name={ROUTES.onboarding}
-            getComponent={() => require('../screens/onboarding/OnboardingScreen').OnboardingScreen}
-            options={{ animation: 'none' }}
-          />
-        ) : (
-          <>
-            <Stack.Screen name={ROUTES.tabs} component={MainTabs} options={{ animation: 'fade' }} />
+      <AlertPresentedContext value={isAlertPresented}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {isFirstRun ? (
             <Stack.Screen
-              name={ROUTES.editor}
-              getComponent={() => require('../screens/editor/EditorScreen').EditorScreen}
-              options={{ presentation: 'modal', animation: 'slide_from_bottom' }}
+              name={ROUTES.onboarding}
+              getComponent={() =>
+                require('../screens/onboarding/OnboardingScreen').OnboardingScreen
+              }
+              options={{ animation: 'none' }}
             />
-          </>
-        )}
-        {isAlertPresented && (
-          <Stack.Screen
-            name={ROUTES.alert}
-            getComponent={() => require('../screens/alert/InAppAlertScreen').InAppAlertScreen}
-            options={{ presentation: 'fullScreenModal', animation: 'fade', gestureEnabled: false }}
-          />
-        )}
-      </Stack.Navigator>
+          ) : (
+            <>
+              <Stack.Screen
+                name={ROUTES.tabs}
+                component={MainTabs}
+                options={{ animation: 'fade' }}
+              />
+              <Stack.Screen
+                name={ROUTES.editor}
+                getComponent={() => require('../screens/editor/EditorScreen').EditorScreen}
+                options={{ presentation: 'modal', animation: 'slide_from_bottom' }}
+              />
+            </>
+          )}
+          {isAlertPresented && (
+            <Stack.Screen
+              name={ROUTES.alert}
+              getComponent={() => require('../screens/alert/InAppAlertScreen').InAppAlertScreen}
+              options={{
+                presentation: 'fullScreenModal',
+                animation: 'fade',
+                gestureEnabled: false,
+              }}
+            />
+          )}
+        </Stack.Navigator>
+      </AlertPresentedContext>
     </NavigationContainer>
   );
 }

@@ -1,8 +1,7 @@
-import { useEffect, useState } from 'react';
-import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/designTokens';
-import { useIsMotionReduced } from '../../context/ReducedMotionContext';
 import { usePalette } from '../../context/usePalette';
+import { useLoopProgress } from '../useLoopProgress';
 
 const CYCLE_MS = 900;
 const KEYFRAME_POSITIONS = [0, 0.25, 0.5, 0.75, 1];
@@ -16,24 +15,7 @@ const SCALE_KEYFRAMES_BY_BAR = [
 /** A decorative level meter that moves while a preview plays. */
 export function PlayingBars() {
   const palette = usePalette();
-  const isMotionReduced = useIsMotionReduced();
-  const [progress] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    if (isMotionReduced) {
-      return undefined;
-    }
-    const animation = Animated.loop(
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: CYCLE_MS,
-        easing: Easing.linear,
-        useNativeDriver: true,
-      }),
-    );
-    animation.start();
-    return animation.stop;
-  }, [isMotionReduced, progress]);
+  const progress = useLoopProgress(CYCLE_MS);
 
   return (
     <View className="flex-row gap-0.5">

@@ -1,7 +1,8 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import { DeleteAlarmDialog } from '../../components/DeleteAlarmDialog';
 import { Screen } from '../../components/Screen';
+import { useDialogState } from '../../components/useDialogState';
 import { ROUTES } from '../../constants/routes';
 import { alarmDeleteRequested } from '../../store/alarms/actions';
 import { useRequest } from '../../store/useRequest';
@@ -9,10 +10,7 @@ import { AlarmList } from './components/AlarmList';
 
 export function AlarmsScreen({ navigation }) {
   const { sendRequest } = useRequest();
-  // The alarm outlives isVisible, so the dialog keeps its text while it fades out.
-  const [deletion, setDeletion] = useState(null);
-  const openDialog = useCallback(alarm => setDeletion({ alarm, isVisible: true }), []);
-  const closeDialog = () => setDeletion({ ...deletion, isVisible: false });
+  const { subject: alarmToDelete, isVisible, openDialog, closeDialog } = useDialogState();
   const editAlarm = useCallback(
     alarm => navigation.navigate(ROUTES.editor, { alarmId: alarm.id }),
     [navigation],
@@ -20,7 +18,7 @@ export function AlarmsScreen({ navigation }) {
 
   function deleteAlarm() {
     closeDialog();
-    sendRequest(alarmDeleteRequested(deletion.alarm.id), { key: 'common.alarmDeleted' });
+    sendRequest(alarmDeleteRequested(alarmToDelete.id), { key: 'common.alarmDeleted' });
   }
 
   return (
@@ -33,8 +31,13 @@ export function AlarmsScreen({ navigation }) {
           onDelete={openDialog}
         />
       </View>
-      {deletion && (
-        <DeleteAlarmDialog {...deletion} onConfirm={deleteAlarm} onCancel={closeDialog} />
+      {alarmToDelete && (
+        <DeleteAlarmDialog
+          alarm={alarmToDelete}
+          isVisible={isVisible}
+          onConfirm={deleteAlarm}
+          onCancel={closeDialog}
+        />
       )}
     </Screen>
   );

@@ -27,7 +27,7 @@ export function EditorScreen({ navigation, route: { params = {} } }) {
   const { errorMessages, reportErrors } = useFieldErrors(alarmForm.errors, scrolling);
   const deletion = useConfirmation();
 
-  function handleSave() {
+  function submitForm() {
     const errors = alarmForm.validateForm();
     if (Object.keys(errors).length > 0) {
       reportErrors(errors);
@@ -43,7 +43,7 @@ export function EditorScreen({ navigation, route: { params = {} } }) {
       footer={
         <>
           {errorCode && <Banner tone="danger" message={t(`common.errors.${errorCode}`)} />}
-          <Button label={t('editor.save')} isLoading={status !== 'idle'} onPress={handleSave} />
+          <Button label={t('editor.save')} isLoading={status !== 'idle'} onPress={submitForm} />
         </>
       }
     >

@@ -47,7 +47,7 @@ export function useWheelScroll({ optionCount, rowCount, selectedIndex, onChange 
     [isMotionReduced, motion, scrollToRow, selectRow],
   );
 
-  function handleScroll({ nativeEvent }) {
+  function followScrollOffset({ nativeEvent }) {
     const rowPosition = nativeEvent.contentOffset.y / WHEEL_ROW_HEIGHT;
     // The rows that an animation passes are not the user's choice.
     if (!motion.isAnimating) {
@@ -86,7 +86,7 @@ export function useWheelScroll({ optionCount, rowCount, selectedIndex, onChange 
       ref: scrollViewRef,
       contentOffset,
       onContentSizeChange: () => scrollToRow(),
-      onScroll: handleScroll,
+      onScroll: followScrollOffset,
       onScrollBeginDrag: handleDragStart,
       onMomentumScrollEnd: () => Object.assign(motion, { isDragged: false }),
     },

@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Banner } from '../../components/Banner';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SubScreenHeader } from '../../components/SubScreenHeader';
+import { SyncCapacityBanner } from '../../components/SyncCapacityBanner';
 import { calendarSyncOpened } from '../../store/calendars/actions';
 import {
   selectCalendarAvailability,
@@ -33,13 +33,7 @@ function AvailableContent() {
   return (
     <>
       <SyncStatusCard />
-      {skippedCount > 0 && (
-        <Banner
-          className="mt-3"
-          title={t('sync.capacity.title')}
-          message={t('sync.capacity.message', { count: skippedCount })}
-        />
-      )}
+      <SyncCapacityBanner skippedCount={skippedCount} className="mt-3" />
       <CalendarSections sections={sections} />
     </>
   );

@@ -23,7 +23,7 @@ const TAB_BY_ROUTE = {
 const FADE_COLORS = ['backgroundBottom', 'backgroundBottom', 'backgroundBottom'];
 const FADE_OPACITIES = [0, 1, 1];
 
-function Tab({ route, isSelected, navigation }) {
+function TabButton({ route, isSelected, navigation }) {
   const { t } = useTranslation();
   const { icon, labelKey } = TAB_BY_ROUTE[route.name];
   const color = isSelected ? 'primary' : 'textMuted';
@@ -71,7 +71,7 @@ export function FloatingTabBar({ state, navigation }) {
         style={SHADOW.floating}
       >
         {state.routes.map((route, index) => (
-          <Tab
+          <TabButton
             key={route.key}
             route={route}
             isSelected={index === state.index}

@@ -2,7 +2,7 @@ import { faStop } from '@fortawesome/free-solid-svg-icons/faStop';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
-import { ICON_BY_LINK_KIND } from '../../../constants/icons';
+import { ICON_BY_LINK_KIND } from '../../../constants/iconMaps';
 import { describeLink } from '../../../domain/linkDescription';
 import { alarmDismissRequested } from '../../../store/alarms/actions';
 import { alarmActionRequested, linkOpenRequested } from '../../../store/alert/actions';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { LinkChip } from '../../../components/LinkChip';
-import { ICON_BY_SOURCE } from '../../../constants/icons';
+import { ICON_BY_SOURCE } from '../../../constants/iconMaps';
 
 const BADGE_BY_STATUS = {
   snoozed: { icon: faClock, tone: 'warning' },

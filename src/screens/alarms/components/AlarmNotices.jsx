@@ -4,6 +4,7 @@ import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHa
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner';
+import { SyncCapacityBanner } from '../../../components/SyncCapacityBanner';
 import {
   selectHasSchedulingFailure,
   selectUnregisteredCount,
@@ -61,13 +62,7 @@ export function AlarmNotices() {
           onPress={() => dispatch(calendarAccessRequested())}
         />
       )}
-      {skippedCount > 0 && (
-        <Banner
-          title={t('sync.capacity.title')}
-          message={t('sync.capacity.message', { count: skippedCount })}
-          className="mb-3"
-        />
-      )}
+      <SyncCapacityBanner skippedCount={skippedCount} className="mb-3" />
       {unregisteredCount > 0 && (
         <Banner
           icon={faHourglassHalf}

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { PressableSurface } from '../../../components/PressableSurface';
 import { LIMITED_FONT_SCALE, SHADOW } from '../../../constants/designTokens';
-import { ICON_BY_LINK_KIND } from '../../../constants/icons';
+import { ICON_BY_LINK_KIND } from '../../../constants/iconMaps';
 import { describeLink } from '../../../domain/linkDescription';
 
 export function OpenLinkButton({ url, onPress }) {

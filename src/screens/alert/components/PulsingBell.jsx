@@ -1,8 +1,7 @@
 import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
-import { useEffect, useState } from 'react';
-import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
-import { useIsMotionReduced } from '../../../context/ReducedMotionContext';
+import { useLoopProgress } from '../../../components/useLoopProgress';
 
 const PULSE_DURATION_MS = 1600;
 // Each ring ends where the next one starts, so the loop has no visible seam.
@@ -13,25 +12,7 @@ const RINGS = [
 ];
 
 export function PulsingBell({ diameter }) {
-  const isMotionReduced = useIsMotionReduced();
-  const [progress] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    if (isMotionReduced) {
-      return undefined;
-    }
-    const pulse = Animated.loop(
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: PULSE_DURATION_MS,
-        easing: Easing.linear,
-        isInteraction: false,
-        useNativeDriver: true,
-      }),
-    );
-    pulse.start();
-    return pulse.stop;
-  }, [isMotionReduced, progress]);
+  const progress = useLoopProgress(PULSE_DURATION_MS);
 
   const interpolate = outputRange => progress.interpolate({ inputRange: [0, 1], outputRange });
   return (

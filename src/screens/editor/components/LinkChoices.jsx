@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
-import { ICON_BY_LINK_KIND } from '../../../constants/icons';
+import { ICON_BY_LINK_KIND } from '../../../constants/iconMaps';
 import { describeLink } from '../../../domain/linkDescription';
 
 const COLLAPSED_CHOICE_COUNT = 4;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { ICON_BY_SOURCE } from '../../../constants/icons';
+import { ICON_BY_SOURCE } from '../../../constants/iconMaps';
 import { useTimeFormat, useTodayKey } from '../../../context/TimeFormatContext';
 import { isDateKey } from '../../../utils/zonedTime';
 

@@ -7,7 +7,7 @@ import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { LoadingState } from '../../../components/LoadingState';
-import { ICON_BY_SOURCE } from '../../../constants/icons';
+import { ICON_BY_SOURCE } from '../../../constants/iconMaps';
 import { ROUTES } from '../../../constants/routes';
 import { importAccessRequested, importReadRequested } from '../../../store/import/actions';
 import { LaterEventsButton } from './LaterEventsButton';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { ICON_BY_LINK_KIND } from '../../../constants/icons';
+import { ICON_BY_LINK_KIND } from '../../../constants/iconMaps';
 
 const ICON_SIZE = 12;
 

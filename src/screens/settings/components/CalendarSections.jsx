@@ -1,10 +1,10 @@
 import { faCalendarXmark } from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { useDialogState } from '../../../components/useDialogState';
 import { calendarToggleRequested } from '../../../store/calendars/actions';
 import { useRequest } from '../../../store/useRequest';
 import { CalendarRow } from './CalendarRow';
@@ -13,15 +13,13 @@ import { CalendarRow } from './CalendarRow';
 export function CalendarSections({ sections }) {
   const { t } = useTranslation();
   const { sendRequest } = useRequest();
-  // The dialog keeps its text while it fades out.
-  const [confirmation, setConfirmation] = useState({ isVisible: false, alarmCount: 0 });
-  const closeDialog = () => setConfirmation({ ...confirmation, isVisible: false });
+  const { subject, isVisible, openDialog, closeDialog } = useDialogState({ alarmCount: 0 });
 
   const saveToggle = toggle => sendRequest(calendarToggleRequested(toggle));
 
-  function handleToggle(toggle, alarmCount) {
+  function requestToggle(toggle, alarmCount) {
     if (!toggle.enabled && alarmCount > 0) {
-      setConfirmation({ isVisible: true, toggle, alarmCount });
+      openDialog({ toggle, alarmCount });
     } else {
       saveToggle(toggle);
     }
@@ -29,7 +27,7 @@ export function CalendarSections({ sections }) {
 
   function handleConfirm() {
     closeDialog();
-    saveToggle(confirmation.toggle);
+    saveToggle(subject.toggle);
   }
 
   return (
@@ -44,18 +42,18 @@ export function CalendarSections({ sections }) {
                 <CalendarRow
                   key={calendar.calendarId}
                   calendar={calendar}
-                  onToggle={handleToggle}
+                  onToggle={requestToggle}
                 />
               ))}
             </RowGroup>
           </View>
         ))}
       <ConfirmDialog
-        isVisible={confirmation.isVisible}
+        isVisible={isVisible}
         isDestructive
         icon={faCalendarXmark}
-        title={t('sync.turnOff.title', { title: confirmation.toggle?.title })}
-        message={t('sync.turnOff.message', { count: confirmation.alarmCount })}
+        title={t('sync.turnOff.title', { title: subject.toggle?.title })}
+        message={t('sync.turnOff.message', { count: subject.alarmCount })}
         confirmLabel={t('sync.turnOff.confirm')}
         onConfirm={handleConfirm}
         onCancel={closeDialog}
