@@ -1,9 +1,9 @@
-// Acceptance check 2 on iOS. The system draws the alert, so the app's part ends at AlarmKit.
+// On iOS the system draws the alert, so the app's part ends at AlarmKit.
 import { createAlarmKitDevice } from '../adapters/createAlarmKitDevice';
 import { screen } from '@testing-library/react-native';
 import { createAlarmScheduler } from '../../src/adapters/alarmScheduler';
 import { MINUTE_MS } from '../../src/constants/time';
-import { createAlarmInEditor, pressButton } from '../support/editorSteps';
+import { createAlarmInEditor } from '../support/editorSteps';
 import {
   actOnDevice,
   launchApp,
@@ -11,6 +11,7 @@ import {
   renderApp,
   START_TIME,
 } from '../support/renderApp';
+import { pressButton } from '../support/screenSteps';
 
 const FIRE_TIME = START_TIME + 2 * MINUTE_MS;
 const TITLE = 'Board meeting';

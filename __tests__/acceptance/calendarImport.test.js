@@ -1,10 +1,10 @@
-// Acceptance check 6.
 import { screen } from '@testing-library/react-native';
 import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
 import { openFullScreenAlert } from '../support/alertSteps';
-import { pressButton, pressSave } from '../support/editorSteps';
+import { pressSave } from '../support/editorSteps';
 import { buildEventIn, pressAddAlarm, renderImport } from '../support/importSteps';
 import { readStoredRecords } from '../support/renderApp';
+import { pressButton } from '../support/screenSteps';
 
 const MEETING_URL = 'https://example.zoom.us/j/0005550001?pwd=Ex4mpLe.1';
 const NOTES = `Get the app: https://zoom.us/download\nJoin: ${MEETING_URL}`;

@@ -5,9 +5,10 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { AlarmSystem } from '../../modules/alarm-system';
 import { SECOND_MS } from '../../src/constants/time';
-import { enterText, openNewAlarm, pressButton, pressSave } from '../support/editorSteps';
+import { enterText, openNewAlarm, pressSave } from '../support/editorSteps';
 import { installFakeSoundModules } from '../support/native/fakeSoundModules';
 import { actOnDevice, readStoredRecords, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenSteps';
 import { getStoredFileName, openSoundSheet, SHORT_MP3 } from '../support/soundSteps';
 
 const soundModules = installFakeSoundModules();

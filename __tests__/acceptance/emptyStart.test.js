@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { getButton } from '../support/alertSteps';
-import { isEditorOpen, pressButton } from '../support/editorSteps';
+import { isEditorOpen } from '../support/editorSteps';
 import { renderApp } from '../support/renderApp';
+import { getButton, pressButton } from '../support/screenSteps';
 
-describe('acceptance check 1: empty start', () => {
+describe('empty start', () => {
   beforeEach(() => renderApp());
 
   test('the list shows the empty state with New alarm and Import', () => {

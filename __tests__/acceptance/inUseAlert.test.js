@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '../../src/constants/time';
-import { buildAlarmIn, getButton, getHeadingTitles, getSystemAlerts } from '../support/alertSteps';
+import { buildAlarmIn, getSystemAlerts } from '../support/alertSteps';
 import { renderApp } from '../support/renderApp';
+import { getButton, getHeadingTitles } from '../support/screenSteps';
 
-describe('acceptance check 4: in-use alert', () => {
+describe('in-use alert', () => {
   let app;
 
   beforeEach(async () => {

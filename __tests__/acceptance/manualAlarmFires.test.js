@@ -15,7 +15,7 @@ async function fireAlarmOnLockedPhone() {
   return app;
 }
 
-describe('acceptance check 2: manual alarm fires', () => {
+describe('manual alarm fires', () => {
   test('the system presents the title and the link full screen', async () => {
     const app = await fireAlarmOnLockedPhone();
 

@@ -1,13 +1,12 @@
 import {
-  getButton,
   getSystemAlerts,
   isSounding,
   LINK,
   openFullScreenAlert,
   renderRingingAlarms,
 } from '../support/alertSteps';
-import { pressButton } from '../support/editorSteps';
 import { actOnDevice } from '../support/renderApp';
+import { getButton, pressButton } from '../support/screenSteps';
 
 const PRESS_OPEN_BY_SURFACE = {
   'the list': () => pressButton('Open the link of Review'),
@@ -21,7 +20,7 @@ const PRESS_OPEN_BY_SURFACE = {
   },
 };
 
-describe('acceptance check 3: open link', () => {
+describe('open link', () => {
   test.each(Object.entries(PRESS_OPEN_BY_SURFACE))(
     'Open on %s ends the sound, opens the link and marks the alarm opened',
     async (_, pressOpen) => {

@@ -1,7 +1,8 @@
-// Acceptance check 7 on Android, which has no system reminders.
+// Android has no system reminders.
 import { screen } from '@testing-library/react-native';
-import { isEditorOpen, pressButton } from '../support/editorSteps';
+import { isEditorOpen } from '../support/editorSteps';
 import { renderReminders } from '../support/importSteps';
+import { pressButton } from '../support/screenSteps';
 
 test('the Reminders segment explains that Android has none', async () => {
   await renderReminders();

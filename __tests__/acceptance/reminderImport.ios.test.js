@@ -1,8 +1,7 @@
-// Acceptance check 7 on iOS.
-import { getButton } from '../support/alertSteps';
 import { pressSave } from '../support/editorSteps';
 import { pressAddAlarm, renderReminders } from '../support/importSteps';
 import { readStoredRecords } from '../support/renderApp';
+import { getButton } from '../support/screenSteps';
 
 const LINK = 'https://example.org/clinic';
 const DUE_DATE = '2027-01-11T10:00:00.000Z';

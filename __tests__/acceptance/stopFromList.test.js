@@ -1,8 +1,8 @@
-import { getButton, getSystemAlerts, isSounding, renderRingingAlarms } from '../support/alertSteps';
-import { pressButton } from '../support/editorSteps';
+import { getSystemAlerts, isSounding, renderRingingAlarms } from '../support/alertSteps';
 import { actOnDevice } from '../support/renderApp';
+import { getButton, pressButton } from '../support/screenSteps';
 
-test('acceptance check 5: Stop in the list ends an alarm whose system alert was swiped away', async () => {
+test('Stop in the list ends an alarm whose system alert was swiped away', async () => {
   const app = await renderRingingAlarms();
   const [{ trigger }] = getSystemAlerts(app);
   await actOnDevice(() => app.adapters.alarmScheduler.controls.swipeAway(trigger.id));

@@ -1,7 +1,8 @@
-// The Kotlin module, the adapters that call it and its test fake must name the same things.
+// The Kotlin module, the adapters that call it and its test fake must use the same identifiers.
 import { readdirSync } from 'node:fs';
 import { DEFAULT_SOUND_ID, SYSTEM_SOUNDS } from '../../src/constants/systemSounds';
-import { findClassPath, readKotlin, readText, runAutolinking } from '../support/androidSource';
+import { findClassPath, readKotlin, runAutolinking } from '../support/androidSource';
+import { readText } from '../support/projectFiles';
 import { findCaptures } from '../support/swiftSource';
 
 const readAdapters = names => names.map(name => readText(`src/adapters/${name}.js`)).join('\n');

@@ -1,7 +1,8 @@
 // The release manifest has only the permissions that the app uses.
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { APP_MANIFEST, readElements, readText, runAutolinking } from '../support/androidSource';
+import { APP_MANIFEST, readElements, runAutolinking } from '../support/androidSource';
+import { readText } from '../support/projectFiles';
 
 const RELEASE_MANIFEST = 'android/app/src/release/AndroidManifest.xml';
 

@@ -8,12 +8,11 @@ import {
   APP_MANIFEST,
   findClassPath,
   KOTLIN_PATHS,
-  listFiles,
   MODULE_DIRECTORY,
   readElements,
   readKotlin,
-  readText,
 } from '../support/androidSource';
+import { listFiles, readText } from '../support/projectFiles';
 import { findCaptures } from '../support/swiftSource';
 
 const MODULE_MANIFEST = `${MODULE_DIRECTORY}/AndroidManifest.xml`;

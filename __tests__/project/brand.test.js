@@ -1,9 +1,7 @@
-import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
+import { readText } from '../support/projectFiles';
 
 const CATALOG_DIRECTORY = 'ios/OnTheDot/Images.xcassets';
-
-const readText = filePath => readFileSync(filePath, 'utf8');
 
 test('the mark in the app has the outline of the icon source', () => {
   const [pathAttribute] = readText('assets/brand/mark.svg').match(/ d="[^"]+"/);

@@ -1,12 +1,9 @@
 // The adapter reads these payload keys, which only the patched library writes.
-import fs from 'node:fs';
-import path from 'node:path';
+import { readText } from '../support/projectFiles';
 
 const LIBRARY = 'node_modules/react-native-calendar-events';
 const JAVA_SOURCE = `${LIBRARY}/android/src/main/java/com/calendarevents/RNCalendarEvents.java`;
 const OBJECTIVE_C_SOURCE = `${LIBRARY}/ios/RNCalendarEvents.m`;
-
-const readSource = file => fs.readFileSync(path.join(__dirname, '../..', file), 'utf8');
 
 test.each([
   ['method', 'calendarSourceAndroid'],
@@ -17,11 +14,11 @@ test.each([
   ['ownerAccount', 'calendarSource'],
   ['visible', 'calendarSource'],
 ])('Android writes the key %s that %s reads', (key, moduleName) => {
-  expect(readSource(JAVA_SOURCE)).toMatch(new RegExp(`putColumn\\(\\w+, "${key}"`));
-  expect(readSource(`src/adapters/${moduleName}.js`)).toMatch(new RegExp(`\\b${key}\\b`));
+  expect(readText(JAVA_SOURCE)).toMatch(new RegExp(`putColumn\\(\\w+, "${key}"`));
+  expect(readText(`src/adapters/${moduleName}.js`)).toMatch(new RegExp(`\\b${key}\\b`));
 });
 
 test.each(['eventIdentifier', 'isCancelled', 'isDeclined'])('iOS writes the key %s', key => {
-  expect(readSource(OBJECTIVE_C_SOURCE)).toContain(`forKey:@"${key}"`);
-  expect(readSource('src/adapters/calendarSourceIos.js')).toContain(`payload.${key}`);
+  expect(readText(OBJECTIVE_C_SOURCE)).toContain(`forKey:@"${key}"`);
+  expect(readText('src/adapters/calendarSourceIos.js')).toContain(`payload.${key}`);
 });

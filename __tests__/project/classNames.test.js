@@ -1,17 +1,11 @@
 // NativeWind silently drops a class that the theme does not define.
 import { parseSync, traverse } from '@babel/core';
-import fs from 'node:fs';
-import path from 'node:path';
 import postcss from 'postcss';
 import tailwind from 'tailwindcss';
 import tailwindConfig from '../../tailwind.config';
+import { listFiles, readText } from '../support/projectFiles';
 
-const SOURCE_DIRECTORY = path.join(__dirname, '../../src');
-
-const COMPONENT_SOURCES = fs
-  .readdirSync(SOURCE_DIRECTORY, { recursive: true })
-  .filter(fileName => fileName.endsWith('.jsx'))
-  .map(fileName => fs.readFileSync(path.join(SOURCE_DIRECTORY, fileName), 'utf8'));
+const COMPONENT_SOURCES = listFiles('src', '.jsx').map(readText);
 
 function listClassNames(source) {
   const ast = parseSync(source, { configFile: false, parserOpts: { plugins: ['jsx'] } });

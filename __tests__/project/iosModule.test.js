@@ -1,11 +1,10 @@
-// The Swift module, the adapters that call it and its test fake must name the same things.
+// The Swift module, the adapters that call it and its test fake must use the same identifiers.
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
 import { lightPalette } from '../../src/constants/palette';
 import { createFakeIosAlarmSystem } from '../support/native/fakeIosAlarmSystem';
+import { readText } from '../support/projectFiles';
 import { findCaptures, getPropertyNames, getTypeBody, SWIFT_SOURCE } from '../support/swiftSource';
 
-const readText = filePath => readFileSync(filePath, 'utf8');
 const readAdapters = names => names.map(name => readText(`src/adapters/${name}.js`)).join('\n');
 
 const alarmKitAdapterSource = readAdapters(['alarmKitAlarms', 'alarmKitScheduler']);

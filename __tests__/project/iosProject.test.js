@@ -1,19 +1,15 @@
-// The Xcode project, its property lists and the JavaScript must name the same things.
+// The Xcode project, its property lists and the JavaScript must use the same identifiers.
 import { execFileSync } from 'node:child_process';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import plist from 'plist';
 import xcode from 'xcode';
 import appManifest from '../../app.json';
 import packageManifest from '../../package.json';
 import { SYSTEM_SOUNDS } from '../../src/constants/systemSounds';
+import { listFiles, readText } from '../support/projectFiles';
 
-const readText = filePath => readFileSync(filePath, 'utf8');
 const readPlist = fileName => plist.parse(readText(`ios/OnTheDot/${fileName}`));
-const listFiles = (directory, extension) =>
-  readdirSync(directory)
-    .filter(fileName => fileName.endsWith(extension))
-    .map(fileName => `${directory}/${fileName}`);
 
 const project = xcode.project('ios/OnTheDot.xcodeproj/project.pbxproj').parseSync();
 const { objects } = project.hash.project;

@@ -1,27 +1,15 @@
 // Steps for a ringing alarm, in the list and on the full-screen alert.
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAlarm } from '../../dev/sampleData/buildAlarm';
 import { MINUTE_MS } from '../../src/constants/time';
-import { pressButton } from './editorSteps';
 import { actOnDevice, renderApp, START_TIME } from './renderApp';
+import { advanceTimers, getButton } from './screenSteps';
 
 export const LINK = 'https://example.org/call';
-
-export function getButton(name) {
-  return screen.getByRole('button', { name });
-}
-
-export function queryButton(name) {
-  return screen.queryByRole('button', { name });
-}
 
 /** Row text is hidden from screen readers, which get the row's summary in its place. */
 export function queryAllRowTexts(text) {
   return screen.queryAllByText(text, { includeHiddenElements: true });
-}
-
-export function getHeadingTitles() {
-  return screen.getAllByRole('heading').map(heading => heading.props.children);
 }
 
 /** Returns an alarm that fires `minuteCount` minutes after START_TIME. */
@@ -44,10 +32,6 @@ export function isSounding(app) {
   return getSystemAlerts(app).some(alert => alert.isSounding);
 }
 
-export function advanceTimers(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 /** Opens the in-app alert on its first alarm, the last card, and waits until it accepts touches. */
 export async function openFullScreenAlert() {
   const button = screen.getAllByRole('button', { name: 'Show full screen' }).at(-1);
@@ -68,8 +52,4 @@ export function performAccessibilityAction(element, actionName) {
   return actOnDevice(() =>
     fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
   );
-}
-
-export function openTab(name) {
-  return pressButton(name, 'tab');
 }

@@ -1,20 +1,12 @@
 // Reads the Android projects as text, because the tests run without the Android SDK.
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { DOMParser } from '@xmldom/xmldom';
+import { listFiles, readText } from './projectFiles';
 
 export const APP_DIRECTORY = 'android/app/src/main';
 export const APP_MANIFEST = `${APP_DIRECTORY}/AndroidManifest.xml`;
 export const MODULE_DIRECTORY = 'modules/alarm-system/android/src/main';
-
-export const readText = filePath => readFileSync(filePath, 'utf8');
-
-export function listFiles(directory, extension) {
-  return readdirSync(directory, { recursive: true })
-    .filter(fileName => fileName.endsWith(extension))
-    .map(fileName => path.join(directory, fileName));
-}
 
 export const KOTLIN_PATHS = [APP_DIRECTORY, MODULE_DIRECTORY].flatMap(directory =>
   listFiles(directory, '.kt'),

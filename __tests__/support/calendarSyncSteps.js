@@ -6,9 +6,8 @@ import {
   WORK_CALENDAR,
 } from '../../dev/sampleData/buildCalendarEvent';
 import { createNativeCalendarSource } from './calendarSyncNative';
-import { pressButton } from './editorSteps';
 import { renderApp } from './renderApp';
-import { openSettingsRow } from './soundSteps';
+import { openSettingsRow, pressButton } from './screenSteps';
 
 /** Tomorrow at 14:00 on the test device. */
 export const EVENT_START = Date.parse('2027-01-11T14:00:00.000Z');

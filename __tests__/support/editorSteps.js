@@ -1,11 +1,6 @@
 // Steps that operate the Editor by role, label and accessibility action, as a screen reader does.
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { actOnDevice } from './renderApp';
-
-export function pressButton(name, role = 'button') {
-  const element = screen.getByRole(role, { name });
-  return actOnDevice(() => fireEvent.press(element));
-}
+import { pressButton } from './screenSteps';
 
 export function openNewAlarm() {
   return pressButton('Add a new alarm');

@@ -3,9 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { buildCalendarEvent, WORK_CALENDAR } from '../../dev/sampleData/buildCalendarEvent';
 import { DAY_MS } from '../../src/constants/time';
-import { openTab } from './alertSteps';
-import { pressButton } from './editorSteps';
 import { actOnDevice, renderApp, START_TIME } from './renderApp';
+import { openTab, pressButton } from './screenSteps';
 
 /** Returns an event without alerts that starts `dayCount` days after START_TIME, at 10:00. */
 export function buildEventIn(dayCount, title, fields) {

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import { pressButton } from './editorSteps';
 import { renderApp } from './renderApp';
+import { openSettingsRow, pressButton } from './screenSteps';
 
 export const SHORT_MP3 = { name: 'School bell.mp3', sizeBytes: 192000, durationSec: 12 };
 
@@ -14,11 +14,6 @@ export function renderAppWithSounds({ sounds = [], setUpDevice, ...options } = {
       return setUpDevice?.(adapters);
     },
   });
-}
-
-export async function openSettingsRow(title) {
-  await pressButton('Settings', 'tab');
-  await pressButton(new RegExp(`^${title}`));
 }
 
 export async function renderSoundLibrary(options) {

@@ -1,12 +1,9 @@
 // Reads declarations from the Swift of the AlarmSystem module, which no test can compile.
-import { readdirSync, readFileSync } from 'node:fs';
+import { listFiles, readText } from './projectFiles';
 
 const MODULE_DIRECTORY = 'modules/alarm-system/ios';
 
-export const SWIFT_SOURCE = readdirSync(MODULE_DIRECTORY)
-  .filter(fileName => fileName.endsWith('.swift'))
-  .map(fileName => readFileSync(`${MODULE_DIRECTORY}/${fileName}`, 'utf8'))
-  .join('\n');
+export const SWIFT_SOURCE = listFiles(MODULE_DIRECTORY, '.swift').map(readText).join('\n');
 
 /** Returns the first capture group of each match of the global `pattern`. */
 export function findCaptures(source, pattern) {

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../src/constants/time';
+import { floorToMinute } from '../../src/utils/zonedTime';
 import { buildAlarm } from './buildAlarm';
 
 const TITLES = [
@@ -32,7 +33,7 @@ function buildVariedAlarm(index, fields) {
 
 /** Returns scheduled alarms about 7 hours apart, and finished ones spread over the last 29 days. */
 export function buildAlarmHistory({ now, timeZone, scheduledCount, pastCount }) {
-  const getTime = minuteCount => (Math.floor(now / MINUTE_MS) + minuteCount) * MINUTE_MS;
+  const getTime = minuteCount => floorToMinute(now) + minuteCount * MINUTE_MS;
   return [
     ...Array.from({ length: scheduledCount }, (_, index) =>
       buildVariedAlarm(index, {

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../src/constants/time';
 import {
   addDaysToDateKey,
+  floorToMinute,
   getDateKey,
   resolveWallClock,
   toIsoString,
@@ -15,8 +16,7 @@ export function createScenarioTimes({ clock, deviceLocale }) {
   return {
     timeZone,
     getDateInDays,
-    getTimeInMinutes: minuteCount =>
-      toIsoString((Math.floor(now / MINUTE_MS) + minuteCount) * MINUTE_MS),
+    getTimeInMinutes: minuteCount => toIsoString(floorToMinute(now) + minuteCount * MINUTE_MS),
     getTimeInDays: (dayCount, hour, minute = 0) =>
       toIsoString(resolveWallClock({ dateKey: getDateInDays(dayCount), hour, minute }, timeZone)),
   };

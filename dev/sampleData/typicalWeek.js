@@ -1,5 +1,6 @@
-// The alarms, events and reminders of a typical week, as in the design drawings.
+// The alarms, events and reminders of a typical week.
 import { toIsoString } from '../../src/utils/zonedTime';
+import { buildCalendarRecord } from './buildCalendarEvent';
 import { buildSound } from './buildSound';
 import { createScenarioTimes } from './scenarioTimes';
 import { seedAlarms } from './seedAlarms';
@@ -132,13 +133,9 @@ export function seedTypicalWeek(adapters) {
   soundFiles.controls.addFiles(sounds);
   seedStorage(adapters, {
     sounds,
-    calendars: SYNCED_CALENDARS.map(({ id, title, color }) => ({
-      calendarId: id,
-      title,
-      color,
-      enabled: true,
-      lastSyncAt: toIsoString(clock.getTime()),
-    })),
+    calendars: SYNCED_CALENDARS.map(calendar =>
+      buildCalendarRecord(calendar, { lastSyncAt: toIsoString(clock.getTime()) }),
+    ),
   });
   seedAlarms(adapters, listAlarms(times, reminders[0]));
 }

@@ -4,8 +4,8 @@ import { buildAlarm } from '../../../dev/sampleData/buildAlarm';
 import { createAlarmScheduler } from '../../../src/adapters/alarmScheduler';
 import { MINUTE_MS } from '../../../src/constants/time';
 import { alarmDeleteRequested } from '../../../src/store/alarms/actions';
-import { pressButton } from '../../support/editorSteps';
 import { actOnDevice, readStoredRecords, renderApp, START_TIME } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 
 const FIRE_TIME = START_TIME + 30 * MINUTE_MS;
 

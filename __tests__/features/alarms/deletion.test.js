@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildAlarmIn, getButton, queryButton } from '../../support/alertSteps';
-import { isEditorOpen, pressButton } from '../../support/editorSteps';
+import { buildAlarmIn } from '../../support/alertSteps';
+import { isEditorOpen } from '../../support/editorSteps';
 import { actOnDevice, renderApp } from '../../support/renderApp';
+import { getButton, pressButton, queryButton } from '../../support/screenSteps';
 
 let adapters;
 

@@ -2,15 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../src/constants/time';
 import {
   buildAlarmIn,
-  getButton,
-  getHeadingTitles,
   LINK,
   queryAllRowTexts,
-  queryButton,
   renderRingingAlarms,
 } from '../../support/alertSteps';
-import { pressButton } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
+import { getButton, getHeadingTitles, pressButton, queryButton } from '../../support/screenSteps';
 
 const DAY_MINUTES = 24 * 60;
 

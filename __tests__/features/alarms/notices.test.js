@@ -1,16 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../src/constants/time';
 import { getRecordKey } from '../../../src/domain/storageSchema';
-import {
-  advanceTimers,
-  buildAlarmIn,
-  getButton,
-  isSounding,
-  queryButton,
-  renderRingingAlarms,
-} from '../../support/alertSteps';
-import { pressButton } from '../../support/editorSteps';
+import { buildAlarmIn, isSounding, renderRingingAlarms } from '../../support/alertSteps';
 import { renderApp } from '../../support/renderApp';
+import { advanceTimers, getButton, pressButton, queryButton } from '../../support/screenSteps';
 
 const PERMISSION_BANNER = "Alarms can't ring — allow alarms";
 

@@ -3,16 +3,14 @@ import { AccessibilityInfo } from 'react-native';
 import { MINUTE_MS } from '../../../src/constants/time';
 import {
   buildAlarmIn,
-  getButton,
   isSounding,
   LINK,
   openFullScreenAlert,
   performAccessibilityAction,
-  queryButton,
   renderRingingAlarms,
 } from '../../support/alertSteps';
-import { pressButton } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
+import { getButton, pressButton, queryButton } from '../../support/screenSteps';
 
 test('a row is read as one summary, which a countdown tick neither changes nor announces', async () => {
   const app = await renderApp({ alarms: [buildAlarmIn(60, { link: LINK })] });

@@ -3,17 +3,14 @@ import { AccessibilityInfo, Animated, Dimensions } from 'react-native';
 import { MINUTE_MS } from '../../../src/constants/time';
 import { toIsoString } from '../../../src/utils/zonedTime';
 import {
-  advanceTimers,
-  getButton,
   holdStop,
   isSounding,
   LINK,
   openFullScreenAlert,
-  queryButton,
   renderRingingAlarms,
 } from '../../support/alertSteps';
-import { pressButton } from '../../support/editorSteps';
 import { actOnDevice, START_TIME } from '../../support/renderApp';
+import { advanceTimers, getButton, pressButton, queryButton } from '../../support/screenSteps';
 
 const TWO_ALARMS = [{ title: 'First' }, { title: 'Second' }];
 

@@ -1,6 +1,7 @@
 import { DeviceEventEmitter } from 'react-native';
-import { getButton, openFullScreenAlert, renderRingingAlarms } from '../../support/alertSteps';
+import { openFullScreenAlert, renderRingingAlarms } from '../../support/alertSteps';
 import { actOnDevice } from '../../support/renderApp';
+import { getButton } from '../../support/screenSteps';
 
 test('Back does not close the in-app alert', async () => {
   await renderRingingAlarms();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { describeLink } from '../../../src/domain/linkDescription';
-import { getButton, isSounding, renderRingingAlarms } from '../../support/alertSteps';
-import { pressButton } from '../../support/editorSteps';
+import { isSounding, renderRingingAlarms } from '../../support/alertSteps';
 import { launchAlertApp, launchApp } from '../../support/renderApp';
+import { getButton, pressButton } from '../../support/screenSteps';
 
 jest.mock('../../../src/domain/linkDescription');
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
-import { getButton, getSystemAlerts, renderRingingAlarms } from '../../support/alertSteps';
-import { enterText, openDateSheet, openNewAlarm, pressButton } from '../../support/editorSteps';
+import { getSystemAlerts, renderRingingAlarms } from '../../support/alertSteps';
+import { enterText, openDateSheet, openNewAlarm } from '../../support/editorSteps';
 import { actOnDevice } from '../../support/renderApp';
+import { getButton, pressButton } from '../../support/screenSteps';
 
 function pressNotification(app, title = 'Review') {
   const { trigger } = getSystemAlerts(app).find(alert => alert.trigger.title === title);

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { advanceTimers, holdStop, isSounding, renderRingingAlarms } from '../../support/alertSteps';
-import { pressButton } from '../../support/editorSteps';
+import { holdStop, isSounding, renderRingingAlarms } from '../../support/alertSteps';
 import { launchAlertApp } from '../../support/renderApp';
+import { advanceTimers, pressButton } from '../../support/screenSteps';
 
 async function launchLockScreenAlert(setUpDevice) {
   const { adapters, kill } = await renderRingingAlarms();

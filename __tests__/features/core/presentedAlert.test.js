@@ -1,5 +1,6 @@
-import { getButton, renderRingingAlarms } from '../../support/alertSteps';
+import { renderRingingAlarms } from '../../support/alertSteps';
 import { actOnDevice } from '../../support/renderApp';
+import { getButton } from '../../support/screenSteps';
 
 test.each([
   { title: 'First', position: 1 },

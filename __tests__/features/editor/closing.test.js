@@ -1,13 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import {
-  enterText,
-  isEditorOpen,
-  openNewAlarm,
-  pressButton,
-  stepWheel,
-} from '../../support/editorSteps';
+import { enterText, isEditorOpen, openNewAlarm, stepWheel } from '../../support/editorSteps';
 import { actOnDevice, readStoredRecords, renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 
 function pressAndroidBack() {
   return actOnDevice(() => DeviceEventEmitter.emit('hardwareBackPress'));

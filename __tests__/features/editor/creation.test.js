@@ -3,12 +3,12 @@ import {
   enterText,
   isEditorOpen,
   openNewAlarm,
-  pressButton,
   pressSave,
   setTime,
   stepWheel,
 } from '../../support/editorSteps';
 import { actOnDevice, readStoredRecords, renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 
 async function startNewAlarm(options) {
   const app = await renderApp(options);

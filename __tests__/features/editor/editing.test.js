@@ -5,11 +5,11 @@ import {
   enterText,
   isEditorOpen,
   openAlarm,
-  pressButton,
   pressSave,
   stepWheel,
 } from '../../support/editorSteps';
 import { actOnDevice, readStoredRecords, renderApp, START_TIME } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 
 const PAST_FIELDS = { fireAt: '2027-01-09T14:00Z', state: 'stopped' };
 

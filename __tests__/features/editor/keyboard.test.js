@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { openNewAlarm, pressButton } from '../../support/editorSteps';
+import { openNewAlarm } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 
 async function openEditor() {
   await renderApp();

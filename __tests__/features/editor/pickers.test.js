@@ -7,10 +7,10 @@ import {
   getWheel,
   openDateSheet,
   openNewAlarm,
-  pressButton,
   stepWheel,
 } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 
 const HIDDEN = { includeHiddenElements: true };
 

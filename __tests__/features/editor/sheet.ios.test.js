@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Modal, Platform, StatusBar } from 'react-native';
 import { buildAlarmIn } from '../../support/alertSteps';
-import {
-  enterText,
-  isEditorOpen,
-  openAlarm,
-  openNewAlarm,
-  pressButton,
-} from '../../support/editorSteps';
+import { enterText, isEditorOpen, openAlarm, openNewAlarm } from '../../support/editorSteps';
 import { actOnDevice, renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 
 afterEach(() => jest.restoreAllMocks());
 

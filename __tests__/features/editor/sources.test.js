@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, openAlarm, pressButton, pressSave, stepWheel } from '../../support/editorSteps';
+import { buildCalendarRecord, WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
+import { enterText, openAlarm, pressSave, stepWheel } from '../../support/editorSteps';
 import { readStoredRecords, renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 
 const ZOOM_LINK = 'https://zoom.us/j/123456789';
-const CALENDAR = { id: 'work', title: 'Work', color: '#3B82F6', isVisible: true };
 const EVENT = {
   id: 'review',
-  calendarId: CALENDAR.id,
+  calendarId: WORK_CALENDAR.id,
   title: 'Design review',
   startDate: '2027-01-12T14:00:00.000Z',
   notes: `Agenda https://example.org/agenda\nSlides https://example.org/slides\nJoin ${ZOOM_LINK}`,
@@ -14,12 +15,11 @@ const EVENT = {
 };
 
 async function renderWithEvent({ event, isSynced = false }) {
-  const { title, color } = CALENDAR;
   const app = await renderApp({
-    calendars: [{ calendarId: CALENDAR.id, title, color, enabled: isSynced, lastSyncAt: null }],
+    calendars: [buildCalendarRecord(WORK_CALENDAR, { enabled: isSynced })],
     setUpDevice({ calendarSource: { controls } }) {
       controls.setPermission('granted');
-      controls.setCalendars([CALENDAR]);
+      controls.setCalendars([WORK_CALENDAR]);
       controls.setEvents([{ ...EVENT, ...event }]);
     },
   });

@@ -8,11 +8,11 @@ import {
   getWheel,
   openAlarm,
   openNewAlarm,
-  pressButton,
   pressSave,
   setTime,
 } from '../../support/editorSteps';
 import { readStoredRecords, renderApp, START_TIME } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 
 const NEW_YORK = 'America/New_York';
 const KOLKATA = 'Asia/Kolkata';

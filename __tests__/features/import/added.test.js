@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildCalendarRecord, WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
-import { buildAlarmIn, openTab, queryButton } from '../../support/alertSteps';
-import { pressButton, pressSave } from '../../support/editorSteps';
+import { buildAlarmIn } from '../../support/alertSteps';
+import { pressSave } from '../../support/editorSteps';
 import { buildEventIn, pressAddAlarm, renderImport } from '../../support/importSteps';
+import { openTab, pressButton, queryButton } from '../../support/screenSteps';
 
 const EVENT = buildEventIn(1, 'Flight');
 const ADDED_LABEL = 'Added. Edit the alarm for Flight';

@@ -3,7 +3,6 @@ import { PERSONAL_CALENDAR, WORK_CALENDAR } from '../../../dev/sampleData/buildC
 import { seedBusyCalendar } from '../../../dev/sampleData/busyCalendar';
 import { buildInvitation } from '../../../dev/sampleData/invitations';
 import * as linkDetection from '../../../src/domain/linkDetection';
-import { getHeadingTitles } from '../../support/alertSteps';
 import { pressSave } from '../../support/editorSteps';
 import {
   buildEventIn,
@@ -12,6 +11,7 @@ import {
   renderImport,
 } from '../../support/importSteps';
 import { readStoredRecords } from '../../support/renderApp';
+import { getHeadingTitles } from '../../support/screenSteps';
 
 test('events are grouped by day', async () => {
   await renderImport({

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { queryButton } from '../../support/alertSteps';
-import { pressButton } from '../../support/editorSteps';
 import {
   buildEventIn,
   getRowSummaries,
   pullToRefresh,
   renderImport,
 } from '../../support/importSteps';
+import { pressButton, queryButton } from '../../support/screenSteps';
 
 const EVENTS = [buildEventIn(1, 'Soon'), buildEventIn(400, 'Next year'), buildEventIn(1500, 'Far')];
 

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { getHeadingTitles, openTab, queryButton } from '../../support/alertSteps';
-import { pressButton, pressSave } from '../../support/editorSteps';
+import { pressSave } from '../../support/editorSteps';
 import {
   getRowSummaries,
   pressAddAlarm,
   pullToRefresh,
   renderReminders,
 } from '../../support/importSteps';
+import { getHeadingTitles, openTab, pressButton, queryButton } from '../../support/screenSteps';
 
 const RENT = { id: 'rent', title: 'Pay the rent', dueDate: '2027-01-11T09:00:00.000Z' };
 const BOOKS = { id: 'books', title: 'Return books', dueDate: '2026-12-29T12:30:00.000Z' };

@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { SECOND_MS } from '../../../src/constants/time';
-import { advanceTimers, openTab } from '../../support/alertSteps';
-import { pressButton } from '../../support/editorSteps';
 import {
   buildEventIn,
   getRefreshControl,
@@ -10,6 +8,7 @@ import {
   renderImport,
 } from '../../support/importSteps';
 import { renderApp } from '../../support/renderApp';
+import { advanceTimers, openTab, pressButton } from '../../support/screenSteps';
 
 const EVENTS = [buildEventIn(1, 'Flight')];
 const ROWS = ['Flight, 10:00 AM'];

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { getButton, queryButton } from '../../support/alertSteps';
-import { pressButton } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
+import { getButton, pressButton, queryButton } from '../../support/screenSteps';
 
 function renderFirstRun(options) {
   return renderApp({

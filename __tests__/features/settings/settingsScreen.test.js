@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { version } from '../../../package.json';
 import { SECOND_MS } from '../../../src/constants/time';
-import { getButton, isSounding, openTab, queryButton } from '../../support/alertSteps';
-import { pressButton } from '../../support/editorSteps';
+import { isSounding } from '../../support/alertSteps';
 import { renderApp } from '../../support/renderApp';
+import { getButton, openTab, pressButton, queryButton } from '../../support/screenSteps';
 
 async function renderSettings(options) {
   const app = await renderApp(options);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { pressButton } from '../../support/editorSteps';
 import { actOnDevice, readStoredRecords } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 import {
   addAudioFile,
   getStoredFileName,

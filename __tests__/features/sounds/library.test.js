@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { buildAlarm } from '../../../dev/sampleData/buildAlarm';
 import { buildSound } from '../../../dev/sampleData/buildSound';
 import { HOUR_MS } from '../../../src/constants/time';
-import { enterText, pressButton } from '../../support/editorSteps';
+import { enterText } from '../../support/editorSteps';
 import { readStoredRecords, START_TIME } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 import { deleteSound, getTriggerFileNames, renderSoundLibrary } from '../../support/soundSteps';
 
 const bell = buildSound({ name: 'Bell' });

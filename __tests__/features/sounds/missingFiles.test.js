@@ -4,11 +4,8 @@ import { buildSound } from '../../../dev/sampleData/buildSound';
 import { HOUR_MS } from '../../../src/constants/time';
 import { getRecordKey } from '../../../src/domain/storageSchema';
 import { renderApp, START_TIME } from '../../support/renderApp';
-import {
-  getTriggerFileNames,
-  openSettingsRow,
-  renderAppWithSounds,
-} from '../../support/soundSteps';
+import { openSettingsRow } from '../../support/screenSteps';
+import { getTriggerFileNames, renderAppWithSounds } from '../../support/soundSteps';
 
 const bell = buildSound({ name: 'Bell' });
 const alarms = [buildAlarm({ fireAt: START_TIME + HOUR_MS, soundId: bell.id })];
@@ -19,7 +16,7 @@ test('an alarm whose file is missing is registered with the default sound', asyn
   expect(getTriggerFileNames(app)).toEqual(['harp.wav']);
 });
 
-test('a missing default sound gives way to the bundled tone', async () => {
+test('a missing default sound falls back to the bundled tone', async () => {
   const app = await renderApp({ alarms, sounds: [bell], settings: { defaultSoundId: bell.id } });
 
   expect(getTriggerFileNames(app)).toEqual(['chime.wav']);

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { buildAlarm } from '../../../dev/sampleData/buildAlarm';
 import { buildSound } from '../../../dev/sampleData/buildSound';
 import { MINUTE_MS, SECOND_MS } from '../../../src/constants/time';
-import { pressButton } from '../../support/editorSteps';
 import { START_TIME } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 import { addAudioFile, getPlayingFileName, renderSoundLibrary } from '../../support/soundSteps';
 
 const bell = buildSound({ name: 'Bell', durationSec: 2 });

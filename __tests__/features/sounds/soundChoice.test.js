@@ -1,17 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { buildAlarm } from '../../../dev/sampleData/buildAlarm';
+import { buildCalendarRecord, WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { buildSound } from '../../../dev/sampleData/buildSound';
 import { HOUR_MS } from '../../../src/constants/time';
 import { soundDeleteRequested } from '../../../src/store/sounds/actions';
 import { toIsoString } from '../../../src/utils/zonedTime';
-import { openAlarm, pressButton, pressSave } from '../../support/editorSteps';
+import { openAlarm, pressSave } from '../../support/editorSteps';
 import { actOnDevice, readStoredRecords, START_TIME } from '../../support/renderApp';
+import { openSettingsRow, pressButton } from '../../support/screenSteps';
 import {
   addAudioFile,
   chooseSound,
   getPlayingFileName,
   getTriggerFileNames,
-  openSettingsRow,
   openSoundSheet,
   renderAppWithSounds,
   SHORT_MP3,
@@ -130,19 +131,17 @@ describe('Editor', () => {
   test('a synced alarm keeps its own sound when its event moves', async () => {
     const createEvent = startAt => ({
       id: 'review',
-      calendarId: 'work',
+      calendarId: WORK_CALENDAR.id,
       title: 'Review',
       startDate: toIsoString(startAt),
       alarms: [{ relativeOffset: 0 }],
     });
     const app = await renderAppWithSounds({
       sounds: [bell],
-      calendars: [
-        { calendarId: 'work', title: 'Work', color: '#3B82F6', enabled: true, lastSyncAt: null },
-      ],
+      calendars: [buildCalendarRecord(WORK_CALENDAR)],
       setUpDevice({ calendarSource: { controls } }) {
         controls.setPermission('granted');
-        controls.setCalendars([{ id: 'work', title: 'Work', color: '#3B82F6', isVisible: true }]);
+        controls.setCalendars([WORK_CALENDAR]);
         controls.setEvents([createEvent(START_TIME + HOUR_MS)]);
       },
     });

@@ -8,8 +8,8 @@ import {
   renderSyncScreen,
   toggleCalendar,
 } from '../../support/calendarSyncSteps';
-import { pressButton } from '../../support/editorSteps';
 import { actOnDevice } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 
 const withPermission = permission => ({
   setUpCalendar: controls => controls.setPermission(permission),

@@ -6,8 +6,9 @@ import {
 } from '../../../dev/sampleData/buildCalendarEvent';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { buildEvent, EVENT_START, renderSyncApp } from '../../support/calendarSyncSteps';
-import { enterText, openAlarm, pressButton, pressSave, stepWheel } from '../../support/editorSteps';
+import { enterText, openAlarm, pressSave, stepWheel } from '../../support/editorSteps';
 import { START_TIME } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 import { chooseSound, getTriggerFileNames, openSoundSheet } from '../../support/soundSteps';
 
 const LATER_START = EVENT_START + 3 * HOUR_MS;

@@ -12,8 +12,8 @@ import {
   renderSyncScreen,
   toggleCalendar,
 } from '../../support/calendarSyncSteps';
-import { pressButton } from '../../support/editorSteps';
 import { actOnDevice, readStoredRecords } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 
 const buildHourlyEvents = count =>
   Array.from({ length: count }, (_, index) =>
