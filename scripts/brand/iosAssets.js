@@ -7,7 +7,7 @@ const SPLASH_LOGO_SIZE_PT = 128;
 
 // The App Store rejects a default icon with an alpha channel. The system draws the background of the
 // dark icon, and maps the luminance of the tinted icon to the user's color.
-const ICONS = [
+const APP_ICON_VARIANTS = [
   {
     filename: 'icon.png',
     layers: BACKGROUND_LAYER + drawMark('standard', ICON_MARK_SIZE),
@@ -29,10 +29,10 @@ function writeContents(directory, contents) {
 
 async function writeAppIcon() {
   const directory = `${CATALOG_DIRECTORY}/AppIcon.appiconset`;
-  for (const { filename, layers, isOpaque } of ICONS) {
+  for (const { filename, layers, isOpaque } of APP_ICON_VARIANTS) {
     await writeImage(`${directory}/${filename}`, { layers, isOpaque, pixelSize: 1024 });
   }
-  const images = ICONS.map(({ filename, luminosity }) => ({
+  const images = APP_ICON_VARIANTS.map(({ filename, luminosity }) => ({
     appearances: luminosity && [{ appearance: 'luminosity', value: luminosity }],
     filename,
     idiom: 'universal',

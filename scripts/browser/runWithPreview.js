@@ -2,7 +2,7 @@ const { parseArgs } = require('node:util');
 const { launchChromium } = require('./launchChromium');
 const { startPreviewServer } = require('./startPreviewServer');
 
-// The moment of the design drawings. A fixed start makes the screenshots comparable between runs.
+// A fixed start makes the screenshots comparable between runs.
 const START_TIME = '2027-01-10T10:00:00Z';
 const BUNDLE_TIMEOUT_MS = 10 * 60 * 1000;
 const ACTION_TIMEOUT_MS = 20 * 1000;
@@ -66,11 +66,11 @@ async function runWithPreview(task) {
     });
     server = values.port ? undefined : await startPreviewServer();
     browser = await launchChromium();
-    const session = { browser, port: values.port ?? server.port, scale: values.scale };
+    const visitOptions = { browser, port: values.port ?? server.port, scale: values.scale };
     await task({
       browser,
       filters: positionals,
-      visit: (options, visit) => visitScenario(session, options, visit),
+      visit: (options, visit) => visitScenario(visitOptions, options, visit),
     });
   } catch (error) {
     console.error(error.message);

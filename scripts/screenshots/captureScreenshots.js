@@ -39,4 +39,4 @@ async function captureState({ browser, visit }, state) {
   }
 }
 
-runWithPreview(session => runForEachState(session.filters, state => captureState(session, state)));
+runWithPreview(context => runForEachState(context.filters, state => captureState(context, state)));

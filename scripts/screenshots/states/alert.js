@@ -1,4 +1,4 @@
-const lockPhone = page => page.evaluate('preview.setLocked(true)');
+const { lockPhone } = require('../pageSteps');
 
 async function openInAppAlert(page) {
   await page.getByLabel('Swipe away').click();

@@ -1,3 +1,5 @@
+const { openTab } = require('../pageSteps');
+
 function clickButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }
@@ -28,7 +30,7 @@ async function searchTimeZones(page, query) {
 }
 
 async function openImportedEvent(page) {
-  await page.getByRole('tab', { name: 'Import' }).click();
+  await openTab(page, 'Import');
   await clickButton(page, /^Add alarm.*Design review/);
 }
 

@@ -1,18 +1,16 @@
+const { callCalendarControls, openTab } = require('../pageSteps');
+
 async function openImport(page, segment = 'Calendar') {
-  await page.getByRole('tab', { name: 'Import' }).click();
-  await page.getByRole('tab', { name: segment }).click();
+  await openTab(page, 'Import');
+  await openTab(page, segment);
 }
 
-/** `controlCalls` maps the name of a calendarSource control to its argument. */
 function createCalendarState(name, controlCalls) {
   return {
     name,
     scenario: 'empty',
     async prepare(page) {
-      await page.evaluate(calls => {
-        const { controls } = globalThis.preview.adapters.calendarSource;
-        Object.entries(calls).forEach(([controlName, value]) => controls[controlName](value));
-      }, controlCalls);
+      await callCalendarControls(page, controlCalls);
       await openImport(page);
     },
   };

@@ -1,9 +1,7 @@
-const openSettings = page => page.getByRole('tab', { name: 'Settings' }).click();
+const { openSettingsRow, openTab } = require('../pageSteps');
 
-async function openAbout(page) {
-  await openSettings(page);
-  await page.getByRole('button', { name: /^On the Dot/ }).click();
-}
+const openSettings = page => openTab(page, 'Settings');
+const openAbout = page => openSettingsRow(page, /^On the Dot/);
 
 module.exports = [
   { name: 'settings-ready', scenario: 'default', platform: 'android', prepare: openSettings },

@@ -1,9 +1,6 @@
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
+const { openSettingsRow } = require('../pageSteps');
 
-async function openSettingsRow(page, name) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await pressButton(page, name);
-}
+const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 const openLibrary = page => openSettingsRow(page, /^Sound library/);
 const openDefaultSound = page => openSettingsRow(page, /^Default sound/);

@@ -1,3 +1,5 @@
+const { callCalendarControls, openSettingsRow } = require('../pageSteps');
+
 const LONG_CALENDARS = [
   {
     id: '1',
@@ -9,18 +11,9 @@ const LONG_CALENDARS = [
   { id: '9', title: '', color: null },
 ];
 
-/** `controlCalls` maps the name of a calendarSource control to its argument. */
-const setControls = controlCalls => page =>
-  page.evaluate(calls => {
-    const { controls } = window.preview.adapters.calendarSource;
-    Object.entries(calls).forEach(([controlName, value]) => controls[controlName](value));
-  }, controlCalls);
+const setControls = controlCalls => page => callCalendarControls(page, controlCalls);
 
-async function openScreen(page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: /^Calendar sync/ }).click();
-}
-
+const openScreen = page => openSettingsRow(page, /^Calendar sync/);
 const syncNow = page => page.getByRole('button', { name: 'Sync now' }).click();
 const toggleWork = page => page.getByRole('switch', { name: /^Work/ }).click();
 const scrollToEnd = page => page.getByText('Updates by itself').scrollIntoViewIfNeeded();

@@ -1,4 +1,4 @@
-const lockPhone = page => page.evaluate('preview.setLocked(true)');
+const { lockPhone } = require('../pageSteps');
 
 module.exports = [
   { name: 'system-compact-alert', scenario: 'alerting' },
