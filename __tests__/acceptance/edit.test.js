@@ -3,7 +3,7 @@ import { buildAlarm } from '../../dev/sampleData/buildAlarm';
 import { openAlarm, pressSave, stepWheel } from '../support/editorSteps';
 import { renderApp } from '../support/renderApp';
 
-test('12. Edit: moving an alarm by one hour updates the list and the system schedule', async () => {
+test('moving an alarm by one hour updates the list and the system schedule', async () => {
   const alarm = buildAlarm({ title: 'Dentist', fireAt: '2027-01-11T14:15Z' });
   const { adapters } = await renderApp({ alarms: [alarm] });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { chooseDate, enterText, openNewAlarm, pressSave } from '../support/editorSteps';
 import { renderApp } from '../support/renderApp';
 
-test('11. Far future: an alarm three years ahead is still listed after a restart', async () => {
+test('an alarm three years ahead is still listed after a restart', async () => {
   const app = await renderApp();
   await openNewAlarm();
   enterText('Title', 'Renew passport');

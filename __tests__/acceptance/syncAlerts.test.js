@@ -12,7 +12,7 @@ import {
 test.each([
   ['the fake calendar', false],
   ["the platform's raw payloads", true],
-])('8. Sync alerts: alerts at 0 and -15 give two alarms, from %s', async (source, isNative) => {
+])('alerts at 0 and -15 give two alarms, from %s', async (source, isNative) => {
   const events = [buildEvent({ offsets: [0, -15] })];
   const app = await renderSyncScreen({ events, calendars: [], isNative });
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createAlarmInEditor } from '../support/editorSteps';
 import { readStoredRecords, renderApp } from '../support/renderApp';
 
-test('10. Validation: a past time and an invalid link show both errors and save nothing', async () => {
+test('a past time and an invalid link show both errors and save nothing', async () => {
   const { adapters } = await renderApp();
 
   await createAlarmInEditor({ title: 'Exam', hour: 9, minute: 0, link: 'foo bar' });
