@@ -10,7 +10,7 @@ import {
   getDeviceSnapshot,
 } from './invariants';
 import { CALENDARS } from './simulation';
-import { getGridTime, linkArbitrary, titleArbitrary } from './userCommands';
+import { getGridTime, linkArbitrary, titleArbitrary } from './editCommands';
 
 const eventIdArbitrary = fc.constantFrom('a', 'b', 'c', 'd');
 const calendarArbitrary = fc.constantFrom(...CALENDARS);
@@ -61,39 +61,49 @@ function toggleCalendar(simulation, { calendar: { id, title, color }, enabled })
   return simulation.confirm(calendarToggleRequested({ calendarId: id, title, color, enabled }));
 }
 
+/** Makes a checked sync the first to see half of the changes; otherwise a launch often is. */
+function createChangeCommand(weight, parameters, applyChange) {
+  return {
+    weight,
+    parameters: { ...parameters, isSyncedAtOnce: fc.boolean() },
+    runsWithoutProcess: true,
+    async run(simulation, { isSyncedAtOnce, ...change }) {
+      applyChange(simulation, change);
+      if (isSyncedAtOnce && simulation.isRunning()) {
+        await syncNow(simulation);
+      }
+    },
+  };
+}
+
 const rarelyTrueArbitrary = fc.constantFrom(false, false, false, false, true);
 
 export const CALENDAR_COMMANDS = {
-  putEvent: {
-    weight: 6,
-    parameters: {
+  putEvent: createChangeCommand(
+    12,
+    {
       id: eventIdArbitrary,
-      minutes: fc.constantFrom(-10, 5, 10, 20, 60, 1440, 80000, 100000, 200000),
-      offsets: fc.subarray([0, -15, -1440], { minLength: 0 }),
+      minutes: fc.constantFrom(-10, 5, 10, 20, 60, 1440, 3000, 80000, 100000, 200000),
+      offsets: fc.constantFrom([], [0], [0, -15], [0, -15], [0, -15, -1440]),
       title: titleArbitrary,
       url: linkArbitrary,
       isAllDay: rarelyTrueArbitrary,
       isDeclined: rarelyTrueArbitrary,
     },
-    runsWithoutProcess: true,
-    run: putEvent,
-  },
-  deleteEvent: {
-    weight: 1,
-    parameters: { id: eventIdArbitrary },
-    runsWithoutProcess: true,
-    run: (simulation, { id }) => replaceEvent(simulation, id, []),
-  },
-  setCalendarAccess: {
-    weight: 1,
-    parameters: { access: fc.constantFrom('normal', 'normal', 'revoked', 'failing', 'hidden') },
-    runsWithoutProcess: true,
-    run: setCalendarAccess,
-  },
+    putEvent,
+  ),
+  deleteEvent: createChangeCommand(1, { id: eventIdArbitrary }, (simulation, { id }) =>
+    replaceEvent(simulation, id, []),
+  ),
+  setCalendarAccess: createChangeCommand(
+    2,
+    { access: fc.constantFrom('normal', 'normal', 'normal', 'revoked', 'failing', 'hidden') },
+    setCalendarAccess,
+  ),
   toggleCalendar: {
     weight: 1,
     parameters: { calendar: calendarArbitrary, enabled: fc.boolean() },
     run: toggleCalendar,
   },
-  syncNow: { weight: 6, parameters: {}, run: syncNow },
+  syncNow: { weight: 3, parameters: {}, run: syncNow },
 };

@@ -88,7 +88,7 @@ export const DEVICE_COMMANDS = {
       simulation.device.clock.controls.advance(minutes * MINUTE_MS);
     },
   ),
-  setClockBack: withoutProcess(1, { minutes: fc.constantFrom(5, 20, 1440) }, setClockBack),
+  setClockBack: withoutProcess(2, { minutes: fc.constantFrom(5, 20, 1440) }, setClockBack),
   changeTimeZone: withoutProcess(
     1,
     { timeZone: fc.constantFrom('America/New_York', 'Asia/Kolkata', 'Pacific/Kiritimati') },

@@ -66,6 +66,8 @@ export async function assertTriggersMatch(simulation, storedAlarms) {
   assert.equal(new Set(triggers.map(describeTrigger)).size, triggers.length, 'Duplicate triggers');
   const { defaultSoundId } = readStoredRecords(simulation.device).settings;
   for (const trigger of triggers) {
+    const key = getFiringKey(trigger.alarmId, trigger.fireAt);
+    assert(!simulation.model.firedKeys.has(key), `${key} is registered to fire twice`);
     const alarm = futureAlarms.find(({ id }) => id === trigger.alarmId);
     assert.equal(
       describeTrigger(trigger),
