@@ -90,7 +90,7 @@ describe.each(Platform.select({ android: ['android'], ios: ['ios', 'iosLegacy'] 
       storeAlarms([]);
       await startProcess('foreground');
       await renderRoot('OnTheDot');
-      await pressButton('Add a new alarm');
+      await pressButton('Create alarm');
       testingLibrary.fireEvent.changeText(testingLibrary.screen.getByLabelText('Title'), 'Exam');
       await pressButton('In 15 min');
       await pressButton('Save');

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from './screenSteps';
 
 export function openNewAlarm() {
-  return pressButton('Add a new alarm');
+  return pressButton('Create alarm');
 }
 
 /** Opens the alarm whose row in the list starts with `title`. */

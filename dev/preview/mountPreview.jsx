@@ -31,6 +31,7 @@ function simulateLockScreen({ alarmReadiness, alarmScheduler, appLifecycle, lock
   function updateLockScreen() {
     const shouldOpen =
       alarmReadiness.capabilities.showsFullScreen &&
+      alarmReadiness.controls.isCheckOk('fullScreen') &&
       controls.getAlerts().some(alert => alert.isSounding);
     document.body.dataset.locked = controls.isLocked();
     setAlertOpen(controls.isLocked() && (shouldOpen || alertRoot !== null));
@@ -41,9 +42,22 @@ function simulateLockScreen({ alarmReadiness, alarmScheduler, appLifecycle, lock
   updateLockScreen();
 }
 
+/** A browser dialog stands in for the system's settings page and the return from it. */
+function simulatePermissionSettings({ alarmScheduler, appLifecycle }) {
+  alarmScheduler.openPermissionSettings = async () => {
+    await appLifecycle.controls.setActive(false);
+    // eslint-disable-next-line no-alert
+    if (window.confirm('System settings: allow On the Dot to ring alarms?')) {
+      alarmScheduler.controls.setPermission('granted');
+    }
+    await appLifecycle.controls.setActive(true);
+  };
+}
+
 export function mountPreview(device) {
   runRootComponent('OnTheDot', 'main-root');
   createRoot(document.getElementById('system-root')).render(<SystemInterface device={device} />);
   simulateLockScreen(device.adapters);
+  simulatePermissionSettings(device.adapters);
   playAlertSounds(device.adapters);
 }

@@ -1,9 +1,11 @@
 // Plans for the user's edits. A plan is `{ upserts, removedIds }`.
+import { TEST_ALARM_DELAY_MS } from '../constants/limits';
 import { toIsoString } from '../utils/zonedTime';
 import { findIdsToEvict } from './alarmCapacity';
 import {
   createAlarm,
   findDuplicates,
+  getFireTime,
   isAwaitingResponse,
   isCancelled,
   isSynced,
@@ -87,4 +89,19 @@ export function planDismissal(alarm, now, alarms) {
       applyTransition(duplicate, 'dismiss', now, { dismissedAt: toIsoString(now) }),
     );
   return { upserts, removedIds: [] };
+}
+
+/** The Editor allows no lead time this short, and an edit makes the alarm the user's own. */
+function isTestAlarm(alarm, title) {
+  const leadTime = getFireTime(alarm) - Date.parse(alarm.createdAt);
+  return alarm.title === title && leadTime === TEST_ALARM_DELAY_MS && !alarm.contentEdited;
+}
+
+/** Replaces the previous test alarm. It ignores the capacity, so it displaces no real alarm. */
+export function planTestAlarm(alarms, fields) {
+  const fireAt = toIsoString(fields.now + TEST_ALARM_DELAY_MS);
+  return {
+    upserts: [createAlarm({ ...fields, fireAt })],
+    removedIds: alarms.filter(alarm => isTestAlarm(alarm, fields.title)).map(alarm => alarm.id),
+  };
 }

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
-import { getSystemAlerts, renderRingingAlarms } from '../../support/alertSteps';
+import { noticePosted } from '../../../src/store/notices/slice';
+import {
+  getSystemAlerts,
+  openFullScreenAlert,
+  renderRingingAlarms,
+} from '../../support/alertSteps';
 import { enterText, openDateSheet, openNewAlarm } from '../../support/editorSteps';
 import { actOnDevice } from '../../support/renderApp';
 import { getButton, pressButton } from '../../support/screenSteps';
@@ -52,4 +57,16 @@ test('an open alert moves to the alarm whose notification is tapped', async () =
   await pressNotification(app, 'Second');
 
   expect(getButton(/^Alarm 2 of 2/)).toBeOnTheScreen();
+});
+
+test('an earlier toast leaves when the alert opens', async () => {
+  const app = await renderRingingAlarms();
+  await actOnDevice(() =>
+    app.store.dispatch(noticePosted({ key: 'common.alarmDeleted', tone: 'success' })),
+  );
+  expect(screen.getByText('Alarm deleted')).toBeOnTheScreen();
+
+  await openFullScreenAlert();
+
+  expect(screen.queryByText('Alarm deleted')).toBeNull();
 });

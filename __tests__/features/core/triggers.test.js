@@ -87,6 +87,21 @@ test('the test alarm fires in 10 seconds', async () => {
   expect(app.getTriggerTimes()).toEqual([START_TIME + 10000]);
 });
 
+test('a second test alarm replaces the first', async () => {
+  const app = await startApp();
+  await app.dispatch(testAlarmRequested());
+  await app.advanceClock(200);
+  await app.dispatch(testAlarmRequested());
+  expect(app.getTriggerTimes()).toEqual([START_TIME + 10200]);
+});
+
+test("a test alarm does not replace the user's alarm of the same title", async () => {
+  const app = await startApp();
+  await app.createAlarm('own', { title: 'Test alarm', fireAt: getHour(1) });
+  await app.dispatch(testAlarmRequested());
+  expect(app.getTriggerTimes()).toEqual([START_TIME + 10000, getHour(1)]);
+});
+
 describe.each([
   { name: 'the fixed limit of iOS notifications', platform: 'iosLegacy', limit: 60 },
   { name: 'a limit that AlarmKit reveals by refusing', platform: 'ios', limit: 5 },

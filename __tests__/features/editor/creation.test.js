@@ -18,10 +18,10 @@ async function startNewAlarm(options) {
 }
 
 test.each([
-  ['tomorrow takes 3', ['Add a new alarm', 'Tomorrow', 'Save'], '2027-01-11T11:00:00.000Z'],
+  ['tomorrow takes 3', ['Create alarm', 'Tomorrow', 'Save'], '2027-01-11T11:00:00.000Z'],
   [
     'any day of the month takes 4',
-    ['Add a new alarm', /^Date, /, 'Sunday, January 31', 'Save'],
+    ['Create alarm', /^Date, /, 'Sunday, January 31', 'Save'],
     '2027-01-31T11:00:00.000Z',
   ],
 ])('an alarm for %s taps', async (_description, [firstTap, ...otherTaps], fireAt) => {

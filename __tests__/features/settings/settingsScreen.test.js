@@ -92,7 +92,7 @@ test.each(['Default sound', 'Sound library', 'Calendar sync'])(
     await pressButton(new RegExp(`^${title}`));
 
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
-    expect(queryButton('Add a new alarm')).toBeNull();
+    expect(queryButton('Create alarm')).toBeNull();
   },
 );
 

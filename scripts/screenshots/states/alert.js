@@ -45,7 +45,7 @@ module.exports = [
           throw new Error('createId failed');
         };
       });
-      await page.getByRole('button', { name: 'Add a new alarm' }).click();
+      await page.getByRole('button', { name: 'Create alarm' }).click();
       await page.getByText('Something went wrong').waitFor();
     },
   },

@@ -9,7 +9,7 @@ function fillField(page, name, text) {
 }
 
 function openNewAlarm(page) {
-  return clickButton(page, 'Add a new alarm');
+  return clickButton(page, 'Create alarm');
 }
 
 async function fillNewAlarm(page) {

@@ -7,6 +7,7 @@ import { useSelector } from 'react-redux';
 import { ToastCard } from '../../components/ToastCard';
 import { useIsMotionReduced } from '../../context/ReducedMotionContext';
 import { useTabBarClearance } from '../../context/useBottomClearance';
+import { selectIsAlertPresented } from '../../store/alert/selectors';
 import { selectLatestNotice } from '../../store/notices/slice';
 
 const VISIBILITY_MS_BY_TONE = { success: 3500, error: 6000 };
@@ -22,6 +23,7 @@ export function ToastHost() {
   const notice = useSelector(selectLatestNotice);
   // Android can recreate the activity, and so this component, while the store lives on.
   const [noticeBeforeMount] = useState(notice);
+  const isAlertPresented = useSelector(selectIsAlertPresented);
   const bottomOffset = useTabBarClearance();
   const animationConfig = useIsMotionReduced() ? NO_ANIMATION : undefined;
 
@@ -32,6 +34,13 @@ export function ToastHost() {
       AccessibilityInfo.announceForAccessibility(text1);
     }
   }, [notice, noticeBeforeMount, t]);
+
+  // An earlier toast would cover the alert's Stop control.
+  useEffect(() => {
+    if (isAlertPresented) {
+      Toast.hide();
+    }
+  }, [isAlertPresented]);
 
   const toast = (
     <Toast

@@ -1,9 +1,6 @@
 import { call, getContext, select } from 'redux-saga/effects';
-import { TEST_ALARM_DELAY_MS } from '../../constants/limits';
-import { planDeletion, planDismissal, planSave } from '../../domain/alarmEditPlan';
-import { createAlarm } from '../../domain/alarmRecord';
+import { planDeletion, planDismissal, planSave, planTestAlarm } from '../../domain/alarmEditPlan';
 import { i18n } from '../../localization/i18n';
-import { toIsoString } from '../../utils/zonedTime';
 import { callAdapter } from '../adapterEffects';
 import { selectTimeZone } from '../device/selectors';
 import { RequestError } from '../requests';
@@ -39,18 +36,15 @@ function* changeAlarm(planChanges, id) {
   }
 }
 
-/** The test alarm ignores the capacity: it lasts seconds and must not displace a real alarm. */
 function* createTestAlarm() {
-  const now = yield call(callAdapter, 'clock', 'getTime');
-  const alarm = createAlarm({
+  const changes = planTestAlarm(yield select(selectAllAlarms), {
     id: yield call(callAdapter, 'idGenerator', 'createId'),
     systemAlarmId: yield call(callAdapter, 'idGenerator', 'createId'),
     title: i18n.t('notification.testAlarmTitle'),
-    fireAt: toIsoString(now + TEST_ALARM_DELAY_MS),
     timeZone: yield select(selectTimeZone),
-    now,
+    now: yield call(callAdapter, 'clock', 'getTime'),
   });
-  yield call(commitAlarmChanges, { upserts: [alarm], removedIds: [] });
+  yield call(commitAlarmChanges, changes);
 }
 
 export const alarmMutationHandlers = {

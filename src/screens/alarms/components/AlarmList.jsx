@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
+import { TouchDelay } from '../../../components/TouchDelay';
 import { SPACING } from '../../../constants/designTokens';
 import { useTimeFormat, useTodayKey } from '../../../context/TimeFormatContext';
 import { useTabBarClearance } from '../../../context/useBottomClearance';
@@ -12,6 +13,7 @@ import {
 } from '../../../store/alarms/selectors';
 import { selectRingingAlerts } from '../../../store/alert/selectors';
 import { buildListItems } from '../listItems';
+import { useDecreaseCount } from '../useDecreaseCount';
 import { AlarmListHeader } from './AlarmListHeader';
 import { AlarmListItem } from './AlarmListItem';
 import { ListPlaceholder } from './ListPlaceholder';
@@ -25,6 +27,8 @@ export function AlarmList({ onCreate, onImport, onEdit, onDelete }) {
   const upcoming = useSelector(selectUpcomingAlarms);
   const past = useSelector(selectPastAlarms);
   const [firstRingingAlarm] = useSelector(selectRingingAlerts);
+  // The next row moves under the finger, where the second tap of a double tap would hit it.
+  const responseCount = useDecreaseCount(alerting.length);
   const { timeZone } = useTimeFormat();
   const todayKey = useTodayKey();
   const paddingBottom = useTabBarClearance();
@@ -40,7 +44,7 @@ export function AlarmList({ onCreate, onImport, onEdit, onDelete }) {
   const contentStyle = { flexGrow: 1, paddingHorizontal: SPACING[5], paddingBottom };
 
   return (
-    <>
+    <TouchDelay changeCount={responseCount} className="flex-1">
       <Animated.FlatList
         ref={list}
         testID="alarm-list"
@@ -72,6 +76,6 @@ export function AlarmList({ onCreate, onImport, onEdit, onDelete }) {
       {firstRingingAlarm && isScrolledDown && (
         <RingingBar alarm={firstRingingAlarm} className="absolute inset-x-3 top-0" />
       )}
-    </>
+    </TouchDelay>
   );
 }

@@ -2,11 +2,11 @@ import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
+import { TouchDelay } from '../../../components/TouchDelay';
 import { SNOOZE_MINUTES } from '../../../constants/limits';
 import { alarmActionRequested } from '../../../store/alert/actions';
 import { HoldToStopButton } from './HoldToStopButton';
 import { OpenLinkButton } from './OpenLinkButton';
-import { TouchDelay } from './TouchDelay';
 
 export function AlertActions({ alarm }) {
   const { t } = useTranslation();

@@ -6,9 +6,9 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { useAnnouncement } from '../../../components/useAnnouncement';
+import { TouchDelay } from '../../../components/TouchDelay';
 import { snoozeFailureDismissed } from '../../../store/alert/actions';
 import { AlertBackground } from './AlertBackground';
-import { TouchDelay } from './TouchDelay';
 
 export function SnoozeFailure({ alarmTitle }) {
   const { t } = useTranslation();
