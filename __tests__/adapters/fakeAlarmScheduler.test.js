@@ -16,14 +16,12 @@ function createFakeDriver(platform) {
     setPromptAnswer: controls.setPromptAnswer,
     deliverDueTriggers: () => clock.controls.advance(0),
     getScheduledTriggers: () =>
-      controls
-        .getPendingTriggers()
-        .map(({ id, fireAt, title, sound }) => ({
-          id,
-          fireAt,
-          title,
-          soundFileName: sound.fileName,
-        })),
+      controls.getPendingTriggers().map(({ id, fireAt, title, sound }) => ({
+        id,
+        fireAt,
+        title,
+        soundFileName: sound.fileName,
+      })),
     isAlerting: id => controls.getAlerts().some(alert => alert.trigger.id === id),
     pressAction(id, kind) {
       const { trigger } = controls.getAlerts().find(alert => alert.trigger.id === id);
