@@ -78,3 +78,11 @@ test('a snooze above the limit displaces nothing', () => {
   const alarms = [...fullAlarms, buildAlarm({ fireAt: START, snoozeCount: 1 })];
   expect(planSync({ alarms, events: fullEvents })).toMatchObject(NO_CHANGES);
 });
+
+test('a repeated sync at the limit changes nothing after a time zone change', () => {
+  const allDayEvent = buildEvent({ id: 'allDay', start: '2027-03-06', offsets: [0, -15] });
+  const earlierEvents = [...fullEvents.slice(2), allDayEvent];
+  const input = { events: [...earlierEvents, nearEvent], timeZone: 'Asia/Kolkata' };
+  const alarms = applySync({ alarms: applySync({ events: earlierEvents }), ...input });
+  expect(planSync({ alarms, ...input })).toMatchObject(NO_CHANGES);
+});

@@ -128,7 +128,7 @@ export function planCalendarSync(input) {
   const { revisionById, newAlerts } = compareWithEvents(input, context);
   const getRevision = alarm => (revisionById.has(alarm.id) ? revisionById.get(alarm.id) : alarm);
 
-  const capacity = allocateCapacity(alarms.map(getRevision).filter(Boolean), newAlerts);
+  const capacity = allocateCapacity(alarms.map(getRevision).filter(Boolean), newAlerts, context);
   capacity.evictedIds.forEach(id => revisionById.set(id, null));
 
   const changedAlarms = alarms.filter(alarm => getRevision(alarm) !== alarm);
