@@ -43,6 +43,12 @@ function allowSnoozeTime(simulation, kind) {
   }
 }
 
+function forbidAnsweredTime(simulation, kind, alarmId, fireAt) {
+  simulation.model.forbiddenKeys.add(getFiringKey(alarmId, fireAt));
+  // After the clock is set back, the snooze can land on the answered time itself.
+  allowSnoozeTime(simulation, kind);
+}
+
 async function pressInApp(simulation, { index, kind }) {
   const alarm = pickItem(simulation.select(selectRingingAlerts), index);
   if (!alarm) {
@@ -57,7 +63,7 @@ async function pressInApp(simulation, { index, kind }) {
   if (!isConfirmed || !isStored || pendingActions.length > 0) {
     return;
   }
-  simulation.model.forbiddenKeys.add(getFiringKey(alarm.id, alarm.fireAt));
+  forbidAnsweredTime(simulation, kind, alarm.id, alarm.fireAt);
   if (kind === 'snooze') {
     const fireAt = toIsoString(simulation.getTime() + 5 * MINUTE_MS);
     simulation.model.confirmedFieldsById.set(alarm.id, { fireAt });
@@ -77,7 +83,7 @@ async function pressSystemAlert(simulation, { index, kind }) {
   simulation.system.pressAction(trigger.id, kind);
   await simulation.settle();
   if (simulation.isRunning() && model.isReconciled) {
-    model.forbiddenKeys.add(getFiringKey(trigger.alarmId, trigger.fireAt));
+    forbidAnsweredTime(simulation, kind, trigger.alarmId, trigger.fireAt);
     model.handledActions.push({ kind, trigger, pressedAt });
   }
 }
