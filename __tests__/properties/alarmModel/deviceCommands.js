@@ -33,12 +33,13 @@ async function repeatReconcile(simulation) {
 
 function setClockBack(simulation, { minutes }) {
   // An alarm whose ringing the app never saw, and that has no response, is due again.
-  for (const alarm of simulation.getStoredAlarms()) {
-    if (alarm.alertedAt === null) {
-      simulation.model.firedKeys.delete(getFiringKey(alarm.id, alarm.fireAt));
-    }
-  }
-  simulation.model.isReconciled = false;
+  const observedKeys = simulation
+    .getStoredAlarms()
+    .filter(alarm => alarm.alertedAt !== null)
+    .map(alarm => getFiringKey(alarm.id, alarm.fireAt));
+  const { model } = simulation;
+  model.firedKeys = new Set(observedKeys.filter(key => model.firedKeys.has(key)));
+  model.isReconciled = false;
   simulation.device.clock.controls.advance(-minutes * MINUTE_MS);
 }
 
