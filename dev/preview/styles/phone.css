@@ -103,3 +103,8 @@ body[data-locked='true'] > div:not(#alert-root, #system-root) * {
 textarea {
   field-sizing: content;
 }
+
+/* A phone's scroll view does not keep its visible rows in position when content is inserted. */
+* {
+  overflow-anchor: none;
+}
