@@ -42,12 +42,14 @@ export function recoverSnooze(alarmsById, trigger, context) {
   return isUnrecordedSnooze(trigger, alarm) ? snoozeGroup(alarmsById, alarm, trigger, context) : [];
 }
 
-function isActionCurrent({ trigger }, alarm) {
+function isActionCurrent({ trigger, pressedAt }, alarm) {
   if (alarm === undefined || isFinished(alarm) || getFireTime(alarm) !== trigger.fireAt) {
     return false;
   }
-  // The stored state is still scheduled when the alarm fired while JavaScript was not running.
-  return alarm.state !== 'scheduled' || alarm.systemAlarmId === trigger.id;
+  // A press on the alarm's own trigger counts even if JavaScript did not see it fire. One on a
+  // replaced trigger with the same time counts only if it was made while the alarm was due.
+  const wasDue = alarm.state !== 'scheduled' && pressedAt >= trigger.fireAt;
+  return alarm.systemAlarmId === trigger.id || wasDue;
 }
 
 export function applyAction(alarmsById, action, context) {

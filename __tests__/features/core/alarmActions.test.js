@@ -82,6 +82,17 @@ test.each(['stop', 'snooze'])('a late %s event does not affect the snoozed alarm
   expect(app.getTriggerTimes()).toEqual([SNOOZE_AT]);
 });
 
+test('a late press is ignored when a clock change made the snooze land on its time', async () => {
+  const app = await startRinging();
+  const [{ trigger }] = app.system.getAlerts();
+  await app.advanceClock(-5 * MINUTE_MS);
+  await app.pressOnAlertScreen('snooze');
+  await app.advanceClock(5 * MINUTE_MS);
+  const action = { kind: 'snooze', trigger, pressedAt: FIRE_AT - 5 * MINUTE_MS };
+  await app.run(() => app.system.emitEvent({ type: 'action', action }));
+  expect(app.getAlarm('call').snoozeCount).toBe(1);
+});
+
 test('Stop silences the alarm while a write hangs', async () => {
   const app = await startRinging();
   jest.spyOn(app.adapters.keyValueStorage, 'setItem').mockImplementation(createPendingPromise);
