@@ -1,7 +1,7 @@
 // On iOS the system draws the alert, so the app's part ends at AlarmKit.
 import { createAlarmKitDevice } from '../adapters/createAlarmKitDevice';
 import { screen } from '@testing-library/react-native';
-import { createAlarmScheduler } from '../../src/adapters/alarmScheduler';
+import { createAlarmScheduler } from '../../src/adapters/scheduler/alarmScheduler';
 import { MINUTE_MS } from '../../src/constants/time';
 import { createAlarmInEditor } from '../support/editorSteps';
 import {

@@ -12,9 +12,9 @@ import { pressButton } from '../support/screenSteps';
 import { getStoredFileName, openSoundSheet, SHORT_MP3 } from '../support/soundSteps';
 
 const soundModules = installFakeSoundModules();
-const { createAlarmScheduler } = require('../../src/adapters/alarmScheduler');
-const { createAudioPlayer } = require('../../src/adapters/audioPlayer');
-const { createSoundFiles } = require('../../src/adapters/soundFiles');
+const { createAlarmScheduler } = require('../../src/adapters/scheduler/alarmScheduler');
+const { createAudioPlayer } = require('../../src/adapters/sounds/audioPlayer');
+const { createSoundFiles } = require('../../src/adapters/sounds/soundFiles');
 
 // Each returns a function that delivers the due alarms and lists the file paths that they play.
 const DEVICE_INSTALLERS = {

@@ -1,6 +1,6 @@
 import { createAlarmKitDevice } from './createAlarmKitDevice';
 import { Linking } from 'react-native';
-import { createAlarmScheduler } from '../../src/adapters/alarmScheduler';
+import { createAlarmScheduler } from '../../src/adapters/scheduler/alarmScheduler';
 import { getPropertyNames } from '../support/swiftSource';
 import { buildTrigger, START_TIME } from './buildTrigger';
 import { describeSchedulerContract } from './schedulerContract';

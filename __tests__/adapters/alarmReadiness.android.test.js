@@ -1,7 +1,7 @@
 import { createNotifeeDevice } from './createNotifeeDevice';
 import { Linking, Platform } from 'react-native';
 import { createFakeAdapters } from '../../dev/adapters/createFakeAdapters';
-import { createAlarmReadiness } from '../../src/adapters/alarmReadiness';
+import { createAlarmReadiness } from '../../src/adapters/scheduler/alarmReadiness';
 
 let notifee;
 let alarmSystem;

@@ -1,7 +1,7 @@
 import { createNotifeeDevice } from './createNotifeeDevice';
 import { createFakeAdapters } from '../../dev/adapters/createFakeAdapters';
 import { AlarmSystem } from '../../modules/alarm-system';
-import { createAlarmReadiness } from '../../src/adapters/alarmReadiness';
+import { createAlarmReadiness } from '../../src/adapters/scheduler/alarmReadiness';
 
 let notifee;
 

@@ -16,7 +16,7 @@ beforeEach(() => {
 });
 
 function createNativeTask() {
-  const { createBackgroundTask } = require('../../src/adapters/backgroundTask');
+  const { createBackgroundTask } = require('../../src/adapters/device/backgroundTask');
   const run = () =>
     new Promise(resolve => {
       nativeFetch.module.finish.mockImplementationOnce(resolve);

@@ -1,4 +1,4 @@
-import { createClock } from '../../src/adapters/clock';
+import { createClock } from '../../src/adapters/device/clock';
 
 beforeEach(() => jest.useFakeTimers({ now: 400 }));
 

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { buildAlarm } from '../../dev/sampleData/buildAlarm';
 import { seedStorage } from '../../dev/sampleData/seedStorage';
 import { SECOND_MS } from '../../src/constants/time';
-import { parseEntries } from '../../src/domain/storageSchema';
+import { parseEntries } from '../../src/domain/storage/schema';
 import { buildTrigger, START_TIME } from './buildTrigger';
 
 const LINK = 'https://example.org/call';
@@ -70,7 +70,7 @@ async function fireAlarmWithoutProcess(link) {
   const trigger = buildTrigger(15, { link });
   const { id, alarmId, fireAt, title } = trigger;
   storeAlarms([buildAlarm({ id: alarmId, systemAlarmId: id, fireAt, title, link })]);
-  const { createAlarmScheduler } = require('../../src/adapters/alarmScheduler');
+  const { createAlarmScheduler } = require('../../src/adapters/scheduler/alarmScheduler');
   await createAlarmScheduler().registerTrigger(trigger);
   phone.setProcessState('terminated');
   await reachFireTime(fireAt);

@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { createLinkOpener } from '../../src/adapters/linkOpener';
+import { createLinkOpener } from '../../src/adapters/device/linkOpener';
 
 test.each([
   [

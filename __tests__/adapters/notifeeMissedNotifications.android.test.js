@@ -1,5 +1,5 @@
 import { createNotifeeDevice } from './createNotifeeDevice';
-import { createAlarmScheduler } from '../../src/adapters/alarmScheduler';
+import { createAlarmScheduler } from '../../src/adapters/scheduler/alarmScheduler';
 import { ALERT_TIMEOUT_MS } from '../../src/constants/limits';
 import { buildTrigger, START_TIME } from './buildTrigger';
 

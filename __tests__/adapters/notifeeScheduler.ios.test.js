@@ -1,6 +1,6 @@
 import { createNotifeeDevice } from './createNotifeeDevice';
 import { Linking } from 'react-native';
-import { createAlarmScheduler } from '../../src/adapters/alarmScheduler';
+import { createAlarmScheduler } from '../../src/adapters/scheduler/alarmScheduler';
 import { buildTrigger, pickReportedFields, START_TIME } from './buildTrigger';
 
 const trigger = buildTrigger(1);

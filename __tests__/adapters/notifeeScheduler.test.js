@@ -1,6 +1,6 @@
 import { createNotifeeDevice } from './createNotifeeDevice';
 import { Platform } from 'react-native';
-import { createAlarmScheduler } from '../../src/adapters/alarmScheduler';
+import { createAlarmScheduler } from '../../src/adapters/scheduler/alarmScheduler';
 import { buildTrigger, pickReportedFields, START_TIME } from './buildTrigger';
 import { describeSchedulerContract } from './schedulerContract';
 

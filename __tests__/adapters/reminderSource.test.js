@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { createFakeReminderSource } from '../../dev/adapters/fakeReminderSource';
 import { createMemoryPersistence } from '../../dev/adapters/memoryPersistence';
 import { AlarmSystem } from '../../modules/alarm-system';
-import { createReminderSource } from '../../src/adapters/reminderSource';
+import { createReminderSource } from '../../src/adapters/calendar/reminderSource';
 import { createFakeReminderModule } from '../support/native/fakeReminderModule';
 
 jest.mock('../../modules/alarm-system', () => ({ AlarmSystem: {} }));

@@ -13,8 +13,8 @@ import {
 jest.mock('../../modules/alarm-system', () => ({ AlarmSystem: {} }));
 
 const nativeControls = installFakeSoundModules();
-const { createAudioPlayer } = require('../../src/adapters/audioPlayer');
-const { createSoundFiles } = require('../../src/adapters/soundFiles');
+const { createAudioPlayer } = require('../../src/adapters/sounds/audioPlayer');
+const { createSoundFiles } = require('../../src/adapters/sounds/soundFiles');
 
 if (Platform.OS === 'ios') {
   AlarmSystem.transcodeSound = nativeControls.transcodeSound;

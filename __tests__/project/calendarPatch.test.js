@@ -20,5 +20,5 @@ test.each([
 
 test.each(['eventIdentifier', 'isCancelled', 'isDeclined'])('iOS writes the key %s', key => {
   expect(readText(OBJECTIVE_C_SOURCE)).toContain(`forKey:@"${key}"`);
-  expect(readText('src/adapters/calendarSourceIos.js')).toContain(`payload.${key}`);
+  expect(readText('src/adapters/calendar/iosPayloads.js')).toContain(`payload.${key}`);
 });

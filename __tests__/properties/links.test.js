@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { MEETING_APP_BY_SCHEME } from '../../src/constants/conferenceHosts';
-import { describeLink } from '../../src/domain/linkDescription';
-import { detectLinks } from '../../src/domain/linkDetection';
-import { normalizeLink } from '../../src/domain/linkValidation';
-import { extractSourceContent } from '../../src/domain/sourceContent';
+import { describeLink } from '../../src/domain/links/description';
+import { detectLinks } from '../../src/domain/links/detection';
+import { normalizeLink } from '../../src/domain/links/validation';
+import { extractSourceContent } from '../../src/domain/events/content';
 
 const OPTIONS = { seed: 20270110, numRuns: 3000 };
 const ALLOWED_PROTOCOLS = ['http', 'https', ...MEETING_APP_BY_SCHEME.keys()].map(

@@ -1,6 +1,6 @@
 // Steps that drive a headless test process through the requests that the screens dispatch.
 import { Platform } from 'react-native';
-import { MANUAL_SOURCE_FIELDS } from '../../src/domain/alarmRecord';
+import { MANUAL_SOURCE_FIELDS } from '../../src/domain/alarms/record';
 import { alarmSaveRequested } from '../../src/store/alarms/actions';
 import { selectAlarmById } from '../../src/store/alarms/selectors';
 import { alarmActionRequested } from '../../src/store/alert/actions';

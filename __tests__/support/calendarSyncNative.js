@@ -4,7 +4,7 @@ import { installFakeCalendarModule } from './native/fakeCalendarModule';
 /** Returns the real calendarSource, with the `controls` of its fake native module. */
 export function createNativeCalendarSource() {
   const controls = installFakeCalendarModule();
-  const { createCalendarSource } = require('../../src/adapters/calendarSource');
+  const { createCalendarSource } = require('../../src/adapters/calendar/calendarSource');
   return { ...createCalendarSource(), controls };
 }
 

@@ -5,7 +5,7 @@ import {
   WORK_CALENDAR,
 } from '../../dev/sampleData/buildCalendarEvent';
 import { DAY_MS } from '../../src/constants/time';
-import { planCalendarSync } from '../../src/domain/calendarSyncPlan';
+import { planCalendarSync } from '../../src/domain/sync/plan';
 
 export const NOW = Date.parse('2027-01-10T10:00:00.000Z');
 export const START = NOW + DAY_MS;

@@ -1,6 +1,6 @@
 // The phone's side of the fake scheduler: it delivers triggers, shows alerts and takes presses.
 import { ALERT_TIMEOUT_MS } from '../../src/constants/limits';
-import { getSnoozeTime } from '../../src/domain/alarmActions';
+import { getSnoozeTime } from '../../src/domain/alarms/responses';
 import { createEmitter } from './createEmitter';
 
 export function getTriggerPayload({ id, alarmId, fireAt, previousFireAt, title, link }) {

@@ -1,5 +1,5 @@
-import { isOccurrenceId } from '../../src/domain/eventId';
-import { createEventRangeFilter } from '../../src/domain/eventTime';
+import { isOccurrenceId } from '../../src/domain/events/identity';
+import { createEventRangeFilter } from '../../src/domain/events/alertTime';
 import { isDateKey } from '../../src/utils/zonedTime';
 import { createFakePermission } from './fakePermission';
 

@@ -1,4 +1,4 @@
-import { createAlarm } from '../../src/domain/alarmRecord';
+import { createAlarm } from '../../src/domain/alarms/record';
 import { toIsoString } from '../../src/utils/zonedTime';
 
 let alarmCount = 0;

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '../../src/constants/time';
 import { DEFAULT_SOUND_ID } from '../../src/constants/systemSounds';
-import { getFireTime } from '../../src/domain/alarmRecord';
-import { createTrigger } from '../../src/store/alarms/triggerContent';
+import { getFireTime } from '../../src/domain/alarms/record';
+import { createTrigger } from '../../src/store/scheduler/triggerContent';
 import { buildAlarm } from './buildAlarm';
 import { seedStorage } from './seedStorage';
 

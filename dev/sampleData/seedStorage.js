@@ -1,6 +1,6 @@
 import { SNOOZE_MINUTES } from '../../src/constants/limits';
 import { DEFAULT_SOUND_ID } from '../../src/constants/systemSounds';
-import { serializeRecord } from '../../src/domain/storageSchema';
+import { serializeRecord } from '../../src/domain/storage/schema';
 
 /** Stores records as an earlier run of the app would have. First run is done unless overridden. */
 export function seedStorage(adapters, { alarms = [], sounds = [], calendars = [], settings } = {}) {

@@ -1,4 +1,4 @@
-import { getRecordKey } from '../../src/domain/storageSchema';
+import { getRecordKey } from '../../src/domain/storage/schema';
 import { seedTypicalWeek } from '../sampleData/typicalWeek';
 
 export const scenario = {

@@ -1,18 +1,18 @@
-import { createAlarmReadiness } from './alarmReadiness';
-import { createAlarmScheduler } from './alarmScheduler';
-import { createAppLifecycle } from './appLifecycle';
-import { createAudioPlayer } from './audioPlayer';
-import { createBackgroundTask } from './backgroundTask';
-import { createCalendarSource } from './calendarSource';
-import { createClock } from './clock';
-import { createDeviceLocale } from './deviceLocale';
-import { createIdGenerator } from './idGenerator';
-import { createKeyValueStorage } from './keyValueStorage';
-import { createLinkOpener } from './linkOpener';
-import { createLockScreen } from './lockScreen';
-import { createReminderSource } from './reminderSource';
-import { createSoundFiles } from './soundFiles';
-import { createSplashScreen } from './splashScreen';
+import { createAlarmReadiness } from './scheduler/alarmReadiness';
+import { createAlarmScheduler } from './scheduler/alarmScheduler';
+import { createAppLifecycle } from './device/appLifecycle';
+import { createAudioPlayer } from './sounds/audioPlayer';
+import { createBackgroundTask } from './device/backgroundTask';
+import { createCalendarSource } from './calendar/calendarSource';
+import { createClock } from './device/clock';
+import { createDeviceLocale } from './device/deviceLocale';
+import { createIdGenerator } from './device/idGenerator';
+import { createKeyValueStorage } from './device/keyValueStorage';
+import { createLinkOpener } from './device/linkOpener';
+import { createLockScreen } from './device/lockScreen';
+import { createReminderSource } from './calendar/reminderSource';
+import { createSoundFiles } from './sounds/soundFiles';
+import { createSplashScreen } from './device/splashScreen';
 
 export function createDeviceAdapters() {
   return {

@@ -1,6 +1,6 @@
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useTranslation } from 'react-i18next';
-import { isSynced } from '../domain/alarmRecord';
+import { isSynced } from '../domain/alarms/record';
 import { ConfirmDialog } from './ConfirmDialog';
 
 export function DeleteAlarmDialog({ alarm, ...dialogProps }) {

@@ -1,5 +1,5 @@
 import { ICON_BY_LINK_KIND } from '../constants/iconMaps';
-import { describeLink } from '../domain/linkDescription';
+import { describeLink } from '../domain/links/description';
 import { Badge } from './Badge';
 
 /** A badge that names the service, place or host of `url`. */

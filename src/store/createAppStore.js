@@ -1,6 +1,6 @@
 import { configureStore, Tuple } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
-import { requestMiddleware } from './requests';
+import { requestMiddleware } from './core/requests';
 import { rootReducer } from './rootReducer';
 import { rootSagas } from './rootSagas';
 

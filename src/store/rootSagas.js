@@ -1,14 +1,14 @@
-import { alarmMutationHandlers } from './alarms/sagas';
+import { alarmMutationHandlers } from './edits/mutationHandlers';
 import { watchLinks } from './alert/links';
 import { refreshAlerts, watchAlerts, watchClock } from './alert/sagas';
 import { calendarMutationHandlers } from './calendars/mutationHandlers';
 import { watchCalendars } from './calendars/sagas';
 import { readDeviceStatus, watchDevice } from './device/sagas';
 import { watchImport } from './import/sagas';
-import { watchMutations } from './mutationQueue';
+import { watchMutations } from './core/mutationQueue';
 import { settingsMutationHandlers, watchSettings } from './settings/sagas';
-import { soundMutationHandlers } from './sounds/mutationHandlers';
-import { watchSounds } from './sounds/sagas';
+import { soundMutationHandlers } from './soundLibrary/mutationHandlers';
+import { watchSounds } from './soundLibrary/sagas';
 import { storageMutationHandlers, watchStorage } from './storage/sagas';
 
 const mutationHandlers = {

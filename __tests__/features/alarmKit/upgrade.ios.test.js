@@ -1,7 +1,7 @@
 // A phone registers notification triggers, and is then upgraded to an iOS with AlarmKit.
 import { createAlarmKitDevice } from '../../adapters/createAlarmKitDevice';
 import { buildAlarm } from '../../../dev/sampleData/buildAlarm';
-import { createAlarmScheduler } from '../../../src/adapters/alarmScheduler';
+import { createAlarmScheduler } from '../../../src/adapters/scheduler/alarmScheduler';
 import { MINUTE_MS } from '../../../src/constants/time';
 import { alarmDeleteRequested } from '../../../src/store/alarms/actions';
 import { actOnDevice, readStoredRecords, renderApp, START_TIME } from '../../support/renderApp';

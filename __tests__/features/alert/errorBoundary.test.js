@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { describeLink } from '../../../src/domain/linkDescription';
+import { describeLink } from '../../../src/domain/links/description';
 import { isSounding, renderRingingAlarms } from '../../support/alertSteps';
 import { launchAlertApp, launchApp } from '../../support/renderApp';
 import { getButton, pressButton } from '../../support/screenSteps';
 
-jest.mock('../../../src/domain/linkDescription');
+jest.mock('../../../src/domain/links/description');
 
 const restoreRendering = () =>
   describeLink.mockImplementation(
-    jest.requireActual('../../../src/domain/linkDescription').describeLink,
+    jest.requireActual('../../../src/domain/links/description').describeLink,
   );
 
 async function launchWithRenderError(launch) {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { PERSONAL_CALENDAR, WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { seedBusyCalendar } from '../../../dev/sampleData/busyCalendar';
 import { buildInvitation } from '../../../dev/sampleData/invitations';
-import * as linkDetection from '../../../src/domain/linkDetection';
+import * as linkDetection from '../../../src/domain/links/detection';
 import { pressSave } from '../../support/editorSteps';
 import {
   buildEventIn,

@@ -3,7 +3,7 @@ import { buildAlarm } from '../../../dev/sampleData/buildAlarm';
 import { buildCalendarRecord, WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { buildSound } from '../../../dev/sampleData/buildSound';
 import { HOUR_MS } from '../../../src/constants/time';
-import { soundDeleteRequested } from '../../../src/store/sounds/actions';
+import { soundDeleteRequested } from '../../../src/store/soundLibrary/actions';
 import { toIsoString } from '../../../src/utils/zonedTime';
 import { openAlarm, pressSave } from '../../support/editorSteps';
 import { actOnDevice, readStoredRecords, START_TIME } from '../../support/renderApp';

@@ -1,9 +1,9 @@
 // The user's edits.
 import fc from 'fast-check';
 import { MINUTE_MS } from '../../../src/constants/time';
-import { MANUAL_SOURCE_FIELDS } from '../../../src/domain/alarmRecord';
+import { MANUAL_SOURCE_FIELDS } from '../../../src/domain/alarms/record';
 import { alarmDeleteRequested, alarmSaveRequested } from '../../../src/store/alarms/actions';
-import { defaultSoundChangeRequested } from '../../../src/store/sounds/actions';
+import { defaultSoundChangeRequested } from '../../../src/store/soundLibrary/actions';
 import { toIsoString } from '../../../src/utils/zonedTime';
 import { getFiringKey, pickItem } from './simulation';
 

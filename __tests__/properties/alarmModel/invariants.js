@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { MAX_SCHEDULED_ALARMS, RETENTION_MS } from '../../../src/constants/limits';
 import { DAY_MS } from '../../../src/constants/time';
-import { getAlertTime } from '../../../src/domain/eventTime';
+import { getAlertTime } from '../../../src/domain/events/alertTime';
 import { readStoredRecords } from '../../support/startTestProcess';
 import { getFiringKey } from './simulation';
 

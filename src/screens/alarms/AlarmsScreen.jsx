@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { useDialogState } from '../../components/useDialogState';
 import { ROUTES } from '../../constants/routes';
 import { alarmDeleteRequested } from '../../store/alarms/actions';
-import { useRequest } from '../../store/useRequest';
+import { useRequest } from '../../store/notices/useRequest';
 import { AlarmList } from './components/AlarmList';
 
 export function AlarmsScreen({ navigation }) {

@@ -1,4 +1,4 @@
-import { getFireTime } from '../../domain/alarmRecord';
+import { getFireTime } from '../../domain/alarms/record';
 import { getDateKey } from '../../utils/zonedTime';
 
 const createAlarmItem = type => alarm => ({ type, key: `${type}:${alarm.id}`, alarm });

@@ -2,8 +2,8 @@ import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
 import { useClock } from '../../context/ClockContext';
 import { useIdGenerator } from '../../context/IdGeneratorContext';
-import { createAlarmForm, getAlarmValues, getChangedFields } from '../../domain/alarmForm';
-import { validateAlarm, validateTextLengths } from '../../domain/alarmValidation';
+import { createAlarmForm, getAlarmValues, getChangedFields } from '../../domain/editor/form';
+import { validateAlarm, validateTextLengths } from '../../domain/alarms/validation';
 import { selectAlarmById } from '../../store/alarms/selectors';
 import { selectTimeZone } from '../../store/device/selectors';
 

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { useTodayKey } from '../../context/TimeFormatContext';
 import { useTabBarClearance } from '../../context/useBottomClearance';
 import { usePalette } from '../../context/usePalette';
-import { OVERDUE_GROUP } from '../../domain/importRows';
+import { OVERDUE_GROUP } from '../../domain/import/rows';
 import {
   selectImportList,
   selectImportRows,

@@ -14,7 +14,7 @@ import { IconTile } from '../../components/IconTile';
 import { useBottomClearance } from '../../context/useBottomClearance';
 import { selectCapabilities } from '../../store/device/selectors';
 import { onboardingCompleted } from '../../store/settings/actions';
-import { useRequest } from '../../store/useRequest';
+import { useRequest } from '../../store/notices/useRequest';
 import { ClockDial } from './components/ClockDial';
 import { PhoneIllustration } from './components/PhoneIllustration';
 

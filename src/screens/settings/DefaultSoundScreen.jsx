@@ -5,10 +5,10 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SoundPicker } from '../../components/sounds/SoundPicker';
 import { SubScreenHeader } from '../../components/SubScreenHeader';
-import { defaultSoundChangeRequested } from '../../store/sounds/actions';
-import { useSoundPicker } from '../../store/sounds/hooks';
+import { defaultSoundChangeRequested } from '../../store/soundLibrary/actions';
+import { useSoundPicker } from '../../store/soundLibrary/hooks';
 import { selectDefaultSound } from '../../store/sounds/selectors';
-import { useRequest } from '../../store/useRequest';
+import { useRequest } from '../../store/notices/useRequest';
 
 export function DefaultSoundScreen({ navigation }) {
   const { t } = useTranslation();

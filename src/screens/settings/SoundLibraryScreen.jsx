@@ -14,7 +14,7 @@ import { SoundImportError } from '../../components/sounds/SoundImportError';
 import { SubScreenHeader } from '../../components/SubScreenHeader';
 import { useBottomClearance } from '../../context/useBottomClearance';
 import { noticePosted } from '../../store/notices/slice';
-import { useSoundImport } from '../../store/sounds/hooks';
+import { useSoundImport } from '../../store/soundLibrary/hooks';
 import { selectImportedSounds } from '../../store/sounds/selectors';
 import { SoundCardList } from './components/SoundCardList';
 

@@ -1,4 +1,4 @@
-import { createRequest } from '../requests';
+import { createRequest } from '../core/requests';
 
 export const alarmSaveRequested = createRequest('alarms/saveRequested');
 export const alarmDeleteRequested = createRequest('alarms/deleteRequested');

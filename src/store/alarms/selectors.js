@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getNextTransitionTime } from '../../domain/alarmReconciliation';
+import { getNextTransitionTime } from '../../domain/alarms/reconciliation';
 import {
   compareByFireTime,
   isAwaitingResponse,
   isCancelled,
   isFinished,
-} from '../../domain/alarmRecord';
+} from '../../domain/alarms/record';
 import { selectIsAlarmPermitted } from '../device/selectors';
 
 export const selectAlarmsById = state => state.alarms.alarmsById;

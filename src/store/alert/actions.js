@@ -1,5 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
-import { createRequest } from '../requests';
+import { createRequest } from '../core/requests';
 
 export const alarmActionRequested = createRequest('alert/alarmActionRequested');
 export const silenceAllRequested = createAction('alert/silenceAllRequested');

@@ -1,13 +1,13 @@
 // Stop, Open and Snooze, from the app's screens and from the system's alert.
 import { all, call, put, putResolve, select } from 'redux-saga/effects';
-import { getSnoozeTime } from '../../domain/alarmActions';
-import { findDuplicates } from '../../domain/alarmRecord';
+import { getSnoozeTime } from '../../domain/alarms/responses';
+import { findDuplicates } from '../../domain/alarms/record';
 import { toIsoString } from '../../utils/zonedTime';
-import { attemptAdapterCall, callAdapter } from '../adapterEffects';
+import { attemptAdapterCall, callAdapter } from '../core/adapterEffects';
 import { reconcileRequested } from '../alarms/actions';
 import { selectAlertingAlarms } from '../alarms/selectors';
-import { convertTriggerToAlarm } from '../alarms/triggerContent';
-import { registerAlarm } from '../alarms/triggers';
+import { convertTriggerToAlarm } from '../scheduler/triggerContent';
+import { registerAlarm } from '../scheduler/triggers';
 import { alertLinkOpenRequested } from './actions';
 import {
   selectIsAlarmUnavailable,

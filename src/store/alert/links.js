@@ -1,6 +1,6 @@
 import { call, put, take, takeEvery } from 'redux-saga/effects';
 import { OPEN_LINK_TIMEOUT_MS } from '../../constants/limits';
-import { attemptAdapterCall, callAdapter } from '../adapterEffects';
+import { attemptAdapterCall, callAdapter } from '../core/adapterEffects';
 import { appForegrounded } from '../device/actions';
 import { createErrorNotice } from '../notices/slice';
 import { alertLinkOpenFinished, alertLinkOpenRequested, linkOpenRequested } from './actions';

@@ -1,12 +1,12 @@
 import { all, call, put, putResolve, select, takeEvery } from 'redux-saga/effects';
 import { ALERT_TIMEOUT_MS } from '../../constants/limits';
-import { attemptAdapterCall, callAdapter, watchAdapter } from '../adapterEffects';
+import { attemptAdapterCall, callAdapter, watchAdapter } from '../core/adapterEffects';
 import { reconcileRequested } from '../alarms/actions';
-import { convertAlarmToTrigger } from '../alarms/triggerContent';
+import { convertAlarmToTrigger } from '../scheduler/triggerContent';
 import { syncRequested } from '../calendars/actions';
 import { appForegrounded } from '../device/actions';
 import { createErrorNotice } from '../notices/slice';
-import { respondWith } from '../requests';
+import { respondWith } from '../core/requests';
 import {
   alarmActionRequested,
   alertClosed,

@@ -1,13 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { getNextTransitionTime } from '../../domain/alarmReconciliation';
-import { compareByFireTime, removeDuplicates } from '../../domain/alarmRecord';
+import { getNextTransitionTime } from '../../domain/alarms/reconciliation';
+import { compareByFireTime, removeDuplicates } from '../../domain/alarms/record';
 import {
   selectAlertingAlarms,
   selectIsReconciled,
   selectNextTransitionTime,
 } from '../alarms/selectors';
-import { convertTriggerToAlarm } from '../alarms/triggerContent';
+import { convertTriggerToAlarm } from '../scheduler/triggerContent';
 import { selectUnreadableAlarmIds } from '../storage/selectors';
 
 export const selectPresentedAlarmId = state => state.alert.presentedAlarmId;

@@ -1,6 +1,6 @@
 // The calendar permission, and the list of the device's calendars.
 import { call, put, select } from 'redux-saga/effects';
-import { attemptAdapterCall, callAdapter } from '../adapterEffects';
+import { attemptAdapterCall, callAdapter } from '../core/adapterEffects';
 import { appSettingsRequested } from '../device/actions';
 import { syncRequested } from './actions';
 import { selectCalendarListStatus } from './selectors';

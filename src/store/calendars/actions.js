@@ -1,5 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
-import { createRequest } from '../requests';
+import { createRequest } from '../core/requests';
 
 /** Syncs the enabled calendars without prompting for access. Resolves when all work is done. */
 export const syncRequested = createRequest('calendars/syncRequested');

@@ -1,10 +1,10 @@
 import { call, getContext, put, select } from 'redux-saga/effects';
-import { planCalendarSync } from '../../domain/calendarSyncPlan';
-import { findCalendarAlarms } from '../../domain/calendarSyncScope';
+import { planCalendarSync } from '../../domain/sync/plan';
+import { findCalendarAlarms } from '../../domain/sync/scope';
 import { i18n } from '../../localization/i18n';
 import { toIsoString } from '../../utils/zonedTime';
-import { applyAlarmChanges } from '../alarms/alarmChanges';
-import { reconcileAlarms } from '../alarms/reconciliation';
+import { applyAlarmChanges } from '../scheduler/alarmWrites';
+import { reconcileAlarms } from '../scheduler/reconciliation';
 import { selectAllAlarms, selectNextTransitionTime } from '../alarms/selectors';
 import { writeRecord } from '../storage/records';
 import { calendarReadApplyRequested, calendarToggleRequested, syncRequested } from './actions';

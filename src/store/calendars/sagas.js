@@ -1,8 +1,8 @@
 import { call, fork, put, putResolve, take, takeEvery } from 'redux-saga/effects';
-import { watchAdapter } from '../adapterEffects';
+import { watchAdapter } from '../core/adapterEffects';
 import { reconcileRequested } from '../alarms/actions';
 import { appForegrounded, appLaunched } from '../device/actions';
-import { respondWith } from '../requests';
+import { respondWith } from '../core/requests';
 import { storageLoaded, storageLoadFailed } from '../storage/slice';
 import { prepareSyncScreen, refreshCalendarList, requestCalendarAccess } from './access';
 import {

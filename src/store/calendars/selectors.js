@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { groupCalendars } from '../../domain/calendarSyncList';
-import { findCalendarAlarms } from '../../domain/calendarSyncScope';
+import { groupCalendars } from '../../domain/sync/calendarGroups';
+import { findCalendarAlarms } from '../../domain/sync/scope';
 import { selectAllAlarms } from '../alarms/selectors';
 
 /** Null until the first read. */

@@ -1,12 +1,12 @@
 // The part of a sync that runs outside the mutation queue, so that a slow read delays no alarm.
 import { actionChannel, all, call, flush, put, putResolve, select, take } from 'redux-saga/effects';
 import { MINUTE_MS } from '../../constants/time';
-import { findMissingEvents, getReadRange } from '../../domain/calendarSyncScope';
-import { callAdapter } from '../adapterEffects';
+import { findMissingEvents, getReadRange } from '../../domain/sync/scope';
+import { callAdapter } from '../core/adapterEffects';
 import { selectAllAlarms } from '../alarms/selectors';
-import { RequestError } from '../requests';
+import { RequestError } from '../core/requests';
 import { waitUntilLoaded } from '../storage/records';
-import { callWithTimeout } from '../timeout';
+import { callWithTimeout } from '../core/timeout';
 import { readCalendars, readCalendarPermission } from './access';
 import { calendarReadApplyRequested, syncRequested, syncRunRequested } from './actions';
 import { selectEnabledCalendarCount, selectEnabledCalendarIds } from './selectors';

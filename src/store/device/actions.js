@@ -1,5 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
-import { createRequest } from '../requests';
+import { createRequest } from '../core/requests';
 
 export const appLaunched = createAction('device/appLaunched');
 export const appForegrounded = createAction('device/appForegrounded');

@@ -1,8 +1,8 @@
 import { all, call, getContext, put, putResolve, takeEvery } from 'redux-saga/effects';
-import { attemptAdapterCall, callAdapter, watchAdapter } from '../adapterEffects';
+import { attemptAdapterCall, callAdapter, watchAdapter } from '../core/adapterEffects';
 import { reconcileRequested } from '../alarms/actions';
 import { createErrorNotice } from '../notices/slice';
-import { respondWith } from '../requests';
+import { respondWith } from '../core/requests';
 import {
   alarmPermissionRequested,
   appBackgrounded,

@@ -7,10 +7,10 @@ import {
   getDayRange,
   getPageRange,
   MAX_PAGE_COUNT,
-} from '../../domain/importItems';
-import { callAdapter } from '../adapterEffects';
+} from '../../domain/import/items';
+import { callAdapter } from '../core/adapterEffects';
 import { selectTimeZone } from '../device/selectors';
-import { callWithTimeout } from '../timeout';
+import { callWithTimeout } from '../core/timeout';
 import { selectImportList } from './selectors';
 import { importItemsRead } from './slice';
 

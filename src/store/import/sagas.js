@@ -7,7 +7,7 @@ import {
   takeEvery,
   takeLatest,
 } from 'redux-saga/effects';
-import { attemptAdapterCall } from '../adapterEffects';
+import { attemptAdapterCall } from '../core/adapterEffects';
 import { readCalendarPermission } from '../calendars/access';
 import { calendarAccessRequested } from '../calendars/actions';
 import { appForegrounded, appSettingsRequested } from '../device/actions';

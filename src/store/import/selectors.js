@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { mapItemKeysToAlarmIds } from '../../domain/importItems';
-import { createImportRows } from '../../domain/importRows';
+import { mapItemKeysToAlarmIds } from '../../domain/import/items';
+import { createImportRows } from '../../domain/import/rows';
 import { selectAllAlarms } from '../alarms/selectors';
 import { selectTimeZone } from '../device/selectors';
 

@@ -1,4 +1,4 @@
-import { createRequest } from '../requests';
+import { createRequest } from '../core/requests';
 
 export const onboardingCompleted = createRequest('settings/onboardingCompleted');
 export const settingsUpdateRequested = createRequest('settings/updateRequested');

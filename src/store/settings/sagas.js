@@ -1,6 +1,6 @@
 import { call, put, putResolve, select, takeEvery } from 'redux-saga/effects';
 import { alarmPermissionRequested } from '../device/actions';
-import { respondWith } from '../requests';
+import { respondWith } from '../core/requests';
 import { writeRecord } from '../storage/records';
 import { onboardingCompleted, settingsUpdateRequested } from './actions';
 import { selectSettings } from './selectors';

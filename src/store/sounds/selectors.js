@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { DEFAULT_SOUND_ID, SYSTEM_SOUNDS } from '../../constants/systemSounds';
-import { isFinished } from '../../domain/alarmRecord';
+import { isFinished } from '../../domain/alarms/record';
 import { i18n } from '../../localization/i18n';
 import { selectAllAlarms } from '../alarms/selectors';
 import { selectDefaultSoundId } from '../settings/selectors';

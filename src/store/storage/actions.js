@@ -1,4 +1,4 @@
-import { createRequest } from '../requests';
+import { createRequest } from '../core/requests';
 
 export const loadRetryRequested = createRequest('storage/loadRetryRequested');
 export const damagedRecordsDiscardRequested = createRequest(

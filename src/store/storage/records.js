@@ -1,7 +1,7 @@
 import { call, put, select, take } from 'redux-saga/effects';
-import { getRecordKey, parseEntries, serializeRecord } from '../../domain/storageSchema';
-import { callAdapter } from '../adapterEffects';
-import { RequestError } from '../requests';
+import { getRecordKey, parseEntries, serializeRecord } from '../../domain/storage/schema';
+import { callAdapter } from '../core/adapterEffects';
+import { RequestError } from '../core/requests';
 import { selectStorageStatus, selectUnreadableRecords } from './selectors';
 import { storageLoaded, storageLoadFailed } from './slice';
 

@@ -1,7 +1,7 @@
 import { call, put, putResolve, select, takeEvery } from 'redux-saga/effects';
 import { reconcileRequested } from '../alarms/actions';
-import { refreshTriggers } from '../alarms/alarmChanges';
-import { respondWith } from '../requests';
+import { refreshTriggers } from '../scheduler/alarmWrites';
+import { respondWith } from '../core/requests';
 import { damagedRecordsDiscardRequested, loadRetryRequested } from './actions';
 import { removeRecord } from './records';
 import { selectDamagedRecords } from './selectors';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { ICON_BY_LINK_KIND } from '../../../constants/iconMaps';
-import { describeLink } from '../../../domain/linkDescription';
+import { describeLink } from '../../../domain/links/description';
 import { alarmDismissRequested } from '../../../store/alarms/actions';
 import { alarmActionRequested, linkOpenRequested } from '../../../store/alert/actions';
-import { useRequest } from '../../../store/useRequest';
+import { useRequest } from '../../../store/notices/useRequest';
 
 /** Answers an alerting or missed alarm. On an upcoming alarm it only opens the link. */
 export function OpenButton({ alarm, size = 'medium', ...buttonProps }) {

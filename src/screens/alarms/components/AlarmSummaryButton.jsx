@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { PressableSurface } from '../../../components/PressableSurface';
 import { usePressFeedback } from '../../../components/usePressFeedback';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
-import { getFireTime } from '../../../domain/alarmRecord';
-import { describeLink } from '../../../domain/linkDescription';
+import { getFireTime } from '../../../domain/alarms/record';
+import { describeLink } from '../../../domain/links/description';
 
 /**
  * The part of a row that opens the Editor. A screen reader gets one summary, which omits the

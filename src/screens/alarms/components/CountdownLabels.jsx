@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { useClockValue } from '../../../context/ClockContext';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
-import { getFireTime } from '../../../domain/alarmRecord';
+import { getFireTime } from '../../../domain/alarms/record';
 import { selectUpcomingAlarms } from '../../../store/alarms/selectors';
 import { selectIsAlarmPermitted } from '../../../store/device/selectors';
 import { formatElapsedTime, formatTimeSpan } from '../../../utils/timeSpanFormat';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { damagedRecordsDiscardRequested } from '../../../store/storage/actions';
-import { useRequest } from '../../../store/useRequest';
+import { useRequest } from '../../../store/notices/useRequest';
 
 export function DamagedRecordsNotice({ count }) {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { LoadingState } from '../../../components/LoadingState';
 import { loadRetryRequested } from '../../../store/storage/actions';
 import { selectStorageStatus } from '../../../store/storage/selectors';
-import { useRequest } from '../../../store/useRequest';
+import { useRequest } from '../../../store/notices/useRequest';
 
 function LoadFailure() {
   const { t } = useTranslation();

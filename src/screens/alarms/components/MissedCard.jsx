@@ -2,7 +2,7 @@ import { faBellSlash } from '@fortawesome/free-solid-svg-icons/faBellSlash';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
-import { getFireTime } from '../../../domain/alarmRecord';
+import { getFireTime } from '../../../domain/alarms/record';
 import { DismissButton, OpenButton } from './AlarmActionButtons';
 import { AlarmBadges } from './AlarmBadges';
 import { AlarmSummaryButton } from './AlarmSummaryButton';

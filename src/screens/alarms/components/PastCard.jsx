@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
-import { getFireTime } from '../../../domain/alarmRecord';
+import { getFireTime } from '../../../domain/alarms/record';
 import { AlarmBadges } from './AlarmBadges';
 import { AlarmSummaryButton } from './AlarmSummaryButton';
 import { CountdownLabel } from './CountdownLabels';

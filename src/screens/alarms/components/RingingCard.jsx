@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { IconButton } from '../../../components/IconButton';
-import { getFireTime } from '../../../domain/alarmRecord';
+import { getFireTime } from '../../../domain/alarms/record';
 import { alertPresented } from '../../../store/alert/actions';
 import { OpenButton, StopButton } from './AlarmActionButtons';
 import { AlarmBadges } from './AlarmBadges';

@@ -8,7 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { useClockValue } from '../../../context/ClockContext';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { useHasLargeText } from '../../../context/useHasLargeText';
-import { getFireTime } from '../../../domain/alarmRecord';
+import { getFireTime } from '../../../domain/alarms/record';
 import { selectIsAlarmPermitted } from '../../../store/device/selectors';
 import { formatOwnZoneTime } from '../ownZoneTime';
 import { OpenButton } from './AlarmActionButtons';

@@ -2,7 +2,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ClockTime } from '../../../components/ClockTime';
 import { SPACING } from '../../../constants/designTokens';
-import { getFireTime } from '../../../domain/alarmRecord';
+import { getFireTime } from '../../../domain/alarms/record';
 import { isDateKey } from '../../../utils/zonedTime';
 import { EventStartLabel } from './EventStartLabel';
 import { PulsingBell } from './PulsingBell';

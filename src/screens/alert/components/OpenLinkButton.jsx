@@ -5,7 +5,7 @@ import { Icon } from '../../../components/Icon';
 import { PressableSurface } from '../../../components/PressableSurface';
 import { LIMITED_FONT_SCALE, SHADOW } from '../../../constants/designTokens';
 import { ICON_BY_LINK_KIND } from '../../../constants/iconMaps';
-import { describeLink } from '../../../domain/linkDescription';
+import { describeLink } from '../../../domain/links/description';
 
 export function OpenLinkButton({ url, onPress }) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components/TextField';
 import { useClockValue } from '../../../context/ClockContext';
-import { getLinkChoices, hasUpcomingSource } from '../../../domain/alarmForm';
+import { getLinkChoices, hasUpcomingSource } from '../../../domain/editor/form';
 import { DetailsCard } from './DetailsCard';
 import { LeadTimeChips } from './LeadTimeChips';
 import { QuickTimeChips } from './QuickTimeChips';

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { PanResponder, View } from 'react-native';
 import { SPACING } from '../../../constants/designTokens';
 import { useClock } from '../../../context/ClockContext';
-import { getLatestFireTime } from '../../../domain/alarmValidation';
+import { getLatestFireTime } from '../../../domain/alarms/validation';
 import { getDateKey } from '../../../utils/zonedTime';
 import { addMonths, clampMonth, getMonth } from '../calendarMonths';
 import { MonthChooser } from './MonthChooser';

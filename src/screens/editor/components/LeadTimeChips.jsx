@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createLeadTime, LEAD_TIME_OFFSETS } from '../../../domain/formTime';
+import { createLeadTime, LEAD_TIME_OFFSETS } from '../../../domain/editor/formTime';
 import { GridChip } from './GridChip';
 
 export function LeadTimeChips({ sourceStartAt, selectedOffset, onUpdateTime }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { ICON_BY_LINK_KIND } from '../../../constants/iconMaps';
-import { describeLink } from '../../../domain/linkDescription';
+import { describeLink } from '../../../domain/links/description';
 
 const COLLAPSED_CHOICE_COUNT = 4;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { useClockValue } from '../../../context/ClockContext';
-import { validateFireTime } from '../../../domain/alarmValidation';
+import { validateFireTime } from '../../../domain/alarms/validation';
 import { formatTimeSpan } from '../../../utils/timeSpanFormat';
 
 /** The live countdown, or the reason why the alarm would not ring at `fireAt`. */

@@ -10,7 +10,7 @@ import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { PlayingBars } from '../../../components/sounds/PlayingBars';
 import { SoundPicker } from '../../../components/sounds/SoundPicker';
-import { useSoundPicker, useSoundPreview } from '../../../store/sounds/hooks';
+import { useSoundPicker, useSoundPreview } from '../../../store/soundLibrary/hooks';
 import { selectDefaultSoundName, selectPlayableSound } from '../../../store/sounds/selectors';
 
 /** Mounts with the sheet, so that closing the sheet ends its preview and clears its error. */

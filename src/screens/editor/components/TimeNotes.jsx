@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { useTimeFormat, useTodayKey } from '../../../context/TimeFormatContext';
-import { isSkippedTime } from '../../../domain/formTime';
+import { isSkippedTime } from '../../../domain/editor/formTime';
 import { getUtcOffsetMinutes } from '../../../utils/zonedTime';
 
 /** Says when the alarm rings wherever that differs from what the pickers show. */

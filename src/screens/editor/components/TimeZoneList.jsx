@@ -6,7 +6,7 @@ import { Divider } from '../../../components/Divider';
 import { TextField } from '../../../components/TextField';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
-import { searchTimeZones } from '../../../domain/timeZoneSearch';
+import { searchTimeZones } from '../../../domain/timeZones/search';
 import { TimeZoneRow } from './TimeZoneRow';
 
 function NoMatchMessage() {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { findSupportedName } from '../../../domain/timeZoneSearch';
+import { findSupportedName } from '../../../domain/timeZones/search';
 import { padTwoDigits } from '../../../utils/timeFormat';
 import { getUtcOffsetMinutes } from '../../../utils/zonedTime';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
-import { OVERDUE_GROUP } from '../../../domain/importRows';
+import { OVERDUE_GROUP } from '../../../domain/import/rows';
 
 export const GroupHeading = memo(function GroupHeading({ group, todayKey }) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { TabHeader } from '../../../components/TabHeader';
 import { CALENDAR_WINDOW_DAYS } from '../../../constants/limits';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
-import { getLastDayOffset } from '../../../domain/importItems';
+import { getLastDayOffset } from '../../../domain/import/items';
 import { importRefreshRequested } from '../../../store/import/slice';
 import { addDaysToDateKey } from '../../../utils/zonedTime';
 

@@ -5,7 +5,7 @@ import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { useHasLargeText } from '../../../context/useHasLargeText';
 import { useIsCompactLayout } from '../../../context/useIsCompactLayout';
-import { extractSourceTitle } from '../../../domain/sourceContent';
+import { extractSourceTitle } from '../../../domain/events/content';
 import { ItemAction } from './ItemAction';
 import { ItemSummary } from './ItemSummary';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { ROUTES } from '../../../constants/routes';
-import { extractSourceContent } from '../../../domain/sourceContent';
+import { extractSourceContent } from '../../../domain/events/content';
 import { selectItemAlarmId } from '../../../store/import/selectors';
 
 function createDraft(item, title) {

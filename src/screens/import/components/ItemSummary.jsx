@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { usePalette } from '../../../context/usePalette';
-import { describeLink } from '../../../domain/linkDescription';
-import { detectLinks } from '../../../domain/linkDetection';
+import { describeLink } from '../../../domain/links/description';
+import { detectLinks } from '../../../domain/links/detection';
 import { ItemLinks } from './ItemLinks';
 import { useItemTime } from './useItemTime';
 

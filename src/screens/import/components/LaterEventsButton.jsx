@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { MAX_YEARS_AHEAD } from '../../../constants/limits';
-import { MAX_PAGE_COUNT } from '../../../domain/importItems';
+import { MAX_PAGE_COUNT } from '../../../domain/import/items';
 import { selectIsReadingLater } from '../../../store/import/selectors';
 import { laterEventsRequested } from '../../../store/import/slice';
 

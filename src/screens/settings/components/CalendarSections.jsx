@@ -6,7 +6,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useDialogState } from '../../../components/useDialogState';
 import { calendarToggleRequested } from '../../../store/calendars/actions';
-import { useRequest } from '../../../store/useRequest';
+import { useRequest } from '../../../store/notices/useRequest';
 import { CalendarRow } from './CalendarRow';
 
 /** `sections` is `[{ heading, calendars }]`. A section without calendars is omitted. */

@@ -4,9 +4,9 @@ import { useSelector } from 'react-redux';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { DEFAULT_SOUND_ID } from '../../../constants/systemSounds';
 import { selectDefaultSoundId } from '../../../store/settings/selectors';
-import { soundDeleteRequested } from '../../../store/sounds/actions';
+import { soundDeleteRequested } from '../../../store/soundLibrary/actions';
 import { selectSoundAlarmCount } from '../../../store/sounds/selectors';
-import { useRequest } from '../../../store/useRequest';
+import { useRequest } from '../../../store/notices/useRequest';
 
 export function DeleteSoundDialog({ sound, onClose }) {
   const { t } = useTranslation();

@@ -19,7 +19,7 @@ import {
   selectCapabilities,
   selectReadinessChecks,
 } from '../../../store/device/selectors';
-import { useRequest } from '../../../store/useRequest';
+import { useRequest } from '../../../store/notices/useRequest';
 
 const TEST_ALARM_NOTICE = {
   key: 'settings.readiness.testAlarmScheduled',

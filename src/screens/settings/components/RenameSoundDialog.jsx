@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { TextField } from '../../../components/TextField';
-import { soundRenameRequested } from '../../../store/sounds/actions';
+import { soundRenameRequested } from '../../../store/soundLibrary/actions';
 import { getSoundErrorKey } from '../../../utils/soundFormat';
 
 export function RenameSoundDialog({ sound, onClose }) {

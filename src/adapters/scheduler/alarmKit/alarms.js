@@ -1,0 +1,98 @@
+import { AlarmSystem } from '../../../../modules/alarm-system';
+import { SNOOZE_MINUTES } from '../../../constants/limits';
+import { MINUTE_MS } from '../../../constants/time';
+import { i18n } from '../../../localization/i18n';
+
+function buildRequest({ id, alarmId, fireAt, previousFireAt, title, link, sound }) {
+  // The system alert has room for one button besides Stop.
+  const buttonAction = link ? 'open' : 'snooze';
+  return {
+    id,
+    alarmId,
+    fireAt,
+    previousFireAt,
+    title,
+    link,
+    soundFileName: sound.fileName,
+    buttonAction,
+    buttonLabel: link ? i18n.t('notification.open') : i18n.t('notification.snooze'),
+    snoozeDurationMs: SNOOZE_MINUTES * MINUTE_MS,
+  };
+}
+
+// Swift's JSON encoder omits a nil property.
+function toTrigger({ id, alarmId, fireAt, previousFireAt = null, title, link = null }) {
+  return { id, alarmId, fireAt, previousFireAt, title, link };
+}
+
+function isSameRequest(request, storedRequest) {
+  return Object.keys(request).every(key => (request[key] ?? null) === (storedRequest[key] ?? null));
+}
+
+/** Returns the system alarms of `triggerId`, or all of them when it is null. */
+async function getSystemAlarms(triggerId) {
+  return JSON.parse(await AlarmSystem.getSystemAlarms(triggerId));
+}
+
+function scheduleSystemAlarm(request) {
+  return AlarmSystem.scheduleSystemAlarm(JSON.stringify(request));
+}
+
+function cancelSystemAlarms(systemAlarms) {
+  return Promise.all(systemAlarms.map(({ systemId }) => AlarmSystem.cancelSystemAlarm(systemId)));
+}
+
+export async function listAlarms() {
+  const systemAlarms = await getSystemAlarms(null);
+  return systemAlarms.map(({ request, isAlerting }) => ({
+    ...toTrigger(request),
+    isDelivered: isAlerting,
+  }));
+}
+
+/**
+ * AlarmKit has no update call. An unchanged alarm is left alone, and a changed one is scheduled
+ * under a new system id before the old one is cancelled, so that a process death loses neither.
+ */
+export async function registerAlarm(trigger) {
+  const request = buildRequest(trigger);
+  const systemAlarms = await getSystemAlarms(trigger.id);
+  const currentAlarm = systemAlarms.find(alarm => isSameRequest(request, alarm.request));
+  const outdatedAlarms = systemAlarms.filter(alarm => alarm !== currentAlarm);
+
+  try {
+    if (!currentAlarm) {
+      await scheduleSystemAlarm(request);
+    }
+  } catch (error) {
+    if (error.code !== 'LIMIT_REACHED' || outdatedAlarms.length === 0) {
+      throw error;
+    }
+    // At the system limit, the replacement needs the slot of the outdated alarm.
+    await cancelSystemAlarms(outdatedAlarms);
+    await scheduleSystemAlarm(request);
+    return;
+  }
+  await cancelSystemAlarms(outdatedAlarms);
+}
+
+export async function cancelAlarm(triggerId) {
+  const systemAlarms = await getSystemAlarms(triggerId);
+  await cancelSystemAlarms(systemAlarms.filter(({ isAlerting }) => !isAlerting));
+}
+
+export async function silenceAlarm(triggerId) {
+  const systemAlarms = await getSystemAlarms(triggerId);
+  await Promise.all(
+    systemAlarms
+      .filter(({ isAlerting }) => isAlerting)
+      .map(({ systemId }) => AlarmSystem.stopSystemAlarm(systemId)),
+  );
+}
+
+export async function getPendingActions() {
+  const actions = JSON.parse(await AlarmSystem.getPendingActions());
+  return actions
+    .map(({ request, ...action }) => ({ ...action, trigger: toTrigger(request) }))
+    .sort((first, second) => first.pressedAt - second.pressedAt);
+}

@@ -1,0 +1,67 @@
+import { Linking, Platform } from 'react-native';
+import { AlarmSystem } from '../../../../modules/alarm-system';
+import { cancelAlarm, getPendingActions, listAlarms, registerAlarm, silenceAlarm } from './alarms';
+import { createNotifeeScheduler } from '../notifee/scheduler';
+
+export function isAlarmKitAvailable() {
+  return Platform.OS === 'ios' && AlarmSystem.isAlarmKitAvailable();
+}
+
+/**
+ * A phone that was upgraded from an iOS without AlarmKit still holds notification triggers. They
+ * are listed, cancelled and answered like alarms, and each is removed once AlarmKit has accepted
+ * its replacement.
+ */
+export function createAlarmKitScheduler() {
+  const notificationScheduler = createNotifeeScheduler();
+
+  async function listTriggers() {
+    const triggerLists = await Promise.all([notificationScheduler.listTriggers(), listAlarms()]);
+    const triggersById = new Map(triggerLists.flat().map(trigger => [trigger.id, trigger]));
+    return [...triggersById.values()];
+  }
+
+  async function registerTrigger(trigger) {
+    // Scheduling without authorization would show the system prompt unasked.
+    if ((await AlarmSystem.getAlarmPermission()) === 'granted') {
+      await registerAlarm(trigger);
+      await notificationScheduler.cancelTrigger(trigger.id);
+    } else if ((await notificationScheduler.getPermission()) === 'granted') {
+      await notificationScheduler.registerTrigger(trigger);
+    }
+  }
+
+  async function cancelTrigger(id) {
+    await Promise.all([cancelAlarm(id), notificationScheduler.cancelTrigger(id)]);
+  }
+
+  async function silenceAlert(id) {
+    await Promise.all([silenceAlarm(id), notificationScheduler.silenceAlert(id)]);
+  }
+
+  function subscribe(handler) {
+    const subscription = AlarmSystem.addListener('onAlarmsChanged', () =>
+      handler({ type: 'changed' }),
+    );
+    const unsubscribeFromNotifications = notificationScheduler.subscribe(handler);
+    return () => {
+      subscription.remove();
+      unsubscribeFromNotifications();
+    };
+  }
+
+  return {
+    triggerLimit: Infinity,
+    ringsUntilSilenced: true,
+    getPermission: () => AlarmSystem.getAlarmPermission(),
+    requestPermission: () => AlarmSystem.requestAlarmPermission(),
+    openPermissionSettings: () => Linking.openSettings(),
+    listTriggers,
+    registerTrigger,
+    cancelTrigger,
+    silenceAlert,
+    getPendingActions,
+    acknowledgeActions: actionIds => AlarmSystem.acknowledgeActions(actionIds),
+    subscribe,
+  };
+}

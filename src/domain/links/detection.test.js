@@ -1,0 +1,155 @@
+import { detectLinks } from './detection';
+
+const ZOOM = 'https://example.zoom.us/j/0005550001';
+const MEET = 'https://meet.google.com/abc-defg-hij';
+const TEAMS = 'https://teams.microsoft.com/meet/0005550001';
+
+function detectUrls(source) {
+  return detectLinks(source).map(link => link.url);
+}
+
+function detectMapQuery(location) {
+  const [link] = detectLinks({ location });
+  return link ? new URL(link.url).searchParams.get('query') : null;
+}
+
+test('the order is video, event URL, location, other', () => {
+  const links = detectLinks({
+    title: 'Review https://example.org/title',
+    url: 'https://example.org/event',
+    location: 'Room 4',
+    notes: `https://example.org/notes https://maps.apple.com/?q=Hall ${ZOOM}`,
+  });
+
+  expect(links.map(({ kind, origin }) => `${kind} ${origin}`)).toEqual([
+    'video notes',
+    'web url',
+    'location location',
+    'location notes',
+    'web notes',
+    'web title',
+  ]);
+});
+
+test('the join link in the location precedes an older one in the notes', () => {
+  expect(detectUrls({ location: MEET, notes: `Was: ${ZOOM}` })).toEqual([MEET, ZOOM]);
+});
+
+test('the URL field keeps its final punctuation', () => {
+  expect(detectUrls({ url: ' https://example.org/Help! ' })).toEqual(['https://example.org/Help!']);
+});
+
+test('fields that are not text are ignored', () => {
+  expect(detectLinks({ title: 7, url: {}, location: undefined, notes: null })).toEqual([]);
+});
+
+test.each([
+  [199000, [ZOOM]],
+  [200000, []],
+])('a link after %d characters gives %j', (offset, expectedUrls) => {
+  expect(detectUrls({ notes: `${' '.repeat(offset)}${ZOOM}` })).toEqual(expectedUrls);
+});
+
+describe('duplicates', () => {
+  test.each([
+    [`${ZOOM} ${ZOOM}?pwd=a`, `${ZOOM}?pwd=a`],
+    [`${ZOOM}?pwd=a ${ZOOM}`, `${ZOOM}?pwd=a`],
+    [`https://zoom.us/j/0005550001?from=addon ${ZOOM}?pwd=a`, `${ZOOM}?pwd=a`],
+    [`${TEAMS} ${TEAMS}?p=a`, `${TEAMS}?p=a`],
+    [`${MEET}?hs=224 meet.google.com/abc-defg-hij`, `${MEET}?hs=224`],
+    ['https://example.org/a/ HTTP://WWW.EXAMPLE.ORG/a', 'https://example.org/a/'],
+    ['https://example.org/Köln https://example.org/K%C3%B6ln', 'https://example.org/Köln'],
+    ['https://example.org example.org/ https://example.org:443', 'https://example.org'],
+  ])('%s is one link', (notes, expectedUrl) => {
+    expect(detectUrls({ notes })).toEqual([expectedUrl]);
+  });
+
+  test.each([
+    `${ZOOM} ${ZOOM}2`,
+    'https://a.whereby.com/room https://b.whereby.com/room',
+    'https://a.webex.com/a/j.php?MTID=m1 https://a.webex.com/a/j.php?MTID=m2',
+    'https://example.org/a https://example.org/A',
+    'https://example.org/a?id=1 https://example.org/a?id=2',
+    'https://example.org/a https://example.org:8443/a',
+  ])('%s is two links', notes => {
+    expect(detectUrls({ notes })).toHaveLength(2);
+  });
+});
+
+describe('location', () => {
+  test.each([
+    'Smith & Sons #4, 50% off? 1+1',
+    'Café Zoë, Straße 3',
+    '東京都千代田区1-1',
+    "St.Mary's Hospital, Bldg.A",
+    'Zoom Café',
+    'Crypto.com Arena, 1 Example Street',
+    'The Link, 12 High Street',
+    'Main Hall, 1 High Street, or Microsoft Teams',
+    'Meeting room 2',
+    'Riverside',
+    'Room:4',
+    '48.8584, 2.2945',
+    'Hall A; second floor',
+  ])('%s is a map search', location => {
+    expect(detectMapQuery(location)).toBe(location);
+  });
+
+  test.each([
+    ['Microsoft Teams Meeting; Room 4', 'Room 4'],
+    ['Room 4 / Zoom', 'Room 4'],
+    ['Example Hall\r\n1 High Street\n', 'Example Hall, 1 High Street'],
+    ['Hall \ud83d', 'Hall '],
+  ])('%j searches for %j', (location, expectedQuery) => {
+    expect(detectMapQuery(location)).toBe(expectedQuery);
+  });
+
+  test.each([
+    'Zoom',
+    'Zoom Meeting (link below)',
+    'Zoom - link in email',
+    'Teams link will be emailed',
+    'Google Meet',
+    'Google Meet (instructions in description)',
+    'Собрание Microsoft Teams',
+    'Spotkanie w aplikacji Microsoft Teams',
+    'Web conference',
+    'See description',
+    'To be confirmed',
+    'In person',
+    'Online',
+    'Virtual - see notes',
+    'Cisco Webex Meeting',
+    'Skype for Business',
+    'Microsoft Teams-Besprechung',
+    'Réunion Microsoft Teams',
+    'Microsoft Teams 会議',
+    'Zoom ID: 000 555 0001',
+    'Phone call',
+    'TBD',
+    'N/A',
+    '-',
+    '+1 (202) 555-0143',
+    'mira@example.org',
+  ])('%s is no map search', location => {
+    expect(detectMapQuery(location)).toBeNull();
+  });
+
+  test.each(['Example.com', 'Online at example.com Room 4'])('%s is a web link', location => {
+    expect(detectUrls({ location })).toEqual(['https://example.com']);
+  });
+
+  test('text beside a URL is no map search', () => {
+    expect(detectUrls({ location: `Room 4 or ${ZOOM}` })).toEqual([ZOOM]);
+  });
+
+  test.each([
+    'https://maps.google.com/?q=10.1,20.2',
+    'https://www.google.co.uk/maps/dir//Example+Hall',
+    'https://goo.gl/maps/Example1',
+    'https://maps.apple.com/?address=1%20High%20Street',
+    'https://www.openstreetmap.org/#map=17/10.1/20.2',
+  ])('%s is a location link', url => {
+    expect(detectLinks({ notes: url })).toEqual([{ url, kind: 'location', origin: 'notes' }]);
+  });
+});

@@ -1,0 +1,45 @@
+import { detectLinks } from './detection';
+
+const ZOOM = 'https://example.zoom.us/j/0005550001?pwd=Ex4+mpLe.1&from=addon';
+const PAGE = 'https://docs.example.org/agenda';
+
+function wrapInSafeLinks(url, host = 'nam12.safelinks.protection.outlook.com') {
+  return `https://${host}/?url=${encodeURIComponent(url)}&data=05%7C02&reserved=0`;
+}
+
+function wrapInGoogleRedirect(url) {
+  return `https://www.google.com/url?q=${encodeURIComponent(url)}&sa=D`;
+}
+
+test.each([
+  wrapInSafeLinks(ZOOM),
+  wrapInSafeLinks(ZOOM, 'usg01.safelinks.protection.office365.us'),
+  wrapInGoogleRedirect(ZOOM),
+  `https://www.google.co.uk/url?sa=t&url=${encodeURIComponent(ZOOM)}`,
+  wrapInGoogleRedirect(wrapInSafeLinks(ZOOM)),
+  wrapInSafeLinks(`https://urldefense.com/v3/__${ZOOM}__;!!Ex!sig$`),
+  `https://urldefense.proofpoint.com/v1/url?u=${encodeURIComponent(ZOOM)}&k=1`,
+  'https://urldefense.proofpoint.com/v2/url?u=https-3A__example.zoom.us_j_0005550001-3Fpwd-3DEx4-2BmpLe.1-26from-3Daddon&d=1',
+  `https://urldefense.us/v3/__${ZOOM.replace('+', '*')}__;Kw!!Ex!sig$`,
+  `https://urldefense.com/v3/__${ZOOM.replace('4+m', '**B')}__;NCtt!!Ex!sig$`,
+  `https://urldefense.com/v3/__${ZOOM.replace('//', '/')}__;!!Ex!sig$`,
+])('the join link is taken out of %s', notes => {
+  expect(detectLinks({ notes })).toEqual([{ url: ZOOM, kind: 'video', origin: 'notes' }]);
+});
+
+test.each([
+  ['a web page', wrapInSafeLinks(PAGE)],
+  ['a help page on a conference host', wrapInSafeLinks('https://zoom.us/download')],
+  ['a forbidden scheme', wrapInGoogleRedirect('data:text/html,a')],
+  ['a malformed escape', 'https://www.google.com/url?q=https%3A%2F%2Fzoom.us%2Fj%2F1%2'],
+  ['missing substitutions', 'https://urldefense.com/v3/__https://zoom.us/j/1*2__;A!!Ex$'],
+  ['a look-alike host', wrapInSafeLinks(ZOOM, 'safelinks.protection.outlook.com.example.com')],
+])('a wrapper with %s stays as it is', (name, url) => {
+  expect(detectLinks({ notes: url })).toEqual([{ url, kind: 'web', origin: 'notes' }]);
+});
+
+test('a wrapped link and its visible text are one link', () => {
+  const links = detectLinks({ notes: `<a href="${wrapInGoogleRedirect(PAGE)}">${PAGE}</a>` });
+
+  expect(links.map(link => link.url)).toEqual([wrapInGoogleRedirect(PAGE)]);
+});

@@ -1,0 +1,89 @@
+import { ALERT_TIMEOUT_MS } from '../../constants/limits';
+import { isUnrecordedSnooze } from '../alarms/responses';
+import { compareByFireTime, getFireTime, isFinished, removeDuplicates } from '../alarms/record';
+
+/** Among duplicates, prefers one with its own sound, and then one that is already registered. */
+function findDistinctFutureAlarms(alarms, pendingIds, now) {
+  const getRank = alarm => (alarm.soundId ? 0 : 2) + (pendingIds.has(alarm.systemAlarmId) ? 0 : 1);
+  const futureAlarms = alarms
+    .filter(alarm => alarm.state === 'scheduled' && getFireTime(alarm) > now)
+    .sort((first, second) =>
+      first.fireAt === second.fireAt && getRank(first) !== getRank(second)
+        ? getRank(first) - getRank(second)
+        : compareByFireTime(first, second),
+    );
+  return removeDuplicates(futureAlarms);
+}
+
+/**
+ * True if `trigger` belongs to an alarm that has fired, or is about to, and has no stored response.
+ * The alert of a missed alarm stays as a notice, unless it would go on ringing.
+ */
+function isInProgress(trigger, alarm, { now, ringsUntilSilenced }) {
+  if (isUnrecordedSnooze(trigger, alarm)) {
+    return trigger.previousFireAt <= now;
+  }
+  if (alarm?.systemAlarmId !== trigger.id || isFinished(alarm)) {
+    return false;
+  }
+  const isTimedOut = now >= trigger.fireAt + ALERT_TIMEOUT_MS;
+  return trigger.isDelivered
+    ? !(isTimedOut && ringsUntilSilenced)
+    : trigger.fireAt <= now && !isTimedOut;
+}
+
+/**
+ * Returns the operations that make the system hold the nearest distinct alarms, in execution
+ * order, and the number of alarms beyond `triggerLimit`. An operation is
+ * `{ type: 'silence' | 'cancel', alarmId, triggerId }` or `{ type: 'register', alarmId, alarm }`.
+ * `isRegistrationCurrent(alarm)` tells whether a listed trigger has the alarm's current content.
+ */
+export function planTriggers({
+  alarmsById,
+  triggers,
+  unreadableAlarmIds,
+  triggerLimit,
+  ringsUntilSilenced,
+  isRegistrationCurrent,
+  now,
+}) {
+  const isProtected = trigger =>
+    unreadableAlarmIds.includes(trigger.alarmId) ||
+    isInProgress(trigger, alarmsById[trigger.alarmId], { now, ringsUntilSilenced });
+  const toRemoval = type => trigger => ({ type, alarmId: trigger.alarmId, triggerId: trigger.id });
+
+  const pendingTriggers = triggers.filter(trigger => !trigger.isDelivered);
+  const deliveredTriggers = triggers.filter(trigger => trigger.isDelivered);
+  const pendingIds = new Set(pendingTriggers.map(trigger => trigger.id));
+  const deliveredIds = new Set(deliveredTriggers.map(trigger => trigger.id));
+
+  const futureAlarms = findDistinctFutureAlarms(Object.values(alarmsById), pendingIds, now).filter(
+    alarm => !deliveredIds.has(alarm.systemAlarmId),
+  );
+  const availableCount = Math.max(0, triggerLimit - pendingTriggers.filter(isProtected).length);
+  const nearestAlarms = futureAlarms.slice(0, availableCount);
+  const nearestIds = new Set(nearestAlarms.map(alarm => alarm.systemAlarmId));
+
+  const registrations = nearestAlarms
+    .filter(alarm => !pendingIds.has(alarm.systemAlarmId) || !isRegistrationCurrent(alarm))
+    .map(alarm => ({ type: 'register', alarmId: alarm.id, alarm }));
+  const cancellations = pendingTriggers
+    .filter(trigger => !nearestIds.has(trigger.id) && !isProtected(trigger))
+    .map(toRemoval('cancel'));
+  const silencings = deliveredTriggers
+    .filter(trigger => !isProtected(trigger))
+    .map(toRemoval('silence'));
+
+  // A replaced trigger is cancelled after its successor exists, unless the limit needs its slot.
+  const addedCount = nearestAlarms.filter(alarm => !pendingIds.has(alarm.systemAlarmId)).length;
+  const overflowCount = Math.max(0, pendingTriggers.length + addedCount - triggerLimit);
+  return {
+    operations: [
+      ...silencings,
+      ...cancellations.slice(0, overflowCount),
+      ...registrations,
+      ...cancellations.slice(overflowCount),
+    ],
+    unregisteredCount: futureAlarms.length - nearestAlarms.length,
+  };
+}

@@ -1,0 +1,113 @@
+// Three ways to apply `changes` (`{ upserts, removedIds }`) to storage, the system and the store.
+// They differ in what a failure does. Call them only from the mutation queue.
+import { call, put, select } from 'redux-saga/effects';
+import { RequestError } from '../core/requests';
+import { removeRecord, writeRecord } from '../storage/records';
+import { selectAlarmsById, selectUnsavedIds } from '../alarms/selectors';
+import { alarmsChanged, unsavedIdsChanged } from '../alarms/slice';
+import { updateTriggers } from './triggers';
+
+/** Removals come first, so that an interrupted write never exceeds the capacity. */
+function getChangedIds({ upserts, removedIds }) {
+  return [...removedIds, ...upserts.map(alarm => alarm.id)];
+}
+
+function* selectAlarmsAfter({ upserts, removedIds }) {
+  const alarmsById = { ...(yield select(selectAlarmsById)) };
+  removedIds.forEach(id => delete alarmsById[id]);
+  upserts.forEach(alarm => {
+    alarmsById[alarm.id] = alarm;
+  });
+  return alarmsById;
+}
+
+/** Writes or removes each of `ids` until one fails, and returns the number that succeeded. */
+function* writeAlarms(alarmsById, ids) {
+  for (const [index, id] of ids.entries()) {
+    try {
+      yield alarmsById[id]
+        ? call(writeRecord, 'alarm', alarmsById[id])
+        : call(removeRecord, 'alarm', id);
+    } catch (error) {
+      if (!(error instanceof RequestError)) {
+        throw error;
+      }
+      return index;
+    }
+  }
+  return ids.length;
+}
+
+/** Writes `ids` and the ids of earlier failures, and remembers those that fail. */
+function* writeAlarmsOrDefer(alarmsById, ids) {
+  const pendingIds = [...new Set([...ids, ...(yield select(selectUnsavedIds))])];
+  if (pendingIds.length === 0) {
+    return true;
+  }
+  const writtenCount = yield call(writeAlarms, alarmsById, pendingIds);
+  yield put(unsavedIdsChanged(pendingIds.slice(writtenCount)));
+  return writtenCount === pendingIds.length;
+}
+
+/**
+ * Makes the stored records of `ids` equal the store's again. An id whose write failed needs this
+ * too: on iOS the value stays in AsyncStorage's manifest, which the next write persists.
+ */
+function* restoreAlarms(ids) {
+  yield call(writeAlarmsOrDefer, yield select(selectAlarmsById), ids);
+}
+
+export function* refreshTriggers() {
+  yield call(updateTriggers, yield select(selectAlarmsById));
+}
+
+/** All or nothing, for the user's edits: a failure restores the previous records and throws. */
+export function* commitAlarmChanges(changes) {
+  const ids = getChangedIds(changes);
+  const alarmsById = yield call(selectAlarmsAfter, changes);
+  const writtenCount = yield call(writeAlarms, alarmsById, ids);
+  try {
+    if (writtenCount < ids.length) {
+      throw new RequestError('writeFailed');
+    }
+    yield call(updateTriggers, alarmsById, { requiredAlarmIds: ids });
+  } catch (error) {
+    yield call(restoreAlarms, ids.slice(0, writtenCount + 1).reverse());
+    yield call(refreshTriggers);
+    throw error;
+  }
+  yield put(alarmsChanged(changes));
+}
+
+/** As much as can be written, for repeatable batches such as a sync. A failed write throws. */
+export function* applyAlarmChanges(changes) {
+  const ids = getChangedIds(changes);
+  const writtenCount = yield call(writeAlarms, yield call(selectAlarmsAfter, changes), ids);
+  const writtenIds = new Set(ids.slice(0, writtenCount));
+  if (writtenCount > 0) {
+    const writtenChanges = {
+      upserts: changes.upserts.filter(alarm => writtenIds.has(alarm.id)),
+      removedIds: changes.removedIds.filter(id => writtenIds.has(id)),
+    };
+    yield call(updateTriggers, yield call(selectAlarmsAfter, writtenChanges));
+    yield put(alarmsChanged(writtenChanges));
+  }
+  if (writtenCount < ids.length) {
+    yield call(restoreAlarms, [ids[writtenCount]]);
+    throw new RequestError('writeFailed');
+  }
+}
+
+/**
+ * For what has already happened on the device, such as an alarm firing or being silenced. The
+ * store changes even if the write fails, because a full disk must not hide a ringing alarm.
+ * Returns whether everything is saved. The caller updates the triggers.
+ */
+export function* recordAlarmChanges(changes) {
+  const ids = getChangedIds(changes);
+  const isSaved = yield call(writeAlarmsOrDefer, yield call(selectAlarmsAfter, changes), ids);
+  if (ids.length > 0) {
+    yield put(alarmsChanged(changes));
+  }
+  return isSaved;
+}

@@ -1,0 +1,111 @@
+// Keeps the system scheduler in step with the alarms.
+import { call, getContext, put, select } from 'redux-saga/effects';
+import { planTriggers } from '../../domain/triggers/plan';
+import { callAdapter } from '../core/adapterEffects';
+import { selectIsAlarmPermitted } from '../device/selectors';
+import { RequestError } from '../core/requests';
+import { selectSoundResolver } from '../sounds/selectors';
+import { selectUnreadableAlarmIds } from '../storage/selectors';
+import { triggersUpdated } from '../alarms/slice';
+import { createTrigger, getTriggerSignature } from './triggerContent';
+
+const isLimitError = error => error.code === 'LIMIT_REACHED';
+
+/** Registers the trigger of `alarm` and returns it. */
+export function* registerAlarm(alarm, previousFireAt) {
+  const signatures = yield getContext('triggerSignatures');
+  const sound = (yield select(selectSoundResolver))(alarm.soundId);
+  const trigger = createTrigger(alarm, sound, previousFireAt);
+  signatures.delete(trigger.id);
+  yield call(callAdapter, 'alarmScheduler', 'registerTrigger', trigger);
+  signatures.set(trigger.id, getTriggerSignature(alarm, sound));
+  return trigger;
+}
+
+function* executeOperation({ type, alarm, triggerId }, triggersById) {
+  if (type === 'register') {
+    const previousFireAt = triggersById.get(alarm.systemAlarmId)?.previousFireAt ?? null;
+    yield call(registerAlarm, alarm, previousFireAt);
+  } else {
+    const methodName = type === 'cancel' ? 'cancelTrigger' : 'silenceAlert';
+    yield call(callAdapter, 'alarmScheduler', methodName, triggerId);
+  }
+}
+
+function* createPlan(alarmsById, triggers, triggerLimit) {
+  // The signatures live only as long as the process, and only while permission is granted, so a
+  // cold launch and a new grant each register every alarm again.
+  const signatures = yield getContext('triggerSignatures');
+  const resolveSound = yield select(selectSoundResolver);
+  const { ringsUntilSilenced = false } = yield getContext('alarmScheduler');
+  const plan = planTriggers({
+    alarmsById,
+    triggers,
+    triggerLimit,
+    ringsUntilSilenced,
+    unreadableAlarmIds: yield select(selectUnreadableAlarmIds),
+    now: yield call(callAdapter, 'clock', 'getTime'),
+    isRegistrationCurrent: alarm =>
+      signatures.get(alarm.systemAlarmId) ===
+      getTriggerSignature(alarm, resolveSound(alarm.soundId)),
+  });
+  if (yield select(selectIsAlarmPermitted)) {
+    return plan;
+  }
+  signatures.clear();
+  const operations = plan.operations.filter(operation => operation.type !== 'register');
+  return { operations, unregisteredCount: 0 };
+}
+
+function* executePlan({ alarmsById, triggers, requiredAlarmIds, observedLimit }) {
+  const { triggerLimit } = yield getContext('alarmScheduler');
+  const plan = yield call(createPlan, alarmsById, triggers, observedLimit ?? triggerLimit);
+  const triggersById = new Map(triggers.map(trigger => [trigger.id, trigger]));
+  let hasSchedulingFailure = false;
+  for (const operation of plan.operations) {
+    try {
+      yield call(executeOperation, operation, triggersById);
+    } catch (error) {
+      const canReplan = isLimitError(error) && observedLimit === undefined;
+      if (canReplan || requiredAlarmIds.includes(operation.alarmId)) {
+        throw error;
+      }
+      hasSchedulingFailure = true;
+    }
+  }
+  yield put(triggersUpdated({ unregisteredCount: plan.unregisteredCount, hasSchedulingFailure }));
+}
+
+/** A system without a fixed limit reveals it by refusing a trigger. */
+function* executeWithinLimit(options) {
+  try {
+    yield call(executePlan, options);
+  } catch (error) {
+    if (!isLimitError(error)) {
+      throw error;
+    }
+    const triggers = yield call(callAdapter, 'alarmScheduler', 'listTriggers');
+    const observedLimit = triggers.filter(trigger => !trigger.isDelivered).length;
+    yield call(executePlan, { ...options, triggers, observedLimit });
+  }
+}
+
+/**
+ * Makes the system's triggers match `alarmsById`. `triggers` is the system's list, if the caller
+ * has just read it. A failure that concerns one of `requiredAlarmIds` throws 'schedulingFailed';
+ * any other failure shows a notice and is retried by the next reconcile.
+ */
+export function* updateTriggers(alarmsById, { triggers, requiredAlarmIds = [] } = {}) {
+  try {
+    yield call(executeWithinLimit, {
+      alarmsById,
+      requiredAlarmIds,
+      triggers: triggers ?? (yield call(callAdapter, 'alarmScheduler', 'listTriggers')),
+    });
+  } catch (error) {
+    if (requiredAlarmIds.length > 0) {
+      throw new RequestError('schedulingFailed', { cause: error });
+    }
+    yield put(triggersUpdated({ hasSchedulingFailure: true }));
+  }
+}

@@ -1,0 +1,78 @@
+import { call, put, select } from 'redux-saga/effects';
+import { DEFAULT_SOUND_ID } from '../../constants/systemSounds';
+import { getSoundNameError, normalizeSoundName } from '../../domain/sounds/names';
+import { toIsoString } from '../../utils/zonedTime';
+import { attemptAdapterCall, callAdapter } from '../core/adapterEffects';
+import { applyAlarmChanges, refreshTriggers } from '../scheduler/alarmWrites';
+import { selectAllAlarms } from '../alarms/selectors';
+import { RequestError } from '../core/requests';
+import { updateSettings } from '../settings/sagas';
+import { selectDefaultSoundId } from '../settings/selectors';
+import { removeRecord, writeRecord } from '../storage/records';
+import {
+  defaultSoundChangeRequested,
+  missingSoundsUpdateRequested,
+  soundDeleteRequested,
+  soundRenameRequested,
+  soundSaveRequested,
+} from './actions';
+import { selectPlayableSound, selectSoundRecordById } from '../sounds/selectors';
+import { missingSoundsChanged, soundRemoved, soundSaved } from '../sounds/slice';
+
+function* saveSound(sound) {
+  yield call(writeRecord, 'sound', sound);
+  yield put(soundSaved(sound));
+}
+
+function* renameSound({ id, name: text }) {
+  const sound = yield select(selectSoundRecordById, id);
+  const name = normalizeSoundName(text);
+  const errorCode = sound ? getSoundNameError(name) : 'unexpected';
+  if (errorCode) {
+    throw new RequestError(errorCode);
+  }
+  yield call(saveSound, { ...sound, name });
+}
+
+function* changeDefaultSound(defaultSoundId) {
+  if (!(yield select(selectPlayableSound, defaultSoundId))) {
+    throw new RequestError('unexpected');
+  }
+  yield call(updateSettings, { defaultSoundId });
+  yield call(refreshTriggers);
+}
+
+/** The file goes last, so that an interrupted deletion leaves no alarm without its sound. */
+function* deleteSound(id) {
+  const sound = yield select(selectSoundRecordById, id);
+  if (!sound) {
+    return;
+  }
+  if ((yield select(selectDefaultSoundId)) === id) {
+    yield call(changeDefaultSound, DEFAULT_SOUND_ID);
+  }
+
+  const updatedAt = toIsoString(yield call(callAdapter, 'clock', 'getTime'));
+  const upserts = (yield select(selectAllAlarms))
+    .filter(alarm => alarm.soundId === id)
+    .map(alarm => ({ ...alarm, soundId: null, updatedAt }));
+  yield call(applyAlarmChanges, { upserts, removedIds: [] });
+
+  yield call(removeRecord, 'sound', id);
+  yield put(soundRemoved(id));
+  // After a failure, the next file scan removes the file.
+  yield call(attemptAdapterCall, 'soundFiles', 'removeFile', sound.fileUri);
+}
+
+function* updateMissingSounds(missingIds) {
+  yield put(missingSoundsChanged(missingIds));
+  yield call(refreshTriggers);
+}
+
+export const soundMutationHandlers = {
+  [defaultSoundChangeRequested.type]: changeDefaultSound,
+  [missingSoundsUpdateRequested.type]: updateMissingSounds,
+  [soundDeleteRequested.type]: deleteSound,
+  [soundRenameRequested.type]: renameSound,
+  [soundSaveRequested.type]: saveSound,
+};
