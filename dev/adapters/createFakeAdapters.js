@@ -10,6 +10,7 @@ import { createFakeIdGenerator } from './fakeIdGenerator';
 import { createFakeKeyValueStorage } from './fakeKeyValueStorage';
 import { createFakeLinkOpener } from './fakeLinkOpener';
 import { createFakeLockScreen } from './fakeLockScreen';
+import { createFakeLogger } from './fakeLogger';
 import { createFakeReminderSource } from './fakeReminderSource';
 import { createFakeSoundFiles } from './fakeSoundFiles';
 import { createMemoryPersistence } from './memoryPersistence';
@@ -35,6 +36,7 @@ export function createFakeAdapters({ platform, persistence = createMemoryPersist
     keyValueStorage: createFakeKeyValueStorage(options),
     linkOpener: createFakeLinkOpener(),
     lockScreen: createFakeLockScreen({ alarmScheduler }),
+    logger: createFakeLogger(options),
     reminderSource: createFakeReminderSource(options),
     soundFiles: createFakeSoundFiles(options),
     splashScreen: { async hide() {} },

@@ -10,11 +10,15 @@ import { createIdGenerator } from './device/idGenerator';
 import { createKeyValueStorage } from './device/keyValueStorage';
 import { createLinkOpener } from './device/linkOpener';
 import { createLockScreen } from './device/lockScreen';
+import { createLogger } from './diagnostics/logger';
 import { createReminderSource } from './calendar/reminderSource';
 import { createSoundFiles } from './sounds/soundFiles';
 import { createSplashScreen } from './device/splashScreen';
 
 export function createDeviceAdapters() {
+  const clock = createClock();
+  const logger = createLogger({ clock });
+
   return {
     alarmReadiness: createAlarmReadiness(),
     alarmScheduler: createAlarmScheduler(),
@@ -22,12 +26,13 @@ export function createDeviceAdapters() {
     audioPlayer: createAudioPlayer(),
     backgroundTask: createBackgroundTask(),
     calendarSource: createCalendarSource(),
-    clock: createClock(),
+    clock,
     deviceLocale: createDeviceLocale(),
     idGenerator: createIdGenerator(),
     keyValueStorage: createKeyValueStorage(),
     linkOpener: createLinkOpener(),
     lockScreen: createLockScreen(),
+    logger,
     reminderSource: createReminderSource(),
     soundFiles: createSoundFiles(),
     splashScreen: createSplashScreen(),

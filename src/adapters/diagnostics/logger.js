@@ -1,0 +1,14 @@
+import { formatLogEntry } from '../../domain/diagnostics/logEntry';
+
+const MAX_ENTRY_COUNT = 500;
+
+export function createLogger({ clock }) {
+  let entries = [];
+  return {
+    log(eventName, details) {
+      const entry = formatLogEntry(clock.getTime(), eventName, details);
+      entries = [...entries, entry].slice(-MAX_ENTRY_COUNT);
+    },
+    readEntries: async () => entries,
+  };
+}
