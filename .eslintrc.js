@@ -11,9 +11,10 @@ const ALLOWED_IMPORTS = {
   adapters: BASE_LAYERS,
   store: BASE_LAYERS,
   context: BASE_LAYERS,
-  components: [...BASE_LAYERS, 'context'],
-  screens: [...BASE_LAYERS, 'context', 'components', 'store'],
-  stacks: [...BASE_LAYERS, 'context', 'components', 'store', 'screens'],
+  hooks: [...BASE_LAYERS, 'context'],
+  components: [...BASE_LAYERS, 'context', 'hooks'],
+  screens: [...BASE_LAYERS, 'context', 'hooks', 'components', 'store'],
+  stacks: [...BASE_LAYERS, 'context', 'hooks', 'components', 'store', 'screens'],
 };
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({

@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
 import { LIMITED_FONT_SCALE } from '../constants/designTokens';
-import { usePalette } from '../context/usePalette';
+import { usePalette } from '../hooks/usePalette';
 
 const CLASS_BY_SIZE = {
   caption: 'text-caption',

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
 import { TONES } from './tones';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 /** A notice, and a button when it has `onPress`. A 'danger' banner is announced when it appears. */
 export function Banner({

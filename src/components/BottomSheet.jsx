@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, PanResponder, ScrollView, StyleSheet, View } from 'react-native';
 import { useIsMotionReduced } from '../context/ReducedMotionContext';
-import { useBottomClearance } from '../context/useBottomClearance';
+import { useBottomPadding } from '../hooks/useBottomPadding';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
@@ -26,7 +26,7 @@ function springToRest(offset) {
 function SheetPanel({ title, onClose, isScrollable, isTall, children }) {
   const { t } = useTranslation();
   const isMotionReduced = useIsMotionReduced();
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET));
 
   useEffect(() => springToRest(offset), [offset]);

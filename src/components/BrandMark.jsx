@@ -1,5 +1,5 @@
 import Svg, { Circle, Path } from 'react-native-svg';
-import { usePalette } from '../context/usePalette';
+import { usePalette } from '../hooks/usePalette';
 
 /** The clock ring with a dot at 12. `color` and `dotColor` are palette keys. */
 export function BrandMark({ size = 56, color = 'primary', dotColor = 'brandDot' }) {

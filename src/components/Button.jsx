@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { usePalette } from '../context/usePalette';
+import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';

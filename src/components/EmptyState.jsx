@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useIsCompactLayout } from '../context/useIsCompactLayout';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { AppText } from './AppText';
 import { BrandMark } from './BrandMark';
 import { Card } from './Card';

@@ -2,7 +2,7 @@ import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleE
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 /** An announced inline error. Renders nothing without `message`. */
 export function FieldError({ message, className = '' }) {

@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { usePalette } from '../context/usePalette';
+import { usePalette } from '../hooks/usePalette';
 
 /** Fills its parent with a vertical gradient through the palette keys in `colors`. */
 export function GradientFill({ colors, opacities }) {

@@ -1,5 +1,5 @@
 import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
-import { usePalette } from '../context/usePalette';
+import { usePalette } from '../hooks/usePalette';
 
 const ICON_STYLE = { flexShrink: 0 };
 

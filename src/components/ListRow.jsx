@@ -1,6 +1,6 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { View } from 'react-native';
-import { useHasLargeText } from '../context/useHasLargeText';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';

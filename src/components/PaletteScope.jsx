@@ -2,7 +2,7 @@ import { vars } from 'nativewind';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { toKebabCase } from '../constants/palette';
-import { usePalette } from '../context/usePalette';
+import { usePalette } from '../hooks/usePalette';
 
 /** Defines the variables that color classes read. Each window, a Modal included, needs one. */
 export function PaletteScope({ children }) {

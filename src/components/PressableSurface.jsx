@@ -1,5 +1,5 @@
 import { Pressable } from 'react-native';
-import { usePressFeedback } from './usePressFeedback';
+import { usePressFeedback } from '../hooks/usePressFeedback';
 
 /** The base of every control: it has a role, a required label and press feedback. */
 export function PressableSurface({

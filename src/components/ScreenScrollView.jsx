@@ -1,15 +1,15 @@
 import { ScrollView } from 'react-native';
 import { SPACING } from '../constants/designTokens';
-import { useBottomClearance, useTabBarClearance } from '../context/useBottomClearance';
+import { useBottomPadding, useTabBarPadding } from '../hooks/useBottomPadding';
 
 /** A screen's scrolling body, with side padding and room for the tab bar or the system bar. */
 export function ScreenScrollView({ hasTabBar = false, ...scrollViewProps }) {
-  const tabBarClearance = useTabBarClearance();
-  const bottomClearance = useBottomClearance() + SPACING[4];
+  const tabBarPadding = useTabBarPadding();
+  const bottomPadding = useBottomPadding() + SPACING[4];
   const contentStyle = {
     flexGrow: 1,
     paddingHorizontal: SPACING[5],
-    paddingBottom: hasTabBar ? tabBarClearance : bottomClearance,
+    paddingBottom: hasTabBar ? tabBarPadding : bottomPadding,
   };
   return (
     <ScrollView

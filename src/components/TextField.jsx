@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { usePalette } from '../context/usePalette';
+import { usePalette } from '../hooks/usePalette';
 import { FieldError } from './FieldError';
 import { IconTile } from './IconTile';
 

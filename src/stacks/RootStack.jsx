@@ -10,7 +10,7 @@ import { useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ROUTES } from '../constants/routes';
 import { AlertPresentedContext } from '../context/AlertPresentedContext';
-import { usePalette } from '../context/usePalette';
+import { usePalette } from '../hooks/usePalette';
 import { selectIsAlertPresented } from '../store/alert/selectors';
 import { selectIsOnboardingDone } from '../store/settings/selectors';
 import { selectStorageStatus } from '../store/storage/selectors';

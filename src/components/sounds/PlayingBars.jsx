@@ -1,7 +1,7 @@
 import { Animated, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/designTokens';
-import { usePalette } from '../../context/usePalette';
-import { useLoopProgress } from '../useLoopProgress';
+import { usePalette } from '../../hooks/usePalette';
+import { useLoopProgress } from '../../hooks/useLoopProgress';
 
 const CYCLE_MS = 900;
 const KEYFRAME_POSITIONS = [0, 0.25, 0.5, 0.75, 1];

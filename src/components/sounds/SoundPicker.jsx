@@ -1,7 +1,7 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { usePalette } from '../../context/usePalette';
+import { usePalette } from '../../hooks/usePalette';
 import { formatSoundDuration } from '../../utils/soundFormat';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';

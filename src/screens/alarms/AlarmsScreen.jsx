@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 import { DeleteAlarmDialog } from '../../components/DeleteAlarmDialog';
 import { Screen } from '../../components/Screen';
-import { useDialogState } from '../../components/useDialogState';
+import { useDialogState } from '../../hooks/useDialogState';
 import { ROUTES } from '../../constants/routes';
 import { alarmDeleteRequested } from '../../store/alarms/actions';
 import { useRequest } from '../../store/notices/useRequest';

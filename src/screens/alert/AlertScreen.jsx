@@ -1,6 +1,6 @@
 import { Fragment, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectRingingAlerts } from '../../store/alert/selectors';
 import { AlertActions } from './components/AlertActions';
 import { AlertBackground } from './components/AlertBackground';

@@ -4,8 +4,8 @@ import { FlatList, RefreshControl, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen';
 import { useTodayKey } from '../../context/TimeFormatContext';
-import { useTabBarClearance } from '../../context/useBottomClearance';
-import { usePalette } from '../../context/usePalette';
+import { useTabBarPadding } from '../../hooks/useBottomPadding';
+import { usePalette } from '../../hooks/usePalette';
 import { OVERDUE_GROUP } from '../../domain/import/rows';
 import {
   selectImportList,
@@ -30,7 +30,7 @@ export function ImportScreen() {
   const dispatch = useDispatch();
   const palette = usePalette();
   const todayKey = useTodayKey();
-  const paddingBottom = useTabBarClearance();
+  const paddingBottom = useTabBarPadding();
   const [source, setSource] = useState('calendar');
   const { status, pageCount } = useSelector(state => selectImportList(state, source));
   const rows = useSelector(state => selectImportRows(state, source));

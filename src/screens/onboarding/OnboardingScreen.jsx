@@ -11,7 +11,7 @@ import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { GradientFill } from '../../components/GradientFill';
 import { IconTile } from '../../components/IconTile';
-import { useBottomClearance } from '../../context/useBottomClearance';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { selectCapabilities } from '../../store/device/selectors';
 import { onboardingCompleted } from '../../store/settings/actions';
 import { useRequest } from '../../store/notices/useRequest';
@@ -40,7 +40,7 @@ export function OnboardingScreen() {
   const { height, fontScale } = useWindowDimensions();
   const isTall = height / Math.max(fontScale, 1) >= MIN_HEIGHT_FOR_ILLUSTRATION;
   const { top } = useSafeAreaInsets();
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const complete = shouldRequestPermission =>
     sendRequest(onboardingCompleted({ shouldRequestPermission }));
 

@@ -12,7 +12,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SoundImportError } from '../../components/sounds/SoundImportError';
 import { SubScreenHeader } from '../../components/SubScreenHeader';
-import { useBottomClearance } from '../../context/useBottomClearance';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { noticePosted } from '../../store/notices/slice';
 import { useSoundImport } from '../../store/soundLibrary/hooks';
 import { selectImportedSounds } from '../../store/sounds/selectors';
@@ -21,7 +21,7 @@ import { SoundCardList } from './components/SoundCardList';
 export function SoundLibraryScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const listRef = useRef(null);
   const sounds = useSelector(selectImportedSounds);
   const { errorCode, isBusy, isCopying, startImport } = useSoundImport(() => {

@@ -11,7 +11,7 @@ import { Icon } from '../../components/Icon';
 import { PressableSurface } from '../../components/PressableSurface';
 import { LIMITED_FONT_SCALE, SHADOW, SPACING } from '../../constants/designTokens';
 import { ROUTES } from '../../constants/routes';
-import { useBottomClearance } from '../../context/useBottomClearance';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
 
 const TAB_BY_ROUTE = {
   [ROUTES.alarms]: { icon: faBell, labelKey: 'common.tabs.alarms' },
@@ -57,7 +57,7 @@ function TabButton({ route, isSelected, navigation }) {
 
 export function FloatingTabBar({ state, navigation }) {
   const { t } = useTranslation();
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const nestedRouteName = getFocusedRouteNameFromRoute(state.routes[state.index]);
   if (nestedRouteName && nestedRouteName !== ROUTES.settingsHome) {
     return null;

@@ -6,7 +6,7 @@ import Toast from 'react-native-toast-message';
 import { useSelector } from 'react-redux';
 import { ToastCard } from '../../components/ToastCard';
 import { useIsMotionReduced } from '../../context/ReducedMotionContext';
-import { useTabBarClearance } from '../../context/useBottomClearance';
+import { useTabBarPadding } from '../../hooks/useBottomPadding';
 import { selectIsAlertPresented } from '../../store/alert/selectors';
 import { selectLatestNotice } from '../../store/notices/slice';
 
@@ -24,7 +24,7 @@ export function ToastHost() {
   // Android can recreate the activity, and so this component, while the store lives on.
   const [noticeBeforeMount] = useState(notice);
   const isAlertPresented = useSelector(selectIsAlertPresented);
-  const bottomOffset = useTabBarClearance();
+  const bottomOffset = useTabBarPadding();
   const animationConfig = useIsMotionReduced() ? NO_ANIMATION : undefined;
 
   useEffect(() => {

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { TouchDelay } from '../../../components/TouchDelay';
 import { SPACING } from '../../../constants/designTokens';
 import { useTimeFormat, useTodayKey } from '../../../context/TimeFormatContext';
-import { useTabBarClearance } from '../../../context/useBottomClearance';
+import { useTabBarPadding } from '../../../hooks/useBottomPadding';
 import {
   selectAlertingAlarms,
   selectPastAlarms,
@@ -31,7 +31,7 @@ export function AlarmList({ onCreate, onImport, onEdit, onDelete }) {
   const responseCount = useDecreaseCount(alerting.length);
   const { timeZone } = useTimeFormat();
   const todayKey = useTodayKey();
-  const paddingBottom = useTabBarClearance();
+  const paddingBottom = useTabBarPadding();
   const [isPastExpanded, setIsPastExpanded] = useState(true);
   const [isScrolledDown, setIsScrolledDown] = useState(false);
   const list = useRef(null);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PressableSurface } from '../../../components/PressableSurface';
-import { usePressFeedback } from '../../../components/usePressFeedback';
+import { usePressFeedback } from '../../../hooks/usePressFeedback';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { getFireTime } from '../../../domain/alarms/record';
 import { describeLink } from '../../../domain/links/description';

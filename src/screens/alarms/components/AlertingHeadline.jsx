@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { useIsCompactLayout } from '../../../context/useIsCompactLayout';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 
 /** The icon and title of a card in Alerting now. `children` is the line below the title. */
 export function AlertingHeadline({ icon, title, color, children }) {

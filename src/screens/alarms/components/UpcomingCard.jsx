@@ -7,7 +7,7 @@ import { ClockTime } from '../../../components/ClockTime';
 import { Icon } from '../../../components/Icon';
 import { useClockValue } from '../../../context/ClockContext';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
-import { useHasLargeText } from '../../../context/useHasLargeText';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { getFireTime } from '../../../domain/alarms/record';
 import { selectIsAlarmPermitted } from '../../../store/device/selectors';
 import { formatOwnZoneTime } from '../ownZoneTime';

@@ -1,13 +1,13 @@
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GradientFill } from '../../../components/GradientFill';
-import { useBottomClearance } from '../../../context/useBottomClearance';
+import { useBottomPadding } from '../../../hooks/useBottomPadding';
 
 const GRADIENT_COLORS = ['alertTop', 'alertMiddle', 'alertBottom'];
 
 export function AlertBackground({ children }) {
   const { top, left, right } = useSafeAreaInsets();
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   return (
     <View className="flex-1 bg-alert-middle">
       <StatusBar barStyle="light-content" />

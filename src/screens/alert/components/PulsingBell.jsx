@@ -1,7 +1,7 @@
 import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
-import { useLoopProgress } from '../../../components/useLoopProgress';
+import { useLoopProgress } from '../../../hooks/useLoopProgress';
 
 const PULSE_DURATION_MS = 1600;
 // Each ring ends where the next one starts, so the loop has no visible seam.

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
-import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { TouchDelay } from '../../../components/TouchDelay';
 import { snoozeFailureDismissed } from '../../../store/alert/actions';
 import { AlertBackground } from './AlertBackground';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useClockValue } from '../../../context/ClockContext';
-import { useIsCompactLayout } from '../../../context/useIsCompactLayout';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { DELAY_PRESET_MINUTES, setDayOffset, setDelay } from '../../../domain/editor/formTime';
 import { addDaysToDateKey, getDateKey } from '../../../utils/zonedTime';
 import { GridChip } from './GridChip';

@@ -4,7 +4,7 @@ import { FlatList, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Divider } from '../../../components/Divider';
 import { TextField } from '../../../components/TextField';
-import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { searchTimeZones } from '../../../domain/timeZones/search';
 import { TimeZoneRow } from './TimeZoneRow';

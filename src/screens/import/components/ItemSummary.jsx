@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { usePalette } from '../../../context/usePalette';
+import { usePalette } from '../../../hooks/usePalette';
 import { describeLink } from '../../../domain/links/description';
 import { detectLinks } from '../../../domain/links/detection';
 import { ItemLinks } from './ItemLinks';
-import { useItemTime } from './useItemTime';
+import { useItemTime } from '../useItemTime';
 
 /** The time, title and links of an item, which a screen reader reads as one summary. */
 export function ItemSummary({ item, displayTitle, isOverdue, isCompact }) {

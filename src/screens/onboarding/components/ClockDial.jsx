@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { usePalette } from '../../../context/usePalette';
+import { usePalette } from '../../../hooks/usePalette';
 
 const TICK_RADIUS = 96;
 // The brand's dot takes the place of the ticks around 12.

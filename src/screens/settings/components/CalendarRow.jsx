@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ListRow } from '../../../components/ListRow';
-import { usePalette } from '../../../context/usePalette';
+import { usePalette } from '../../../hooks/usePalette';
 import { selectCalendarAlarmCount } from '../../../store/calendars/selectors';
 import { SwitchIndicator } from './SwitchIndicator';
 

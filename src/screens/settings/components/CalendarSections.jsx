@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeading } from '../../../components/SectionHeading';
-import { useDialogState } from '../../../components/useDialogState';
+import { useDialogState } from '../../../hooks/useDialogState';
 import { calendarToggleRequested } from '../../../store/calendars/actions';
 import { useRequest } from '../../../store/notices/useRequest';
 import { CalendarRow } from './CalendarRow';

@@ -8,7 +8,7 @@ import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { TEST_ALARM_DELAY_MS } from '../../../constants/limits';
 import { SECOND_MS } from '../../../constants/time';
-import { useIsCompactLayout } from '../../../context/useIsCompactLayout';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { testAlarmRequested } from '../../../store/alarms/actions';
 import {
   alarmPermissionRequested,

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { RADIUS, SPACING } from '../../../constants/designTokens';
 import { useIsMotionReduced } from '../../../context/ReducedMotionContext';
-import { usePalette } from '../../../context/usePalette';
+import { usePalette } from '../../../hooks/usePalette';
 
 const THUMB_STYLE = { width: SPACING[5], height: SPACING[5], borderRadius: RADIUS.full };
 const THUMB_TRAVEL = SPACING[5];

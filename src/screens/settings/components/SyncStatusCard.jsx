@@ -11,7 +11,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { TONES } from '../../../components/tones';
-import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTimeFormat, useTodayKey } from '../../../context/TimeFormatContext';
 import { syncRequested } from '../../../store/calendars/actions';
 import {

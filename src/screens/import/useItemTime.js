@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useTimeFormat } from '../../../context/TimeFormatContext';
-import { getDateKey } from '../../../utils/zonedTime';
+import { useTimeFormat } from '../../context/TimeFormatContext';
+import { getDateKey } from '../../utils/zonedTime';
 
 /** Returns an item's time as one `text`, and as the two lines of the row's time column. */
 export function useItemTime({ startAt, isAllDay }, isOverdue) {
