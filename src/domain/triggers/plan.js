@@ -1,6 +1,6 @@
-import { ALERT_TIMEOUT_MS } from '../../constants/limits';
 import { isUnrecordedSnooze } from '../alarms/responses';
 import { compareByFireTime, getFireTime, isFinished, removeDuplicates } from '../alarms/record';
+import { isTimedOut } from '../alarms/timeout';
 
 /** Among duplicates, prefers one with its own sound, and then one that is already registered. */
 function findDistinctFutureAlarms(alarms, pendingIds, now) {
@@ -26,10 +26,10 @@ function isInProgress(trigger, alarm, { now, ringsUntilSilenced }) {
   if (alarm?.systemAlarmId !== trigger.id || isFinished(alarm)) {
     return false;
   }
-  const isTimedOut = now >= trigger.fireAt + ALERT_TIMEOUT_MS;
+  const hasTimedOut = isTimedOut(trigger.fireAt, now);
   return trigger.isDelivered
-    ? !(isTimedOut && ringsUntilSilenced)
-    : trigger.fireAt <= now && !isTimedOut;
+    ? !(hasTimedOut && ringsUntilSilenced)
+    : trigger.fireAt <= now && !hasTimedOut;
 }
 
 /**

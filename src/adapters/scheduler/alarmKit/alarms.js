@@ -1,18 +1,15 @@
 import { AlarmSystem } from '../../../../modules/alarm-system';
 import { SNOOZE_MINUTES } from '../../../constants/limits';
 import { MINUTE_MS } from '../../../constants/time';
+import { getTriggerPayload } from '../../../domain/triggers/payload';
 import { i18n } from '../../../localization/i18n';
 
-function buildRequest({ id, alarmId, fireAt, previousFireAt, title, link, sound }) {
+function buildRequest(trigger) {
+  const { link, sound } = trigger;
   // The system alert has room for one button besides Stop.
   const buttonAction = link ? 'open' : 'snooze';
   return {
-    id,
-    alarmId,
-    fireAt,
-    previousFireAt,
-    title,
-    link,
+    ...getTriggerPayload(trigger),
     soundFileName: sound.fileName,
     buttonAction,
     buttonLabel: link ? i18n.t('notification.open') : i18n.t('notification.snooze'),
@@ -20,11 +17,7 @@ function buildRequest({ id, alarmId, fireAt, previousFireAt, title, link, sound 
   };
 }
 
-// Swift's JSON encoder omits a nil property.
-function toTrigger({ id, alarmId, fireAt, previousFireAt = null, title, link = null }) {
-  return { id, alarmId, fireAt, previousFireAt, title, link };
-}
-
+// Swift's JSON encoder omits a nil property, so `storedRequest` can lack a key of `request`.
 function isSameRequest(request, storedRequest) {
   return Object.keys(request).every(key => (request[key] ?? null) === (storedRequest[key] ?? null));
 }
@@ -45,7 +38,7 @@ function cancelSystemAlarms(systemAlarms) {
 export async function listAlarms() {
   const systemAlarms = await getSystemAlarms(null);
   return systemAlarms.map(({ request, isAlerting }) => ({
-    ...toTrigger(request),
+    ...getTriggerPayload(request),
     isDelivered: isAlerting,
   }));
 }
@@ -93,6 +86,6 @@ export async function silenceAlarm(triggerId) {
 export async function getPendingActions() {
   const actions = JSON.parse(await AlarmSystem.getPendingActions());
   return actions
-    .map(({ request, ...action }) => ({ ...action, trigger: toTrigger(request) }))
+    .map(({ request, ...action }) => ({ ...action, trigger: getTriggerPayload(request) }))
     .sort((first, second) => first.pressedAt - second.pressedAt);
 }

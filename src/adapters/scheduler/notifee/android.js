@@ -1,6 +1,6 @@
 import notifee, { AndroidNotificationSetting, AuthorizationStatus } from '@notifee/react-native';
 import { AlarmSystem } from '../../../../modules/alarm-system';
-import { ALERT_TIMEOUT_MS } from '../../../constants/limits';
+import { isTimedOut } from '../../../domain/alarms/timeout';
 import {
   ALARM_CHANNEL_ID,
   buildAndroidChannels,
@@ -70,7 +70,7 @@ async function tryCreateTrigger(trigger) {
 /** A phone that was off delivers all its overdue triggers at once, and each stays displayed. */
 async function cancelExcessNotifications() {
   const excessIds = parseTriggers(await notifee.getDisplayedNotifications())
-    .filter(trigger => trigger.fireAt + ALERT_TIMEOUT_MS <= Date.now())
+    .filter(trigger => isTimedOut(trigger.fireAt, Date.now()))
     .sort((first, second) => second.fireAt - first.fireAt)
     .slice(MAX_MISSED_NOTIFICATIONS)
     .map(trigger => trigger.id);

@@ -6,9 +6,10 @@ import {
   AndroidVisibility,
   TriggerType,
 } from '@notifee/react-native';
-import { ALERT_TIMEOUT_MS } from '../../../constants/limits';
 import { lightPalette } from '../../../constants/palette';
 import { SECOND_MS } from '../../../constants/time';
+import { getTimeoutTime } from '../../../domain/alarms/timeout';
+import { getTriggerPayload } from '../../../domain/triggers/payload';
 import { i18n } from '../../../localization/i18n';
 
 export const ALARM_CHANNEL_ID = 'alarms';
@@ -25,8 +26,8 @@ function getActions(hasLink) {
 }
 
 // notifee rejects null in `data`, and native code stores the trigger without reading it.
-function serializeTrigger({ id, alarmId, fireAt, previousFireAt, title, link }) {
-  return JSON.stringify({ id, alarmId, fireAt, previousFireAt, title, link });
+function serializeTrigger(trigger) {
+  return JSON.stringify(getTriggerPayload(trigger));
 }
 
 /** Returns null for a notification that is not an alarm, such as the sound service's own. */
@@ -77,7 +78,7 @@ export function buildAndroidRequest(trigger) {
     // RingingAlarm.kt reads these keys, so that the sound starts without JavaScript.
     data: {
       trigger: serializeTrigger(trigger),
-      expiresAt: String(trigger.fireAt + ALERT_TIMEOUT_MS),
+      expiresAt: String(getTimeoutTime(trigger.fireAt)),
       soundKind: trigger.sound.kind,
       soundFileName: trigger.sound.fileName,
       serviceTitle: i18n.t('notification.ringing'),
