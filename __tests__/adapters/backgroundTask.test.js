@@ -4,6 +4,7 @@ import { installFakeBackgroundFetchModule } from '../support/native/fakeBackgrou
 
 const taskId = 'react-native-background-fetch';
 const flushPromises = () => new Promise(setImmediate);
+const logger = { log: jest.fn() };
 
 let nativeFetch;
 let registerHeadlessTask;
@@ -12,6 +13,7 @@ beforeEach(() => {
   nativeFetch = installFakeBackgroundFetchModule();
   registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
   registerHeadlessTask.mockClear();
+  logger.log.mockClear();
   AppState.currentState = 'active';
 });
 
@@ -22,7 +24,7 @@ function createNativeTask() {
       nativeFetch.module.finish.mockImplementationOnce(resolve);
       nativeFetch.emitFetch({ taskId, timeout: false });
     });
-  return { ...createBackgroundTask(), controls: { run } };
+  return { ...createBackgroundTask({ logger }), controls: { run } };
 }
 
 describe.each([
@@ -59,6 +61,27 @@ test('a timeout finishes the task without running the handler', () => {
   nativeFetch.emitFetch({ taskId, timeout: true });
   expect(nativeFetch.module.finish).toHaveBeenCalledWith(taskId);
   expect(handler).not.toHaveBeenCalled();
+});
+
+test.each([
+  [false, 'backgroundTaskStarted'],
+  [true, 'backgroundTaskTimedOut'],
+])('a task with timeout=%s is logged as %s', (timeout, eventName) => {
+  createNativeTask().subscribe(jest.fn());
+  nativeFetch.emitFetch({ taskId, timeout });
+  expect(logger.log).toHaveBeenCalledWith(eventName);
+});
+
+test('a rejected configuration is logged', async () => {
+  const error = new Error('Background refresh is denied');
+  nativeFetch.module.configure.mockRejectedValueOnce(error);
+  createNativeTask().subscribe(jest.fn());
+  await flushPromises();
+  expect(logger.log).toHaveBeenCalledWith('adapterFailed', {
+    adapterName: 'backgroundTask',
+    methodName: 'subscribe',
+    error,
+  });
 });
 
 describe('in a process that starts in the background', () => {

@@ -12,7 +12,9 @@ import { createFakeLinkOpener } from './fakeLinkOpener';
 import { createFakeLockScreen } from './fakeLockScreen';
 import { createFakeLogger } from './fakeLogger';
 import { createFakeReminderSource } from './fakeReminderSource';
+import { createFakeShareSheet } from './fakeShareSheet';
 import { createFakeSoundFiles } from './fakeSoundFiles';
+import { createFakeSystemInfo } from './fakeSystemInfo';
 import { createMemoryPersistence } from './memoryPersistence';
 
 /** `platform` is 'android', 'ios' (AlarmKit) or 'iosLegacy' (notifications, before iOS 26.1). */
@@ -38,7 +40,9 @@ export function createFakeAdapters({ platform, persistence = createMemoryPersist
     lockScreen: createFakeLockScreen({ alarmScheduler }),
     logger: createFakeLogger(options),
     reminderSource: createFakeReminderSource(options),
+    shareSheet: createFakeShareSheet(),
     soundFiles: createFakeSoundFiles(options),
     splashScreen: { async hide() {} },
+    systemInfo: createFakeSystemInfo(options),
   };
 }

@@ -1,14 +1,22 @@
 import { formatLogEntry } from '../../src/domain/diagnostics/logEntry';
+import {
+  getLogName,
+  MAX_LENGTH_BY_LOG_NAME,
+  takeLatestEntries,
+} from '../../src/domain/diagnostics/retention';
 
-const MAX_ENTRY_COUNT = 500;
+export function createFakeLogger({ clock, persistence }) {
+  const readEntries = logName => persistence.read(`logger.${logName}`, []);
 
-export function createFakeLogger({ clock }) {
-  let entries = [];
   return {
     log(eventName, details) {
+      const logName = getLogName(eventName);
       const entry = formatLogEntry(clock.getTime(), eventName, details);
-      entries = [...entries, entry].slice(-MAX_ENTRY_COUNT);
+      persistence.write(
+        `logger.${logName}`,
+        takeLatestEntries([...readEntries(logName), entry], MAX_LENGTH_BY_LOG_NAME[logName]),
+      );
     },
-    readEntries: async () => entries,
+    readLogs: async () => ({ events: readEntries('events'), triggers: readEntries('triggers') }),
   };
 }

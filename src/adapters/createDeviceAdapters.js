@@ -12,8 +12,10 @@ import { createLinkOpener } from './device/linkOpener';
 import { createLockScreen } from './device/lockScreen';
 import { createLogger } from './diagnostics/logger';
 import { createReminderSource } from './calendar/reminderSource';
+import { createShareSheet } from './diagnostics/shareSheet';
 import { createSoundFiles } from './sounds/soundFiles';
 import { createSplashScreen } from './device/splashScreen';
+import { createSystemInfo } from './diagnostics/systemInfo';
 
 export function createDeviceAdapters() {
   const clock = createClock();
@@ -24,7 +26,7 @@ export function createDeviceAdapters() {
     alarmScheduler: createAlarmScheduler(),
     appLifecycle: createAppLifecycle(),
     audioPlayer: createAudioPlayer(),
-    backgroundTask: createBackgroundTask(),
+    backgroundTask: createBackgroundTask({ logger }),
     calendarSource: createCalendarSource(),
     clock,
     deviceLocale: createDeviceLocale(),
@@ -34,7 +36,9 @@ export function createDeviceAdapters() {
     lockScreen: createLockScreen(),
     logger,
     reminderSource: createReminderSource(),
+    shareSheet: createShareSheet(),
     soundFiles: createSoundFiles(),
     splashScreen: createSplashScreen(),
+    systemInfo: createSystemInfo(),
   };
 }

@@ -9,11 +9,12 @@ const FETCH_CONFIG = {
   enableHeadless: true,
 };
 
-export function createBackgroundTask() {
+export function createBackgroundTask({ logger }) {
   const handlers = new Set();
   let isStarted = false;
 
   async function runTask({ taskId, timeout }) {
+    logger.log(timeout ? 'backgroundTaskTimedOut' : 'backgroundTaskStarted');
     try {
       if (!timeout) {
         await Promise.all([...handlers].map(handler => handler()));
@@ -30,7 +31,13 @@ export function createBackgroundTask() {
       taskId => runTask({ taskId, timeout: true }),
     );
     // iOS rejects while the user has Background App Refresh off. Every other sync still runs.
-    configuration.catch(() => {});
+    configuration.catch(error =>
+      logger.log('adapterFailed', {
+        adapterName: 'backgroundTask',
+        methodName: 'subscribe',
+        error,
+      }),
+    );
   }
 
   // Configuring inside an Android headless task finishes that task and releases its wake lock.

@@ -1,14 +1,20 @@
 import { formatLogEntry } from '../../domain/diagnostics/logEntry';
-
-const MAX_ENTRY_COUNT = 500;
+import { getLogName, MAX_LENGTH_BY_LOG_NAME } from '../../domain/diagnostics/retention';
+import { createLogFile } from './logFile';
 
 export function createLogger({ clock }) {
-  let entries = [];
+  const openFile = logName =>
+    createLogFile({ logName, maxLength: MAX_LENGTH_BY_LOG_NAME[logName], clock });
+  const filesByLogName = { events: openFile('events'), triggers: openFile('triggers') };
+
   return {
     log(eventName, details) {
       const entry = formatLogEntry(clock.getTime(), eventName, details);
-      entries = [...entries, entry].slice(-MAX_ENTRY_COUNT);
+      filesByLogName[getLogName(eventName)].append(entry);
     },
-    readEntries: async () => entries,
+    readLogs: async () => ({
+      events: await filesByLogName.events.readEntries(),
+      triggers: await filesByLogName.triggers.readEntries(),
+    }),
   };
 }
