@@ -31,6 +31,36 @@ const screenAreaZones = fs.readdirSync(path.join(__dirname, 'src/screens')).map(
   message: 'A screen area does not import another. Move the shared part to src/components.',
 }));
 
+// A feature of src/store may import only the features before it, so features form no cycle.
+const STORE_FEATURES = [
+  'core',
+  'notices',
+  'storage',
+  'device',
+  'settings',
+  'links',
+  'alarms',
+  'sounds',
+  'scheduler',
+  'edits',
+  'calendars',
+  'import',
+  'alert',
+  'soundLibrary',
+  'diagnostics',
+];
+
+// A directory that STORE_FEATURES omits may import nothing from src/store.
+const storeFeatureZones = fs
+  .readdirSync(path.join(__dirname, 'src/store'), { withFileTypes: true })
+  .filter(entry => entry.isDirectory())
+  .map(({ name }) => ({
+    target: `src/store/${name}`,
+    from: 'src/store',
+    except: STORE_FEATURES.slice(0, STORE_FEATURES.indexOf(name) + 1),
+    message: `src/store/${name} may import only the features before it in STORE_FEATURES.`,
+  }));
+
 const productionZones = [
   {
     target: 'src/*.{js,jsx}',
@@ -62,7 +92,7 @@ const DEVICE_LIBRARIES = {
 };
 const DEVICE_APIS = {
   name: 'react-native',
-  importNames: ['AppState', 'Linking', 'NativeModules', 'PermissionsAndroid'],
+  importNames: ['AppState', 'Linking', 'NativeModules', 'PermissionsAndroid', 'Share'],
   message: 'Only src/adapters uses a device API.',
 };
 const BROWSER_LIBRARIES = {
@@ -123,7 +153,10 @@ module.exports = {
         'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
         'import/no-restricted-paths': [
           'error',
-          { basePath: __dirname, zones: [...layerZones, ...screenAreaZones, ...productionZones] },
+          {
+            basePath: __dirname,
+            zones: [...layerZones, ...screenAreaZones, ...storeFeatureZones, ...productionZones],
+          },
         ],
         'no-restricted-syntax': [
           'error',

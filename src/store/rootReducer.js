@@ -5,6 +5,7 @@ import { calendarsReducer } from './calendars/slice';
 import { deviceReducer } from './device/slice';
 import { importReducer } from './import/slice';
 import { noticesReducer } from './notices/slice';
+import { schedulerReducer } from './scheduler/slice';
 import { settingsReducer } from './settings/slice';
 import { soundsReducer } from './sounds/slice';
 import { storageReducer } from './storage/slice';
@@ -16,6 +17,7 @@ export const rootReducer = combineReducers({
   device: deviceReducer,
   import: importReducer,
   notices: noticesReducer,
+  scheduler: schedulerReducer,
   settings: settingsReducer,
   sounds: soundsReducer,
   storage: storageReducer,

@@ -1,22 +1,28 @@
-import { alarmMutationHandlers } from './edits/mutationHandlers';
-import { watchLinks } from './alert/links';
 import { refreshAlerts, watchAlerts, watchClock } from './alert/sagas';
 import { calendarMutationHandlers } from './calendars/mutationHandlers';
 import { watchCalendars } from './calendars/sagas';
-import { readDeviceStatus, watchDevice } from './device/sagas';
-import { watchImport } from './import/sagas';
 import { watchMutations } from './core/mutationQueue';
+import { readDeviceStatus, watchDevice } from './device/sagas';
+import { damagedRecordMutationHandlers } from './edits/damagedRecords';
+import { alarmMutationHandlers } from './edits/mutationHandlers';
+import { watchImport } from './import/sagas';
+import { watchLinks } from './links/sagas';
+import { schedulerMutationHandlers } from './scheduler/mutationHandlers';
+import { watchAlarmPermission } from './scheduler/permission';
 import { settingsMutationHandlers, watchSettings } from './settings/sagas';
 import { soundMutationHandlers } from './soundLibrary/mutationHandlers';
 import { watchSounds } from './soundLibrary/sagas';
-import { storageMutationHandlers, watchStorage } from './storage/sagas';
+import { requireLoadedStorage } from './storage/loadGuard';
 
 const mutationHandlers = {
-  ...alarmMutationHandlers,
-  ...calendarMutationHandlers,
-  ...settingsMutationHandlers,
-  ...soundMutationHandlers,
-  ...storageMutationHandlers,
+  ...schedulerMutationHandlers,
+  ...requireLoadedStorage({
+    ...alarmMutationHandlers,
+    ...calendarMutationHandlers,
+    ...damagedRecordMutationHandlers,
+    ...settingsMutationHandlers,
+    ...soundMutationHandlers,
+  }),
 };
 
 // Each saga is a root of its own, so that an uncaught exception in one does not disable Stop.
@@ -30,7 +36,7 @@ export const rootSagas = [
   watchLinks,
   watchClock,
   watchDevice,
-  watchStorage,
+  watchAlarmPermission,
   watchSettings,
   watchCalendars,
   watchImport,

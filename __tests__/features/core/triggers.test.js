@@ -4,7 +4,7 @@ import { alarmDeleteRequested, testAlarmRequested } from '../../../src/store/ala
 import {
   selectHasSchedulingFailure,
   selectUnregisteredCount,
-} from '../../../src/store/alarms/selectors';
+} from '../../../src/store/scheduler/selectors';
 import { toIsoString } from '../../../src/utils/zonedTime';
 import { startApp } from '../../support/alarmRequests';
 import { START_TIME } from '../../support/startTestProcess';

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { MINUTE_MS } from '../../../src/constants/time';
-import { reconcileRequested } from '../../../src/store/alarms/actions';
+import { reconcileRequested } from '../../../src/store/scheduler/actions';
 import { appLaunched } from '../../../src/store/device/actions';
 import { getDeviceSnapshot } from './invariants';
 import { getFiringKey, pickItem } from './simulation';

@@ -2,7 +2,8 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { MINUTE_MS } from '../../../src/constants/time';
-import { alarmDismissRequested, reconcileRequested } from '../../../src/store/alarms/actions';
+import { alarmDismissRequested } from '../../../src/store/alarms/actions';
+import { reconcileRequested } from '../../../src/store/scheduler/actions';
 import { selectAlertingAlarms } from '../../../src/store/alarms/selectors';
 import { alarmActionRequested } from '../../../src/store/alert/actions';
 import { selectRingingAlerts } from '../../../src/store/alert/selectors';

@@ -1,13 +1,13 @@
-import { ALERT_TIMEOUT_MS, RETENTION_MS } from '../../constants/limits';
+import { RETENTION_MS } from '../../constants/limits';
 import { toIsoString } from '../../utils/zonedTime';
-import { applyAction, recoverSnooze } from './responses';
 import { findDuplicates, getFireTime, isFinished, rescheduleAlarm } from './record';
+import { getTimeoutTime, isTimedOut } from './timeout';
 import { applyTransition } from './transitions';
 
 /** Returns the time at which the clock next changes the state of `alarm`, or Infinity. */
 export function getNextTransitionTime(alarm, isPermitted) {
   if (alarm.state === 'alerting') {
-    return getFireTime(alarm) + ALERT_TIMEOUT_MS;
+    return getTimeoutTime(getFireTime(alarm));
   }
   return alarm.state === 'scheduled' && isPermitted ? getFireTime(alarm) : Infinity;
 }
@@ -26,9 +26,7 @@ function applyClock(alarm, { now, isPermitted, createId }) {
   if (now < getNextTransitionTime(alarm, isPermitted)) {
     return alarm;
   }
-  return now < fireAt + ALERT_TIMEOUT_MS
-    ? fireAlarm(alarm, now)
-    : applyTransition(alarm, 'timeout', now);
+  return isTimedOut(fireAt, now) ? applyTransition(alarm, 'timeout', now) : fireAlarm(alarm, now);
 }
 
 /** An alert that is showing has fired, even if the clock was set back after its delivery. */
@@ -45,30 +43,18 @@ function isExpired(alarm, cutoffTime) {
 }
 
 /**
- * Brings `alarms` up to date with the system's `triggers`, the user's `actions` (oldest first)
- * and the clock. `context` is `{ now, isPermitted, createId }`. Returns the changes, and the
- * actions that took effect, each with its changed alarm.
+ * Brings `alarms` up to date with the system's `triggers` and the clock, and purges old ones.
+ * `context` is `{ now, isPermitted, createId }`.
  */
-export function planReconciliation({ alarms, triggers, actions }, context) {
+export function planReconciliation(alarms, triggers, context) {
   const activeAlarms = alarms.filter(alarm => !isFinished(alarm));
   const alarmsById = new Map(activeAlarms.map(alarm => [alarm.id, alarm]));
   const update = nextAlarms => nextAlarms.forEach(alarm => alarmsById.set(alarm.id, alarm));
-  const appliedActions = [];
 
-  triggers.forEach(trigger => update(recoverSnooze(alarmsById, trigger, context)));
-  for (const action of actions) {
-    update(recoverSnooze(alarmsById, action.trigger, context));
-    const affectedAlarms = applyAction(alarmsById, action, context);
-    update(affectedAlarms);
-    if (affectedAlarms.length > 0) {
-      appliedActions.push({ ...action, alarm: alarmsById.get(action.trigger.alarmId) });
-    }
-  }
   for (const trigger of triggers.filter(({ isDelivered }) => isDelivered)) {
     update(applyDelivery(alarmsById, trigger, context));
   }
-  const unfinishedAlarms = [...alarmsById.values()].filter(alarm => !isFinished(alarm));
-  update(unfinishedAlarms.map(alarm => applyClock(alarm, context)));
+  update([...alarmsById.values()].map(alarm => applyClock(alarm, context)));
 
   const cutoffTime = toIsoString(context.now - RETENTION_MS);
   const changedAlarms = [...alarmsById.values()].filter(
@@ -79,6 +65,5 @@ export function planReconciliation({ alarms, triggers, actions }, context) {
     removedIds: [...alarms, ...changedAlarms]
       .filter(alarm => isExpired(alarm, cutoffTime))
       .map(alarm => alarm.id),
-    appliedActions,
   };
 }

@@ -1,5 +1,4 @@
-// How a press on Stop, Open or Snooze changes the stored alarms. Each function returns the changed
-// alarms, and none when the press is a duplicate or belongs to an earlier fire time.
+// How Stop, Open and Snooze change the stored alarms. A plan is `{ upserts, removedIds }`.
 import { SNOOZE_MINUTES } from '../../constants/limits';
 import { MINUTE_MS } from '../../constants/time';
 import { findDuplicates, getFireTime, isFinished, rescheduleAlarm } from './record';
@@ -7,6 +6,45 @@ import { applyTransition } from './transitions';
 
 export function getSnoozeTime(pressedAt) {
   return pressedAt + SNOOZE_MINUTES * MINUTE_MS;
+}
+
+/** False if `action` repeats an applied one or belongs to an earlier fire time of `alarm`. */
+export function isActionCurrent({ trigger, pressedAt }, alarm) {
+  if (alarm === undefined || isFinished(alarm) || getFireTime(alarm) !== trigger.fireAt) {
+    return false;
+  }
+  // A press on the alarm's own trigger counts even if JavaScript did not see it fire. One on a
+  // replaced trigger with the same time counts only if it was made while the alarm was due.
+  const wasDue = alarm.state !== 'scheduled' && pressedAt >= trigger.fireAt;
+  return alarm.systemAlarmId === trigger.id || wasDue;
+}
+
+/** Returns `alarm` and its duplicates after `event`. A press proves that they have fired. */
+function applyToDuplicates(alarms, alarm, event, now) {
+  return findDuplicates(alarms, alarm)
+    .filter(duplicate => !isFinished(duplicate))
+    .map(duplicate => applyTransition(applyTransition(duplicate, 'fire', now), event, now));
+}
+
+export function planStop(alarms, alarm, { now }) {
+  return { upserts: applyToDuplicates(alarms, alarm, 'stop', now), removedIds: [] };
+}
+
+export function planOpen(alarms, alarm, { now }) {
+  return { upserts: applyToDuplicates(alarms, alarm, 'open', now), removedIds: [] };
+}
+
+/** `nextTrigger` is the `{ id, fireAt }` with which `alarm` rings again. */
+export function planSnooze(alarms, alarm, nextTrigger, { now, createId }) {
+  const upserts = applyToDuplicates(alarms, alarm, 'snooze', now).map(duplicate =>
+    rescheduleAlarm(duplicate, {
+      fireAt: nextTrigger.fireAt,
+      systemAlarmId: duplicate.id === alarm.id ? nextTrigger.id : createId(),
+      snoozeCount: duplicate.snoozeCount + 1,
+      now,
+    }),
+  );
+  return { upserts, removedIds: [] };
 }
 
 /** True if `trigger` was registered for a snooze that `alarm` does not record yet. */
@@ -19,52 +57,16 @@ export function isUnrecordedSnooze(trigger, alarm) {
   );
 }
 
-function findRingingGroup(alarmsById, alarm, now) {
-  return findDuplicates([...alarmsById.values()], alarm)
-    .filter(duplicate => !isFinished(duplicate))
-    .map(duplicate => applyTransition(duplicate, 'fire', now));
-}
-
-function snoozeGroup(alarmsById, pressedAlarm, nextTrigger, { now, createId }) {
-  return findRingingGroup(alarmsById, pressedAlarm, now).map(alarm =>
-    rescheduleAlarm(applyTransition(alarm, 'snooze', now), {
-      fireAt: nextTrigger.fireAt,
-      systemAlarmId: alarm.id === pressedAlarm.id ? nextTrigger.id : createId(),
-      snoozeCount: alarm.snoozeCount + 1,
-      now,
-    }),
-  );
-}
-
-/** Records a snooze whose trigger was registered but whose write never happened. */
-export function recoverSnooze(alarmsById, trigger, context) {
-  const alarm = alarmsById.get(trigger.alarmId);
-  return isUnrecordedSnooze(trigger, alarm) ? snoozeGroup(alarmsById, alarm, trigger, context) : [];
-}
-
-function isActionCurrent({ trigger, pressedAt }, alarm) {
-  if (alarm === undefined || isFinished(alarm) || getFireTime(alarm) !== trigger.fireAt) {
-    return false;
+/** Records each snooze among `triggers` whose write never happened. */
+export function planSnoozeRecovery(alarms, triggers, context) {
+  const alarmsById = new Map(alarms.map(alarm => [alarm.id, alarm]));
+  for (const trigger of triggers) {
+    const alarm = alarmsById.get(trigger.alarmId);
+    if (isUnrecordedSnooze(trigger, alarm)) {
+      const { upserts } = planSnooze([...alarmsById.values()], alarm, trigger, context);
+      upserts.forEach(snoozedAlarm => alarmsById.set(snoozedAlarm.id, snoozedAlarm));
+    }
   }
-  // A press on the alarm's own trigger counts even if JavaScript did not see it fire. One on a
-  // replaced trigger with the same time counts only if it was made while the alarm was due.
-  const wasDue = alarm.state !== 'scheduled' && pressedAt >= trigger.fireAt;
-  return alarm.systemAlarmId === trigger.id || wasDue;
-}
-
-export function applyAction(alarmsById, action, context) {
-  const alarm = alarmsById.get(action.trigger.alarmId);
-  if (!isActionCurrent(action, alarm)) {
-    return [];
-  }
-  if (action.kind === 'snooze') {
-    const nextTrigger = action.nextTrigger ?? {
-      id: context.createId(),
-      fireAt: getSnoozeTime(action.pressedAt),
-    };
-    return snoozeGroup(alarmsById, alarm, nextTrigger, context);
-  }
-  return findRingingGroup(alarmsById, alarm, context.now).map(duplicate =>
-    applyTransition(duplicate, action.kind, context.now),
-  );
+  const upserts = [...alarmsById.values()].filter((alarm, index) => alarm !== alarms[index]);
+  return { upserts, removedIds: [] };
 }

@@ -4,6 +4,3 @@ export const alarmSaveRequested = createRequest('alarms/saveRequested');
 export const alarmDeleteRequested = createRequest('alarms/deleteRequested');
 export const alarmDismissRequested = createRequest('alarms/dismissRequested');
 export const testAlarmRequested = createRequest('alarms/testAlarmRequested');
-
-/** The optional payload is `{ action, deliveredTrigger }`, from the event that caused it. */
-export const reconcileRequested = createRequest('alarms/reconcileRequested');

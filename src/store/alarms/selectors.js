@@ -11,9 +11,8 @@ import { selectIsAlarmPermitted } from '../device/selectors';
 export const selectAlarmsById = state => state.alarms.alarmsById;
 export const selectAlarmById = (state, id) => state.alarms.alarmsById[id];
 export const selectUnsavedIds = state => state.alarms.unsavedIds;
-export const selectIsReconciled = state => state.alarms.isReconciled;
-export const selectUnregisteredCount = state => state.alarms.unregisteredCount;
-export const selectHasSchedulingFailure = state => state.alarms.hasSchedulingFailure;
+export const selectWriteError = state =>
+  selectUnsavedIds(state).length > 0 ? 'writeFailed' : null;
 
 /** Includes the hidden cancelled records. */
 export const selectAllAlarms = createSelector(selectAlarmsById, alarmsById =>

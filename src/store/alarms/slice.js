@@ -7,9 +7,6 @@ const slice = createSlice({
     alarmsById: {},
     // Ids whose stored record differs from the store after a failed write. Reconcile retries them.
     unsavedIds: [],
-    isReconciled: false,
-    unregisteredCount: 0,
-    hasSchedulingFailure: false,
   },
   reducers: {
     alarmsChanged(state, { payload: { upserts, removedIds } }) {
@@ -21,12 +18,6 @@ const slice = createSlice({
     unsavedIdsChanged(state, { payload }) {
       state.unsavedIds = payload;
     },
-    alarmsReconciled(state) {
-      state.isReconciled = true;
-    },
-    triggersUpdated(state, { payload }) {
-      Object.assign(state, payload);
-    },
   },
   extraReducers: builder => {
     builder.addCase(storageLoaded, (state, { payload }) => {
@@ -36,5 +27,4 @@ const slice = createSlice({
 });
 
 export const alarmsReducer = slice.reducer;
-export const { alarmsChanged, unsavedIdsChanged, alarmsReconciled, triggersUpdated } =
-  slice.actions;
+export const { alarmsChanged, unsavedIdsChanged } = slice.actions;

@@ -1,12 +1,9 @@
 import { createAction } from '@reduxjs/toolkit';
 import { createRequest } from '../core/requests';
 
+/** The payload is `{ kind, alarm }`, where `kind` is 'stop', 'open' or 'snooze'. */
 export const alarmActionRequested = createRequest('alert/alarmActionRequested');
 export const silenceAllRequested = createAction('alert/silenceAllRequested');
-
-export const linkOpenRequested = createAction('alert/linkOpenRequested');
-export const alertLinkOpenRequested = createAction('alert/alertLinkOpenRequested');
-export const alertLinkOpenFinished = createAction('alert/alertLinkOpenFinished');
 
 /** The payload is the id of the alarm to show first. */
 export const alertPresented = createAction('alert/presented');

@@ -1,12 +1,13 @@
 import { all, call, put, putResolve, select, takeEvery } from 'redux-saga/effects';
-import { ALERT_TIMEOUT_MS } from '../../constants/limits';
-import { attemptAdapterCall, callAdapter, watchAdapter } from '../core/adapterEffects';
-import { reconcileRequested } from '../alarms/actions';
-import { convertAlarmToTrigger } from '../scheduler/triggerContent';
+import { convertAlarmToTrigger } from '../../domain/triggers/payload';
 import { syncRequested } from '../calendars/actions';
+import { attemptAdapterCall, getTime, watchAdapter } from '../core/adapters';
+import { respondWith } from '../core/requests';
 import { appForegrounded } from '../device/actions';
 import { createErrorNotice } from '../notices/slice';
-import { respondWith } from '../core/requests';
+import { reconcileRequested, triggerDelivered } from '../scheduler/actions';
+import { listTriggersOrNone } from '../scheduler/triggers';
+import { readRingingTriggers } from '../scheduler/withoutRecord';
 import {
   alarmActionRequested,
   alertClosed,
@@ -16,20 +17,8 @@ import {
   silenceAllRequested,
   snoozeFailed,
 } from './actions';
-import { openLinkWithoutRecord, performAction, silenceTriggers } from './alarmActions';
+import { handlePress, silenceTriggers } from './presses';
 import { selectIsAlertFinished, selectNextRefreshTime, selectRingingAlerts } from './selectors';
-import { ringingTriggersRead } from './slice';
-
-function* listDeliveredTriggers() {
-  const { value: triggers = [] } = yield call(attemptAdapterCall, 'alarmScheduler', 'listTriggers');
-  return triggers.filter(trigger => trigger.isDelivered);
-}
-
-function* readRingingTriggers() {
-  const triggers = yield call(listDeliveredTriggers);
-  const now = yield call(callAdapter, 'clock', 'getTime');
-  yield put(ringingTriggersRead(triggers.filter(({ fireAt }) => now < fireAt + ALERT_TIMEOUT_MS)));
-}
 
 function* closeAlertIfSilent() {
   if ((yield select(selectRingingAlerts)).length === 0) {
@@ -37,18 +26,9 @@ function* closeAlertIfSilent() {
   }
 }
 
-/**
- * The system's alerts are read beside the reconcile, so that the alert does not wait for storage.
- * The pending actions are read before the reconcile acknowledges them.
- */
-export function* refreshAlerts(reconcilePayload) {
-  const [{ value: pendingActions = [] }, { hasAppliedAction }] = yield all([
-    call(attemptAdapterCall, 'alarmScheduler', 'getPendingActions'),
-    putResolve(reconcileRequested(reconcilePayload)),
-    call(readRingingTriggers),
-  ]);
-  // AlarmKit reports a press only as a pending action, often before this process has subscribed.
-  yield all(pendingActions.map(action => call(openLinkWithoutRecord, action)));
+/** The ringing triggers are read beside `request`, so that the alert does not wait for storage. */
+export function* refreshAlerts(request = reconcileRequested()) {
+  const [{ hasAppliedAction }] = yield all([putResolve(request), call(readRingingTriggers)]);
   yield call(closeAlertIfSilent);
   if (hasAppliedAction) {
     yield put(syncRequested());
@@ -58,44 +38,42 @@ export function* refreshAlerts(reconcilePayload) {
 function* handleSystemEvent({ type, trigger, action }) {
   switch (type) {
     case 'action':
-      yield call(performAction, action);
+      yield call(handlePress, action);
       yield call(closeAlertIfSilent);
       yield putResolve(syncRequested());
       break;
-    case 'changed':
-      yield call(refreshAlerts);
+    case 'pressed':
+      yield put(alertPresented(trigger.alarmId));
+      yield call(refreshAlerts, triggerDelivered(trigger));
+      break;
+    case 'delivered':
+      yield call(refreshAlerts, triggerDelivered(trigger));
       break;
     default:
-      if (type === 'pressed') {
-        yield put(alertPresented(trigger.alarmId));
-      }
-      yield call(refreshAlerts, { deliveredTrigger: { ...trigger, isDelivered: true } });
+      yield call(refreshAlerts);
   }
 }
 
 function* handleScreenAction({ kind, alarm }) {
-  const pressedAt = yield call(callAdapter, 'clock', 'getTime');
-  const trigger = convertAlarmToTrigger(alarm);
-  const result = yield call(performAction, { kind, trigger, pressedAt });
-  if (kind === 'snooze' && result.error === 'schedulingFailed') {
+  const action = { kind, trigger: convertAlarmToTrigger(alarm), pressedAt: yield getTime() };
+  const { error } = yield call(handlePress, action);
+  if (error === 'schedulingFailed') {
     yield put(snoozeFailed(alarm.title));
   }
-  if (result.error) {
-    yield put(createErrorNotice(result.error));
+  if (error) {
+    yield put(createErrorNotice(error));
   }
   yield call(closeAlertIfSilent);
   yield put(syncRequested());
-  return { error: result.error };
+  return { error };
 }
 
 function* stopAllAlerts() {
   const alerts = yield select(selectRingingAlerts);
-  const triggers = yield call(listDeliveredTriggers);
+  const triggers = yield call(listTriggersOrNone);
+  const deliveredIds = triggers.filter(({ isDelivered }) => isDelivered).map(({ id }) => id);
   yield all([
-    call(
-      silenceTriggers,
-      triggers.map(trigger => trigger.id),
-    ),
+    call(silenceTriggers, deliveredIds),
     ...alerts.map(alarm => putResolve(alarmActionRequested({ kind: 'stop', alarm }))),
   ]);
 }
@@ -104,7 +82,7 @@ function* stopAllAlerts() {
 function* closeLockScreenAlert() {
   yield call(refreshAlerts);
   if (yield select(selectIsAlertFinished)) {
-    yield call(attemptAdapterCall, 'lockScreen', 'closeAlert');
+    yield attemptAdapterCall(({ lockScreen }) => lockScreen.closeAlert());
   }
 }
 
@@ -113,18 +91,18 @@ export function* watchAlerts() {
   yield takeEvery(alarmActionRequested.type, respondWith(handleScreenAction));
   yield takeEvery(silenceAllRequested.type, stopAllAlerts);
   yield takeEvery(lockScreenAlertEmptied.type, closeLockScreenAlert);
-  yield call(watchAdapter, 'alarmScheduler', handleSystemEvent);
+  yield call(watchAdapter, ({ alarmScheduler }) => alarmScheduler, handleSystemEvent);
 }
 
 /** Refreshes when the clock reaches a fire time or a timeout, for which no system event exists. */
 export function* watchClock() {
   let isRefreshing = false;
-  yield call(watchAdapter, 'clock', function* handleTick() {
-    const now = yield call(callAdapter, 'clock', 'getTime');
-    if (!isRefreshing && now >= (yield select(selectNextRefreshTime))) {
+  function* handleTick() {
+    if (!isRefreshing && (yield getTime()) >= (yield select(selectNextRefreshTime))) {
       isRefreshing = true;
       yield call(refreshAlerts);
       isRefreshing = false;
     }
-  });
+  }
+  yield call(watchAdapter, ({ clock }) => clock, handleTick);
 }

@@ -2,41 +2,22 @@ import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { getNextTransitionTime } from '../../domain/alarms/reconciliation';
 import { compareByFireTime, removeDuplicates } from '../../domain/alarms/record';
-import {
-  selectAlertingAlarms,
-  selectIsReconciled,
-  selectNextTransitionTime,
-} from '../alarms/selectors';
-import { convertTriggerToAlarm } from '../scheduler/triggerContent';
-import { selectUnreadableAlarmIds } from '../storage/selectors';
+import { selectAlertingAlarms, selectNextTransitionTime } from '../alarms/selectors';
+import { selectAlertsWithoutRecord } from '../scheduler/withoutRecord';
 
 export const selectPresentedAlarmId = state => state.alert.presentedAlarmId;
 export const selectFailedSnoozeTitle = state => state.alert.failedSnoozeTitle;
-export const selectSilencedTriggerIds = state => state.alert.silencedTriggerIds;
-
-/** True if the store cannot tell the state of the alarm, so that only its trigger describes it. */
-export const selectIsAlarmUnavailable = (state, alarmId) =>
-  !selectIsReconciled(state) || selectUnreadableAlarmIds(state).includes(alarmId);
-
-export const selectUnavailableAlarms = createSelector(
-  state => state.alert.ringingTriggers,
-  selectIsReconciled,
-  selectUnreadableAlarmIds,
-  (triggers, isReconciled, unreadableIds) =>
-    triggers
-      .filter(trigger => !isReconciled || unreadableIds.includes(trigger.alarmId))
-      .map(convertTriggerToAlarm),
-);
+const selectSilencedTriggerIds = state => state.alert.silencedTriggerIds;
 
 /** One item for each distinct alarm that rings now, also before and after a failed load. */
 export const selectRingingAlerts = createSelector(
   selectAlertingAlarms,
-  selectUnavailableAlarms,
+  selectAlertsWithoutRecord,
   selectSilencedTriggerIds,
-  (alertingAlarms, unavailableAlarms, silencedIds) =>
+  (alertingAlarms, alertsWithoutRecord, silencedIds) =>
     removeDuplicates([
       ...alertingAlarms.filter(alarm => alarm.state === 'alerting'),
-      ...unavailableAlarms,
+      ...alertsWithoutRecord,
     ])
       .filter(alarm => !silencedIds.includes(alarm.systemAlarmId))
       .sort(compareByFireTime),

@@ -1,8 +1,7 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { alertLinkOpenFinished, alertLinkOpenRequested } from '../links/actions';
 import {
   alertClosed,
-  alertLinkOpenFinished,
-  alertLinkOpenRequested,
   alertPresented,
   lockScreenAlertOpened,
   snoozeFailed,
@@ -13,8 +12,6 @@ const slice = createSlice({
   name: 'alert',
   initialState: {
     presentedAlarmId: null,
-    // The system's ringing alerts, which stand in for alarms that storage has not delivered.
-    ringingTriggers: [],
     silencedTriggerIds: [],
     // Actions and link launches in progress. The lock-screen alert stays open until they end.
     operationCount: 0,
@@ -22,9 +19,6 @@ const slice = createSlice({
     failedSnoozeTitle: null,
   },
   reducers: {
-    ringingTriggersRead(state, { payload }) {
-      state.ringingTriggers = payload;
-    },
     alarmActionStarted(state, { payload: triggerIds }) {
       state.silencedTriggerIds.push(...triggerIds);
       state.operationCount += 1;
@@ -58,4 +52,4 @@ const slice = createSlice({
 });
 
 export const alertReducer = slice.reducer;
-export const { ringingTriggersRead, alarmActionStarted, alarmActionFinished } = slice.actions;
+export const { alarmActionStarted, alarmActionFinished } = slice.actions;

@@ -1,22 +1,34 @@
 // The calendar permission, and the list of the device's calendars.
 import { call, put, select } from 'redux-saga/effects';
-import { attemptAdapterCall, callAdapter } from '../core/adapterEffects';
+import { attemptAdapterCall, callAdapter } from '../core/adapters';
 import { appSettingsRequested } from '../device/actions';
 import { syncRequested } from './actions';
 import { selectCalendarListStatus } from './selectors';
 import { calendarListFailed, calendarListRead, calendarPermissionRead } from './slice';
 
-/** Returns undefined after a failed read, which keeps the last known permission in the store. */
-export function* readCalendarPermission(methodName = 'getPermission') {
-  const { value: permission } = yield call(attemptAdapterCall, 'calendarSource', methodName);
+/** Returns undefined after a failed call, which keeps the last known permission in the store. */
+function* storePermission(permissionEffect) {
+  const { value: permission } = yield permissionEffect;
   if (permission) {
     yield put(calendarPermissionRead(permission));
   }
   return permission;
 }
 
+export function readCalendarPermission() {
+  return storePermission(
+    attemptAdapterCall(({ calendarSource }) => calendarSource.getPermission()),
+  );
+}
+
+function promptForCalendarPermission() {
+  return storePermission(
+    attemptAdapterCall(({ calendarSource }) => calendarSource.requestPermission()),
+  );
+}
+
 export function* readCalendars() {
-  const calendars = yield call(callAdapter, 'calendarSource', 'getCalendars');
+  const calendars = yield callAdapter(({ calendarSource }) => calendarSource.getCalendars());
   yield put(calendarListRead(calendars));
   return calendars;
 }
@@ -24,8 +36,8 @@ export function* readCalendars() {
 /** Reads the permission, and the list once it is in use. */
 export function* refreshCalendarList() {
   const permission = yield call(readCalendarPermission);
-  const isRefused = permission !== undefined && permission !== 'granted';
-  if (isRefused || (yield select(selectCalendarListStatus)) === 'unused') {
+  const isAccessMissing = permission !== undefined && permission !== 'granted';
+  if (isAccessMissing || (yield select(selectCalendarListStatus)) === 'unused') {
     return;
   }
   try {
@@ -38,7 +50,7 @@ export function* refreshCalendarList() {
 export function* requestCalendarAccess() {
   if ((yield call(readCalendarPermission)) === 'blocked') {
     yield put(appSettingsRequested());
-  } else if ((yield call(readCalendarPermission, 'requestPermission')) === 'granted') {
+  } else if ((yield call(promptForCalendarPermission)) === 'granted') {
     yield put(syncRequested());
     yield call(refreshCalendarList);
   }

@@ -1,11 +1,12 @@
-import { call, getContext, put, select } from 'redux-saga/effects';
+import { call, put, select } from 'redux-saga/effects';
 import { planCalendarSync } from '../../domain/sync/plan';
 import { findCalendarAlarms } from '../../domain/sync/scope';
 import { i18n } from '../../localization/i18n';
 import { toIsoString } from '../../utils/zonedTime';
-import { applyAlarmChanges } from '../scheduler/alarmWrites';
+import { writeAlarmsUntilFailure } from '../scheduler/alarmWrites';
 import { reconcileAlarms } from '../scheduler/reconciliation';
 import { selectAllAlarms, selectNextTransitionTime } from '../alarms/selectors';
+import { getPlanContext, getTime } from '../core/adapters';
 import { writeRecord } from '../storage/records';
 import { calendarReadApplyRequested, calendarToggleRequested, syncRequested } from './actions';
 import { selectEnabledCalendarIds } from './selectors';
@@ -17,17 +18,15 @@ function* saveCalendarRecord(record) {
 }
 
 function* applyCalendarRead({ calendars, events, deletedEvents, timeZone }) {
-  const clock = yield getContext('clock');
-  const idGenerator = yield getContext('idGenerator');
   // An alarm that began to ring during the read must not be planned as unfired.
-  if (clock.getTime() >= (yield select(selectNextTransitionTime))) {
+  if ((yield getTime()) >= (yield select(selectNextTransitionTime))) {
     yield call(reconcileAlarms);
   }
   // The user can turn a calendar off during the read.
   const enabledIds = yield select(selectEnabledCalendarIds);
   const syncedCalendars = calendars.filter(({ id }) => enabledIds.includes(id));
 
-  const now = clock.getTime();
+  const { now, createId } = yield getPlanContext();
   const { create, update, cancel, counts, skippedCount } = planCalendarSync({
     alarms: yield select(selectAllAlarms),
     calendarIds: syncedCalendars.map(({ id }) => id),
@@ -35,10 +34,10 @@ function* applyCalendarRead({ calendars, events, deletedEvents, timeZone }) {
     deletedEvents,
     now,
     timeZone,
-    createId: () => idGenerator.createId(),
+    createId,
     untitledTitle: i18n.t('common.untitledEvent'),
   });
-  yield call(applyAlarmChanges, { upserts: [...update, ...create], removedIds: cancel });
+  yield call(writeAlarmsUntilFailure, { upserts: [...update, ...create], removedIds: cancel });
 
   const lastSyncAt = toIsoString(now);
   for (const { id, title, color } of syncedCalendars) {
@@ -55,7 +54,10 @@ function* toggleCalendar({ calendarId, title, color, enabled }) {
   try {
     if (!enabled) {
       const alarms = findCalendarAlarms(yield select(selectAllAlarms), calendarId);
-      yield call(applyAlarmChanges, { upserts: [], removedIds: alarms.map(alarm => alarm.id) });
+      yield call(writeAlarmsUntilFailure, {
+        upserts: [],
+        removedIds: alarms.map(alarm => alarm.id),
+      });
     }
     yield call(saveCalendarRecord, { calendarId, title, color, enabled, lastSyncAt: null });
   } finally {

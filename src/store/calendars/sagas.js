@@ -1,6 +1,6 @@
 import { call, fork, put, putResolve, take, takeEvery } from 'redux-saga/effects';
-import { watchAdapter } from '../core/adapterEffects';
-import { reconcileRequested } from '../alarms/actions';
+import { watchAdapter } from '../core/adapters';
+import { reconcileRequested } from '../scheduler/actions';
 import { appForegrounded, appLaunched } from '../device/actions';
 import { respondWith } from '../core/requests';
 import { storageLoaded, storageLoadFailed } from '../storage/slice';
@@ -41,5 +41,5 @@ export function* watchCalendars() {
   );
   yield takeEvery(calendarAccessRequested.type, respondWith(requestCalendarAccess));
   yield takeEvery(calendarSyncOpened.type, prepareSyncScreen);
-  yield call(watchAdapter, 'backgroundTask', handleBackgroundTask);
+  yield call(watchAdapter, ({ backgroundTask }) => backgroundTask, handleBackgroundTask);
 }

@@ -2,11 +2,11 @@
 import { actionChannel, all, call, flush, put, putResolve, select, take } from 'redux-saga/effects';
 import { MINUTE_MS } from '../../constants/time';
 import { findMissingEvents, getReadRange } from '../../domain/sync/scope';
-import { callAdapter } from '../core/adapterEffects';
+import { callAdapter, getTime, logEvent } from '../core/adapters';
 import { selectAllAlarms } from '../alarms/selectors';
 import { RequestError } from '../core/requests';
 import { waitUntilLoaded } from '../storage/records';
-import { callWithTimeout } from '../core/timeout';
+import { runWithTimeout } from '../core/timeout';
 import { readCalendars, readCalendarPermission } from './access';
 import { calendarReadApplyRequested, syncRequested, syncRunRequested } from './actions';
 import { selectEnabledCalendarCount, selectEnabledCalendarIds } from './selectors';
@@ -21,19 +21,19 @@ function* readVisibleCalendars(calendarIds) {
 }
 
 function* readEvents() {
-  const now = yield call(callAdapter, 'clock', 'getTime');
+  const now = yield getTime();
   // The store's time zone is refreshed only in the foreground.
-  const { timeZone } = yield call(callAdapter, 'deviceLocale', 'read');
+  const { timeZone } = yield callAdapter(({ deviceLocale }) => deviceLocale.read());
   const enabledIds = yield select(selectEnabledCalendarIds);
   const calendarIds = (yield call(readVisibleCalendars, enabledIds)).map(({ id }) => id);
   const query = { calendarIds, ...getReadRange(now), timeZone };
-  const events = yield call(callAdapter, 'calendarSource', 'getEvents', query);
+  const events = yield callAdapter(({ calendarSource }) => calendarSource.getEvents(query));
 
   const alarms = yield select(selectAllAlarms);
   const missingEvents = findMissingEvents({ alarms, events, calendarIds, now });
   const foundEvents = yield all(
     missingEvents.map(event =>
-      call(callAdapter, 'calendarSource', 'getEventById', { ...event, timeZone }),
+      callAdapter(({ calendarSource }) => calendarSource.getEventById({ ...event, timeZone })),
     ),
   );
   return {
@@ -47,7 +47,7 @@ function* readEvents() {
 
 function* readEventsWithTimeout() {
   try {
-    return yield call(callWithTimeout, READ_TIMEOUT_MS, readEvents);
+    return yield runWithTimeout(READ_TIMEOUT_MS, call(readEvents));
   } catch (error) {
     throw new RequestError('readFailed', { cause: error });
   }
@@ -73,6 +73,7 @@ export function* watchSyncRequests() {
   while (true) {
     const requests = [yield take(pendingRequests), ...(yield flush(pendingRequests))];
     const result = yield putResolve(syncRunRequested());
+    yield logEvent('syncFinished', { errorCode: result.error, ...result.counts });
     yield put(syncFinished(result));
     requests.forEach(request => request.meta.respond(result));
   }

@@ -1,6 +1,6 @@
 // A request is an action whose dispatch returns a promise of the handling saga's result.
 import { createAction } from '@reduxjs/toolkit';
-import { call } from 'redux-saga/effects';
+import { call, getContext } from 'redux-saga/effects';
 
 export function createRequest(type) {
   return createAction(type, payload => {
@@ -30,10 +30,12 @@ export class RequestError extends Error {
  * `{ error: null }` without one. No exception reaches the watcher, which it would end.
  */
 export function respondWith(saga) {
-  return function* handleRequest({ payload, meta }) {
+  return function* handleRequest({ type, payload, meta }) {
     try {
       meta.respond((yield call(saga, payload)) ?? { error: null });
     } catch (error) {
+      const { logger } = yield getContext('adapters');
+      logger.log('requestFailed', { type: type ?? saga.name, error });
       if (error instanceof RequestError) {
         meta.respond({ error: error.code });
       } else {

@@ -1,13 +1,12 @@
 import { call, delay, race } from 'redux-saga/effects';
 
-/** Returns the result of `saga(...parameters)`. Cancels it and throws after `timeoutMs`. */
-export function* callWithTimeout(timeoutMs, saga, ...parameters) {
-  const { result, isTimedOut } = yield race({
-    result: call(saga, ...parameters),
-    isTimedOut: delay(timeoutMs),
+/** Results in the value of `effect`. Cancels it and throws after `timeoutMs`. */
+export function runWithTimeout(timeoutMs, effect) {
+  return call(function* raceTimeout() {
+    const { result, isTimedOut } = yield race({ result: effect, isTimedOut: delay(timeoutMs) });
+    if (isTimedOut) {
+      throw new Error(`No result within timeoutMs=${timeoutMs}`);
+    }
+    return result;
   });
-  if (isTimedOut) {
-    throw new Error(`${saga.name} exceeded timeoutMs=${timeoutMs}`);
-  }
-  return result;
 }

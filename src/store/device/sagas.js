@@ -1,10 +1,7 @@
-import { all, call, getContext, put, putResolve, takeEvery } from 'redux-saga/effects';
-import { attemptAdapterCall, callAdapter, watchAdapter } from '../core/adapterEffects';
-import { reconcileRequested } from '../alarms/actions';
+import { all, call, put, takeEvery } from 'redux-saga/effects';
+import { attemptAdapterCall, callAdapter, watchAdapter } from '../core/adapters';
 import { createErrorNotice } from '../notices/slice';
-import { respondWith } from '../core/requests';
 import {
-  alarmPermissionRequested,
   appBackgrounded,
   appForegrounded,
   appSettingsRequested,
@@ -14,46 +11,39 @@ import {
 import { alarmPermissionRead, capabilitiesRead, localeRead, readinessChecksRead } from './slice';
 
 function* readLocale() {
-  yield put(localeRead(yield call(callAdapter, 'deviceLocale', 'read')));
+  yield put(localeRead(yield callAdapter(({ deviceLocale }) => deviceLocale.read())));
 }
 
 /** A failed read keeps the last known permission. */
 export function* readAlarmPermission() {
-  const { value } = yield call(attemptAdapterCall, 'alarmScheduler', 'getPermission');
+  const { value } = yield attemptAdapterCall(({ alarmScheduler }) =>
+    alarmScheduler.getPermission(),
+  );
   if (value) {
     yield put(alarmPermissionRead(value));
   }
 }
 
 function* readReadinessChecks() {
-  const { value } = yield call(attemptAdapterCall, 'alarmReadiness', 'getChecks');
+  const { value } = yield attemptAdapterCall(({ alarmReadiness }) => alarmReadiness.getChecks());
   if (value) {
     yield put(readinessChecksRead(value));
   }
 }
 
 export function* readDeviceStatus() {
-  const { capabilities } = yield getContext('alarmReadiness');
+  const capabilities = yield callAdapter(({ alarmReadiness }) => alarmReadiness.capabilities);
   yield put(capabilitiesRead(capabilities));
   yield call(readLocale);
   yield all([call(readAlarmPermission), call(readReadinessChecks)]);
 }
 
-function* openSystemSettings(adapterName, methodName, ...parameters) {
-  const { error } = yield call(attemptAdapterCall, adapterName, methodName, ...parameters);
+/** @param {import('../core/adapters').AdapterCall} adapterCall */
+export function* openSystemSettings(adapterCall) {
+  const { error } = yield attemptAdapterCall(adapterCall);
   if (error) {
     yield put(createErrorNotice('unexpected'));
   }
-}
-
-function* requestAlarmPermission() {
-  if ((yield call(callAdapter, 'alarmScheduler', 'getPermission')) === 'undetermined') {
-    yield call(callAdapter, 'alarmScheduler', 'requestPermission');
-  } else {
-    yield call(openSystemSettings, 'alarmScheduler', 'openPermissionSettings');
-  }
-  yield call(readDeviceStatus);
-  yield putResolve(reconcileRequested());
 }
 
 function* handleLifecycleChange(isActive) {
@@ -66,14 +56,17 @@ function* handleLifecycleChange(isActive) {
   }
 }
 
+function* hideSplashScreen() {
+  yield attemptAdapterCall(({ splashScreen }) => splashScreen.hide());
+}
+
 export function* watchDevice() {
-  yield takeEvery(alarmPermissionRequested.type, respondWith(requestAlarmPermission));
-  yield takeEvery(firstScreenRendered.type, () => attemptAdapterCall('splashScreen', 'hide'));
+  yield takeEvery(firstScreenRendered.type, hideSplashScreen);
   yield takeEvery(appSettingsRequested.type, () =>
-    openSystemSettings('appLifecycle', 'openAppSettings'),
+    openSystemSettings(({ appLifecycle }) => appLifecycle.openAppSettings()),
   );
   yield takeEvery(readinessSettingsRequested.type, ({ payload: checkId }) =>
-    openSystemSettings('alarmReadiness', 'openSettings', checkId),
+    openSystemSettings(({ alarmReadiness }) => alarmReadiness.openSettings(checkId)),
   );
-  yield call(watchAdapter, 'appLifecycle', handleLifecycleChange);
+  yield call(watchAdapter, ({ appLifecycle }) => appLifecycle, handleLifecycleChange);
 }

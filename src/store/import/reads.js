@@ -8,9 +8,9 @@ import {
   getPageRange,
   MAX_PAGE_COUNT,
 } from '../../domain/import/items';
-import { callAdapter } from '../core/adapterEffects';
+import { callAdapter, getTime } from '../core/adapters';
 import { selectTimeZone } from '../device/selectors';
-import { callWithTimeout } from '../core/timeout';
+import { runWithTimeout } from '../core/timeout';
 import { selectImportList } from './selectors';
 import { importItemsRead } from './slice';
 
@@ -18,25 +18,26 @@ const READ_TIMEOUT_MS = 30 * SECOND_MS;
 const NEAREST_DAYS = { firstDayOffset: 0, lastDayOffset: 2 };
 const SCREENFUL_ITEM_COUNT = 8;
 
-function readWithTimeout(adapterName, methodName, ...parameters) {
-  return callWithTimeout(READ_TIMEOUT_MS, callAdapter, adapterName, methodName, ...parameters);
-}
+/** @param {import('../core/adapters').AdapterCall} adapterCall */
+const readWithTimeout = adapterCall => runWithTimeout(READ_TIMEOUT_MS, callAdapter(adapterCall));
 
 function* createReadContext() {
-  const calendars = yield call(readWithTimeout, 'calendarSource', 'getCalendars');
+  const calendars = yield readWithTimeout(({ calendarSource }) => calendarSource.getCalendars());
   return {
     calendars: calendars.filter(calendar => calendar.isVisible),
-    now: yield call(callAdapter, 'clock', 'getTime'),
+    now: yield getTime(),
     timeZone: yield select(selectTimeZone),
   };
 }
 
 function* readRange(context, range) {
-  const events = yield call(readWithTimeout, 'calendarSource', 'getEvents', {
-    ...range,
-    calendarIds: context.calendars.map(calendar => calendar.id),
-    timeZone: context.timeZone,
-  });
+  const events = yield readWithTimeout(({ calendarSource }) =>
+    calendarSource.getEvents({
+      ...range,
+      calendarIds: context.calendars.map(calendar => calendar.id),
+      timeZone: context.timeZone,
+    }),
+  );
   return createEventItems({ ...context, events, range });
 }
 
@@ -84,7 +85,7 @@ export function* readLaterEvents() {
 }
 
 export function* readReminders() {
-  const reminders = yield call(readWithTimeout, 'reminderSource', 'getReminders');
-  const readAt = yield call(callAdapter, 'clock', 'getTime');
+  const reminders = yield readWithTimeout(({ reminderSource }) => reminderSource.getReminders());
+  const readAt = yield getTime();
   yield put(importItemsRead({ source: 'reminder', items: createReminderItems(reminders), readAt }));
 }

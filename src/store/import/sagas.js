@@ -1,13 +1,5 @@
-import {
-  call,
-  getContext,
-  put,
-  putResolve,
-  select,
-  takeEvery,
-  takeLatest,
-} from 'redux-saga/effects';
-import { attemptAdapterCall } from '../core/adapterEffects';
+import { call, put, putResolve, select, takeEvery, takeLatest } from 'redux-saga/effects';
+import { attemptAdapterCall, callAdapter } from '../core/adapters';
 import { readCalendarPermission } from '../calendars/access';
 import { calendarAccessRequested } from '../calendars/actions';
 import { appForegrounded, appSettingsRequested } from '../device/actions';
@@ -26,18 +18,18 @@ import {
 } from './slice';
 
 function* readReminderPermission() {
-  const { isAvailable } = yield getContext('reminderSource');
+  const isAvailable = yield callAdapter(({ reminderSource }) => reminderSource.isAvailable);
   if (!isAvailable) {
     return 'unavailable';
   }
-  return (yield call(attemptAdapterCall, 'reminderSource', 'getPermission')).value;
+  return (yield attemptAdapterCall(({ reminderSource }) => reminderSource.getPermission())).value;
 }
 
 function* requestReminderAccess() {
   if ((yield call(readReminderPermission)) === 'blocked') {
     yield put(appSettingsRequested());
   } else {
-    yield call(attemptAdapterCall, 'reminderSource', 'requestPermission');
+    yield attemptAdapterCall(({ reminderSource }) => reminderSource.requestPermission());
   }
 }
 

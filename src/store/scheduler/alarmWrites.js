@@ -5,14 +5,14 @@ import { RequestError } from '../core/requests';
 import { removeRecord, writeRecord } from '../storage/records';
 import { selectAlarmsById, selectUnsavedIds } from '../alarms/selectors';
 import { alarmsChanged, unsavedIdsChanged } from '../alarms/slice';
-import { updateTriggers } from './triggers';
+import { refreshTriggers, updateTriggers } from './triggers';
 
 /** Removals come first, so that an interrupted write never exceeds the capacity. */
 function getChangedIds({ upserts, removedIds }) {
   return [...removedIds, ...upserts.map(alarm => alarm.id)];
 }
 
-function* selectAlarmsAfter({ upserts, removedIds }) {
+function* getAlarmsAfter({ upserts, removedIds }) {
   const alarmsById = { ...(yield select(selectAlarmsById)) };
   removedIds.forEach(id => delete alarmsById[id]);
   upserts.forEach(alarm => {
@@ -22,7 +22,7 @@ function* selectAlarmsAfter({ upserts, removedIds }) {
 }
 
 /** Writes or removes each of `ids` until one fails, and returns the number that succeeded. */
-function* writeAlarms(alarmsById, ids) {
+function* writeIds(alarmsById, ids) {
   for (const [index, id] of ids.entries()) {
     try {
       yield alarmsById[id]
@@ -39,14 +39,13 @@ function* writeAlarms(alarmsById, ids) {
 }
 
 /** Writes `ids` and the ids of earlier failures, and remembers those that fail. */
-function* writeAlarmsOrDefer(alarmsById, ids) {
+function* writeIdsOrDefer(alarmsById, ids) {
   const pendingIds = [...new Set([...ids, ...(yield select(selectUnsavedIds))])];
   if (pendingIds.length === 0) {
-    return true;
+    return;
   }
-  const writtenCount = yield call(writeAlarms, alarmsById, pendingIds);
+  const writtenCount = yield call(writeIds, alarmsById, pendingIds);
   yield put(unsavedIdsChanged(pendingIds.slice(writtenCount)));
-  return writtenCount === pendingIds.length;
 }
 
 /**
@@ -54,18 +53,14 @@ function* writeAlarmsOrDefer(alarmsById, ids) {
  * too: on iOS the value stays in AsyncStorage's manifest, which the next write persists.
  */
 function* restoreAlarms(ids) {
-  yield call(writeAlarmsOrDefer, yield select(selectAlarmsById), ids);
-}
-
-export function* refreshTriggers() {
-  yield call(updateTriggers, yield select(selectAlarmsById));
+  yield call(writeIdsOrDefer, yield select(selectAlarmsById), ids);
 }
 
 /** All or nothing, for the user's edits: a failure restores the previous records and throws. */
-export function* commitAlarmChanges(changes) {
+export function* writeAlarmsOrRollBack(changes) {
   const ids = getChangedIds(changes);
-  const alarmsById = yield call(selectAlarmsAfter, changes);
-  const writtenCount = yield call(writeAlarms, alarmsById, ids);
+  const alarmsById = yield call(getAlarmsAfter, changes);
+  const writtenCount = yield call(writeIds, alarmsById, ids);
   try {
     if (writtenCount < ids.length) {
       throw new RequestError('writeFailed');
@@ -80,16 +75,16 @@ export function* commitAlarmChanges(changes) {
 }
 
 /** As much as can be written, for repeatable batches such as a sync. A failed write throws. */
-export function* applyAlarmChanges(changes) {
+export function* writeAlarmsUntilFailure(changes) {
   const ids = getChangedIds(changes);
-  const writtenCount = yield call(writeAlarms, yield call(selectAlarmsAfter, changes), ids);
+  const writtenCount = yield call(writeIds, yield call(getAlarmsAfter, changes), ids);
   const writtenIds = new Set(ids.slice(0, writtenCount));
   if (writtenCount > 0) {
     const writtenChanges = {
       upserts: changes.upserts.filter(alarm => writtenIds.has(alarm.id)),
       removedIds: changes.removedIds.filter(id => writtenIds.has(id)),
     };
-    yield call(updateTriggers, yield call(selectAlarmsAfter, writtenChanges));
+    yield call(updateTriggers, yield call(getAlarmsAfter, writtenChanges));
     yield put(alarmsChanged(writtenChanges));
   }
   if (writtenCount < ids.length) {
@@ -101,13 +96,12 @@ export function* applyAlarmChanges(changes) {
 /**
  * For what has already happened on the device, such as an alarm firing or being silenced. The
  * store changes even if the write fails, because a full disk must not hide a ringing alarm.
- * Returns whether everything is saved. The caller updates the triggers.
+ * The next call retries the write. The caller updates the triggers.
  */
-export function* recordAlarmChanges(changes) {
+export function* writeAlarmsOrDefer(changes) {
   const ids = getChangedIds(changes);
-  const isSaved = yield call(writeAlarmsOrDefer, yield call(selectAlarmsAfter, changes), ids);
+  yield call(writeIdsOrDefer, yield call(getAlarmsAfter, changes), ids);
   if (ids.length > 0) {
     yield put(alarmsChanged(changes));
   }
-  return isSaved;
 }

@@ -1,85 +1,58 @@
-import { all, call, getContext, put, select } from 'redux-saga/effects';
+// Brings the alarms up to date with the system and the clock, and the triggers with the alarms.
+import { all, call, put, select } from 'redux-saga/effects';
 import { planReconciliation } from '../../domain/alarms/reconciliation';
-import { attemptAdapterCall } from '../core/adapterEffects';
-import { alertLinkOpenRequested } from '../alert/actions';
+import { selectAlarmsById, selectAllAlarms, selectWriteError } from '../alarms/selectors';
+import { attemptAdapterCall, getPlanContext, logEvent } from '../core/adapters';
 import { readAlarmPermission } from '../device/sagas';
 import { selectIsAlarmPermitted } from '../device/selectors';
-import { recordAlarmChanges } from './alarmWrites';
-import { selectAlarmsById, selectAllAlarms } from '../alarms/selectors';
-import { alarmsReconciled } from '../alarms/slice';
-import { registerAlarm, updateTriggers } from './triggers';
+import { assertLoaded, loadRecords } from '../storage/records';
+import { selectIsStorageReady } from '../storage/selectors';
+import { writeAlarmsOrDefer } from './alarmWrites';
+import { applyPendingActions, recoverSnoozes } from './responses';
+import { alarmsReconciled } from './slice';
+import { updateTriggers } from './triggers';
 
-/** `triggers` is undefined when the system's list cannot be read. */
-function* readSystemState() {
-  const [triggerResult, actionResult] = yield all([
-    call(attemptAdapterCall, 'alarmScheduler', 'listTriggers'),
-    call(attemptAdapterCall, 'alarmScheduler', 'getPendingActions'),
+function* applyClock(triggers) {
+  const changes = planReconciliation(yield select(selectAllAlarms), triggers, {
+    ...(yield getPlanContext()),
+    isPermitted: yield select(selectIsAlarmPermitted),
+  });
+  for (const { id, state } of changes.upserts) {
+    yield logEvent('alarmStateChanged', { alarmId: id, state });
+  }
+  yield call(writeAlarmsOrDefer, changes);
+}
+
+/** `reportedTriggers` were delivered, although the system's list may not show that yet. */
+function* reconcileWith(reportedTriggers) {
+  if (!(yield select(selectIsStorageReady))) {
+    yield call(loadRecords);
+  }
+  // `listedTriggers` is undefined when the system's list cannot be read.
+  const [{ value: listedTriggers }] = yield all([
+    attemptAdapterCall(({ alarmScheduler }) => alarmScheduler.listTriggers()),
     call(readAlarmPermission),
   ]);
-  return { triggers: triggerResult.value, pendingActions: actionResult.value ?? [] };
-}
+  const triggers = [...(listedTriggers ?? []), ...reportedTriggers];
 
-/**
- * Registers each snooze before its write, so that it rings even if the process dies in between.
- * Returns the registered triggers, and the ids of the alarms that `updateTriggers` must retry.
- */
-function* registerSnoozes({ appliedActions, upserts }) {
-  const snoozeTriggers = [];
-  const failedAlarmIds = [];
-  for (const { kind, nextTrigger, trigger, alarm } of appliedActions) {
-    const isLatestChange = upserts.includes(alarm);
-    if (kind === 'snooze' && !nextTrigger && isLatestChange) {
-      try {
-        snoozeTriggers.push(yield call(registerAlarm, alarm, trigger.fireAt));
-      } catch {
-        failedAlarmIds.push(alarm.id);
-      }
-    }
-  }
-  return { snoozeTriggers, failedAlarmIds };
-}
-
-function* openLinks(appliedActions) {
-  for (const { kind, trigger, alarm, pressedAt } of appliedActions) {
-    if (kind === 'open' && alarm.link) {
-      yield put(alertLinkOpenRequested({ triggerId: trigger.id, url: alarm.link, pressedAt }));
-    }
-  }
-}
-
-export function* reconcileAlarms({ action, deliveredTrigger } = {}) {
-  const clock = yield getContext('clock');
-  const idGenerator = yield getContext('idGenerator');
-  const { triggers, pendingActions } = yield call(readSystemState);
-  const plan = planReconciliation(
-    {
-      alarms: yield select(selectAllAlarms),
-      triggers: [...(triggers ?? []), ...(deliveredTrigger ? [deliveredTrigger] : [])],
-      actions: [...pendingActions, ...(action ? [action] : [])],
-    },
-    {
-      now: clock.getTime(),
-      isPermitted: yield select(selectIsAlarmPermitted),
-      createId: () => idGenerator.createId(),
-    },
-  );
-
-  const { snoozeTriggers, failedAlarmIds } = yield call(registerSnoozes, plan);
-  const { upserts, removedIds } = plan;
-  const isSaved = yield call(recordAlarmChanges, { upserts, removedIds });
+  yield call(recoverSnoozes, triggers);
+  const hasAppliedAction = yield call(applyPendingActions);
+  yield call(assertLoaded);
+  yield call(applyClock, triggers);
   yield put(alarmsReconciled());
-  yield call(openLinks, plan.appliedActions);
-  if (isSaved && pendingActions.length > 0) {
-    // An action that stays unacknowledged is read again and then changes nothing.
-    const actionIds = pendingActions.map(({ actionId }) => actionId);
-    yield call(attemptAdapterCall, 'alarmScheduler', 'acknowledgeActions', actionIds);
-  }
   yield call(updateTriggers, yield select(selectAlarmsById), {
-    triggers: triggers && [...triggers, ...snoozeTriggers],
-    requiredAlarmIds: failedAlarmIds,
+    // A snooze among the actions has changed the system's list.
+    triggers: hasAppliedAction ? undefined : listedTriggers,
   });
-  return {
-    error: isSaved ? null : 'writeFailed',
-    hasAppliedAction: plan.appliedActions.length > 0,
-  };
+  return { error: yield select(selectWriteError), hasAppliedAction };
+}
+
+export function* reconcileAlarms() {
+  return yield call(reconcileWith, []);
+}
+
+export function* reconcileDelivery(trigger) {
+  const { alarmId, id: triggerId, fireAt } = trigger;
+  yield logEvent('triggerDelivered', { alarmId, triggerId, fireAt });
+  return yield call(reconcileWith, [{ ...trigger, isDelivered: true }]);
 }

@@ -1,8 +1,8 @@
-// Converts between an alarm and the payload that the system scheduler holds for it.
-import { createAlarm, getFireTime } from '../../domain/alarms/record';
+// The text and sound that the system scheduler shows and plays for an alarm.
+import { convertAlarmToTrigger } from '../../domain/triggers/payload';
 import { i18n } from '../../localization/i18n';
 import { formatTimeSpan } from '../../utils/timeSpanFormat';
-import { isDateKey, toIsoString } from '../../utils/zonedTime';
+import { isDateKey } from '../../utils/zonedTime';
 
 function formatStartsIn({ sourceStartAt, fireAt }) {
   if (sourceStartAt === null || isDateKey(sourceStartAt) || sourceStartAt <= fireAt) {
@@ -10,17 +10,6 @@ function formatStartsIn({ sourceStartAt, fireAt }) {
   }
   const timeSpan = formatTimeSpan(Date.parse(sourceStartAt) - Date.parse(fireAt));
   return i18n.t('notification.startsIn', { timeSpan });
-}
-
-export function convertAlarmToTrigger(alarm) {
-  return {
-    id: alarm.systemAlarmId,
-    alarmId: alarm.id,
-    fireAt: getFireTime(alarm),
-    previousFireAt: null,
-    title: alarm.title,
-    link: alarm.link,
-  };
 }
 
 export function createTrigger(alarm, sound, previousFireAt) {
@@ -37,18 +26,4 @@ export function getTriggerSignature(alarm, sound) {
     alarm.sourceStartAt,
     sound.fileName,
   ]);
-}
-
-/** Describes a ringing alarm whose record is not available. The result is never stored. */
-export function convertTriggerToAlarm({ id, alarmId, fireAt, title, link }) {
-  return createAlarm({
-    id: alarmId,
-    systemAlarmId: id,
-    title,
-    link,
-    fireAt: toIsoString(fireAt),
-    timeZone: 'UTC',
-    state: 'alerting',
-    now: fireAt,
-  });
 }

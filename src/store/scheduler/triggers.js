@@ -1,34 +1,60 @@
 // Keeps the system scheduler in step with the alarms.
 import { call, getContext, put, select } from 'redux-saga/effects';
 import { planTriggers } from '../../domain/triggers/plan';
-import { callAdapter } from '../core/adapterEffects';
+import { selectAlarmsById } from '../alarms/selectors';
+import { attemptAdapterCall, callAdapter, getTime, logEvent } from '../core/adapters';
 import { selectIsAlarmPermitted } from '../device/selectors';
 import { RequestError } from '../core/requests';
 import { selectSoundResolver } from '../sounds/selectors';
 import { selectUnreadableAlarmIds } from '../storage/selectors';
-import { triggersUpdated } from '../alarms/slice';
+import { triggersUpdated } from './slice';
 import { createTrigger, getTriggerSignature } from './triggerContent';
 
 const isLimitError = error => error.code === 'LIMIT_REACHED';
 
-/** Registers the trigger of `alarm` and returns it. */
-export function* registerAlarm(alarm, previousFireAt) {
+const listTriggers = () => callAdapter(({ alarmScheduler }) => alarmScheduler.listTriggers());
+
+/** Returns an empty list if the system's list cannot be read. */
+export function* listTriggersOrNone() {
+  const { value = [] } = yield attemptAdapterCall(({ alarmScheduler }) =>
+    alarmScheduler.listTriggers(),
+  );
+  return value;
+}
+
+function* registerAlarm(alarm, previousFireAt) {
   const signatures = yield getContext('triggerSignatures');
   const sound = (yield select(selectSoundResolver))(alarm.soundId);
   const trigger = createTrigger(alarm, sound, previousFireAt);
   signatures.delete(trigger.id);
-  yield call(callAdapter, 'alarmScheduler', 'registerTrigger', trigger);
+  yield callAdapter(({ alarmScheduler }) => alarmScheduler.registerTrigger(trigger));
   signatures.set(trigger.id, getTriggerSignature(alarm, sound));
-  return trigger;
+  yield logEvent('triggerRegistered', {
+    alarmId: alarm.id,
+    triggerId: trigger.id,
+    fireAt: trigger.fireAt,
+  });
+}
+
+/** Registers the trigger of `alarm`, snoozed from `previousFireAt`. Returns whether that worked. */
+export function* attemptRegistration(alarm, previousFireAt) {
+  try {
+    yield call(registerAlarm, alarm, previousFireAt);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 function* executeOperation({ type, alarm, triggerId }, triggersById) {
   if (type === 'register') {
     const previousFireAt = triggersById.get(alarm.systemAlarmId)?.previousFireAt ?? null;
     yield call(registerAlarm, alarm, previousFireAt);
+  } else if (type === 'cancel') {
+    yield callAdapter(({ alarmScheduler }) => alarmScheduler.cancelTrigger(triggerId));
+    yield logEvent('triggerCancelled', { triggerId });
   } else {
-    const methodName = type === 'cancel' ? 'cancelTrigger' : 'silenceAlert';
-    yield call(callAdapter, 'alarmScheduler', methodName, triggerId);
+    yield callAdapter(({ alarmScheduler }) => alarmScheduler.silenceAlert(triggerId));
   }
 }
 
@@ -37,14 +63,16 @@ function* createPlan(alarmsById, triggers, triggerLimit) {
   // cold launch and a new grant each register every alarm again.
   const signatures = yield getContext('triggerSignatures');
   const resolveSound = yield select(selectSoundResolver);
-  const { ringsUntilSilenced = false } = yield getContext('alarmScheduler');
+  const ringsUntilSilenced = yield callAdapter(
+    ({ alarmScheduler }) => alarmScheduler.ringsUntilSilenced,
+  );
   const plan = planTriggers({
     alarmsById,
     triggers,
     triggerLimit,
     ringsUntilSilenced,
     unreadableAlarmIds: yield select(selectUnreadableAlarmIds),
-    now: yield call(callAdapter, 'clock', 'getTime'),
+    now: yield getTime(),
     isRegistrationCurrent: alarm =>
       signatures.get(alarm.systemAlarmId) ===
       getTriggerSignature(alarm, resolveSound(alarm.soundId)),
@@ -58,7 +86,7 @@ function* createPlan(alarmsById, triggers, triggerLimit) {
 }
 
 function* executePlan({ alarmsById, triggers, requiredAlarmIds, observedLimit }) {
-  const { triggerLimit } = yield getContext('alarmScheduler');
+  const triggerLimit = yield callAdapter(({ alarmScheduler }) => alarmScheduler.triggerLimit);
   const plan = yield call(createPlan, alarmsById, triggers, observedLimit ?? triggerLimit);
   const triggersById = new Map(triggers.map(trigger => [trigger.id, trigger]));
   let hasSchedulingFailure = false;
@@ -84,7 +112,7 @@ function* executeWithinLimit(options) {
     if (!isLimitError(error)) {
       throw error;
     }
-    const triggers = yield call(callAdapter, 'alarmScheduler', 'listTriggers');
+    const triggers = yield listTriggers();
     const observedLimit = triggers.filter(trigger => !trigger.isDelivered).length;
     yield call(executePlan, { ...options, triggers, observedLimit });
   }
@@ -100,12 +128,26 @@ export function* updateTriggers(alarmsById, { triggers, requiredAlarmIds = [] } 
     yield call(executeWithinLimit, {
       alarmsById,
       requiredAlarmIds,
-      triggers: triggers ?? (yield call(callAdapter, 'alarmScheduler', 'listTriggers')),
+      triggers: triggers ?? (yield listTriggers()),
     });
   } catch (error) {
     if (requiredAlarmIds.length > 0) {
       throw new RequestError('schedulingFailed', { cause: error });
     }
     yield put(triggersUpdated({ hasSchedulingFailure: true }));
+  }
+}
+
+export function* refreshTriggers() {
+  yield call(updateTriggers, yield select(selectAlarmsById));
+}
+
+/** Registers `alarmId`, cancelling a further trigger if necessary. Returns an error code or null. */
+export function* retryRegistration(alarmId) {
+  try {
+    yield call(updateTriggers, yield select(selectAlarmsById), { requiredAlarmIds: [alarmId] });
+    return null;
+  } catch (error) {
+    return error.code;
   }
 }

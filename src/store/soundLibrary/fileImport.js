@@ -1,4 +1,4 @@
-import { call, getContext, put, putResolve, select } from 'redux-saga/effects';
+import { call, put, putResolve, select } from 'redux-saga/effects';
 import { createSoundName } from '../../domain/sounds/names';
 import {
   getDurationError,
@@ -8,7 +8,7 @@ import {
 } from '../../domain/sounds/validation';
 import { i18n } from '../../localization/i18n';
 import { toIsoString } from '../../utils/zonedTime';
-import { attemptAdapterCall } from '../core/adapterEffects';
+import { attemptAdapterCall, callAdapter, getPlanContext } from '../core/adapters';
 import { RequestError } from '../core/requests';
 import { waitUntilLoaded } from '../storage/records';
 import { previewStopRequested, soundSaveRequested } from './actions';
@@ -21,9 +21,13 @@ function throwOnError(errorCode) {
   }
 }
 
-/** Calls an adapter method and fails the request with `errorCode` when the method rejects. */
-function* callOrFail(errorCode, ...adapterCall) {
-  const { value, error } = yield call(attemptAdapterCall, ...adapterCall);
+/**
+ * Fails the request with `errorCode` when `adapterCall` rejects.
+ * @param {string} errorCode
+ * @param {import('../core/adapters').AdapterCall} adapterCall
+ */
+function* callOrFail(errorCode, adapterCall) {
+  const { value, error } = yield attemptAdapterCall(adapterCall);
   if (error) {
     throw new RequestError(error.code === 'DISK_FULL' ? 'diskFull' : errorCode, { cause: error });
   }
@@ -32,26 +36,29 @@ function* callOrFail(errorCode, ...adapterCall) {
 
 /** Runs the cheap checks first, so that an oversized file is never decoded. */
 function* copyValidFile(pickedFile, id) {
-  const { canDecodeCaf } = yield getContext('soundFiles');
+  const canDecodeCaf = yield callAdapter(({ soundFiles }) => soundFiles.canDecodeCaf);
   const format = getSoundFormat(pickedFile);
   throwOnError(getFormatError(format, canDecodeCaf));
   throwOnError(getSizeError(pickedFile.sizeBytes));
 
   const file = { pickedUri: pickedFile.uri, id, format };
-  const { uri, sizeBytes } = yield call(callOrFail, 'copyFailed', 'soundFiles', 'stageFile', file);
+  const { uri, sizeBytes } = yield callOrFail('copyFailed', ({ soundFiles }) =>
+    soundFiles.stageFile(file),
+  );
   throwOnError(getSizeError(sizeBytes));
 
-  const durationSec = yield call(callOrFail, 'undecodableFile', 'audioPlayer', 'readDuration', uri);
+  const durationSec = yield callOrFail('undecodableFile', ({ audioPlayer }) =>
+    audioPlayer.readDuration(uri),
+  );
   throwOnError(getDurationError(durationSec));
 
-  const fileUri = yield call(callOrFail, 'copyFailed', 'soundFiles', 'storeFile', file);
+  const fileUri = yield callOrFail('copyFailed', ({ soundFiles }) => soundFiles.storeFile(file));
   return { fileUri, durationSec, sizeBytes };
 }
 
 function* addSound(pickedFile) {
-  const idGenerator = yield getContext('idGenerator');
-  const clock = yield getContext('clock');
-  const id = idGenerator.createId();
+  const { now, createId } = yield getPlanContext();
+  const id = createId();
   const storedFile = yield call(copyValidFile, pickedFile, id);
 
   const name = createSoundName({
@@ -59,12 +66,12 @@ function* addSound(pickedFile) {
     fallbackName: i18n.t('sounds.untitled'),
     existingNames: (yield select(selectSoundRecords)).map(sound => sound.name),
   });
-  const createdAt = toIsoString(clock.getTime());
+  const createdAt = toIsoString(now);
   const sound = { id, name, ...storedFile, kind: 'imported', createdAt };
 
   const { error } = yield putResolve(soundSaveRequested(sound));
   if (error) {
-    yield call(attemptAdapterCall, 'soundFiles', 'removeFile', sound.fileUri);
+    yield attemptAdapterCall(({ soundFiles }) => soundFiles.removeFile(sound.fileUri));
     throw new RequestError(error);
   }
   return id;
@@ -75,14 +82,14 @@ export function* importSound() {
   yield put(previewStopRequested());
   yield put(importStatusChanged('picking'));
   try {
-    const pickedFile = yield call(callOrFail, 'pickerFailed', 'soundFiles', 'pickFile');
+    const pickedFile = yield callOrFail('pickerFailed', ({ soundFiles }) => soundFiles.pickFile());
     if (!pickedFile) {
       return { error: null, soundId: null };
     }
     yield put(importStatusChanged('copying'));
     return { error: null, soundId: yield call(addSound, pickedFile) };
   } finally {
-    yield call(attemptAdapterCall, 'soundFiles', 'clearStagedFiles');
+    yield attemptAdapterCall(({ soundFiles }) => soundFiles.clearStagedFiles());
     yield put(importStatusChanged('idle'));
   }
 }

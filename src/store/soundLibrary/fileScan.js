@@ -1,6 +1,6 @@
 import { shallowEqual } from 'react-redux';
 import { call, putResolve, select } from 'redux-saga/effects';
-import { attemptAdapterCall } from '../core/adapterEffects';
+import { attemptAdapterCall } from '../core/adapters';
 import { selectStorageStatus, selectUnreadableRecords } from '../storage/selectors';
 import { missingSoundsUpdateRequested } from './actions';
 import { selectMissingSoundIds, selectSoundRecords } from '../sounds/selectors';
@@ -12,7 +12,7 @@ function* removeOrphanFiles(fileNames, sounds) {
   }
   const ownedFileNames = new Set(sounds.map(sound => sound.fileUri));
   for (const fileName of fileNames.filter(name => !ownedFileNames.has(name))) {
-    yield call(attemptAdapterCall, 'soundFiles', 'removeFile', fileName);
+    yield attemptAdapterCall(({ soundFiles }) => soundFiles.removeFile(fileName));
   }
 }
 
@@ -25,7 +25,9 @@ export function* scanSoundFiles() {
   if ((yield select(selectStorageStatus)) !== 'ready') {
     return;
   }
-  const { value: fileNames } = yield call(attemptAdapterCall, 'soundFiles', 'listFileNames');
+  const { value: fileNames } = yield attemptAdapterCall(({ soundFiles }) =>
+    soundFiles.listFileNames(),
+  );
   if (!fileNames) {
     return;
   }
@@ -40,5 +42,5 @@ export function* scanSoundFiles() {
   }
 
   yield call(removeOrphanFiles, fileNames, sounds);
-  yield call(attemptAdapterCall, 'soundFiles', 'clearStagedFiles');
+  yield attemptAdapterCall(({ soundFiles }) => soundFiles.clearStagedFiles());
 }

@@ -2,8 +2,9 @@ import { call, put, select } from 'redux-saga/effects';
 import { DEFAULT_SOUND_ID } from '../../constants/systemSounds';
 import { getSoundNameError, normalizeSoundName } from '../../domain/sounds/names';
 import { toIsoString } from '../../utils/zonedTime';
-import { attemptAdapterCall, callAdapter } from '../core/adapterEffects';
-import { applyAlarmChanges, refreshTriggers } from '../scheduler/alarmWrites';
+import { attemptAdapterCall, getTime } from '../core/adapters';
+import { writeAlarmsUntilFailure } from '../scheduler/alarmWrites';
+import { refreshTriggers } from '../scheduler/triggers';
 import { selectAllAlarms } from '../alarms/selectors';
 import { RequestError } from '../core/requests';
 import { updateSettings } from '../settings/sagas';
@@ -52,16 +53,16 @@ function* deleteSound(id) {
     yield call(changeDefaultSound, DEFAULT_SOUND_ID);
   }
 
-  const updatedAt = toIsoString(yield call(callAdapter, 'clock', 'getTime'));
+  const updatedAt = toIsoString(yield getTime());
   const upserts = (yield select(selectAllAlarms))
     .filter(alarm => alarm.soundId === id)
     .map(alarm => ({ ...alarm, soundId: null, updatedAt }));
-  yield call(applyAlarmChanges, { upserts, removedIds: [] });
+  yield call(writeAlarmsUntilFailure, { upserts, removedIds: [] });
 
   yield call(removeRecord, 'sound', id);
   yield put(soundRemoved(id));
   // After a failure, the next file scan removes the file.
-  yield call(attemptAdapterCall, 'soundFiles', 'removeFile', sound.fileUri);
+  yield attemptAdapterCall(({ soundFiles }) => soundFiles.removeFile(sound.fileUri));
 }
 
 function* updateMissingSounds(missingIds) {

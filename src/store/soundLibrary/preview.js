@@ -1,6 +1,6 @@
-import { call, getContext, put, race, select, take } from 'redux-saga/effects';
+import { call, put, race, select, take } from 'redux-saga/effects';
 import { DEFAULT_SOUND_ID } from '../../constants/systemSounds';
-import { attemptAdapterCall, callAdapter } from '../core/adapterEffects';
+import { attemptAdapterCall, callAdapter } from '../core/adapters';
 import { selectRingingAlerts } from '../alert/selectors';
 import { appBackgrounded } from '../device/actions';
 import { noticePosted } from '../notices/slice';
@@ -10,14 +10,14 @@ import { previewEnded, previewStarted } from '../sounds/slice';
 
 /** Substitutes the default sound for an unreadable file, and the bundled tone for that. */
 function* playWithFallback(soundId) {
-  const soundFiles = yield getContext('soundFiles');
   const resolveSound = yield select(selectSoundResolver);
-  const uris = [soundId, null, DEFAULT_SOUND_ID].map(id => soundFiles.getUri(resolveSound(id)));
+  const sounds = [soundId, null, DEFAULT_SOUND_ID].map(resolveSound);
+  const uris = yield callAdapter(({ soundFiles }) => sounds.map(sound => soundFiles.getUri(sound)));
   for (const uri of new Set(uris)) {
     if (uri !== uris[0]) {
       yield put(noticePosted({ key: 'sounds.playingDefault', tone: 'error' }));
     }
-    const { error } = yield call(attemptAdapterCall, 'audioPlayer', 'play', uri);
+    const { error } = yield attemptAdapterCall(({ audioPlayer }) => audioPlayer.play(uri));
     if (!error) {
       return;
     }
@@ -39,6 +39,6 @@ export function* runPreview({ payload: soundId }) {
     call(waitForNewAlert),
     take([previewStopRequested, appBackgrounded]),
   ]);
-  yield call(callAdapter, 'audioPlayer', 'stop');
+  yield callAdapter(({ audioPlayer }) => audioPlayer.stop());
   yield put(previewEnded());
 }

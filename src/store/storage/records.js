@@ -1,6 +1,6 @@
 import { call, put, select, take } from 'redux-saga/effects';
 import { getRecordKey, parseEntries, serializeRecord } from '../../domain/storage/schema';
-import { callAdapter } from '../core/adapterEffects';
+import { callAdapter } from '../core/adapters';
 import { RequestError } from '../core/requests';
 import { selectStorageStatus, selectUnreadableRecords } from './selectors';
 import { storageLoaded, storageLoadFailed } from './slice';
@@ -8,7 +8,9 @@ import { storageLoaded, storageLoadFailed } from './slice';
 export function* loadRecords() {
   try {
     yield put(
-      storageLoaded(parseEntries(yield call(callAdapter, 'keyValueStorage', 'getAllEntries'))),
+      storageLoaded(
+        parseEntries(yield callAdapter(({ keyValueStorage }) => keyValueStorage.getAllEntries())),
+      ),
     );
   } catch {
     yield put(storageLoadFailed());
@@ -29,9 +31,10 @@ export function* waitUntilLoaded() {
   yield call(assertLoaded);
 }
 
-function* callStorage(methodName, ...parameters) {
+/** @param {import('../core/adapters').AdapterCall} adapterCall */
+function* callStorage(adapterCall) {
   try {
-    yield call(callAdapter, 'keyValueStorage', methodName, ...parameters);
+    yield callAdapter(adapterCall);
   } catch (error) {
     throw new RequestError('writeFailed', { cause: error });
   }
@@ -43,9 +46,11 @@ export function* writeRecord(kind, record) {
   if (unreadableRecords.some(unreadableRecord => unreadableRecord.key === key)) {
     throw new RequestError('storageUnavailable');
   }
-  yield call(callStorage, 'setItem', key, value);
+  yield call(callStorage, ({ keyValueStorage }) => keyValueStorage.setItem(key, value));
 }
 
 export function* removeRecord(kind, id) {
-  yield call(callStorage, 'removeItem', getRecordKey(kind, id));
+  yield call(callStorage, ({ keyValueStorage }) =>
+    keyValueStorage.removeItem(getRecordKey(kind, id)),
+  );
 }

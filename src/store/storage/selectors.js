@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 export const selectStorageStatus = state => state.storage.status;
+export const selectIsStorageReady = state => selectStorageStatus(state) === 'ready';
 export const selectUnreadableRecords = state => state.storage.unreadableRecords;
 
 export const selectDamagedRecords = createSelector(selectUnreadableRecords, records =>

@@ -5,7 +5,8 @@ import { Button } from '../../../components/Button';
 import { ICON_BY_LINK_KIND } from '../../../constants/iconMaps';
 import { describeLink } from '../../../domain/links/description';
 import { alarmDismissRequested } from '../../../store/alarms/actions';
-import { alarmActionRequested, linkOpenRequested } from '../../../store/alert/actions';
+import { alarmActionRequested } from '../../../store/alert/actions';
+import { linkOpenRequested } from '../../../store/links/actions';
 import { useRequest } from '../../../store/notices/useRequest';
 
 /** Answers an alerting or missed alarm. On an upcoming alarm it only opens the link. */

@@ -8,7 +8,7 @@ import { SyncCapacityBanner } from '../../../components/SyncCapacityBanner';
 import {
   selectHasSchedulingFailure,
   selectUnregisteredCount,
-} from '../../../store/alarms/selectors';
+} from '../../../store/scheduler/selectors';
 import { calendarAccessRequested } from '../../../store/calendars/actions';
 import { selectIsSyncPaused, selectSkippedAlertCount } from '../../../store/calendars/selectors';
 import { alarmPermissionRequested } from '../../../store/device/actions';

@@ -1,12 +1,12 @@
 import { call, put, take, takeEvery } from 'redux-saga/effects';
 import { OPEN_LINK_TIMEOUT_MS } from '../../constants/limits';
-import { attemptAdapterCall, callAdapter } from '../core/adapterEffects';
+import { attemptAdapterCall, callAdapter, getTime } from '../core/adapters';
 import { appForegrounded } from '../device/actions';
 import { createErrorNotice } from '../notices/slice';
 import { alertLinkOpenFinished, alertLinkOpenRequested, linkOpenRequested } from './actions';
 
 function* openLink(url) {
-  const { error } = yield call(attemptAdapterCall, 'linkOpener', 'openLink', url);
+  const { error } = yield attemptAdapterCall(({ linkOpener }) => linkOpener.openLink(url));
   if (error) {
     yield put(createErrorNotice('linkFailed'));
   }
@@ -14,13 +14,15 @@ function* openLink(url) {
 
 /** The system opens links only for an active app on an unlocked phone. */
 function* openAlertLink({ url, pressedAt }) {
-  if (!(yield call(callAdapter, 'appLifecycle', 'isActive'))) {
+  if (!(yield callAdapter(({ appLifecycle }) => appLifecycle.isActive()))) {
     yield take(appForegrounded.type);
   }
   // A press that JavaScript sees much later must not start a call by surprise.
-  const now = yield call(callAdapter, 'clock', 'getTime');
+  const now = yield getTime();
   if (now - pressedAt <= OPEN_LINK_TIMEOUT_MS) {
-    const { value: isUnlocked } = yield call(attemptAdapterCall, 'lockScreen', 'requestUnlock');
+    const { value: isUnlocked } = yield attemptAdapterCall(({ lockScreen }) =>
+      lockScreen.requestUnlock(),
+    );
     if (isUnlocked !== false) {
       yield call(openLink, url);
     }

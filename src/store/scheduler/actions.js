@@ -1,0 +1,10 @@
+import { createRequest } from '../core/requests';
+
+/** Loads storage if necessary, then updates the alarms and the system's triggers. */
+export const reconcileRequested = createRequest('scheduler/reconcileRequested');
+
+/** The payload is a Trigger whose alert the system shows. */
+export const triggerDelivered = createRequest('scheduler/triggerDelivered');
+
+/** The payload is an Action: Stop, Open or Snooze on an alert that is already silenced. */
+export const responseRequested = createRequest('scheduler/responseRequested');

@@ -1,0 +1,3 @@
+export const selectIsReconciled = state => state.scheduler.isReconciled;
+export const selectUnregisteredCount = state => state.scheduler.unregisteredCount;
+export const selectHasSchedulingFailure = state => state.scheduler.hasSchedulingFailure;
