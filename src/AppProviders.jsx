@@ -2,7 +2,7 @@ import '../global.css';
 import { useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { PaletteScope } from './components/PaletteScope';
 import { ClockContext } from './context/ClockContext';
@@ -11,10 +11,12 @@ import { TimeFormatContext } from './context/TimeFormatContext';
 import { i18n } from './localization/i18n';
 import { CrashScreen } from './screens/alert/CrashScreen';
 import { selectDeviceLocale } from './store/device/selectors';
+import { renderFailed } from './store/diagnostics/actions';
 import { createTimeFormat } from './utils/timeFormat';
 
 /** What both root components need. It belongs inside the store's Provider. */
 export function AppProviders({ clock, children }) {
+  const dispatch = useDispatch();
   const { timeZone, uses24HourClock, languageTag } = useSelector(selectDeviceLocale);
   const timeFormat = useMemo(
     () => createTimeFormat({ timeZone, uses24HourClock, languageTag }),
@@ -27,7 +29,12 @@ export function AppProviders({ clock, children }) {
           <TimeFormatContext value={timeFormat}>
             <ReducedMotionProvider>
               <PaletteScope>
-                <ErrorBoundary Fallback={CrashScreen}>{children}</ErrorBoundary>
+                <ErrorBoundary
+                  Fallback={CrashScreen}
+                  onError={error => dispatch(renderFailed(error))}
+                >
+                  {children}
+                </ErrorBoundary>
               </PaletteScope>
             </ReducedMotionProvider>
           </TimeFormatContext>

@@ -1,11 +1,15 @@
 import { Component } from 'react';
 
-/** Renders `<Fallback onRetry />` in place of children that throw. */
+/** Renders `<Fallback onRetry />` in place of children that throw, and calls `onError(error)`. */
 export class ErrorBoundary extends Component {
   state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch(error) {
+    this.props.onError(error);
   }
 
   render() {

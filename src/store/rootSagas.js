@@ -3,6 +3,7 @@ import { calendarMutationHandlers } from './calendars/mutationHandlers';
 import { watchCalendars } from './calendars/sagas';
 import { watchMutations } from './core/mutationQueue';
 import { readDeviceStatus, watchDevice } from './device/sagas';
+import { watchDiagnostics } from './diagnostics/sagas';
 import { damagedRecordMutationHandlers } from './edits/damagedRecords';
 import { alarmMutationHandlers } from './edits/mutationHandlers';
 import { watchImport } from './import/sagas';
@@ -29,6 +30,7 @@ const mutationHandlers = {
 // The order matters: the first reconcile, which loads storage, must head the mutation queue, and
 // the foreground reconcile must be queued before the foreground sync.
 export const rootSagas = [
+  watchDiagnostics,
   () => watchMutations(mutationHandlers),
   readDeviceStatus,
   refreshAlerts,

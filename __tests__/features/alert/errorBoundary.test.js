@@ -34,6 +34,14 @@ test.each([
   expect(isSounding(app)).toBe(false);
 });
 
+test('a render error is logged', async () => {
+  const { adapters } = await launchWithRenderError(launchAlertApp);
+
+  expect((await adapters.logger.readLogs()).events).toContainEqual(
+    expect.stringContaining('renderFailed | error: type=Error "Render failure"'),
+  );
+});
+
 test('Try again renders the app', async () => {
   await launchWithRenderError(launchApp);
   restoreRendering();

@@ -23,6 +23,15 @@ module.exports = [
   },
   { name: 'settings-about', scenario: 'empty', prepare: openAbout },
   {
+    name: 'settings-about-diagnostics',
+    scenario: 'empty',
+    async prepare(page) {
+      await openAbout(page);
+      await page.getByRole('button', { name: /^Share diagnostics/ }).click();
+      await page.getByRole('button', { name: /^MIT/ }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'settings-license-sheet',
     scenario: 'empty',
     async prepare(page) {

@@ -1,6 +1,7 @@
 import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
 import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -13,10 +14,13 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { SubScreenHeader } from '../../components/SubScreenHeader';
 import appInfo from '../../constants/appInfo.json';
 import licenses from '../../constants/licenses.json';
+import { diagnosticsShareRequested } from '../../store/diagnostics/actions';
+import { useRequest } from '../../store/notices/useRequest';
 import { LicenseRow } from './components/LicenseRow';
 
 export function AboutScreen({ navigation }) {
   const { t } = useTranslation();
+  const { sendRequest, isPending } = useRequest();
   return (
     <Screen>
       <SubScreenHeader title={t('settings.about.title')} onBack={() => navigation.goBack()} />
@@ -48,6 +52,16 @@ export function AboutScreen({ navigation }) {
             icon={faEyeSlash}
             title={t('settings.about.trackingTitle')}
             subtitle={t('settings.about.trackingMessage')}
+          />
+        </RowGroup>
+        <SectionHeading title={t('settings.about.troubleshooting')} />
+        <RowGroup>
+          <ListRow
+            icon={faShareNodes}
+            title={t('settings.about.diagnosticsTitle')}
+            subtitle={t('settings.about.diagnosticsMessage')}
+            disabled={isPending}
+            onPress={() => sendRequest(diagnosticsShareRequested())}
           />
         </RowGroup>
         <SectionHeading title={t('settings.about.licenses')} />
