@@ -1,4 +1,5 @@
-import { createFakeAlarmSystem, getTriggerPayload } from './fakeAlarmSystem';
+import { getTriggerPayload } from '../../src/domain/triggers/payload';
+import { createFakeAlarmSystem } from './fakeAlarmSystem';
 
 const IOS_NOTIFICATION_LIMIT = 60;
 

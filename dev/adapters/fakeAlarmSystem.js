@@ -1,11 +1,8 @@
 // The phone's side of the fake scheduler: it delivers triggers, shows alerts and takes presses.
-import { ALERT_TIMEOUT_MS } from '../../src/constants/limits';
 import { getSnoozeTime } from '../../src/domain/alarms/responses';
+import { isTimedOut } from '../../src/domain/alarms/timeout';
+import { getTriggerPayload } from '../../src/domain/triggers/payload';
 import { createEmitter } from './createEmitter';
-
-export function getTriggerPayload({ id, alarmId, fireAt, previousFireAt, title, link }) {
-  return { id, alarmId, fireAt, previousFireAt, title, link };
-}
 
 function getAlertActions(platform, { link }) {
   if (platform === 'ios') {
@@ -36,7 +33,7 @@ export function createFakeAlarmSystem({ platform, persistence, clock, appLifecyc
   }
 
   function createAlert(trigger, now) {
-    const isOnTime = now < trigger.fireAt + ALERT_TIMEOUT_MS;
+    const isOnTime = !isTimedOut(trigger.fireAt, now);
     return {
       trigger,
       presentation: state.isLocked && platform !== 'iosLegacy' ? 'fullScreen' : 'compact',
@@ -63,7 +60,7 @@ export function createFakeAlarmSystem({ platform, persistence, clock, appLifecyc
   function handleTick() {
     const now = clock.getTime();
     for (const alert of Object.values(state.alertsById)) {
-      if (!isAlarmKit && alert.isSounding && now >= alert.trigger.fireAt + ALERT_TIMEOUT_MS) {
+      if (!isAlarmKit && alert.isSounding && isTimedOut(alert.trigger.fireAt, now)) {
         state.alertsById[alert.trigger.id] = { ...alert, isSounding: false, isVibrating: false };
         update();
       }

@@ -35,6 +35,16 @@ test('a new time schedules a past alarm again', async () => {
   expect(app.getTriggerTimes()).toEqual([FIRE_AT]);
 });
 
+test.each([
+  ['a past time', { fireAt: START_TIME - MINUTE_MS }, { time: { code: 'timePassed' } }],
+  ['an empty title', { title: '' }, { title: { code: 'titleEmpty' } }],
+])('the store rejects an edit with %s', async (_description, changes, fieldErrors) => {
+  const app = await startWithAlarm();
+  const previousAlarm = app.getAlarm('exam');
+  expect(await app.editAlarm('exam', changes)).toEqual({ error: 'invalidFields', fieldErrors });
+  expect(readStoredRecords(app.adapters).alarms).toEqual([previousAlarm]);
+});
+
 describe('a failure', () => {
   test('to schedule an edit restores the previous record and trigger', async () => {
     const app = await startWithAlarm();
@@ -110,6 +120,20 @@ describe('at 200 scheduled alarms', () => {
     await app.createAlarm('exam', { fireAt: FIRE_AT + 100 * HOUR_MS });
     expect(app.getAlarm('alarm199')).toBeUndefined();
     expect(app.getTriggerTimes()).toHaveLength(200);
+  });
+
+  test('an all-day alarm is ranked by its alert time in the current time zone, as in sync', async () => {
+    // The alarm was created for 09:00 in Kolkata. In London its alert is at 09:00Z.
+    const allDayFields = { id: 'allDay', sourceStartAt: '2027-01-12', fireAt: '2027-01-12T03:30Z' };
+    const alarms = [
+      ...buildAlarms().slice(2),
+      buildAlarm({ ...SYNC_KEY, ...allDayFields }),
+      buildAlarm({ ...SYNC_KEY, id: 'timed', fireAt: '2027-01-12T06:00Z' }),
+    ];
+    const app = await startApp({ alarms });
+    await app.createAlarm('exam', { fireAt: FIRE_AT });
+    expect(app.getAlarm('allDay')).toBeUndefined();
+    expect(app.getAlarm('timed')).toBeDefined();
   });
 
   test('Save is refused when no alarm is evictable', async () => {

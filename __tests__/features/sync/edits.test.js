@@ -7,7 +7,7 @@ import {
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { buildEvent, EVENT_START, renderSyncApp } from '../../support/calendarSyncSteps';
 import { enterText, openAlarm, pressSave, stepWheel } from '../../support/editorSteps';
-import { START_TIME } from '../../support/renderApp';
+import { readStoredRecords, START_TIME } from '../../support/renderApp';
 import { pressButton } from '../../support/screenSteps';
 import { chooseSound, getTriggerFileNames, openSoundSheet } from '../../support/soundSteps';
 
@@ -76,6 +76,43 @@ test('a chosen sound stays, and the alarm still moves', async () => {
   await changeEvent(app, { start: LATER_START });
   expect(app.getTriggerTimes()).toEqual([LATER_START]);
   expect(getTriggerFileNames(app)).toEqual(['harp.wav']);
+});
+
+describe('an alarm that sync removed while the Editor was open', () => {
+  async function editRemovedAlarm({ elapsedMs }) {
+    const app = await renderSyncApp();
+    await openAlarm('Design review');
+    app.calendar.setEvents([]);
+    await app.moveToForeground();
+    await app.advanceClock(elapsedMs);
+    enterText('Notes', 'Bring the mock-ups');
+    return app;
+  }
+  const PAST_ALARM_TIME_MS = EVENT_START - START_TIME + MINUTE_MS;
+
+  test('is not saved after its time, and the form says why', async () => {
+    const app = await editRemovedAlarm({ elapsedMs: PAST_ALARM_TIME_MS });
+    await pressSave();
+    expect(screen.getByRole('alert', { name: 'Choose a time in the future' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Bring the mock-ups');
+    expect(readStoredRecords(app.adapters).alarms).toEqual([]);
+  });
+
+  test('is saved after its time once it has a new time', async () => {
+    const app = await editRemovedAlarm({ elapsedMs: PAST_ALARM_TIME_MS });
+    await pressSave();
+    stepWheel('Hour', 1);
+    await pressSave();
+    expect(app.getTriggerTimes()).toEqual([EVENT_START + HOUR_MS]);
+  });
+
+  test('is saved as a manual alarm before its time', async () => {
+    const app = await editRemovedAlarm({ elapsedMs: HOUR_MS });
+    await pressSave();
+    expect(readStoredRecords(app.adapters).alarms).toMatchObject([
+      { source: 'manual', state: 'scheduled', notes: 'Bring the mock-ups' },
+    ]);
+  });
 });
 
 test('an event that moves before its alert shows as missed and makes no sound', async () => {

@@ -1,7 +1,9 @@
 // Plans for the user's edits. A plan is `{ upserts, removedIds }`.
 import { TEST_ALARM_DELAY_MS } from '../../constants/limits';
 import { toIsoString } from '../../utils/zonedTime';
+import { createAlertTimeResolver } from '../events/alertTime';
 import { findIdsToEvict } from './capacity';
+import { CONTENT_FIELDS, EMPTY_CONTENT } from './content';
 import {
   createAlarm,
   findDuplicates,
@@ -14,29 +16,38 @@ import {
   rescheduleAlarm,
 } from './record';
 import { applyTransition } from './transitions';
-
-const CONTENT_FIELDS = ['title', 'link', 'notes'];
+import { validateAlarm } from './validation';
 
 /** The hidden record that keeps sync from recreating `alarm`. */
 function createCancelledRecord(alarm, id, now) {
   return applyTransition(alarm, 'cancel', now, {
     id,
     systemAlarmId: null,
-    link: null,
-    notes: null,
+    ...EMPTY_CONTENT,
+    title: alarm.title,
     soundId: null,
   });
 }
 
+/**
+ * True if saving the edit schedules `values.fireAt`. `storedAlarm` is undefined for a new alarm, and
+ * for one that sync or retention removed while the Editor was open.
+ */
+export function hasNewFireTime(storedAlarm, { values, changedFields }) {
+  return !storedAlarm || (changedFields.includes('fireAt') && values.fireAt !== storedAlarm.fireAt);
+}
+
 function planCreation({ id, values, isDetached, now, createId }) {
-  // Only sync creates synced alarms. Here sync removed the alarm while the Editor was open.
+  // `values` is synced when sync removed the alarm while the Editor was open. Saving it as a manual
+  // alarm keeps the next sync from removing it again.
   const isManual = isDetached || isSynced(values);
   const sourceFields = isManual ? MANUAL_SOURCE_FIELDS : {};
   return [createAlarm({ ...values, ...sourceFields, id, systemAlarmId: createId(), now })];
 }
 
-function planUpdate(storedAlarm, { values, changedFields, isDetached, now, createId }) {
-  const isTimeChanged = changedFields.includes('fireAt') && values.fireAt !== storedAlarm.fireAt;
+function planUpdate(storedAlarm, edit) {
+  const { values, changedFields, isDetached, now, createId } = edit;
+  const isTimeChanged = hasNewFireTime(storedAlarm, edit);
   const isContentChanged = CONTENT_FIELDS.some(field => changedFields.includes(field));
   const becomesManual =
     isDetached || (isSynced(storedAlarm) && isTimeChanged && !isUnfired(storedAlarm));
@@ -64,16 +75,24 @@ function planUpdate(storedAlarm, { values, changedFields, isDetached, now, creat
 }
 
 /**
- * `edit` is `{ id, values, changedFields, isDetached, now, createId }`. Returns null when the
- * alarm would exceed the capacity and no other alarm is evictable.
+ * `edit` is `{ id, values, changedFields, isDetached, now, deviceTimeZone, createId }`. Returns
+ * `{ changes }` with the plan, `{ error: 'invalidFields', fieldErrors }` with the result of
+ * `validateAlarm`, or `{ error: 'capacityReached' }` when no other alarm is evictable.
  */
 export function planSave(alarms, edit) {
   const storedAlarm = alarms.find(alarm => alarm.id === edit.id && !isCancelled(alarm));
+  const isTimeChanged = hasNewFireTime(storedAlarm, edit);
+  const fieldErrors = validateAlarm(edit.values, { now: edit.now, isTimeChanged });
+  if (Object.keys(fieldErrors).length > 0) {
+    return { error: 'invalidFields', fieldErrors };
+  }
+
   const upserts = storedAlarm ? planUpdate(storedAlarm, edit) : planCreation(edit);
-  const isNewlyScheduled =
-    storedAlarm?.state !== 'scheduled' && upserts.some(alarm => alarm.state === 'scheduled');
-  const removedIds = isNewlyScheduled ? findIdsToEvict(alarms) : [];
-  return removedIds && { upserts, removedIds };
+  const needsSlot = isTimeChanged && storedAlarm?.state !== 'scheduled';
+  const removedIds = needsSlot
+    ? findIdsToEvict(alarms, createAlertTimeResolver(edit.deviceTimeZone))
+    : [];
+  return removedIds ? { changes: { upserts, removedIds } } : { error: 'capacityReached' };
 }
 
 export function planDeletion(alarm, now) {
@@ -91,13 +110,16 @@ export function planDismissal(alarm, now, alarms) {
   return { upserts, removedIds: [] };
 }
 
-/** The Editor allows no lead time this short, and an edit makes the alarm the user's own. */
+/**
+ * TEST_ALARM_DELAY_MS is below MIN_LEAD_TIME_MS, so no saved alarm has that lead time. A test alarm
+ * whose content was edited counts as an ordinary alarm.
+ */
 function isTestAlarm(alarm, title) {
   const leadTime = getFireTime(alarm) - Date.parse(alarm.createdAt);
   return alarm.title === title && leadTime === TEST_ALARM_DELAY_MS && !alarm.contentEdited;
 }
 
-/** Replaces the previous test alarm. It ignores the capacity, so it displaces no real alarm. */
+/** Replaces the previous test alarm. It ignores the capacity, so it evicts no other alarm. */
 export function planTestAlarm(alarms, fields) {
   const fireAt = toIsoString(fields.now + TEST_ALARM_DELAY_MS);
   return {

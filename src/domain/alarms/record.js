@@ -1,4 +1,5 @@
 import { toIsoString } from '../../utils/zonedTime';
+import { EMPTY_CONTENT } from './content';
 import { applyTransition } from './transitions';
 
 export const MANUAL_SOURCE_FIELDS = {
@@ -12,8 +13,7 @@ export const MANUAL_SOURCE_FIELDS = {
 /** `fields` holds at least `id`, `systemAlarmId`, `title`, `fireAt` (ISO) and `timeZone`. */
 export function createAlarm({ now, ...fields }) {
   return {
-    link: null,
-    notes: null,
+    ...EMPTY_CONTENT,
     soundId: null,
     ...MANUAL_SOURCE_FIELDS,
     state: 'scheduled',
@@ -85,7 +85,7 @@ export function removeDuplicates(alarms) {
   });
 }
 
-/** Stored times share one ISO format, so their text order is their time order. */
+/** Orders by `fireAt`, then by `id`. Stored times share one ISO format, so they compare as text. */
 export function compareByFireTime(first, second) {
   if (first.fireAt === second.fireAt) {
     return first.id < second.id ? -1 : 1;

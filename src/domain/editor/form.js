@@ -1,7 +1,8 @@
-// The Editor's form is `{ title, link, notes, soundId, time, sourceFields, isDetached }`. The text
+// The Editor's form is `{ ...content, soundId, time, sourceFields, isDetached }`. The content
 // fields hold what the user typed, and `time` is described in formTime.js.
 import { MAX_NOTES_LENGTH } from '../../constants/limits';
 import { isSupportedTimeZone, toIsoString } from '../../utils/zonedTime';
+import { CONTENT_FIELDS } from '../alarms/content';
 import { getFireTime, MANUAL_SOURCE_FIELDS } from '../alarms/record';
 import { normalizeAlarmText } from '../alarms/validation';
 import { getAlertTime } from '../events/alertTime';
@@ -14,9 +15,7 @@ function createForm(record, time) {
     record[field] ?? defaultValue,
   ]);
   return {
-    title: record.title ?? '',
-    link: record.link ?? '',
-    notes: record.notes ?? '',
+    ...Object.fromEntries(CONTENT_FIELDS.map(field => [field, record[field] ?? ''])),
     soundId: record.soundId ?? null,
     time,
     sourceFields: Object.fromEntries(sourceEntries),
@@ -61,14 +60,14 @@ function removeTruncatedWord(notes) {
   return notes.length < MAX_NOTES_LENGTH ? notes : notes.replace(/(?:^|\s)\S+$/, '');
 }
 
-/** Returns the links that an alarm from a source still holds, as `DetectedLink[]`. */
+/** Returns the links in the fields of an imported or synced alarm, as `DetectedLink[]`. */
 export function getLinkChoices({ title, link, notes, sourceFields }) {
   return sourceFields.source === 'manual'
     ? []
     : extractSourceContent({ title, url: link, notes: removeTruncatedWord(notes) }).links;
 }
 
-/** Lead times count back from the source's start, so they are of use only before it. */
+/** True if the form has a source whose `sourceStartAt` is after `now`, which lead times require. */
 export function hasUpcomingSource({ sourceFields, isDetached, time }, now) {
   const { sourceStartAt: startDate } = sourceFields;
   if (isDetached || !startDate) {

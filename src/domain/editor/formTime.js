@@ -52,7 +52,7 @@ export function setTimeZone(time, timeZone, now) {
   return timeZone === time.timeZone ? time : resolveFormTime(time.wallClock, timeZone, now);
 }
 
-/** Counts elapsed time, not wall-clock time, and rings on the minute that the pickers show. */
+/** Sets `fireAt` to `delayMinutes` of elapsed time after `now`, rounded down to the minute. */
 export function setDelay(time, delayMinutes, now) {
   const fireAt = floorToMinute(now) + delayMinutes * MINUTE_MS;
   return { ...createFormTime(fireAt, time.timeZone), delayMinutes };

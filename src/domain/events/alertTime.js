@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../constants/time';
+import { getOrCreateEntry } from '../../utils/mapEntries';
 import { getDateKey, isDateKey, resolveWallClock, toIsoString } from '../../utils/zonedTime';
 
 /** The local hour from which the alert offsets of an all-day event count. */
@@ -14,6 +15,20 @@ export function getAlertTime({ startDate, offsetMinutes, timeZone }) {
     return resolveWallClock(wallClock, timeZone);
   }
   return Date.parse(startDate) + offsetMinutes * MINUTE_MS;
+}
+
+/**
+ * Returns `getAlertTime` for `timeZone` as `(startDate, offsetMinutes) => timestamp`. All-day times
+ * are cached, because they need Intl, which is slow.
+ */
+export function createAlertTimeResolver(timeZone) {
+  const allDayTimes = new Map();
+  return (startDate, offsetMinutes) => {
+    const computeTime = () => getAlertTime({ startDate, offsetMinutes, timeZone });
+    return isDateKey(startDate)
+      ? getOrCreateEntry(allDayTimes, `${startDate} ${offsetMinutes}`, computeTime)
+      : computeTime();
+  };
 }
 
 /** Returns a predicate for the events that overlap the range. An all-day `endDate` is inclusive. */

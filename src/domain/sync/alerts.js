@@ -1,15 +1,17 @@
-// The rules for one alert of one event, given the records that share its key.
+// The rules for one alert of one event. `records` are the stored alarms with the alert's calendar
+// id, event id and offset.
 import { CALENDAR_WINDOW_DAYS } from '../../constants/limits';
 import { DAY_MS } from '../../constants/time';
 import { getDateKey } from '../../utils/zonedTime';
 import { getFireTime, isCancelled, isUnfired, rescheduleAlarm } from '../alarms/record';
+import { applyTransition } from '../alarms/transitions';
 
 const hasFired = alarm => !isUnfired(alarm) && !isCancelled(alarm);
 
 const hasFiredForStart = ({ event, records }) =>
   records.some(record => hasFired(record) && record.sourceStartAt === event.startDate);
 
-function isEventAhead({ isAllDay, startDate }, { now, timeZone }) {
+function isEventUpcoming({ isAllDay, startDate }, { now, timeZone }) {
   return isAllDay ? startDate >= getDateKey(now, timeZone) : Date.parse(startDate) > now;
 }
 
@@ -29,12 +31,15 @@ function findLatestRecord(records) {
   )[0];
 }
 
-/** An event that moves after its alarm fired keeps the sound of that alarm. */
+/** Returns the `soundId` for an alarm that replaces the fired `records` of a moved event. */
 export function getInheritedSoundId({ records }) {
   return findLatestRecord(records)?.soundId ?? null;
 }
 
-/** A key has two unfired alarms when a corrected clock revives a missed one that has a successor. */
+/**
+ * Returns the newest unfired alarm in `records`. `records` holds two unfired alarms when the clock
+ * was set back after a replacement alarm was created.
+ */
 export function findUnfiredAlarm({ records }) {
   return findLatestRecord(records.filter(isUnfired));
 }
@@ -43,28 +48,31 @@ export function findUnfiredAlarm({ records }) {
  * Returns the unfired `alarm` at the time that its event now implies, or null to remove it. A move
  * is a changed `sourceStartAt`, so a time zone change does not move an all-day event's alarm.
  */
-export function followEventTime(alarm, alert, context) {
+export function updateAlarmTime(alarm, alert, context) {
   const { event, fireAt } = alert;
   const { now, timeZone, createId } = context;
   if (alarm.sourceStartAt === event.startDate) {
     return alarm;
   }
-  const followedAlarm = { ...alarm, sourceStartAt: event.startDate };
+  const updatedAlarm = { ...alarm, sourceStartAt: event.startDate };
   if (alarm.userEdited || fireAt === getFireTime(alarm)) {
-    return followedAlarm;
+    return updatedAlarm;
   }
-  if (hasFiredForStart(alert) || (fireAt <= now && !isEventAhead(event, context))) {
+  if (hasFiredForStart(alert) || (fireAt <= now && !isEventUpcoming(event, context))) {
     return null;
   }
   const movedAlarm = rescheduleAlarm(
-    { ...followedAlarm, timeZone },
+    { ...updatedAlarm, timeZone },
     { fireAt, systemAlarmId: createId(), now },
   );
-  return fireAt > now ? movedAlarm : { ...movedAlarm, state: 'missed' };
+  return fireAt > now ? movedAlarm : applyTransition(movedAlarm, 'timeout', now);
 }
 
-/** Retention counts from `sourceStartAt`, so a cancelled record follows its postponed event. */
-export function followPostponement(cancelledRecord, event) {
+/**
+ * Sets `sourceStartAt` to the start of a postponed `event`. Retention counts from that field, and
+ * sync would recreate the alarm if `cancelledRecord` expired before the event.
+ */
+export function updateCancelledRecord(cancelledRecord, event) {
   const isPostponed = Date.parse(event.startDate) > Date.parse(cancelledRecord.sourceStartAt);
   return isPostponed ? { ...cancelledRecord, sourceStartAt: event.startDate } : cancelledRecord;
 }

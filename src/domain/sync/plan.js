@@ -1,28 +1,22 @@
+import { getOrCreateEntry } from '../../utils/mapEntries';
 import { toIsoString } from '../../utils/zonedTime';
+import { hasSameContent } from '../alarms/content';
 import { createAlarm, isSynced, isCancelled, isUnfired } from '../alarms/record';
 import {
   findUnfiredAlarm,
-  followEventTime,
-  followPostponement,
+  updateAlarmTime,
+  updateCancelledRecord,
   getInheritedSoundId,
   needsAlarm,
 } from './alerts';
 import { allocateCapacity } from './capacity';
 import { getEventKey, getSourceEventKey } from './scope';
-import { getAlertTime } from '../events/alertTime';
+import { createAlertTimeResolver } from '../events/alertTime';
 import { extractSourceContent } from '../events/content';
 
-function getOrCreateEntry(map, key, createValue) {
-  if (!map.has(key)) {
-    map.set(key, createValue());
-  }
-  return map.get(key);
-}
-
-// Link detection and all-day times (Intl) are the two slow steps, so each result is computed once.
+// Link detection is slow, so `getContent` computes each event's content once.
 function createContext({ now, timeZone, createId, untitledTitle }) {
   const contentByEvent = new Map();
-  const allDayTimeByAlert = new Map();
   return {
     now,
     timeZone,
@@ -32,12 +26,7 @@ function createContext({ now, timeZone, createId, untitledTitle }) {
         const { title, notes, links } = extractSourceContent(event);
         return { title: title ?? untitledTitle, link: links[0]?.url ?? null, notes };
       }),
-    getFireAt({ startDate, isAllDay }, offsetMinutes) {
-      const computeAlertTime = () => getAlertTime({ startDate, offsetMinutes, timeZone });
-      return isAllDay
-        ? getOrCreateEntry(allDayTimeByAlert, `${startDate} ${offsetMinutes}`, computeAlertTime)
-        : computeAlertTime();
-    },
+    resolveAlertTime: createAlertTimeResolver(timeZone),
   };
 }
 
@@ -46,31 +35,30 @@ function listAlerts(event, records, context) {
   return [...offsets].map(offsetMinutes => ({
     event,
     offsetMinutes,
-    fireAt: context.getFireAt(event, offsetMinutes),
+    fireAt: context.resolveAlertTime(event.startDate, offsetMinutes),
     records: records.filter(record => record.sourceAlertOffsetMin === offsetMinutes),
   }));
 }
 
-function followEventContent(alarm, event, context) {
+function updateAlarmContent(alarm, event, context) {
   if (alarm.contentEdited) {
     return alarm;
   }
   const content = context.getContent(event);
-  const isCurrent = Object.entries(content).every(([field, value]) => alarm[field] === value);
-  return isCurrent ? alarm : { ...alarm, ...content };
+  return hasSameContent(alarm, content) ? alarm : { ...alarm, ...content };
 }
 
 /** Returns `record` itself when it is current, its next version, or null to remove it. */
 function reviseRecord(record, event, alerts, context) {
   if (isCancelled(record)) {
-    return followPostponement(record, event);
+    return updateCancelledRecord(record, event);
   }
   if (!isUnfired(record)) {
     return record;
   }
   const alert = alerts.find(candidate => findUnfiredAlarm(candidate) === record);
-  const alarm = alert ? followEventTime(record, alert, context) : null;
-  return alarm && followEventContent(alarm, event, context);
+  const alarm = alert ? updateAlarmTime(record, alert, context) : null;
+  return alarm && updateAlarmContent(alarm, event, context);
 }
 
 function createSyncedAlarm(alert, { now, timeZone, createId, getContent }) {

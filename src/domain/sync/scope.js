@@ -4,7 +4,8 @@ import { DAY_MS } from '../../constants/time';
 import { isCancelled, isSynced, isUnfired } from '../alarms/record';
 import { isOccurrenceId } from '../events/identity';
 
-// The window applies to the alert, which can be four weeks before its event or follow its start.
+// CALENDAR_WINDOW_DAYS limits the alert's time, which can be up to 28 days before its event's start
+// or after it, so the read range is wider.
 const READ_DAYS_BEFORE = 2;
 const READ_DAYS_AFTER = CALENDAR_WINDOW_DAYS + 28;
 
@@ -25,8 +26,9 @@ export function findCalendarAlarms(alarms, calendarId) {
 }
 
 /**
- * False for an event that started before the range. Also false for an occurrence after the range,
- * as when the clock is set back: it has no lookup by id and would count as deleted.
+ * True if sync can tell whether the alarm's event was deleted. False when `sourceStartAt` is before
+ * `startAt`, and for an occurrence of a series after `endAt` (the clock was set back), because
+ * `getEventById` cannot find an occurrence.
  */
 function canVerifyEvent({ sourceId, sourceStartAt }, { startAt, endAt }) {
   const eventStartAt = Date.parse(sourceStartAt);
@@ -34,7 +36,7 @@ function canVerifyEvent({ sourceId, sourceStartAt }, { startAt, endAt }) {
 }
 
 /**
- * Returns `{ calendarId, id }` of each event that a record follows and `events` lacks. It has
+ * Returns `{ calendarId, id }` of each event that a record refers to and `events` lacks. It has
  * either moved out of the read range or been deleted.
  */
 export function findMissingEvents({ alarms, events, calendarIds, now }) {

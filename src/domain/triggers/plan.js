@@ -17,9 +17,10 @@ function findDistinctFutureAlarms(alarms, pendingIds, now) {
 
 /**
  * True if `trigger` belongs to an alarm that has fired, or is about to, and has no stored response.
- * The alert of a missed alarm stays as a notice, unless it would go on ringing.
+ * A delivered trigger also counts after its timeout, so that its notification stays displayed, unless
+ * `ringsUntilSilenced` is true.
  */
-function isInProgress(trigger, alarm, { now, ringsUntilSilenced }) {
+function isUnansweredTrigger(trigger, alarm, { now, ringsUntilSilenced }) {
   if (isUnrecordedSnooze(trigger, alarm)) {
     return trigger.previousFireAt <= now;
   }
@@ -49,8 +50,8 @@ export function planTriggers({
 }) {
   const isProtected = trigger =>
     unreadableAlarmIds.includes(trigger.alarmId) ||
-    isInProgress(trigger, alarmsById[trigger.alarmId], { now, ringsUntilSilenced });
-  const toRemoval = type => trigger => ({ type, alarmId: trigger.alarmId, triggerId: trigger.id });
+    isUnansweredTrigger(trigger, alarmsById[trigger.alarmId], { now, ringsUntilSilenced });
+  const createRemoval = (type, { id, alarmId }) => ({ type, alarmId, triggerId: id });
 
   const pendingTriggers = triggers.filter(trigger => !trigger.isDelivered);
   const deliveredTriggers = triggers.filter(trigger => trigger.isDelivered);
@@ -69,17 +70,18 @@ export function planTriggers({
     .map(alarm => ({ type: 'register', alarmId: alarm.id, alarm }));
   const cancellations = pendingTriggers
     .filter(trigger => !nearestIds.has(trigger.id) && !isProtected(trigger))
-    .map(toRemoval('cancel'));
-  const silencings = deliveredTriggers
+    .map(trigger => createRemoval('cancel', trigger));
+  const silenceOperations = deliveredTriggers
     .filter(trigger => !isProtected(trigger))
-    .map(toRemoval('silence'));
+    .map(trigger => createRemoval('silence', trigger));
 
-  // A replaced trigger is cancelled after its successor exists, unless the limit needs its slot.
+  // A replaced trigger is cancelled after its replacement is registered, unless `triggerLimit`
+  // would be exceeded.
   const addedCount = nearestAlarms.filter(alarm => !pendingIds.has(alarm.systemAlarmId)).length;
   const overflowCount = Math.max(0, pendingTriggers.length + addedCount - triggerLimit);
   return {
     operations: [
-      ...silencings,
+      ...silenceOperations,
       ...cancellations.slice(0, overflowCount),
       ...registrations,
       ...cancellations.slice(overflowCount),

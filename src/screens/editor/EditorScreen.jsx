@@ -18,22 +18,21 @@ import { useFieldScrolling } from './useFieldScrolling';
 export function EditorScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const alarmForm = useAlarmForm(params);
-  const { status, errorCode, saveAlarm, deleteAlarm } = useEditorRequests(alarmForm);
+  const scrolling = useFieldScrolling();
+  const { errorMessages, setErrorsToReveal } = useFieldErrors(alarmForm.errors, scrolling);
+  const { status, errorCode, saveAlarm, deleteAlarm } = useEditorRequests(
+    alarmForm,
+    showSaveErrors,
+  );
   const discardDialogProps = useEditorExit({
     hasChanges: alarmForm.changedFields.length > 0,
     isFinished: status === 'finished',
   });
-  const scrolling = useFieldScrolling();
-  const { errorMessages, reportErrors } = useFieldErrors(alarmForm.errors, scrolling);
   const deletion = useConfirmation();
 
-  function submitForm() {
-    const errors = alarmForm.validateForm();
-    if (Object.keys(errors).length > 0) {
-      reportErrors(errors);
-    } else {
-      saveAlarm();
-    }
+  function showSaveErrors(fieldErrors) {
+    alarmForm.setSaveErrors(fieldErrors);
+    setErrorsToReveal(fieldErrors);
   }
 
   return (
@@ -43,7 +42,7 @@ export function EditorScreen({ navigation, route: { params = {} } }) {
       footer={
         <>
           {errorCode && <Banner tone="danger" message={t(`common.errors.${errorCode}`)} />}
-          <Button label={t('editor.save')} isLoading={status !== 'idle'} onPress={submitForm} />
+          <Button label={t('editor.save')} isLoading={status !== 'idle'} onPress={saveAlarm} />
         </>
       }
     >

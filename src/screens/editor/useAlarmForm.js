@@ -1,9 +1,10 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { useClock } from '../../context/ClockContext';
 import { useIdGenerator } from '../../context/IdGeneratorContext';
 import { createAlarmForm, getAlarmValues, getChangedFields } from '../../domain/editor/form';
-import { validateAlarm, validateTextLengths } from '../../domain/alarms/validation';
+import { hasNewFireTime } from '../../domain/alarms/editPlan';
+import { validateTextLengths } from '../../domain/alarms/validation';
 import { selectAlarmById } from '../../store/alarms/selectors';
 import { selectTimeZone } from '../../store/device/selectors';
 
@@ -24,16 +25,18 @@ export function useAlarmForm({ alarmId, draft }) {
     return { id, isNew: !alarm, form, values: getAlarmValues(form) };
   });
   const [form, setForm] = useState(initial.form);
-  const [reportedErrors, setReportedErrors] = useState({});
+  const [saveErrors, setSaveErrors] = useState({});
 
   const values = useMemo(() => getAlarmValues(form), [form]);
   const changedFields = getChangedFields(initial.values, values);
-  const isTimeChanged = initial.isNew || changedFields.includes('fireAt');
+  const isTimeChanged = useSelector(state =>
+    hasNewFireTime(selectAlarmById(state, initial.id), { values, changedFields }),
+  );
 
   // Both setters are stable, so that typing does not render the pickers, nor a wheel the fields.
   const setField = useCallback((field, value) => {
     setForm(currentForm => ({ ...currentForm, [field]: value }));
-    setReportedErrors(errors => ({ ...errors, [field]: null }));
+    setSaveErrors(errors => ({ ...errors, [field]: null }));
   }, []);
 
   // `getNextTime(time, now)` receives the latest time, because two wheels can move at once.
@@ -41,17 +44,10 @@ export function useAlarmForm({ alarmId, draft }) {
     getNextTime => {
       const now = clock.getTime();
       setForm(currentForm => ({ ...currentForm, time: getNextTime(currentForm.time, now) }));
-      setReportedErrors(errors => ({ ...errors, time: null }));
+      setSaveErrors(errors => ({ ...errors, time: null }));
     },
     [clock],
   );
-
-  /** Shows and returns the errors for the current clock. */
-  function validateForm() {
-    const errors = validateAlarm(values, { now: clock.getTime(), isTimeChanged });
-    setReportedErrors(errors);
-    return errors;
-  }
 
   return {
     id: initial.id,
@@ -63,9 +59,9 @@ export function useAlarmForm({ alarmId, draft }) {
     changedFields,
     isTimeChanged,
     // An over-long paste is reported at once, and the other errors on Save.
-    errors: { ...reportedErrors, ...validateTextLengths(values) },
+    errors: { ...saveErrors, ...validateTextLengths(values) },
     setField,
     updateTime,
-    validateForm,
+    setSaveErrors,
   };
 }

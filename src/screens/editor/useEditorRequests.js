@@ -6,8 +6,11 @@ import { selectIsAlarmPermitted } from '../../store/device/selectors';
 import { noticePosted } from '../../store/notices/slice';
 import { formatTimeSpan } from '../../utils/timeSpanFormat';
 
-/** Saves or deletes the alarm of `useAlarmForm`. A failure leaves its code in `errorCode`. */
-export function useEditorRequests({ id, form, values, changedFields, isTimeChanged }) {
+/**
+ * Saves or deletes the alarm of `useAlarmForm`. `onInvalid(fieldErrors)` receives the errors of a
+ * Save that fails validation. Any other failure leaves its code in `errorCode`.
+ */
+export function useEditorRequests({ id, form, values, changedFields, isTimeChanged }, onInvalid) {
   const dispatch = useDispatch();
   const clock = useClock();
   const isAlarmPermitted = useSelector(selectIsAlarmPermitted);
@@ -21,13 +24,16 @@ export function useEditorRequests({ id, form, values, changedFields, isTimeChang
     }
     isLockedRef.current = true;
     setProgress({ status: 'pending' });
-    const { error } = await dispatch(request);
-    if (error) {
-      isLockedRef.current = false;
-      setProgress({ status: 'idle', errorCode: error });
-    } else {
+    const { error, fieldErrors } = await dispatch(request);
+    if (!error) {
       dispatch(noticePosted({ tone: 'success', ...notice }));
       setProgress({ status: 'finished' });
+      return;
+    }
+    isLockedRef.current = false;
+    setProgress({ status: 'idle', errorCode: fieldErrors ? null : error });
+    if (fieldErrors) {
+      onInvalid(fieldErrors);
     }
   }
 

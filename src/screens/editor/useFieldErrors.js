@@ -2,17 +2,17 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
-/** Translates `errors`. `reportErrors` announces those of a refused Save and reveals the first. */
+/** Translates `errors`. Each `setErrorsToReveal(errors)` announces them and scrolls to the first. */
 export function useFieldErrors(errors, { fieldRefs, scrollToField }) {
   const { t } = useTranslation();
-  const [refusedErrors, reportErrors] = useState(null);
+  const [errorsToReveal, setErrorsToReveal] = useState(null);
   const messageEntries = Object.entries(errors)
     .filter(([, error]) => error)
     .map(([field, { code, count }]) => [field, t(`editor.errors.${code}`, { count })]);
   const errorMessages = Object.fromEntries(messageEntries);
 
   const revealErrors = useEffectEvent(() => {
-    const fields = Object.keys(refusedErrors);
+    const fields = Object.keys(errorsToReveal);
     if (fields.length === 1 && fields[0] !== 'time') {
       fieldRefs[fields[0]].current.focus();
     } else {
@@ -26,10 +26,10 @@ export function useFieldErrors(errors, { fieldRefs, scrollToField }) {
   });
 
   useEffect(() => {
-    if (refusedErrors) {
+    if (errorsToReveal) {
       revealErrors();
     }
-  }, [refusedErrors]);
+  }, [errorsToReveal]);
 
   // A long paste pushes the error below the notes out of view.
   const hasNotesError = Boolean(errors.notes);
@@ -40,5 +40,5 @@ export function useFieldErrors(errors, { fieldRefs, scrollToField }) {
     }
   }, [hasNotesError]);
 
-  return { errorMessages, reportErrors };
+  return { errorMessages, setErrorsToReveal };
 }

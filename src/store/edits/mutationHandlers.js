@@ -3,7 +3,6 @@ import { planDeletion, planDismissal, planSave, planTestAlarm } from '../../doma
 import { i18n } from '../../localization/i18n';
 import { getPlanContext, getTime } from '../core/adapters';
 import { selectTimeZone } from '../device/selectors';
-import { RequestError } from '../core/requests';
 import {
   alarmDeleteRequested,
   alarmDismissRequested,
@@ -14,11 +13,16 @@ import { writeAlarmsOrRollBack } from '../scheduler/alarmWrites';
 import { selectAlarmById, selectAllAlarms } from '../alarms/selectors';
 
 function* saveAlarm(edit) {
-  const changes = planSave(yield select(selectAllAlarms), { ...edit, ...(yield getPlanContext()) });
+  const { changes, ...rejection } = planSave(yield select(selectAllAlarms), {
+    ...edit,
+    ...(yield getPlanContext()),
+    deviceTimeZone: yield select(selectTimeZone),
+  });
   if (!changes) {
-    throw new RequestError('capacityReached');
+    return rejection;
   }
   yield call(writeAlarmsOrRollBack, changes);
+  return { error: null };
 }
 
 function* changeAlarm(planChanges, id) {
