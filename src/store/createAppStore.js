@@ -11,7 +11,11 @@ import { rootSagas } from './rootSagas';
  */
 export function createAppStore(adapters) {
   const sagaMiddleware = createSagaMiddleware({
-    context: { adapters: addFailureLogging(adapters), triggerSignatures: new Map() },
+    context: {
+      adapters: addFailureLogging(adapters),
+      triggerSignatures: new Map(),
+      loggedDeliveries: new Set(),
+    },
     onError(error) {
       console.error(error);
       adapters.logger.log('sagaCrashed', { error });

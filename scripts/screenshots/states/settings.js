@@ -28,7 +28,6 @@ module.exports = [
     async prepare(page) {
       await openAbout(page);
       await page.getByRole('button', { name: /^Share diagnostics/ }).click();
-      await page.getByRole('button', { name: /^MIT/ }).scrollIntoViewIfNeeded();
     },
   },
   {

@@ -1,5 +1,5 @@
 // Brings the alarms up to date with the system and the clock, and the triggers with the alarms.
-import { all, call, put, select } from 'redux-saga/effects';
+import { all, call, getContext, put, select } from 'redux-saga/effects';
 import { planReconciliation } from '../../domain/alarms/reconciliation';
 import { selectAlarmsById, selectAllAlarms, selectWriteError } from '../alarms/selectors';
 import { attemptAdapterCall, getPlanContext, logEvent } from '../core/adapters';
@@ -11,6 +11,17 @@ import { writeAlarmsOrDefer } from './alarmWrites';
 import { applyPendingActions, recoverSnoozes } from './responses';
 import { alarmsReconciled } from './slice';
 import { updateTriggers } from './triggers';
+
+/** Logs each delivery once in a process. AlarmKit reports one only through its list of triggers. */
+function* logDeliveries(triggers) {
+  const loggedDeliveries = yield getContext('loggedDeliveries');
+  for (const { alarmId, id: triggerId, fireAt, isDelivered } of triggers) {
+    if (isDelivered && !loggedDeliveries.has(`${triggerId}@${fireAt}`)) {
+      loggedDeliveries.add(`${triggerId}@${fireAt}`);
+      yield logEvent('triggerDelivered', { alarmId, triggerId, fireAt });
+    }
+  }
+}
 
 function* applyClock(triggers) {
   const changes = planReconciliation(yield select(selectAllAlarms), triggers, {
@@ -35,6 +46,7 @@ function* reconcileWith(reportedTriggers) {
   ]);
   const triggers = [...(listedTriggers ?? []), ...reportedTriggers];
 
+  yield call(logDeliveries, triggers);
   yield call(recoverSnoozes, triggers);
   const hasAppliedAction = yield call(applyPendingActions);
   yield call(assertLoaded);
@@ -52,7 +64,5 @@ export function* reconcileAlarms() {
 }
 
 export function* reconcileDelivery(trigger) {
-  const { alarmId, id: triggerId, fireAt } = trigger;
-  yield logEvent('triggerDelivered', { alarmId, triggerId, fireAt });
   return yield call(reconcileWith, [{ ...trigger, isDelivered: true }]);
 }

@@ -48,6 +48,9 @@ const HANDLERS_BY_KIND = { stop: stopAlarm, open: openAlarm, snooze: snoozeAlarm
 export function* recoverSnoozes(triggers) {
   const alarms = yield select(selectAllAlarms);
   const changes = planSnoozeRecovery(alarms, triggers, yield getPlanContext());
+  for (const { id, fireAt } of changes.upserts) {
+    yield logEvent('snoozeRecovered', { alarmId: id, fireAt });
+  }
   if (changes.upserts.length > 0) {
     yield call(writeAlarmsOrDefer, changes);
   }
@@ -57,8 +60,9 @@ export function* recoverSnoozes(triggers) {
 function* applyAction(action) {
   const { kind, trigger, pressedAt } = action;
   const logDetails = { kind, alarmId: trigger.alarmId, triggerId: trigger.id, pressedAt };
-  if (yield select(selectIsRecordUnavailable, trigger.alarmId)) {
-    yield logEvent('actionPressed', { ...logDetails, hasRecord: false });
+  const hasRecord = !(yield select(selectIsRecordUnavailable, trigger.alarmId));
+  yield logEvent('actionPressed', { ...logDetails, hasRecord });
+  if (!hasRecord) {
     return { isApplied: false, error: yield call(respondWithoutRecord, action) };
   }
   yield call(recoverSnoozes, [trigger]);
@@ -67,7 +71,6 @@ function* applyAction(action) {
     yield logEvent('actionIgnored', { ...logDetails, state: alarm?.state ?? 'deleted' });
     return { isApplied: false, error: null };
   }
-  yield logEvent('actionPressed', logDetails);
   return { isApplied: true, error: yield call(HANDLERS_BY_KIND[kind], alarm, action) };
 }
 
