@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { buildAlarm } from '../../dev/sampleData/buildAlarm';
 import { seedStorage } from '../../dev/sampleData/seedStorage';
 import { SECOND_MS } from '../../src/constants/time';
-import { parseEntries } from '../../src/domain/storage/schema';
+import { parseEntries } from '../../src/domain/storage/entries';
 import { buildTrigger, START_TIME } from './buildTrigger';
 
 const LINK = 'https://example.org/call';

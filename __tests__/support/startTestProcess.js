@@ -1,7 +1,7 @@
 // Runs the app's store and sagas on a fake phone without any screen, as a headless process does.
 import { createFakeAdapters } from '../../dev/adapters/createFakeAdapters';
 import { seedStorage } from '../../dev/sampleData/seedStorage';
-import { parseEntries } from '../../src/domain/storage/schema';
+import { parseEntries } from '../../src/domain/storage/entries';
 import { createAppStore } from '../../src/store/createAppStore';
 
 /** Sunday 10 January 2027, 10:00 in Europe/London. */

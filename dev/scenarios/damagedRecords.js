@@ -1,4 +1,4 @@
-import { getRecordKey } from '../../src/domain/storage/schema';
+import { getRecordKey } from '../../src/domain/storage/encoding';
 import { seedTypicalWeek } from '../sampleData/typicalWeek';
 
 export const scenario = {
@@ -8,7 +8,7 @@ export const scenario = {
     adapters.keyValueStorage.controls.addEntries([
       [getRecordKey('alarm', 'truncated'), '{"schemaVersion":1,"id":"truncated","title":"Boa'],
       [getRecordKey('alarm', 'incomplete'), '{"schemaVersion":1,"id":"incomplete"}'],
-      [getRecordKey('alarm', 'newer'), '{"schemaVersion":2,"id":"newer"}'],
+      [getRecordKey('alarm', 'newer'), '{"schemaVersion":99,"id":"newer"}'],
     ]);
   },
 };

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../src/constants/time';
-import { getRecordKey } from '../../../src/domain/storage/schema';
+import { getRecordKey } from '../../../src/domain/storage/encoding';
 import { buildAlarmIn, isSounding, renderRingingAlarms } from '../../support/alertSteps';
 import { renderApp } from '../../support/renderApp';
 import { advanceTimers, getButton, pressButton, queryButton } from '../../support/screenSteps';

@@ -37,7 +37,7 @@ async function restartWithValue(key, transformValue) {
   return app.restart();
 }
 
-const markAsNewer = value => value.replace('"schemaVersion":1', '"schemaVersion":2');
+const markAsNewer = value => value.replace(/"schemaVersion":\d+/, '"schemaVersion":99');
 
 describe('after a failed load', () => {
   async function startWithFailedLoad() {
@@ -121,13 +121,13 @@ test('a record of a newer version is reported and never discarded', async () => 
   const app = await restartWithValue('alarm:exam', markAsNewer);
   await app.dispatch(damagedRecordsDiscardRequested());
   expect(app.select(selectNewerRecordCount)).toBe(1);
-  expect(getStoredValue(app, 'alarm:exam')).toContain('"schemaVersion":2');
+  expect(getStoredValue(app, 'alarm:exam')).toContain('"schemaVersion":99');
 });
 
 test('settings of a newer version are never overwritten', async () => {
   const app = await restartWithValue('settings:user', markAsNewer);
   await app.dispatch(onboardingCompleted({ shouldRequestPermission: false }));
-  expect(getStoredValue(app, 'settings:user')).toContain('"schemaVersion":2');
+  expect(getStoredValue(app, 'settings:user')).toContain('"schemaVersion":99');
 });
 
 describe('on a full disk', () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildAlarm } from '../../../dev/sampleData/buildAlarm';
 import { buildSound } from '../../../dev/sampleData/buildSound';
 import { HOUR_MS } from '../../../src/constants/time';
-import { getRecordKey } from '../../../src/domain/storage/schema';
+import { getRecordKey } from '../../../src/domain/storage/encoding';
 import { renderApp, START_TIME } from '../../support/renderApp';
 import { openSettingsRow } from '../../support/screenSteps';
 import { getTriggerFileNames, renderAppWithSounds } from '../../support/soundSteps';

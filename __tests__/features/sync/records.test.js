@@ -1,7 +1,7 @@
 // What a synced alarm's record keeps when its event, its calendar or storage changes.
 import { WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
-import { getRecordKey } from '../../../src/domain/storage/schema';
+import { getRecordKey } from '../../../src/domain/storage/encoding';
 import { alarmDeleteRequested } from '../../../src/store/alarms/actions';
 import { selectUpcomingAlarms } from '../../../src/store/alarms/selectors';
 import { calendarToggleRequested } from '../../../src/store/calendars/actions';

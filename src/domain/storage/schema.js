@@ -1,134 +1,93 @@
-// Storage format 1: one key `<kind>:<id>` per record, whose value is the record's JSON with a
-// `schemaVersion`. docs/storage-format.md describes the fields.
-import { isDateKey } from '../../utils/zonedTime';
+// The record kinds and fields of the current storage format. docs/storage-format.md describes them.
+import { SNOOZE_MINUTES } from '../../constants/limits';
+import { DEFAULT_SOUND_ID } from '../../constants/systemSounds';
 import { ALARM_STATES } from '../alarms/transitions';
+import { allowNull, allowValues, isBoolean, isString, isTime, isTimeOrDate } from './validators';
 
-const SCHEMA_VERSION = 1;
-const SETTINGS_ID = 'user';
-const ISO_TIME_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;
+const ALARM_SOURCES = ['manual', 'calendar', 'reminder', 'calendarSync'];
 
-const isString = value => typeof value === 'string';
-const isBoolean = value => typeof value === 'boolean';
-const isTime = value => ISO_TIME_PATTERN.test(value) && !Number.isNaN(Date.parse(value));
-const isTimeOrDate = value => isTime(value) || isDateKey(value);
-const allowNull = isValid => value => value === null || isValid(value);
-const allowValues = values => value => values.includes(value);
-
-const SCHEMAS = {
+/**
+ * `listName` is the property of the result of `parseEntries` that holds the kind's records.
+ * A field without `defaultValue` is required, so a field that joins an existing kind needs one.
+ */
+export const SCHEMAS = {
   alarm: {
+    listName: 'alarms',
     getId: alarm => alarm.id,
-    fields: Object.entries({
-      title: isString,
-      fireAt: isTime,
-      timeZone: isString,
-      link: allowNull(isString),
-      notes: allowNull(isString),
-      soundId: allowNull(isString),
-      source: allowValues(['manual', 'calendar', 'reminder', 'calendarSync']),
-      sourceId: allowNull(isString),
-      sourceCalendarId: allowNull(isString),
-      sourceStartAt: allowNull(isTimeOrDate),
-      sourceAlertOffsetMin: allowNull(Number.isInteger),
-      state: allowValues(ALARM_STATES),
-      systemAlarmId: allowNull(isString),
-      snoozeCount: Number.isInteger,
-      userEdited: isBoolean,
-      contentEdited: isBoolean,
-      alertedAt: allowNull(isString),
-      dismissedAt: allowNull(isString),
-      createdAt: isString,
-      updatedAt: isString,
-    }),
+    fields: {
+      id: { isValid: isString },
+      title: { isValid: isString },
+      fireAt: { isValid: isTime },
+      timeZone: { isValid: isString },
+      link: { isValid: allowNull(isString), defaultValue: null },
+      notes: { isValid: allowNull(isString), defaultValue: null },
+      soundId: { isValid: allowNull(isString), defaultValue: null },
+      source: { isValid: allowValues(ALARM_SOURCES), defaultValue: 'manual' },
+      sourceId: { isValid: allowNull(isString), defaultValue: null },
+      sourceCalendarId: { isValid: allowNull(isString), defaultValue: null },
+      sourceStartAt: { isValid: allowNull(isTimeOrDate), defaultValue: null },
+      sourceAlertOffsetMin: { isValid: allowNull(Number.isInteger), defaultValue: null },
+      state: { isValid: allowValues(ALARM_STATES), defaultValue: 'scheduled' },
+      systemAlarmId: { isValid: allowNull(isString) },
+      snoozeCount: { isValid: Number.isInteger, defaultValue: 0 },
+      userEdited: { isValid: isBoolean, defaultValue: false },
+      contentEdited: { isValid: isBoolean, defaultValue: false },
+      alertedAt: { isValid: allowNull(isString), defaultValue: null },
+      dismissedAt: { isValid: allowNull(isString), defaultValue: null },
+      createdAt: { isValid: isString },
+      updatedAt: { isValid: isString },
+    },
   },
   sound: {
+    listName: 'sounds',
     getId: sound => sound.id,
-    fields: Object.entries({
-      name: isString,
-      fileUri: isString,
-      durationSec: Number.isFinite,
-      sizeBytes: Number.isInteger,
-      kind: allowValues(['system', 'imported']),
-      createdAt: isString,
-    }),
+    fields: {
+      id: { isValid: isString },
+      name: { isValid: isString },
+      fileUri: { isValid: isString },
+      durationSec: { isValid: Number.isFinite },
+      sizeBytes: { isValid: Number.isInteger },
+      kind: { isValid: allowValues(['system', 'imported']), defaultValue: 'imported' },
+      createdAt: { isValid: isString },
+    },
   },
   calendar: {
+    listName: 'calendars',
     getId: calendar => calendar.calendarId,
-    fields: Object.entries({
-      title: isString,
-      color: allowNull(isString),
-      enabled: isBoolean,
-      lastSyncAt: allowNull(isTime),
-    }),
+    fields: {
+      calendarId: { isValid: isString },
+      title: { isValid: isString },
+      color: { isValid: allowNull(isString), defaultValue: null },
+      enabled: { isValid: isBoolean },
+      lastSyncAt: { isValid: allowNull(isTime), defaultValue: null },
+    },
   },
   settings: {
-    getId: () => SETTINGS_ID,
-    fields: Object.entries({
-      defaultSoundId: isString,
-      snoozeMinutes: Number.isInteger,
-      onboardingDone: isBoolean,
-    }),
+    listName: 'settings',
+    getId: () => 'user',
+    fields: {
+      defaultSoundId: { isValid: isString, defaultValue: DEFAULT_SOUND_ID },
+      snoozeMinutes: { isValid: Number.isInteger, defaultValue: SNOOZE_MINUTES },
+      onboardingDone: { isValid: isBoolean, defaultValue: false },
+    },
   },
 };
 
-export function getRecordKey(kind, id) {
-  return `${kind}:${id}`;
+const DEFAULTS_BY_KIND = Object.fromEntries(
+  Object.entries(SCHEMAS).map(([kind, { fields }]) => {
+    const optionalFields = Object.entries(fields).filter(([, field]) => 'defaultValue' in field);
+    const entries = optionalFields.map(([name, { defaultValue }]) => [name, defaultValue]);
+    return [kind, Object.fromEntries(entries)];
+  }),
+);
+
+/** Returns `fields`, those that the schema does not know included, with the missing defaults. */
+export function createRecord(kind, fields) {
+  return { ...DEFAULTS_BY_KIND[kind], ...fields };
 }
 
-function findInvalidField(kind, record) {
-  return SCHEMAS[kind].fields.find(([name, isValid]) => !isValid(record[name]))?.[0];
-}
-
-/** Returns the `[key, value]` entry of `record`. Throws if a later load would reject it. */
-export function serializeRecord(kind, record) {
-  const invalidField = findInvalidField(kind, record);
-  if (invalidField) {
-    throw new TypeError(`Invalid ${kind}.${invalidField}: ${String(record[invalidField])}`);
-  }
-  const key = getRecordKey(kind, SCHEMAS[kind].getId(record));
-  return [key, JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...record })];
-}
-
-function parseJsonObject(text) {
-  try {
-    return JSON.parse(text) ?? {};
-  } catch {
-    return {};
-  }
-}
-
-function parseRecord(kind, id, text) {
-  const { schemaVersion, ...record } = parseJsonObject(text);
-  if (schemaVersion > SCHEMA_VERSION) {
-    return { reason: 'newer' };
-  }
-  const isValid =
-    schemaVersion === SCHEMA_VERSION &&
-    SCHEMAS[kind].getId(record) === id &&
-    !findInvalidField(kind, record);
-  return isValid ? { record } : { reason: 'damaged' };
-}
-
-/** Sorts storage `entries` into valid records and `unreadableRecords`. Ignores other keys. */
-export function parseEntries(entries) {
-  const recordsByKind = new Map(Object.keys(SCHEMAS).map(kind => [kind, []]));
-  const unreadableRecords = [];
-  for (const [key, text] of entries) {
-    const [kind] = key.split(':', 1);
-    if (recordsByKind.has(kind)) {
-      const id = key.slice(kind.length + 1);
-      const { record, reason } = parseRecord(kind, id, text);
-      if (record) {
-        recordsByKind.get(kind).push(record);
-      } else {
-        unreadableRecords.push({ key, kind, id, reason });
-      }
-    }
-  }
-  return {
-    alarms: recordsByKind.get('alarm'),
-    sounds: recordsByKind.get('sound'),
-    calendars: recordsByKind.get('calendar'),
-    settings: recordsByKind.get('settings')[0] ?? null,
-    unreadableRecords,
-  };
+/** Returns the name of the first invalid field of `record`, or undefined. */
+export function findInvalidField(kind, record) {
+  const { fields } = SCHEMAS[kind];
+  return Object.keys(fields).find(name => !fields[name].isValid(record[name]));
 }

@@ -1,4 +1,5 @@
 import { call, put, select } from 'redux-saga/effects';
+import { createRecord } from '../../domain/storage/schema';
 import { planCalendarSync } from '../../domain/sync/plan';
 import { findCalendarAlarms } from '../../domain/sync/scope';
 import { i18n } from '../../localization/i18n';
@@ -9,10 +10,12 @@ import { selectAllAlarms, selectNextTransitionTime } from '../alarms/selectors';
 import { getPlanContext, getTime } from '../core/adapters';
 import { writeRecord } from '../storage/records';
 import { calendarReadApplyRequested, calendarToggleRequested, syncRequested } from './actions';
-import { selectEnabledCalendarIds } from './selectors';
+import { selectCalendarRecord, selectEnabledCalendarIds } from './selectors';
 import { calendarRecordSaved } from './slice';
 
-function* saveCalendarRecord(record) {
+function* saveCalendarRecord(changes) {
+  const storedRecord = yield select(selectCalendarRecord, changes.calendarId);
+  const record = createRecord('calendar', { ...storedRecord, ...changes });
   yield call(writeRecord, 'calendar', record);
   yield put(calendarRecordSaved(record));
 }

@@ -15,6 +15,8 @@ export const selectSyncCounts = state => state.calendars.syncCounts;
 /** The number of alerts that have no alarm because of the capacity limit. */
 export const selectSkippedAlertCount = state => state.calendars.skippedCount;
 
+export const selectCalendarRecord = (state, calendarId) => state.calendars.recordsById[calendarId];
+
 export const selectEnabledCalendars = createSelector(
   state => state.calendars.recordsById,
   recordsById => Object.values(recordsById).filter(record => record.enabled),

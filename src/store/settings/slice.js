@@ -1,15 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { SNOOZE_MINUTES } from '../../constants/limits';
-import { DEFAULT_SOUND_ID } from '../../constants/systemSounds';
+import { createRecord } from '../../domain/storage/schema';
 import { storageLoaded } from '../storage/slice';
 
 const slice = createSlice({
   name: 'settings',
-  initialState: {
-    defaultSoundId: DEFAULT_SOUND_ID,
-    snoozeMinutes: SNOOZE_MINUTES,
-    onboardingDone: false,
-  },
+  initialState: createRecord('settings', {}),
   reducers: {
     settingsChanged: (state, { payload }) => ({ ...state, ...payload }),
   },

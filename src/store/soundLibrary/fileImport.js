@@ -6,6 +6,7 @@ import {
   getSizeError,
   getSoundFormat,
 } from '../../domain/sounds/validation';
+import { createRecord } from '../../domain/storage/schema';
 import { i18n } from '../../localization/i18n';
 import { toIsoString } from '../../utils/zonedTime';
 import { attemptAdapterCall, callAdapter, getPlanContext } from '../core/adapters';
@@ -67,7 +68,7 @@ function* addSound(pickedFile) {
     existingNames: (yield select(selectSoundRecords)).map(sound => sound.name),
   });
   const createdAt = toIsoString(now);
-  const sound = { id, name, ...storedFile, kind: 'imported', createdAt };
+  const sound = createRecord('sound', { id, name, ...storedFile, createdAt });
 
   const { error } = yield putResolve(soundSaveRequested(sound));
   if (error) {

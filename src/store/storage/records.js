@@ -1,19 +1,45 @@
 import { call, put, select, take } from 'redux-saga/effects';
-import { getRecordKey, parseEntries, serializeRecord } from '../../domain/storage/schema';
+import { getRecordKey } from '../../domain/storage/encoding';
+import { parseEntries, serializeRecord } from '../../domain/storage/entries';
 import { callAdapter } from '../core/adapters';
 import { RequestError } from '../core/requests';
-import { selectStorageStatus, selectUnreadableRecords } from './selectors';
-import { storageLoaded, storageLoadFailed } from './slice';
+import { selectMigrationWrites, selectStorageStatus, selectUnreadableRecords } from './selectors';
+import { migrationWritesCompleted, storageLoaded, storageLoadFailed } from './slice';
+
+/** A null `value` removes `key`. */
+function writeEntry(key, value) {
+  return value === null
+    ? callAdapter(({ keyValueStorage }) => keyValueStorage.removeItem(key))
+    : callAdapter(({ keyValueStorage }) => keyValueStorage.setItem(key, value));
+}
+
+/** Runs the remaining `migrationWrites` in order, and throws at the first that fails. */
+function* resumeMigration() {
+  let completedCount = 0;
+  try {
+    for (const [key, value] of yield select(selectMigrationWrites)) {
+      yield writeEntry(key, value);
+      completedCount += 1;
+    }
+  } finally {
+    if (completedCount > 0) {
+      yield put(migrationWritesCompleted(completedCount));
+    }
+  }
+}
 
 export function* loadRecords() {
   try {
-    yield put(
-      storageLoaded(
-        parseEntries(yield callAdapter(({ keyValueStorage }) => keyValueStorage.getAllEntries())),
-      ),
-    );
+    const entries = yield callAdapter(({ keyValueStorage }) => keyValueStorage.getAllEntries());
+    yield put(storageLoaded(parseEntries(entries)));
   } catch {
     yield put(storageLoadFailed());
+    return;
+  }
+  try {
+    yield call(resumeMigration);
+  } catch {
+    // The store has the migrated records, so alarms ring. The next write resumes the migration.
   }
 }
 
@@ -31,10 +57,11 @@ export function* waitUntilLoaded() {
   yield call(assertLoaded);
 }
 
-/** @param {import('../core/adapters').AdapterCall} adapterCall */
-function* callStorage(adapterCall) {
+/** An incomplete migration runs again at the next load, and would undo a write that preceded it. */
+function* writeAfterMigration(key, value) {
   try {
-    yield callAdapter(adapterCall);
+    yield call(resumeMigration);
+    yield writeEntry(key, value);
   } catch (error) {
     throw new RequestError('writeFailed', { cause: error });
   }
@@ -46,11 +73,9 @@ export function* writeRecord(kind, record) {
   if (unreadableRecords.some(unreadableRecord => unreadableRecord.key === key)) {
     throw new RequestError('storageUnavailable');
   }
-  yield call(callStorage, ({ keyValueStorage }) => keyValueStorage.setItem(key, value));
+  yield call(writeAfterMigration, key, value);
 }
 
 export function* removeRecord(kind, id) {
-  yield call(callStorage, ({ keyValueStorage }) =>
-    keyValueStorage.removeItem(getRecordKey(kind, id)),
-  );
+  yield call(writeAfterMigration, getRecordKey(kind, id), null);
 }

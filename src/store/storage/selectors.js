@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 export const selectStorageStatus = state => state.storage.status;
 export const selectIsStorageReady = state => selectStorageStatus(state) === 'ready';
 export const selectUnreadableRecords = state => state.storage.unreadableRecords;
+export const selectMigrationWrites = state => state.storage.migrationWrites;
 
 export const selectDamagedRecords = createSelector(selectUnreadableRecords, records =>
   records.filter(record => record.reason === 'damaged'),

@@ -2,11 +2,15 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const slice = createSlice({
   name: 'storage',
-  initialState: { status: 'loading', unreadableRecords: [] },
+  initialState: { status: 'loading', unreadableRecords: [], migrationWrites: [] },
   reducers: {
     storageLoaded(state, { payload }) {
       state.status = 'ready';
       state.unreadableRecords = payload.unreadableRecords;
+      state.migrationWrites = payload.migrationWrites;
+    },
+    migrationWritesCompleted(state, { payload: completedCount }) {
+      state.migrationWrites = state.migrationWrites.slice(completedCount);
     },
     storageLoadFailed(state) {
       state.status = 'failed';
@@ -18,4 +22,9 @@ const slice = createSlice({
 });
 
 export const storageReducer = slice.reducer;
-export const { storageLoaded, storageLoadFailed, unreadableRecordDiscarded } = slice.actions;
+export const {
+  migrationWritesCompleted,
+  storageLoaded,
+  storageLoadFailed,
+  unreadableRecordDiscarded,
+} = slice.actions;

@@ -1,0 +1,20 @@
+import { isFormat1Record } from './format1';
+
+/**
+ * @typedef {object} Migration
+ * @property {number} toVersion
+ * @property {(storedRecord: StoredRecord) => boolean} isValidInput Whether a record of the previous
+ *   version is intact. Any other record stays untouched and is reported as damaged.
+ * @property {(storedRecords: StoredRecord[]) => StoredRecord[]} migrate Receives the intact records
+ *   of the previous version and returns their replacements as `{ kind, id, record }`, of any kinds.
+ *   An input whose key it does not return is removed. After an interruption it runs again on the
+ *   inputs that remain, so the key of an output must not depend on the clock, on a random value or
+ *   on which other inputs are present.
+ */
+
+/** @type {Migration[]} In ascending order of `toVersion`. */
+export const MIGRATIONS = [
+  { toVersion: 2, isValidInput: isFormat1Record, migrate: storedRecords => storedRecords },
+];
+
+export const SCHEMA_VERSION = MIGRATIONS[MIGRATIONS.length - 1].toVersion;
