@@ -1,44 +1,111 @@
-// Drives one alarm through the preview: create, reload, lock, ring, open. A console error fails.
+// Operates the preview with a mouse and a keyboard. A console error fails.
+const assert = require('node:assert');
 const { runWithPreview } = require('./browser/runWithPreview');
+const { openDeleteDialog } = require('./screenshots/pageSteps');
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
 const TITLE = 'Board meeting';
 const LINK = 'https://example.org/call';
+const WHEEL_ROW_HEIGHT = 48;
 // The alert ignores touches during its first half second.
-const TOUCH_GUARD_MS = 600;
+const TOUCH_DELAY_MS = 600;
+const HOLD_DURATION_MS = 1500;
 
-async function createAlarm(app) {
-  await app.getByRole('button', { name: 'New alarm', exact: true }).click();
-  await app.getByRole('textbox', { name: 'Title' }).fill(TITLE);
-  await app.getByText('In 15 min', { exact: true }).click();
-  await app.getByRole('textbox', { name: 'Link' }).fill(LINK);
-  await app.getByRole('button', { name: 'Save' }).click();
+const clickButton = (page, rootSelector, name) =>
+  page.locator(rootSelector).getByRole('button', { name, exact: true }).click();
+
+function waitForRow(page, status) {
+  const label = new RegExp(`^${TITLE}.*${status}`);
+  return page.locator('#main-root').getByLabel(label).waitFor();
 }
 
-async function runAlarmFlow(page) {
+async function createAlarm(page) {
   const app = page.locator('#main-root');
-  const alert = page.locator('#alert-root');
-  const panel = page.locator('#control-panel');
-  const waitForRow = state => app.getByLabel(new RegExp(`^${TITLE}.*${state}`)).waitFor();
-
-  await createAlarm(app);
-  await waitForRow('Scheduled');
-  await page.reload();
-  await waitForRow('Scheduled');
-
-  await panel.getByRole('button', { name: 'Lock phone' }).click();
-  await panel.getByRole('button', { name: 'Advance to next trigger' }).click();
-  await alert.getByText(TITLE).waitFor();
-  await page.waitForFunction("document.getElementById('alert-sound').currentTime > 0");
-
-  await page.waitForTimeout(TOUCH_GUARD_MS);
-  await alert.getByRole('button', { name: /^Open/ }).click();
-  await panel.getByText(LINK).waitFor();
-  await page.waitForFunction("document.getElementById('alert-sound').paused");
-  await waitForRow('Opened');
+  await clickButton(page, '#main-root', 'New alarm');
+  await app.getByRole('textbox', { name: 'Title' }).fill(TITLE);
+  await clickButton(page, '#main-root', 'In 15 min');
+  await app.getByRole('textbox', { name: 'Link' }).fill(LINK);
+  await clickButton(page, '#main-root', 'Save');
+  await waitForRow(page, 'Scheduled');
 }
+
+async function ringNextAlarm(page) {
+  await clickButton(page, '#control-panel', 'Advance to next trigger');
+  await page.locator('#alert-root').getByText(TITLE).waitFor();
+  await page.waitForFunction("document.getElementById('alert-sound').currentTime > 0");
+  await page.waitForTimeout(TOUCH_DELAY_MS);
+}
+
+const waitForSilence = page =>
+  page.waitForFunction("document.getElementById('alert-sound').paused");
+
+async function checkOpen(page) {
+  await createAlarm(page);
+  await page.reload();
+  await waitForRow(page, 'Scheduled');
+  await clickButton(page, '#control-panel', 'Lock phone');
+  await ringNextAlarm(page);
+
+  await clickButton(page, '#alert-root', /^Open/);
+
+  await page.locator('#control-panel').getByText(LINK).waitFor();
+  await waitForSilence(page);
+  await waitForRow(page, 'Opened');
+  assert.equal(await page.title(), 'On the Dot preview');
+}
+
+async function checkSnoozeAndStop(page) {
+  await createAlarm(page);
+  await clickButton(page, '#control-panel', 'Lock phone');
+  await ringNextAlarm(page);
+
+  await clickButton(page, '#alert-root', /^Snooze/);
+  await waitForSilence(page);
+  await ringNextAlarm(page);
+  await page.getByRole('button', { name: 'Hold to stop' }).click({ delay: HOLD_DURATION_MS });
+
+  await waitForSilence(page);
+  await clickButton(page, '#control-panel', 'Unlock phone');
+  await waitForRow(page, 'Stopped');
+}
+
+async function checkTimeWheel(page) {
+  await clickButton(page, '#main-root', 'New alarm');
+  const column = page.getByRole('slider', { name: 'Minute' });
+  const getScrollTop = () => column.evaluate(element => element.firstChild.scrollTop);
+  const expectedMinute = (Number(await column.getAttribute('aria-valuenow')) + 2) % 60;
+  await column.hover();
+  const expectedScrollTop = (await getScrollTop()) + 2 * WHEEL_ROW_HEIGHT;
+
+  await page.mouse.wheel(0, 2.3 * WHEEL_ROW_HEIGHT);
+
+  await page.waitForFunction(
+    ([element, scrollTop]) => element.firstChild.scrollTop === scrollTop,
+    [await column.elementHandle(), expectedScrollTop],
+  );
+  assert.equal(await column.getAttribute('aria-valuenow'), String(expectedMinute));
+}
+
+async function checkSwipe(page) {
+  await createAlarm(page);
+
+  await openDeleteDialog(page, TITLE);
+  await clickButton(page, 'body', 'Delete');
+
+  // The Editor would cover the list if the swipe had also pressed the row.
+  await page.getByRole('button', { name: 'New alarm', exact: true }).click({ trial: true });
+}
+
+const CHECKS = {
+  'create, reload, ring and open an alarm': checkOpen,
+  'snooze an alarm, then stop it': checkSnoozeAndStop,
+  'select a minute with the mouse wheel': checkTimeWheel,
+  'delete an alarm with a mouse swipe': checkSwipe,
+};
 
 runWithPreview(async ({ visit }) => {
-  await visit({ scenario: 'empty', viewport: DESKTOP_VIEWPORT }, runAlarmFlow);
-  console.log('ok    create, reload, lock, ring and open an alarm');
+  for (const [description, check] of Object.entries(CHECKS)) {
+    await visit({ scenario: 'empty', viewport: DESKTOP_VIEWPORT }, check);
+    console.log(`ok    ${description}`);
+  }
 });

@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { AppRegistry } from 'react-native';
 import { SystemInterface } from './components/SystemInterface';
 import { playAlertSounds } from './playAlertSounds';
+import { simulateTouchInput } from './simulateTouchInput';
 import './styles/phone.css';
 import './styles/system.css';
 import './styles/controls.css';
@@ -54,7 +55,15 @@ function simulatePermissionSettings({ alarmScheduler, appLifecycle }) {
   };
 }
 
+/** React Navigation would replace the page's title with the name of each route. */
+function freezeDocumentTitle() {
+  const { title } = document;
+  Object.defineProperty(document, 'title', { get: () => title, set() {} });
+}
+
 export function mountPreview(device) {
+  freezeDocumentTitle();
+  simulateTouchInput();
   runRootComponent('OnTheDot', 'main-root');
   createRoot(document.getElementById('system-root')).render(<SystemInterface device={device} />);
   simulateLockScreen(device.adapters);

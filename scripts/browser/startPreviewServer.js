@@ -6,10 +6,10 @@ const path = require('node:path');
 const SERVER_PATH = path.join(__dirname, '../../dev/server/startServer.js');
 
 async function findFreePort() {
-  const probe = net.createServer().listen(0);
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
+  const temporaryServer = net.createServer().listen(0);
+  await once(temporaryServer, 'listening');
+  const { port } = temporaryServer.address();
+  await once(temporaryServer.close(), 'close');
   return port;
 }
 

@@ -4,12 +4,18 @@ const { runWithPreview } = require('../browser/runWithPreview');
 const { VIEWPORTS, inspectState, runForEachState } = require('./screenStates');
 
 const FAILING_IMPACTS = ['serious', 'critical'];
+const AXE_OPTIONS = {
+  resultTypes: ['violations'],
+  // This rule requires a DOM tabindex, which a native ScrollView does not have.
+  rules: { 'scrollable-region-focusable': { enabled: false } },
+};
 
 async function findViolations(page) {
   await page.evaluate(`window.axe || (() => { ${axe.source} })()`);
   // The simulated system interface is no part of the app.
   const { violations } = await page.evaluate(
-    "axe.run({ exclude: '#system-root' }, { resultTypes: ['violations'] })",
+    options => window.axe.run({ exclude: '#system-root' }, options),
+    AXE_OPTIONS,
   );
   return violations.filter(violation => FAILING_IMPACTS.includes(violation.impact));
 }

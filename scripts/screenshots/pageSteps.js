@@ -17,4 +17,27 @@ function callCalendarControls(page, controlCalls) {
   }, controlCalls);
 }
 
-module.exports = { callCalendarControls, lockPhone, openSettingsRow, openTab };
+/** Drags the row that starts with `title` to the left and leaves the pointer down. */
+async function dragRow(page, title) {
+  const { x, y, width } = await page
+    .getByRole('button', { name: new RegExp(`^${title}`) })
+    .boundingBox();
+  await page.mouse.move(x + width / 2, y + 40);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 - 110, y + 40, { steps: 8 });
+}
+
+async function openDeleteDialog(page, title) {
+  await dragRow(page, title);
+  await page.mouse.up();
+  await page.getByRole('heading', { name: 'Delete this alarm?' }).waitFor();
+}
+
+module.exports = {
+  callCalendarControls,
+  dragRow,
+  lockPhone,
+  openDeleteDialog,
+  openSettingsRow,
+  openTab,
+};

@@ -32,7 +32,7 @@ function inspectState(visit, state, viewport, inspect) {
   });
 }
 
-/** Runs `task(state)` for the states whose names match `filters`. One failure stops no other. */
+/** Runs `task(state)` for the states whose names match `filters`. It continues after a failure. */
 async function runForEachState(filters, task) {
   const states = loadStates(filters);
   const failedNames = [];

@@ -12,7 +12,7 @@ const ENTRY_OFFSET = 240;
 const DISMISS_DISTANCE = 80;
 const DRAG_THRESHOLD = 6;
 
-function springToRest(offset) {
+function animateOffsetToZero(offset) {
   const animation = Animated.spring(offset, {
     toValue: 0,
     speed: 18,
@@ -29,7 +29,7 @@ function SheetPanel({ title, onClose, isScrollable, isTall, children }) {
   const paddingBottom = useBottomPadding();
   const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET));
 
-  useEffect(() => springToRest(offset), [offset]);
+  useEffect(() => animateOffsetToZero(offset), [offset]);
 
   const { panHandlers } = useMemo(
     () =>
@@ -38,8 +38,8 @@ function SheetPanel({ title, onClose, isScrollable, isTall, children }) {
         onMoveShouldSetPanResponder: (_, { dy }) => dy > DRAG_THRESHOLD,
         onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
         onPanResponderRelease: (_, { dy }) =>
-          dy > DISMISS_DISTANCE ? onClose() : springToRest(offset),
-        onPanResponderTerminate: () => springToRest(offset),
+          dy > DISMISS_DISTANCE ? onClose() : animateOffsetToZero(offset),
+        onPanResponderTerminate: () => animateOffsetToZero(offset),
       }),
     [offset, onClose],
   );
@@ -65,11 +65,7 @@ function SheetPanel({ title, onClose, isScrollable, isTall, children }) {
           </View>
         </View>
         {isScrollable ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="px-6 pb-2"
-          >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-6 pb-2">
             {children}
           </ScrollView>
         ) : (

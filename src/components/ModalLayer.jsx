@@ -4,7 +4,7 @@ import { useIsAlertPresented } from '../context/AlertPresentedContext';
 import { useIsMotionReduced } from '../context/ReducedMotionContext';
 import { PaletteScope } from './PaletteScope';
 
-/** Android draws a Modal above the alert, and iOS dismisses it without telling its owner. */
+/** Android draws a Modal above the alert, and iOS dismisses it without calling `onClose`. */
 function useCloseForAlert(isVisible, onClose) {
   const isBlockingAlert = useIsAlertPresented() && isVisible;
   const closeModal = useEffectEvent(onClose);
@@ -29,7 +29,7 @@ function useAndroidDismissEvent(isVisible, onDismiss) {
 
 /**
  * A dimmed window above the screen. The scrim, Android's Back, VoiceOver's escape and the in-app
- * alert call `onClose`. `onDismiss` follows once the window is gone.
+ * alert call `onClose`. `onDismiss` follows once the window is dismissed.
  */
 export function ModalLayer({ isVisible, title, onClose, onDismiss, className, children }) {
   const isMotionReduced = useIsMotionReduced();

@@ -2,7 +2,7 @@ import { ScrollView } from 'react-native';
 import { SPACING } from '../constants/designTokens';
 import { useBottomPadding, useTabBarPadding } from '../hooks/useBottomPadding';
 
-/** A screen's scrolling body, with side padding and room for the tab bar or the system bar. */
+/** A screen's scrolling body, padded at the sides and above the tab bar or the system bar. */
 export function ScreenScrollView({ hasTabBar = false, ...scrollViewProps }) {
   const tabBarPadding = useTabBarPadding();
   const bottomPadding = useBottomPadding() + SPACING[4];

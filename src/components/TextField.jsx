@@ -36,7 +36,7 @@ export function TextField({ label, icon, error, className = '', ...inputProps })
           placeholderTextColor={palette.textMuted}
           cursorColor={palette.primary}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          className={`relative min-h-12 min-w-0 flex-1 px-0 text-text outline-none ${icon ? 'py-3.5 font-regular text-input' : 'py-3 font-medium text-input-large'}`}
+          className={`min-h-12 flex-1 px-0 text-text ${icon ? 'py-3.5 font-regular text-input' : 'py-3 font-medium text-input-large'}`}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputProps}

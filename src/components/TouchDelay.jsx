@@ -1,16 +1,19 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-// A touch this early was meant for whatever these controls replaced.
+// A touch within this delay was aimed at the control that was at its position before.
 const TOUCH_DELAY_MS = 500;
 
-/** Ignores touches on `children` for a moment after each `changeCount` above 0. Mounting is one. */
+/**
+ * Ignores touches on `children` for TOUCH_DELAY_MS after `changeCount` changes, and after mounting
+ * unless `changeCount` is 0.
+ */
 export function TouchDelay({ changeCount = 1, className, children }) {
-  const [settledCount, setSettledCount] = useState(0);
-  const isTouchable = settledCount === changeCount;
+  const [delayedChangeCount, setDelayedChangeCount] = useState(0);
+  const isTouchEnabled = delayedChangeCount === changeCount;
 
   useEffect(() => {
-    const timer = setTimeout(() => setSettledCount(changeCount), TOUCH_DELAY_MS);
+    const timer = setTimeout(() => setDelayedChangeCount(changeCount), TOUCH_DELAY_MS);
     return () => clearTimeout(timer);
   }, [changeCount]);
 
@@ -18,11 +21,11 @@ export function TouchDelay({ changeCount = 1, className, children }) {
     <View
       collapsable={false}
       className={className}
-      style={isTouchable ? undefined : styles.untouchable}
+      style={isTouchEnabled ? undefined : styles.touchDisabled}
     >
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ touchDisabled: { pointerEvents: 'none' } });

@@ -17,7 +17,7 @@ export function ReducedMotionProvider({ children }) {
       'reduceMotionChanged',
       setIsMotionReduced,
     );
-    return () => subscription?.remove();
+    return () => subscription.remove();
   }, []);
 
   return <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>;

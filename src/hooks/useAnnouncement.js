@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` whenever it changes to a non-empty value. */
+/** Announces `message` to the screen reader whenever it changes to a non-empty value. */
 export function useAnnouncement(message) {
   useEffect(() => {
     if (message) {

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-/** `subject` outlives `isVisible`, so that a dialog keeps its text while it fades out. */
+/** `closeDialog` does not reset `subject`, so that a dialog keeps its text while it fades out. */
 export function useDialogState(initialSubject = null) {
   const [state, setState] = useState({ subject: initialSubject, isVisible: false });
   const openDialog = useCallback(subject => setState({ subject, isVisible: true }), []);

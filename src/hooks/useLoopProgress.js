@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 import { useIsMotionReduced } from '../context/ReducedMotionContext';
 
-/** Returns an Animated.Value that repeats from 0 to 1, and stands still under reduced motion. */
+/** Returns an Animated.Value that repeats from 0 to 1, or stays constant under reduced motion. */
 export function useLoopProgress(durationMs) {
   const isMotionReduced = useIsMotionReduced();
   const [progress] = useState(() => new Animated.Value(0));

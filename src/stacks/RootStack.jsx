@@ -29,7 +29,7 @@ function useNavigationTheme() {
 
 export function RootStack() {
   const theme = useNavigationTheme();
-  const container = useNavigationContainerRef();
+  const containerRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const isAlertPresented = useSelector(selectIsAlertPresented);
   // Before a successful load, the Alarms tab shows the loading or failed state.
@@ -40,17 +40,12 @@ export function RootStack() {
   // The alert route exists only while the alert is presented, so the navigator closes it by itself.
   useEffect(() => {
     if (isReady && isAlertPresented) {
-      container.navigate(ROUTES.alert);
+      containerRef.navigate(ROUTES.alert);
     }
-  }, [container, isReady, isAlertPresented]);
+  }, [containerRef, isReady, isAlertPresented]);
 
   return (
-    <NavigationContainer
-      ref={container}
-      theme={theme}
-      documentTitle={{ enabled: false }}
-      onReady={() => setIsReady(true)}
-    >
+    <NavigationContainer ref={containerRef} theme={theme} onReady={() => setIsReady(true)}>
       <AlertPresentedContext value={isAlertPresented}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {isFirstRun ? (

@@ -47,8 +47,8 @@ export function createTimeFormat({ timeZone, uses24HourClock, languageTag }) {
   }
 
   /** Returns `{ digits: '9:55', period: 'AM' }`. `period` is null on a 24-hour clock. */
-  function formatClockParts(timestamp, zone = timeZone) {
-    const { hour, minute } = getWallClock(timestamp, zone);
+  function formatClockParts(timestamp, clockTimeZone = timeZone) {
+    const { hour, minute } = getWallClock(timestamp, clockTimeZone);
     if (uses24HourClock) {
       return { digits: `${padTwoDigits(hour)}:${padTwoDigits(minute)}`, period: null };
     }
@@ -56,8 +56,8 @@ export function createTimeFormat({ timeZone, uses24HourClock, languageTag }) {
     return { digits: `${hour % 12 || 12}:${padTwoDigits(minute)}`, period };
   }
 
-  function formatClockTime(timestamp, zone = timeZone) {
-    const { digits, period } = formatClockParts(timestamp, zone);
+  function formatClockTime(timestamp, clockTimeZone = timeZone) {
+    const { digits, period } = formatClockParts(timestamp, clockTimeZone);
     return period ? `${digits} ${period}` : digits;
   }
 

@@ -9,18 +9,18 @@ export const CONTROL_PANEL_ID = 'control-panel';
 
 const SCENARIO_LABELS = Object.fromEntries(Object.keys(SCENARIOS).map(name => [name, name]));
 
-/** Stands beside the phone in a wide window. In a narrow one, the status bar opens it. */
+/** Appears beside the phone in a wide window. In a narrow one, the status bar opens it. */
 export function ControlPanel({ device }) {
   const { adapters, platform, scenarioName } = device;
   const panelRef = useRef(null);
   const lastLink = adapters.linkOpener.controls.getOpenedLinks().at(-1);
 
   useEffect(() => {
-    const wideWindow = matchMedia('(min-width: 760px)');
-    const updatePanel = () => panelRef.current.togglePopover(wideWindow.matches);
+    const wideWindowQuery = matchMedia('(min-width: 760px)');
+    const updatePanel = () => panelRef.current.togglePopover(wideWindowQuery.matches);
     updatePanel();
-    wideWindow.addEventListener('change', updatePanel);
-    return () => wideWindow.removeEventListener('change', updatePanel);
+    wideWindowQuery.addEventListener('change', updatePanel);
+    return () => wideWindowQuery.removeEventListener('change', updatePanel);
   }, []);
 
   return (

@@ -84,9 +84,26 @@ body > div[style*='safe-area-inset-top'] {
   display: flex;
 }
 
-/* A phone draws no scroll bars at rest. */
+/* A phone draws no scroll bars at rest, and a drag selects no text. */
 body > div:not(#system-root) * {
   scrollbar-width: none;
+}
+body > div:not(#system-root) :not(input, textarea) {
+  user-select: none;
+}
+
+/* A TextInput draws no focus outline on a phone, and can shrink below its intrinsic width. */
+body > div:not(#system-root) :is(input, textarea) {
+  min-width: 0;
+  outline: none;
+}
+
+/* The defaults of a native view, which react-native-web omits for these elements. */
+body > div:not(#system-root) :is(input, textarea, svg) {
+  position: relative;
+}
+body > div:not(#system-root) svg {
+  flex-shrink: 0;
 }
 
 /* A react-native-web modal has z-index 9999. */

@@ -1,3 +1,5 @@
+const { dragRow, openDeleteDialog } = require('../pageSteps');
+
 const SCROLL_STEP = 350;
 const SCROLL_PAUSE_MS = 300;
 
@@ -19,20 +21,6 @@ async function scrollList(page, distance) {
     await page.mouse.wheel(0, SCROLL_STEP);
     await page.waitForTimeout(SCROLL_PAUSE_MS);
   }
-}
-
-/** Drags the row that starts with `title` to the left and leaves the pointer down. */
-async function dragRow(page, title) {
-  const { x, y, width } = await getButton(page, new RegExp(`^${title}`)).boundingBox();
-  await page.mouse.move(x + width / 2, y + 40);
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 - 110, y + 40, { steps: 8 });
-}
-
-async function openDeleteDialog(page) {
-  await dragRow(page, 'Interview');
-  await page.mouse.up();
-  await page.getByRole('heading', { name: 'Delete this alarm?' }).waitFor();
 }
 
 module.exports = [
@@ -66,12 +54,16 @@ module.exports = [
     },
   },
   { name: 'alarms-swipe', scenario: 'default', prepare: page => dragRow(page, 'Interview') },
-  { name: 'alarms-delete-dialog', scenario: 'default', prepare: openDeleteDialog },
+  {
+    name: 'alarms-delete-dialog',
+    scenario: 'default',
+    prepare: page => openDeleteDialog(page, 'Interview'),
+  },
   {
     name: 'alarms-deleted-toast',
     scenario: 'default',
     async prepare(page) {
-      await openDeleteDialog(page);
+      await openDeleteDialog(page, 'Interview');
       await getButton(page, /^Delete$/).click();
     },
   },

@@ -30,7 +30,7 @@ function createState(name, scenario, steps) {
   };
 }
 
-const withAccess = controlCalls => setControls({ setPermission: 'granted', ...controlCalls });
+const grantAccess = controlCalls => setControls({ setPermission: 'granted', ...controlCalls });
 
 module.exports = [
   createState('on', 'sync', [openScreen]),
@@ -47,7 +47,7 @@ module.exports = [
   ]),
   createState('denied', 'empty', [setControls({ setPermission: 'denied' }), openScreen]),
   createState('blocked', 'sync', [setControls({ setPermission: 'blocked' }), openScreen]),
-  createState('empty', 'empty', [withAccess({ setCalendars: [] }), openScreen]),
-  createState('list-loading', 'empty', [withAccess({ setReadMode: 'hang' }), openScreen]),
-  createState('list-failed', 'empty', [withAccess({ setReadMode: 'fail' }), openScreen]),
+  createState('empty', 'empty', [grantAccess({ setCalendars: [] }), openScreen]),
+  createState('list-loading', 'empty', [grantAccess({ setReadMode: 'hang' }), openScreen]),
+  createState('list-failed', 'empty', [grantAccess({ setReadMode: 'fail' }), openScreen]),
 ];

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../AppText';
 import { PlayingBars } from './PlayingBars';
 
-/** A sound's name above `detail`, which gives way to the playing state. */
+/** A sound's name above `detail`, or above the playing indicator while `isPlaying`. */
 export function SoundSummary({ name, detail, isPlaying, isEmphasized = false }) {
   const { t } = useTranslation();
   return (

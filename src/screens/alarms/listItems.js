@@ -10,7 +10,7 @@ function buildAlertingItems(alarms) {
     { type: 'alertingHeading', key: 'alertingHeading' },
     ...ringingAlarms.map(createAlarmItem('ringing')),
     ...missedAlarms.map(createAlarmItem('missed')),
-    // Nothing pushes a ringing alarm down, so the notices move here from the list's header.
+    // The notices move here from the list's header, so that a ringing alarm is the first row.
     { type: 'notices', key: 'notices' },
   ];
 }

@@ -27,7 +27,7 @@ export function AlertScreen({ initialAlarmId, onMinimize }) {
         onMinimize={onMinimize}
       />
       {alarm && (
-        // The key restarts the touch delay, so a double tap cannot answer two alarms.
+        // The key restarts the touch delay, so a double tap cannot respond to two alarms.
         <Fragment key={alarm.id}>
           <AlertDetails alarm={alarm} />
           <AlertActions alarm={alarm} />

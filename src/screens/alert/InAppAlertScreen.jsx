@@ -26,7 +26,7 @@ export function InAppAlertScreen() {
     Keyboard.dismiss();
   }, []);
 
-  // The key follows a tap on another alarm's notification while the alert is open.
+  // `key` resets the selection when a press on another alarm's notification changes `alarmId`.
   return (
     <AlertScreen
       key={alarmId}

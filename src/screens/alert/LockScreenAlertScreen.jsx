@@ -3,7 +3,7 @@ import { selectFailedSnoozeTitle, selectRingingAlerts } from '../../store/alert/
 import { AlertScreen } from './AlertScreen';
 import { SnoozeFailure } from './components/SnoozeFailure';
 
-/** The lock screen has no toast, so a failed snooze gets a screen once nothing else rings. */
+/** The lock screen has no toast, so it shows SnoozeFailure once no other alarm is ringing. */
 export function LockScreenAlertScreen() {
   const isRinging = useSelector(selectRingingAlerts).length > 0;
   const failedSnoozeTitle = useSelector(selectFailedSnoozeTitle);

@@ -13,7 +13,7 @@ export function useKeyboardInset() {
   const [keyboardHeight, setKeyboardHeight] = useState(0);
 
   useEffect(() => {
-    function followKeyboard(eventName, getHeight) {
+    function addKeyboardListener(eventName, getHeight) {
       return Keyboard.addListener(eventName, event => {
         Keyboard.scheduleLayoutAnimation(event);
         setKeyboardHeight(getHeight(event));
@@ -21,11 +21,11 @@ export function useKeyboardInset() {
     }
 
     const subscriptions = [
-      followKeyboard(
+      addKeyboardListener(
         IS_IOS ? 'keyboardWillShow' : 'keyboardDidShow',
         event => event.endCoordinates.height,
       ),
-      followKeyboard(IS_IOS ? 'keyboardWillHide' : 'keyboardDidHide', () => 0),
+      addKeyboardListener(IS_IOS ? 'keyboardWillHide' : 'keyboardDidHide', () => 0),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);

@@ -4,7 +4,6 @@ import { MIN_TOUCH_TARGET } from '../../constants/designTokens';
 import { useIsMotionReduced } from '../../context/ReducedMotionContext';
 
 export const WHEEL_ROW_HEIGHT = MIN_TOUCH_TARGET;
-const SETTLE_DELAY_MS = 150;
 
 /**
  * Connects a ScrollView of `rowCount` rows, which repeat `optionCount` options, to `selectedIndex`.
@@ -12,83 +11,73 @@ const SETTLE_DELAY_MS = 150;
  */
 export function useWheelScroll({ optionCount, rowCount, selectedIndex, onChange }) {
   const isMotionReduced = useIsMotionReduced();
-  const middleCycleRow = Math.floor(rowCount / optionCount / 2) * optionCount;
-  const [centerRow, setCenterRow] = useState(middleCycleRow + selectedIndex);
-  const [contentOffset] = useState({ x: 0, y: centerRow * WHEEL_ROW_HEIGHT });
+  const middleCycleStartIndex = Math.floor(rowCount / optionCount / 2) * optionCount;
+  const [centerRowIndex, setCenterRowIndex] = useState(middleCycleStartIndex + selectedIndex);
+  const [contentOffset] = useState({ x: 0, y: centerRowIndex * WHEEL_ROW_HEIGHT });
   const scrollViewRef = useRef(null);
-  const motion = useRef({ row: centerRow, isDragged: false, isAnimating: false }).current;
+  // The latest `centerRowIndex`, for the scroll events that arrive before the next render.
+  const rowIndexRef = useRef(centerRowIndex);
+  // True from the press of a row until the ScrollView reaches that row.
+  const isAnimatingRef = useRef(false);
 
-  const scrollToRow = useCallback(
-    (isAnimated = false) => {
-      scrollViewRef.current?.scrollTo({ y: motion.row * WHEEL_ROW_HEIGHT, animated: isAnimated });
-    },
-    [motion],
-  );
+  const scrollToSelectedRow = useCallback((animated = false) => {
+    scrollViewRef.current?.scrollTo({ y: rowIndexRef.current * WHEEL_ROW_HEIGHT, animated });
+  }, []);
 
   const selectRow = useCallback(
-    row => {
-      if (row !== motion.row) {
-        motion.row = row;
-        setCenterRow(row);
-        onChange(row % optionCount);
+    rowIndex => {
+      if (rowIndex !== rowIndexRef.current) {
+        rowIndexRef.current = rowIndex;
+        setCenterRowIndex(rowIndex);
+        onChange(rowIndex % optionCount);
       }
     },
-    [motion, onChange, optionCount],
+    [onChange, optionCount],
   );
 
   const pressRow = useCallback(
-    row => {
-      const isMove = row !== motion.row;
-      selectRow(row);
-      // Scrolling to the current offset sends no event that could end the animation.
-      motion.isAnimating ||= isMove;
-      scrollToRow(!isMotionReduced);
+    rowIndex => {
+      // Scrolling to the current offset sends no event that could reset `isAnimatingRef`.
+      isAnimatingRef.current ||= rowIndex !== rowIndexRef.current;
+      selectRow(rowIndex);
+      scrollToSelectedRow(!isMotionReduced);
     },
-    [isMotionReduced, motion, scrollToRow, selectRow],
+    [isMotionReduced, scrollToSelectedRow, selectRow],
   );
 
-  function followScrollOffset({ nativeEvent }) {
-    const rowPosition = nativeEvent.contentOffset.y / WHEEL_ROW_HEIGHT;
-    // The rows that an animation passes are not the user's choice.
-    if (!motion.isAnimating) {
-      selectRow(Math.min(Math.max(Math.round(rowPosition), 0), rowCount - 1));
-    }
-    const isAligned = Math.abs(rowPosition - motion.row) * WHEEL_ROW_HEIGHT < 1;
-    motion.isAnimating &&= !isAligned;
-    clearTimeout(motion.settleTimer);
-    // The platform snaps after a drag, but not after a mouse wheel or a trackpad.
-    if (!isAligned && !motion.isDragged) {
-      motion.settleTimer = setTimeout(() => scrollToRow(!isMotionReduced), SETTLE_DELAY_MS);
+  function handleScroll({ nativeEvent }) {
+    const { y } = nativeEvent.contentOffset;
+    if (isAnimatingRef.current) {
+      // The rows that the animation passes are not selected.
+      isAnimatingRef.current = Math.abs(y - rowIndexRef.current * WHEEL_ROW_HEIGHT) >= 1;
+    } else {
+      selectRow(Math.min(Math.max(Math.round(y / WHEEL_ROW_HEIGHT), 0), rowCount - 1));
     }
   }
 
   function handleDragStart() {
     Keyboard.dismiss();
-    clearTimeout(motion.settleTimer);
-    Object.assign(motion, { isDragged: true, isAnimating: false });
+    isAnimatingRef.current = false;
   }
 
-  // Follows a value that a chip, another column or an accessibility action has set.
+  // Scrolls to a `selectedIndex` that a chip, another column or an accessibility action has set.
   useEffect(() => {
-    if (centerRow % optionCount !== selectedIndex) {
-      motion.row = middleCycleRow + selectedIndex;
-      setCenterRow(motion.row);
-      scrollToRow();
+    if (centerRowIndex % optionCount !== selectedIndex) {
+      rowIndexRef.current = middleCycleStartIndex + selectedIndex;
+      setCenterRowIndex(rowIndexRef.current);
+      scrollToSelectedRow();
     }
-  }, [centerRow, middleCycleRow, motion, optionCount, scrollToRow, selectedIndex]);
-
-  useEffect(() => () => clearTimeout(motion.settleTimer), [motion]);
+  }, [centerRowIndex, middleCycleStartIndex, optionCount, scrollToSelectedRow, selectedIndex]);
 
   return {
-    centerRow,
+    centerRowIndex,
     pressRow,
     scrollViewProps: {
       ref: scrollViewRef,
       contentOffset,
-      onContentSizeChange: () => scrollToRow(),
-      onScroll: followScrollOffset,
+      onContentSizeChange: () => scrollToSelectedRow(),
+      onScroll: handleScroll,
       onScrollBeginDrag: handleDragStart,
-      onMomentumScrollEnd: () => Object.assign(motion, { isDragged: false }),
     },
   };
 }

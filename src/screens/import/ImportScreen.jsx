@@ -23,7 +23,7 @@ import { ImportPlaceholder } from './components/ImportPlaceholder';
 import { ImportRow } from './components/ImportRow';
 import { LaterEventsButton } from './components/LaterEventsButton';
 
-const SCREENFUL_ROW_COUNT = 12;
+const INITIAL_ROW_COUNT = 12;
 const MOUNTED_SCREEN_COUNT = 7;
 
 export function ImportScreen() {
@@ -68,7 +68,7 @@ export function ImportScreen() {
         ref={listRef}
         data={rows}
         renderItem={renderRow}
-        initialNumToRender={SCREENFUL_ROW_COUNT}
+        initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={MOUNTED_SCREEN_COUNT}
         contentContainerStyle={{ paddingBottom }}
         refreshControl={

@@ -22,7 +22,7 @@ const BACKGROUND_COLORS = ['alertTop', 'alertMiddle', 'alertMiddle'];
 const DIAL_DIAMETER = 348;
 const MIN_HEIGHT_FOR_ILLUSTRATION = 780;
 
-function Point({ icon, text }) {
+function FeatureRow({ icon, text }) {
   return (
     <View className="flex-row items-center gap-3">
       <IconTile icon={icon} tone="onDark" />
@@ -38,19 +38,19 @@ export function OnboardingScreen() {
   const { showsFullScreen, ringsInSilentMode } = useSelector(selectCapabilities);
   const { sendRequest, isPending } = useRequest();
   const { height, fontScale } = useWindowDimensions();
-  const isTall = height / Math.max(fontScale, 1) >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  const isIllustrationVisible = height / Math.max(fontScale, 1) >= MIN_HEIGHT_FOR_ILLUSTRATION;
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
-  const complete = shouldRequestPermission =>
+  const completeOnboarding = shouldRequestPermission =>
     sendRequest(onboardingCompleted({ shouldRequestPermission }));
 
   return (
     <View className="flex-1 bg-alert-middle" style={{ paddingTop: top, paddingBottom }}>
       <StatusBar barStyle="light-content" />
       <GradientFill colors={BACKGROUND_COLORS} />
-      <ScrollView tabIndex={0} contentContainerClassName="grow">
+      <ScrollView contentContainerClassName="grow">
         <View className="grow items-center justify-center py-3">
-          {isTall ? (
+          {isIllustrationVisible ? (
             <ClockDial diameter={DIAL_DIAMETER}>
               <PhoneIllustration showsFullScreen={showsFullScreen} />
             </ClockDial>
@@ -61,7 +61,7 @@ export function OnboardingScreen() {
         <View className="gap-3 px-6 pb-4">
           <AppText
             role="heading"
-            size={isTall ? 'hero' : 'display'}
+            size={isIllustrationVisible ? 'hero' : 'display'}
             weight="bold"
             color="white"
             className="pb-1 tracking-display"
@@ -69,12 +69,12 @@ export function OnboardingScreen() {
             {t('onboarding.title')}
           </AppText>
           {showsFullScreen && ringsInSilentMode ? (
-            <Point icon={faExpand} text={t('onboarding.points.fullScreenAndSilent')} />
+            <FeatureRow icon={faExpand} text={t('onboarding.points.fullScreenAndSilent')} />
           ) : (
-            <Point icon={faBell} text={t('onboarding.points.notification')} />
+            <FeatureRow icon={faBell} text={t('onboarding.points.notification')} />
           )}
-          <Point icon={faLink} text={t('onboarding.points.link')} />
-          <Point icon={faLock} text={t('onboarding.points.privacy')} />
+          <FeatureRow icon={faLink} text={t('onboarding.points.link')} />
+          <FeatureRow icon={faLock} text={t('onboarding.points.privacy')} />
         </View>
       </ScrollView>
       <View className="gap-1 px-5 pt-2">
@@ -82,13 +82,13 @@ export function OnboardingScreen() {
           label={t('onboarding.allow')}
           variant="whiteOnDark"
           isLoading={isPending}
-          onPress={() => complete(true)}
+          onPress={() => completeOnboarding(true)}
         />
         <Button
           label={t('onboarding.skip')}
           variant="plainOnDark"
           size="medium"
-          onPress={() => complete(false)}
+          onPress={() => completeOnboarding(false)}
         />
       </View>
     </View>

@@ -51,7 +51,7 @@ function UnavailableContent({ reason }) {
   );
 }
 
-function Content() {
+function CalendarSyncContent() {
   const { t } = useTranslation();
   const availability = useSelector(selectCalendarAvailability);
   if (availability === 'loading') {
@@ -81,7 +81,7 @@ export function CalendarSyncScreen({ navigation }) {
       <SubScreenHeader title={t('sync.title')} onBack={navigation.goBack} />
       <ScreenScrollView>
         <View className="pt-2">
-          <Content />
+          <CalendarSyncContent />
         </View>
       </ScreenScrollView>
     </Screen>

@@ -19,7 +19,7 @@ const TAB_BY_ROUTE = {
   [ROUTES.settings]: { icon: faGear, labelKey: 'common.tabs.settings' },
 };
 
-// Content fades out behind the bar, so that no text collides with the system's home bar.
+// Content fades out behind the bar, so that no text overlaps the system's home bar.
 const FADE_COLORS = ['backgroundBottom', 'backgroundBottom', 'backgroundBottom'];
 const FADE_OPACITIES = [0, 1, 1];
 

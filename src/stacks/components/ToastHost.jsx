@@ -21,7 +21,7 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast };
 export function ToastHost() {
   const { t } = useTranslation();
   const notice = useSelector(selectLatestNotice);
-  // Android can recreate the activity, and so this component, while the store lives on.
+  // Android can recreate the activity, and so this component, while the store keeps its last notice.
   const [noticeBeforeMount] = useState(notice);
   const isAlertPresented = useSelector(selectIsAlertPresented);
   const bottomOffset = useTabBarPadding();

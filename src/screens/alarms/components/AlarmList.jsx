@@ -19,23 +19,23 @@ import { AlarmListItem } from './AlarmListItem';
 import { ListPlaceholder } from './ListPlaceholder';
 import { RingingBar } from './RingingBar';
 
-// Beyond this offset the buttons of the first ringing card are leaving the screen.
-const PIN_OFFSET = 220;
+// Beyond this scroll offset in dp, the buttons of the first ringing card are off screen.
+const RINGING_BAR_MIN_OFFSET = 220;
 
 export function AlarmList({ onCreate, onImport, onEdit, onDelete }) {
   const alerting = useSelector(selectAlertingAlarms);
   const upcoming = useSelector(selectUpcomingAlarms);
   const past = useSelector(selectPastAlarms);
   const [firstRingingAlarm] = useSelector(selectRingingAlerts);
-  // The next row moves under the finger, where the second tap of a double tap would hit it.
+  // A response moves the next row to the touch position, where a double tap would press it.
   const responseCount = useDecreaseCount(alerting.length);
   const { timeZone } = useTimeFormat();
   const todayKey = useTodayKey();
   const paddingBottom = useTabBarPadding();
   const [isPastExpanded, setIsPastExpanded] = useState(true);
   const [isScrolledDown, setIsScrolledDown] = useState(false);
-  const list = useRef(null);
-  useScrollToTop(list);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   const items = useMemo(
     () => buildListItems({ alerting, upcoming, past, isPastExpanded, timeZone }),
@@ -46,7 +46,7 @@ export function AlarmList({ onCreate, onImport, onEdit, onDelete }) {
   return (
     <TouchDelay changeCount={responseCount} className="flex-1">
       <Animated.FlatList
-        ref={list}
+        ref={listRef}
         testID="alarm-list"
         data={items}
         renderItem={({ item }) => (
@@ -71,7 +71,9 @@ export function AlarmList({ onCreate, onImport, onEdit, onDelete }) {
         itemLayoutAnimation={LinearTransition}
         skipEnteringExitingAnimations
         contentContainerStyle={contentStyle}
-        onScroll={({ nativeEvent }) => setIsScrolledDown(nativeEvent.contentOffset.y > PIN_OFFSET)}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledDown(nativeEvent.contentOffset.y > RINGING_BAR_MIN_OFFSET)
+        }
       />
       {firstRingingAlarm && isScrolledDown && (
         <RingingBar alarm={firstRingingAlarm} className="absolute inset-x-3 top-0" />

@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo } from 'react';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { SPACING } from '../../../constants/designTokens';
 import { MissedCard } from './MissedCard';
@@ -18,23 +18,10 @@ const ROW_STYLE = { paddingBottom: SPACING[2.5] };
 export const AlarmRow = memo(function AlarmRow({ type, onEdit, ...cardProps }) {
   const AlarmCard = CARD_BY_TYPE[type];
   const { alarm, onDelete } = cardProps;
-  // A swipe with a mouse also ends in a press on the row.
-  const isSwipingRef = useRef(false);
-
-  function setIsSwiping(isSwiping) {
-    isSwipingRef.current = isSwiping;
-  }
-
-  function editAlarm() {
-    if (!isSwipingRef.current) {
-      onEdit(alarm);
-    }
-  }
-
   return (
     <Animated.View entering={FadeIn} exiting={FadeOut} style={ROW_STYLE}>
-      <SwipeToDelete onDelete={() => onDelete(alarm)} onSwipingChange={setIsSwiping}>
-        <AlarmCard onEdit={editAlarm} {...cardProps} />
+      <SwipeToDelete onDelete={() => onDelete(alarm)}>
+        <AlarmCard onEdit={() => onEdit(alarm)} {...cardProps} />
       </SwipeToDelete>
     </Animated.View>
   );

@@ -8,13 +8,13 @@ import { describeLink } from '../../../domain/links/description';
 
 /**
  * The part of a row that opens the Editor. A screen reader gets one summary, which omits the
- * countdown so that ticks are not announced, and Delete as an action in place of the swipe. The button lies
- * over the text, because the label of a button that contains text must repeat all of it (WCAG 2.5.3).
+ * countdown so that clock ticks are not announced, and Delete as an accessibility action. The button
+ * overlays `children`, because the label of a button must repeat all text inside it (WCAG 2.5.3).
  */
 export function AlarmSummaryButton({
   alarm,
   status,
-  ownZoneTime,
+  alarmZoneTime,
   todayKey,
   onEdit,
   onDelete,
@@ -27,7 +27,7 @@ export function AlarmSummaryButton({
   const summaryParts = [
     alarm.title,
     formatDayAndTime(getFireTime(alarm), todayKey),
-    ownZoneTime,
+    alarmZoneTime,
     t(`alarms.states.${status}`),
     alarm.source && t(`common.sources.${alarm.source}`),
     alarm.link && describeLink(alarm.link).label,

@@ -1,4 +1,4 @@
-// These are the only components of the list whose text follows the clock.
+// These are the only components of the list whose text updates on a clock tick.
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';

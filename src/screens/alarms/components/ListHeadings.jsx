@@ -17,7 +17,7 @@ export function DayHeading({ dateKey, todayKey }) {
   );
 }
 
-function CountedTitle({ title, count, role }) {
+function TitleWithCount({ title, count, role }) {
   return (
     <>
       <AppText
@@ -45,7 +45,7 @@ export function UpcomingHeading({ count }) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2 px-1 pb-2.5 pt-2">
-      <CountedTitle role="heading" title={t('alarms.sections.upcoming')} count={count} />
+      <TitleWithCount role="heading" title={t('alarms.sections.upcoming')} count={count} />
     </View>
   );
 }
@@ -59,7 +59,7 @@ export function PastHeading({ count, isExpanded, onToggle }) {
       onPress={onToggle}
       className="min-h-12 flex-row items-center gap-2 px-1"
     >
-      <CountedTitle title={t('alarms.sections.past')} count={count} />
+      <TitleWithCount title={t('alarms.sections.past')} count={count} />
       <Icon icon={isExpanded ? faChevronUp : faChevronDown} size={13} color="textSecondary" />
     </PressableSurface>
   );

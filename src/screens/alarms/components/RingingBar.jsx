@@ -3,7 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { SHADOW } from '../../../constants/designTokens';
 import { OpenButton, StopButton } from './AlarmActionButtons';
 
-/** A ringing alarm whose card is scrolled away, or which has no readable record and so no card. */
+/** Open and Stop for a ringing `alarm` whose card is off screen, or that has no readable record. */
 export function RingingBar({ alarm, className }) {
   return (
     <View

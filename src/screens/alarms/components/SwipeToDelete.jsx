@@ -28,23 +28,21 @@ function DeleteBackdrop() {
 
 const renderDeleteBackdrop = () => <DeleteBackdrop />;
 
-export function SwipeToDelete({ onDelete, onSwipingChange, children }) {
-  const swipeable = useRef(null);
+export function SwipeToDelete({ onDelete, children }) {
+  const swipeableRef = useRef(null);
 
-  function handleOpen() {
-    swipeable.current.close();
+  function requestDeletion() {
+    swipeableRef.current.close();
     onDelete();
   }
 
   return (
     <Swipeable
-      ref={swipeable}
+      ref={swipeableRef}
       containerStyle={styles.container}
       overshootFriction={6}
       renderRightActions={renderDeleteBackdrop}
-      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
-      onSwipeableClose={() => onSwipingChange(false)}
-      onSwipeableWillOpen={handleOpen}
+      onSwipeableWillOpen={requestDeletion}
     >
       {children}
     </Swipeable>

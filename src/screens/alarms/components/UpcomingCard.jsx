@@ -10,7 +10,7 @@ import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { getFireTime } from '../../../domain/alarms/record';
 import { selectIsAlarmPermitted } from '../../../store/device/selectors';
-import { formatOwnZoneTime } from '../ownZoneTime';
+import { formatAlarmZoneTime } from '../alarmZoneTime';
 import { OpenButton } from './AlarmActionButtons';
 import { AlarmBadges } from './AlarmBadges';
 import { AlarmSummaryButton } from './AlarmSummaryButton';
@@ -27,8 +27,8 @@ function useUpcomingStatus(alarm) {
 
 export function UpcomingCard({ alarm, ...summaryProps }) {
   const status = useUpcomingStatus(alarm);
-  const ownZoneTime = formatOwnZoneTime(alarm, useTimeFormat());
-  // Large text leaves no room for Open beside the time.
+  const alarmZoneTime = formatAlarmZoneTime(alarm, useTimeFormat());
+  // With large text, Open does not fit beside the time.
   const isOpenInCorner = !useHasLargeText();
   const fireTime = getFireTime(alarm);
 
@@ -37,7 +37,7 @@ export function UpcomingCard({ alarm, ...summaryProps }) {
       <AlarmSummaryButton
         alarm={alarm}
         status={status}
-        ownZoneTime={ownZoneTime}
+        alarmZoneTime={alarmZoneTime}
         className="px-4 pb-4 pt-3.5"
         {...summaryProps}
       >
@@ -54,11 +54,11 @@ export function UpcomingCard({ alarm, ...summaryProps }) {
             {alarm.title}
           </AppText>
         </View>
-        {ownZoneTime && (
+        {alarmZoneTime && (
           <View className="flex-row items-center gap-1.5 pt-1">
             <Icon icon={faGlobe} size={12} color="textMuted" />
             <AppText size="label" color="textSecondary" className="flex-1">
-              {ownZoneTime}
+              {alarmZoneTime}
             </AppText>
           </View>
         )}

@@ -15,18 +15,17 @@ export function AlertDetails({ alarm }) {
   const { height, fontScale } = useWindowDimensions();
   const { title, notes, sourceStartAt } = alarm;
   const hasLongTitle = title.length > MAX_SHORT_TITLE_LENGTH;
-  const hasRoomForBell = height / fontScale >= MIN_HEIGHT_FOR_BELL;
+  const isBellVisible = height / fontScale >= MIN_HEIGHT_FOR_BELL;
   const isBellLarge = height / fontScale >= MIN_HEIGHT_FOR_LARGE_BELL && !hasLongTitle;
   // An all-day event has a plain date and no start time.
   const hasStartTime = Boolean(sourceStartAt) && !isDateKey(sourceStartAt);
 
   return (
     <ScrollView
-      tabIndex={0}
       indicatorStyle="white"
       contentContainerClassName="grow items-center justify-center px-8 pb-6"
     >
-      {hasRoomForBell && <PulsingBell diameter={isBellLarge ? SPACING[48] : SPACING[28]} />}
+      {isBellVisible && <PulsingBell diameter={isBellLarge ? SPACING[48] : SPACING[28]} />}
       <ClockTime timestamp={getFireTime(alarm)} size="clock" color="white" />
       <View className="items-center gap-3">
         <AppText

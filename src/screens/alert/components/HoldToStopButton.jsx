@@ -14,10 +14,10 @@ export function HoldToStopButton({ onStop }) {
   const { t } = useTranslation();
   const [progress] = useState(() => new Animated.Value(0));
   const [isHintVisible, setIsHintVisible] = useState(false);
-  // A timer, because Pressable cancels its own long press when the finger drifts 10 dp.
-  const holdTimer = useRef(null);
+  // Pressable cancels `onLongPress` when the touch moves 10 dp, so a timer measures the hold.
+  const holdTimerRef = useRef(null);
 
-  useEffect(() => () => clearTimeout(holdTimer.current), []);
+  useEffect(() => () => clearTimeout(holdTimerRef.current), []);
 
   function animateTrack(toValue, duration) {
     const config = { toValue, duration, easing: Easing.linear, useNativeDriver: true };
@@ -25,13 +25,13 @@ export function HoldToStopButton({ onStop }) {
   }
 
   function startHold() {
-    clearTimeout(holdTimer.current);
+    clearTimeout(holdTimerRef.current);
     animateTrack(1, HOLD_DURATION_MS);
-    holdTimer.current = setTimeout(onStop, HOLD_DURATION_MS);
+    holdTimerRef.current = setTimeout(onStop, HOLD_DURATION_MS);
   }
 
   function endHold() {
-    clearTimeout(holdTimer.current);
+    clearTimeout(holdTimerRef.current);
     animateTrack(0, RELEASE_DURATION_MS);
     setIsHintVisible(true);
   }
@@ -53,17 +53,14 @@ export function HoldToStopButton({ onStop }) {
       <Animated.View style={[styles.track, { transform: [{ scaleX: progress }] }]}>
         <View className="flex-1 bg-danger" />
       </Animated.View>
-      <View>
-        <Icon
-          icon={isHintVisible ? faHandPointer : faStop}
-          color={isHintVisible ? 'accent' : 'white'}
-        />
-      </View>
+      <Icon
+        icon={isHintVisible ? faHandPointer : faStop}
+        color={isHintVisible ? 'accent' : 'white'}
+      />
       <AppText
         size="headline"
         weight="bold"
         color="white"
-        selectable={false}
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         className="shrink"
       >

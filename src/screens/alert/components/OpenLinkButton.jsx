@@ -27,7 +27,7 @@ export function OpenLinkButton({ url, onPress }) {
         <AppText size="time" weight="bold" {...textProps}>
           {t('alert.open')}
         </AppText>
-        {/* The end of a host names its owner, so a long one loses its start. */}
+        {/* A long `host` is truncated at its start, to keep its domain visible. */}
         <AppText size="label" weight="medium" ellipsizeMode="head" {...textProps}>
           {host}
         </AppText>

@@ -4,7 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { useLoopProgress } from '../../../hooks/useLoopProgress';
 
 const PULSE_DURATION_MS = 1600;
-// Each ring ends where the next one starts, so the loop has no visible seam.
+// Each ring ends where the next one starts, so the animation is continuous when it repeats.
 const RINGS = [
   { scale: [0.5, 0.67], opacity: [1, 0.8] },
   { scale: [0.67, 0.84], opacity: [0.8, 0.45] },

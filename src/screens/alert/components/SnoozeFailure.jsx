@@ -20,7 +20,6 @@ export function SnoozeFailure({ alarmTitle }) {
   return (
     <AlertBackground>
       <ScrollView
-        tabIndex={0}
         indicatorStyle="white"
         contentContainerClassName="grow items-center justify-center gap-3 px-8 py-6"
       >

@@ -9,17 +9,17 @@ import { MonthChooser } from './MonthChooser';
 import { MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
 
-// The weekday names and six weeks, so that the arrows stay in position from month to month.
+// The height of the weekday header and six weeks, so that every month gives the sheet one height.
 const BODY_STYLE = { minHeight: SPACING[6] + 6 * SPACING[12] };
 const SWIPE_DISTANCE = SPACING[8];
 
 export function DatePicker({ time, onSelect }) {
   const now = useClock().getTime();
   const todayKey = getDateKey(now, time.timeZone);
-  const lastKey = getDateKey(getLatestFireTime(now), time.timeZone);
-  const range = { minMonth: getMonth(todayKey), maxMonth: getMonth(lastKey) };
-  const selectedKey = time.wallClock.dateKey;
-  const [requestedMonth, setRequestedMonth] = useState(getMonth(selectedKey));
+  const maxDateKey = getDateKey(getLatestFireTime(now), time.timeZone);
+  const range = { minMonth: getMonth(todayKey), maxMonth: getMonth(maxDateKey) };
+  const selectedDateKey = time.wallClock.dateKey;
+  const [requestedMonth, setRequestedMonth] = useState(getMonth(selectedDateKey));
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
   const month = clampMonth(requestedMonth, range.minMonth, range.maxMonth);
 
@@ -58,9 +58,9 @@ export function DatePicker({ time, onSelect }) {
         ) : (
           <MonthGrid
             month={month}
-            selectedKey={selectedKey}
+            selectedDateKey={selectedDateKey}
             todayKey={todayKey}
-            lastKey={lastKey}
+            maxDateKey={maxDateKey}
             onSelect={onSelect}
           />
         )}

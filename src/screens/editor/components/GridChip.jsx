@@ -1,9 +1,9 @@
 import { Chip } from '../../../components/Chip';
 import { SPACING } from '../../../constants/designTokens';
 
-/** A chip that fills its share of a wrapping row. The row holds at most `columnCount` of them. */
+/** A chip that grows in a wrapping row of at most `columnCount` chips. */
 export function GridChip({ columnCount, disabled, ...chipProps }) {
-  // One more chip of this width, plus the gaps, does not fit.
+  // With the gaps, `columnCount + 1` chips of this width exceed the width of the row.
   const minWidth = `${100 / (columnCount + 1)}%`;
   return (
     <Chip

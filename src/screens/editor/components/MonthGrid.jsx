@@ -14,7 +14,7 @@ const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
 const REFERENCE_SUNDAY = '2023-01-01';
 const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 
-// The library takes today from the engine's cached time zone, so the days read their state here.
+// The library takes today from the engine's cached time zone, so DayCell reads this context.
 const DayContext = createContext(null);
 
 function WeekdayHeader({ firstDay }) {
@@ -50,10 +50,10 @@ function getDayAppearance({ isSelected, isToday }) {
 function DayCell({ date: { dateString: dateKey, day } }) {
   const { t } = useTranslation();
   const { formatDateKey } = useTimeFormat();
-  const { selectedKey, todayKey, lastKey, onSelect } = useContext(DayContext);
-  const isSelected = dateKey === selectedKey;
+  const { selectedDateKey, todayKey, maxDateKey, onSelect } = useContext(DayContext);
+  const isSelected = dateKey === selectedDateKey;
   const isToday = dateKey === todayKey;
-  const isDisabled = dateKey < todayKey || dateKey > lastKey;
+  const isDisabled = dateKey < todayKey || dateKey > maxDateKey;
   const { background, color, weight } = getDayAppearance({ isSelected, isToday });
   const date = formatDateKey(dateKey, 'fullDay');
 
@@ -74,7 +74,7 @@ function DayCell({ date: { dateString: dateKey, day } }) {
   );
 }
 
-/** The days of `month`. Those from `todayKey` to `lastKey` can be selected. */
+/** The days of `month`. Those from `todayKey` to `maxDateKey` can be selected. */
 export function MonthGrid({ month, ...dayState }) {
   const { languageTag } = useTimeFormat();
   return (

@@ -46,8 +46,8 @@ export const TimeCard = memo(function MemoizedTimeCard({
     [onUpdateTime],
   );
 
-  function selectDate(selectedKey) {
-    changeWallClock({ dateKey: selectedKey });
+  function selectDate(selectedDateKey) {
+    changeWallClock({ dateKey: selectedDateKey });
     closeSheet();
   }
 

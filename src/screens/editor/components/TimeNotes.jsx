@@ -4,7 +4,7 @@ import { useTimeFormat, useTodayKey } from '../../../context/TimeFormatContext';
 import { isSkippedTime } from '../../../domain/editor/formTime';
 import { getUtcOffsetMinutes } from '../../../utils/zonedTime';
 
-/** Says when the alarm rings wherever that differs from what the pickers show. */
+/** Shows the actual fire time if daylight saving skips `time` or the device zone differs from it. */
 export function TimeNotes({ time }) {
   const { t } = useTranslation();
   const { timeZone: deviceTimeZone, formatClockTime, formatDayAndTime } = useTimeFormat();

@@ -15,7 +15,7 @@ function formatUtcOffset(offsetMinutes) {
   return `${offsetMinutes < 0 ? '−' : '+'}${hours}${minutes ? `:${padTwoDigits(minutes)}` : ''}`;
 }
 
-/** Shows the offset that `zone` has at the alarm's time. A zone that the phone lacks has no row. */
+/** Shows the offset that `zone` has at the alarm's time. Renders nothing if Intl lacks `zone`. */
 export function TimeZoneRow({ zone, time, deviceTimeZone, onSelect }) {
   const { t } = useTranslation();
   const name = findSupportedName(zone);
@@ -23,7 +23,7 @@ export function TimeZoneRow({ zone, time, deviceTimeZone, onSelect }) {
     return null;
   }
   const isSelected = name === time.timeZone;
-  const places = [zone.countryName, zone.otherCities.slice(0, MAX_OTHER_CITIES).join(', ')];
+  const locationNames = [zone.countryName, zone.otherCities.slice(0, MAX_OTHER_CITIES).join(', ')];
   const offset = formatUtcOffset(getUtcOffsetMinutes(time.fireAt, name));
 
   return (
@@ -32,7 +32,9 @@ export function TimeZoneRow({ zone, time, deviceTimeZone, onSelect }) {
       aria-checked={isSelected}
       title={zone.city}
       subtitle={
-        name === deviceTimeZone ? t('editor.zone.device') : places.filter(Boolean).join(' · ')
+        name === deviceTimeZone
+          ? t('editor.zone.device')
+          : locationNames.filter(Boolean).join(' · ')
       }
       value={t('editor.zone.offset', { offset })}
       trailing={

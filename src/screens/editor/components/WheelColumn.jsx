@@ -10,27 +10,26 @@ const STEP_BY_ACTION = { increment: 1, decrement: -1 };
 const LOOP_CYCLE_COUNT = 7;
 const MOUNTED_ROW_RADIUS = 11;
 
-function getMountedRows(centerRow, rowCount) {
-  const firstRow = Math.max(0, centerRow - MOUNTED_ROW_RADIUS);
-  const lastRow = Math.min(rowCount - 1, centerRow + MOUNTED_ROW_RADIUS);
-  return Array.from({ length: lastRow - firstRow + 1 }, (_, index) => firstRow + index);
+function getMountedRowIndexes(centerRowIndex, rowCount) {
+  const firstIndex = Math.max(0, centerRowIndex - MOUNTED_ROW_RADIUS);
+  const lastIndex = Math.min(rowCount - 1, centerRowIndex + MOUNTED_ROW_RADIUS);
+  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, index) => firstIndex + index);
 }
 
-const WheelRow = memo(function MemoizedWheelRow({ row, text, isCentered, onPress }) {
+const WheelRow = memo(function MemoizedWheelRow({ rowIndex, text, isCentered, onPress }) {
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={() => onPress(row)}
+      onPress={() => onPress(rowIndex)}
       className="absolute inset-x-0 h-12 items-center justify-center"
-      style={{ top: (row + 1) * WHEEL_ROW_HEIGHT }}
+      style={{ top: (rowIndex + 1) * WHEEL_ROW_HEIGHT }}
     >
       <AppText
         size={isCentered ? 'display' : 'title'}
         weight={isCentered ? 'bold' : 'regular'}
         color={isCentered ? 'text' : 'textMuted'}
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        className="select-none"
       >
         {text}
       </AppText>
@@ -48,7 +47,7 @@ export const WheelColumn = memo(function MemoizedWheelColumn({
 }) {
   const optionCount = options.length;
   const rowCount = isLooping ? optionCount * LOOP_CYCLE_COUNT : optionCount;
-  const { centerRow, pressRow, scrollViewProps } = useWheelScroll({
+  const { centerRowIndex, pressRow, scrollViewProps } = useWheelScroll({
     optionCount,
     rowCount,
     selectedIndex,
@@ -56,7 +55,7 @@ export const WheelColumn = memo(function MemoizedWheelColumn({
   });
   // Android truncates snapToInterval to whole pixels, and that error grows with each row.
   const snapOffsets = useMemo(
-    () => Array.from({ length: rowCount }, (_, row) => row * WHEEL_ROW_HEIGHT),
+    () => Array.from({ length: rowCount }, (_, rowIndex) => rowIndex * WHEEL_ROW_HEIGHT),
     [rowCount],
   );
 
@@ -78,8 +77,7 @@ export const WheelColumn = memo(function MemoizedWheelColumn({
       style={{ height: 3 * WHEEL_ROW_HEIGHT }}
     >
       <ScrollView
-        aria-hidden
-        // A native ScrollView ignores aria-hidden, and TalkBack would stop on it.
+        // TalkBack would focus the ScrollView separately from the adjustable column.
         importantForAccessibility="no-hide-descendants"
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
@@ -91,12 +89,12 @@ export const WheelColumn = memo(function MemoizedWheelColumn({
         contentContainerStyle={{ height: (rowCount + 2) * WHEEL_ROW_HEIGHT }}
         {...scrollViewProps}
       >
-        {getMountedRows(centerRow, rowCount).map(row => (
+        {getMountedRowIndexes(centerRowIndex, rowCount).map(rowIndex => (
           <WheelRow
-            key={row}
-            row={row}
-            text={options[row % optionCount].text}
-            isCentered={row === centerRow}
+            key={rowIndex}
+            rowIndex={rowIndex}
+            text={options[rowIndex % optionCount].text}
+            isCentered={rowIndex === centerRowIndex}
             onPress={pressRow}
           />
         ))}

@@ -10,8 +10,8 @@ import { ItemAction } from './ItemAction';
 import { ItemSummary } from './ItemSummary';
 
 /**
- * One row of a day's card. Rows mount separately in the virtualized list, so each draws a card
- * that overflows it towards its neighbours and clips that, which keeps the shadow continuous.
+ * One row of a day's card. Rows mount separately in the virtualized list. To keep the shadow
+ * continuous, each row draws a Card that extends into the adjacent rows and clips the overflow.
  */
 export const ImportRow = memo(function ImportRow({ item, isFirst, isLast, isOverdue }) {
   const { t } = useTranslation();

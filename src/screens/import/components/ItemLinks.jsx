@@ -5,7 +5,7 @@ import { ICON_BY_LINK_KIND } from '../../../constants/iconMaps';
 
 const ICON_SIZE = 12;
 
-/** Names the first of `links` with `label`, and shows one icon for each kind among the others. */
+/** Shows `label` for the first of `links`, and shows one icon for each kind among the others. */
 export function ItemLinks({ links, label }) {
   const [firstLink, ...otherLinks] = links;
   const otherKinds = [...new Set(otherLinks.map(link => link.kind))];

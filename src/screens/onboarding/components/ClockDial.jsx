@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { usePalette } from '../../../hooks/usePalette';
 
 const TICK_RADIUS = 96;
-// The brand's dot takes the place of the ticks around 12.
+// The brand's dot replaces the ticks around 12.
 const TICK_MINUTES = Array.from({ length: 57 }, (_, index) => index + 2);
 
 function buildTickPath(minutes, length) {
@@ -16,8 +16,8 @@ function buildTickPath(minutes, length) {
     .join('');
 }
 
-const MINUTE_TICKS = buildTickPath(TICK_MINUTES, 3);
-const HOUR_TICKS = buildTickPath(
+const MINUTE_TICK_PATH = buildTickPath(TICK_MINUTES, 3);
+const HOUR_TICK_PATH = buildTickPath(
   TICK_MINUTES.filter(minute => minute % 5 === 0),
   7,
 );
@@ -36,8 +36,8 @@ export function ClockDial({ diameter, children }) {
         <Svg width={diameter} height={diameter} viewBox="-100 -100 200 200">
           <Circle r={84} fill={alertBottom} fillOpacity={0.2} />
           <Circle r={66} fill={alertBottom} fillOpacity={0.28} />
-          <Path d={MINUTE_TICKS} strokeWidth={0.8} strokeOpacity={0.3} {...tickProps} />
-          <Path d={HOUR_TICKS} strokeWidth={1.6} strokeOpacity={0.7} {...tickProps} />
+          <Path d={MINUTE_TICK_PATH} strokeWidth={0.8} strokeOpacity={0.3} {...tickProps} />
+          <Path d={HOUR_TICK_PATH} strokeWidth={1.6} strokeOpacity={0.7} {...tickProps} />
           <Circle cy={-93} r={6} fill={accent} />
         </Svg>
       </View>

@@ -64,7 +64,7 @@ function ReadyCard() {
   );
 }
 
-function Problem({ id }) {
+function ProblemCard({ id }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const openSettings = () =>
@@ -108,7 +108,7 @@ export function ReadinessCard() {
         </AppText>
       </View>
       {problems.map(({ id }) => (
-        <Problem key={id} id={id} />
+        <ProblemCard key={id} id={id} />
       ))}
       {canRing && <TestAlarmButton variant="plain" size="medium" />}
     </View>

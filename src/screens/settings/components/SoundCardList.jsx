@@ -22,7 +22,7 @@ export function SoundCardList({ sounds, listRef }) {
   const [soundToRename, setSoundToRename] = useState(null);
   const [soundToDelete, setSoundToDelete] = useState(null);
 
-  const setDefault = useCallback(
+  const setDefaultSound = useCallback(
     ({ id, name }) =>
       sendRequest(defaultSoundChangeRequested(id), {
         key: 'sounds.library.defaultChanged',
@@ -56,7 +56,7 @@ export function SoundCardList({ sounds, listRef }) {
             isDefault={sound.id === defaultSound.id}
             isPlaying={isPlaying(sound.id)}
             onTogglePreview={togglePreview}
-            onSetDefault={setDefault}
+            onSetDefault={setDefaultSound}
             onRename={setSoundToRename}
             onDelete={confirmDeletion}
           />

@@ -5,17 +5,17 @@ import { useIsMotionReduced } from '../../../context/ReducedMotionContext';
 import { usePalette } from '../../../hooks/usePalette';
 
 const THUMB_STYLE = { width: SPACING[5], height: SPACING[5], borderRadius: RADIUS.full };
-const THUMB_TRAVEL = SPACING[5];
+const THUMB_ON_OFFSET = SPACING[5];
 const SLIDE_DURATION_MS = 160;
 
-/** Only the drawing of a switch. The whole row around it is the control. */
+/** A non-interactive switch. The enclosing row handles the press. */
 export function SwitchIndicator({ isOn }) {
   const palette = usePalette();
   const duration = useIsMotionReduced() ? 0 : SLIDE_DURATION_MS;
   const slideStyle = useAnimatedStyle(
     () => ({
       transform: [
-        { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration }) },
+        { translateX: withTiming(isOn ? THUMB_ON_OFFSET : 0, { duration }) },
         { scale: withTiming(isOn ? 1 : 0.8, { duration }) },
       ],
     }),

@@ -65,16 +65,16 @@ export function SyncStatusCard() {
   const unsyncedCount = useSelector(selectUnsyncedCalendarCount);
   const outcomeText = useOutcomeText(status);
   const lastSyncText = useLastSyncText();
-  // Only the outcome of a sync that the user asked for is spoken.
-  const [isOutcomeSpoken, setIsOutcomeSpoken] = useState(false);
-  useAnnouncement(isOutcomeSpoken ? outcomeText : null);
+  // Only the outcome of a sync that the user requested is announced.
+  const [shouldAnnounceOutcome, setShouldAnnounceOutcome] = useState(false);
+  useAnnouncement(shouldAnnounceOutcome ? outcomeText : null);
 
   const { icon, tone, titleKey } = APPEARANCE_BY_STATUS[status];
   const { background, color } = TONES[tone];
 
   function handleSyncNow() {
     dispatch(syncRequested());
-    setIsOutcomeSpoken(true);
+    setShouldAnnounceOutcome(true);
   }
 
   return (
