@@ -3,6 +3,9 @@ import '../global.css';
 import { registerApp } from '../src/registerApp';
 import { createPreviewDevice } from './preview/createPreviewDevice';
 import { mountPreview } from './preview/mountPreview';
+import { reportMissingMessages } from './reportMissingMessages';
+
+reportMissingMessages();
 
 createPreviewDevice().then(device => {
   registerApp(device.adapters);

@@ -137,7 +137,9 @@ describe('build', () => {
     expect(projectPaths.filter(projectPath => !existsSync(projectPath))).toEqual([]);
   });
 
-  test('a debug build asks Metro for the entry file', () => {
-    expect(readKotlin('MainApplication')).toContain('jsMainModulePath = "index"');
+  test('a debug build asks Metro for an entry file that exists', () => {
+    const [entryName] = findCaptures(readKotlin('MainApplication'), /jsMainModulePath = "(\w+)"/g);
+
+    expect(existsSync(`${entryName}.js`)).toBe(true);
   });
 });

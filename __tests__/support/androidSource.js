@@ -16,6 +16,11 @@ export function readKotlin(fileName) {
   return readText(KOTLIN_PATHS.find(filePath => path.basename(filePath, '.kt') === fileName));
 }
 
+/** The string literal that the Kotlin file `fileName` assigns to `name`. Throws if there is none. */
+export function readKotlinString(fileName, name) {
+  return readKotlin(fileName).match(new RegExp(`${name} = "([^"]+)"`))[1];
+}
+
 /** The source path of the class `qualifiedName`, or undefined. */
 export function findClassPath(qualifiedName) {
   const suffix = `${path.join(...qualifiedName.split('.'))}.kt`;

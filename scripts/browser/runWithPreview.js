@@ -1,4 +1,5 @@
 const { parseArgs } = require('node:util');
+const { findUndefinedClasses } = require('./findUndefinedClasses');
 const { launchChromium } = require('./launchChromium');
 const { startPreviewServer } = require('./startPreviewServer');
 
@@ -20,8 +21,8 @@ async function openScenario(page, port, { scenario, platform }) {
 }
 
 /**
- * Calls `visit(page)` on a fresh device. Rejects if it fails, or if the page logs an error that does
- * not match the pattern `expectedError`.
+ * Calls `visit(page)` on a fresh device. Rejects if it fails, if an element has an undefined class,
+ * or if the page logs an error that does not match the pattern `expectedError`.
  */
 async function visitScenario({ browser, port, scale }, options, visit) {
   const { viewport, expectedError, ...device } = options;
@@ -42,6 +43,8 @@ async function visitScenario({ browser, port, scale }, options, visit) {
   try {
     await openScenario(page, port, device);
     await visit(page);
+    const undefinedClasses = await page.evaluate(findUndefinedClasses);
+    errors.push(...undefinedClasses.map(name => `The theme does not define the class "${name}"`));
   } catch (error) {
     errors.push(error.message);
   }

@@ -1,6 +1,9 @@
 // A test that expects an error replaces the recorder with
 // jest.spyOn(console, 'error').mockImplementation(() => {}).
 import { format } from 'node:util';
+import { reportMissingMessages } from '../../../dev/reportMissingMessages';
+
+reportMissingMessages();
 
 const errors = [];
 
