@@ -14,6 +14,7 @@ export function ControlPanel({ device }) {
   const { adapters, platform, scenarioName } = device;
   const panelRef = useRef(null);
   const lastLink = adapters.linkOpener.controls.getOpenedLinks().at(-1);
+  const lastSharedItem = adapters.shareSheet.controls.getSharedItems().at(-1);
 
   useEffect(() => {
     const wideWindowQuery = matchMedia('(min-width: 760px)');
@@ -53,6 +54,10 @@ export function ControlPanel({ device }) {
       <section>
         <h2>Last link handed to the system</h2>
         <p id="last-opened-link">{lastLink ?? 'Nothing yet'}</p>
+      </section>
+      <section>
+        <h2>Last text handed to the share sheet</h2>
+        <textarea aria-label="Shared text" readOnly value={lastSharedItem?.text ?? 'Nothing yet'} />
       </section>
     </aside>
   );
