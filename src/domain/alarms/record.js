@@ -1,5 +1,5 @@
 import { toIsoString } from '../../utils/zonedTime';
-import { EMPTY_CONTENT } from './content';
+import { createRecord } from '../storage/schema';
 import { applyTransition } from './transitions';
 
 export const MANUAL_SOURCE_FIELDS = {
@@ -12,20 +12,8 @@ export const MANUAL_SOURCE_FIELDS = {
 
 /** `fields` holds at least `id`, `systemAlarmId`, `title`, `fireAt` (ISO) and `timeZone`. */
 export function createAlarm({ now, ...fields }) {
-  return {
-    ...EMPTY_CONTENT,
-    soundId: null,
-    ...MANUAL_SOURCE_FIELDS,
-    state: 'scheduled',
-    snoozeCount: 0,
-    userEdited: false,
-    contentEdited: false,
-    alertedAt: null,
-    dismissedAt: null,
-    createdAt: toIsoString(now),
-    updatedAt: toIsoString(now),
-    ...fields,
-  };
+  const createdAt = toIsoString(now);
+  return createRecord('alarm', { createdAt, updatedAt: createdAt, ...fields });
 }
 
 export function rescheduleAlarm(alarm, { fireAt, systemAlarmId, now, snoozeCount = 0 }) {
