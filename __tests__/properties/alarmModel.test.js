@@ -14,7 +14,7 @@ import {
 import { RESPONSE_COMMANDS } from './alarmModel/responseCommands';
 import { createSimulation } from './alarmModel/simulation';
 
-// A run of this length never reaches the real capacity.
+// MAX_STEPS_PER_RUN steps never reach the real MAX_SCHEDULED_ALARMS.
 jest.mock('../../src/constants/limits', () => ({
   ...jest.requireActual('../../src/constants/limits'),
   MAX_SCHEDULED_ALARMS: 6,
@@ -45,22 +45,22 @@ const stepArbitrary = fc.record({
   overlapsSync: fc.constantFrom(false, false, false, true),
 });
 
-const phoneArbitrary = fc.record({
+const deviceArbitrary = fc.record({
   platform: fc.constantFrom('android', 'ios', 'iosLegacy'),
   systemLimit: fc.constantFrom(null, 4),
 });
 
 async function runStep(simulation, { command: { name, ...parameters }, fault, overlapsSync }) {
-  simulation.armFault(null);
+  simulation.setFault(null);
   if (!simulation.isRunning() && !COMMANDS[name].runsWithoutProcess) {
     await openApp(simulation);
   }
-  simulation.armFault(fault);
+  simulation.setFault(fault);
   if (overlapsSync && name in USER_COMMANDS && simulation.isRunning()) {
     simulation.dispatch(syncRequested());
   }
   await COMMANDS[name].run(simulation, parameters);
-  await simulation.settle();
+  await simulation.waitUntilIdle();
 
   const storedAlarms = simulation.getStoredAlarms();
   assertFiringsAllowed(simulation);
@@ -77,10 +77,10 @@ test(
   async () => {
     let stepCount = 0;
     const property = fc.asyncProperty(
-      phoneArbitrary,
+      deviceArbitrary,
       fc.array(stepArbitrary, { maxLength: MAX_STEPS_PER_RUN, size: 'max' }),
-      async (phone, steps) => {
-        const simulation = await createSimulation(phone);
+      async (deviceOptions, steps) => {
+        const simulation = await createSimulation(deviceOptions);
         try {
           for (const step of steps) {
             await runStep(simulation, step);

@@ -17,7 +17,10 @@ import { createFakeSoundFiles } from './fakeSoundFiles';
 import { createFakeSystemInfo } from './fakeSystemInfo';
 import { createMemoryPersistence } from './memoryPersistence';
 
-/** `platform` is 'android', 'ios' (AlarmKit) or 'iosLegacy' (notifications, before iOS 26.1). */
+/**
+ * `platform` is 'android', 'ios' (AlarmKit) or 'iosLegacy' (notifications, before iOS 26.1).
+ * @returns {import('../../src/adapters/contracts').Adapters}
+ */
 export function createFakeAdapters({ platform, persistence = createMemoryPersistence() }) {
   const clock = createFakeClock({ persistence });
   const appLifecycle = createFakeAppLifecycle();

@@ -4,6 +4,7 @@ const CHECK_IDS_BY_PLATFORM = {
   iosLegacy: ['notificationSound'],
 };
 
+/** @returns {import('../../src/adapters/contracts').AlarmReadiness} */
 export function createFakeAlarmReadiness({ platform, persistence }) {
   const readResults = () => persistence.read('alarmReadiness', {});
   const isCheckOk = id => readResults()[id] ?? true;

@@ -3,6 +3,7 @@ import { createFakeAlarmSystem } from './fakeAlarmSystem';
 
 const IOS_NOTIFICATION_LIMIT = 60;
 
+/** @returns {import('../../src/adapters/contracts').AlarmScheduler} */
 export function createFakeAlarmScheduler(options) {
   const { platform, clock } = options;
   const { state, update, events, controls } = createFakeAlarmSystem(options);

@@ -1,4 +1,4 @@
-// The phone's side of the fake scheduler: it delivers triggers, shows alerts and takes presses.
+// The operating system behind the fake scheduler: it delivers triggers, shows alerts and reports presses.
 import { getSnoozeTime } from '../../src/domain/alarms/responses';
 import { isTimedOut } from '../../src/domain/alarms/timeout';
 import { getTriggerPayload } from '../../src/domain/triggers/payload';

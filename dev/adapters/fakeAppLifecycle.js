@@ -1,5 +1,6 @@
 import { createEmitter } from './createEmitter';
 
+/** @returns {import('../../src/adapters/contracts').AppLifecycle} */
 export function createFakeAppLifecycle() {
   const changes = createEmitter();
   let isActive = true;

@@ -2,6 +2,7 @@ import { SECOND_MS } from '../../src/constants/time';
 import { isBrowser, measureDuration, playAudio } from './browserAudio';
 import { createFakeAudioDisk } from './fakeAudioDisk';
 
+/** @returns {import('../../src/adapters/contracts').AudioPlayer} */
 export function createFakeAudioPlayer({ persistence }) {
   const disk = createFakeAudioDisk(persistence);
   let currentPlayback = null;

@@ -26,6 +26,7 @@ function toDeviceEvent({ isCancelled, isDeclined, ...event }) {
 /**
  * `controls.setEvents` takes device events in which only `id`, `calendarId` and `startDate` are
  * required. `isCancelled` or `isDeclined` hides an event, as the real adapter does.
+ * @returns {import('../../src/adapters/contracts').CalendarSource}
  */
 export function createFakeCalendarSource({ platform, persistence }) {
   const permission = createFakePermission({ name: 'calendarSource', platform, persistence });

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '../../src/constants/time';
 import { createEmitter } from './createEmitter';
 
+/** @returns {import('../../src/adapters/contracts').Clock} */
 export function createFakeClock({ persistence }) {
   const ticks = createEmitter();
   let offset = persistence.read('clock.offset', 0);

@@ -1,3 +1,4 @@
+/** @returns {import('../../src/adapters/contracts').DeviceLocale} */
 export function createFakeDeviceLocale({ persistence }) {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const readOverrides = () => persistence.read('deviceLocale', {});

@@ -1,3 +1,4 @@
+/** @returns {import('../../src/adapters/contracts').IdGenerator} */
 export function createFakeIdGenerator({ persistence }) {
   return {
     createId() {

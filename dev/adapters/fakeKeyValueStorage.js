@@ -1,3 +1,4 @@
+/** @returns {import('../../src/adapters/contracts').KeyValueStorage} */
 export function createFakeKeyValueStorage({ persistence }) {
   const valuesByKey = persistence.read('keyValueStorage.values', {});
   const persistValues = () => persistence.write('keyValueStorage.values', valuesByKey);

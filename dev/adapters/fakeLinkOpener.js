@@ -1,5 +1,6 @@
 import { createEmitter } from './createEmitter';
 
+/** @returns {import('../../src/adapters/contracts').LinkOpener} */
 export function createFakeLinkOpener() {
   const openings = createEmitter();
   const openedLinks = [];

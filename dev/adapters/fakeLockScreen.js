@@ -1,5 +1,6 @@
 import { createEmitter } from './createEmitter';
 
+/** @returns {import('../../src/adapters/contracts').LockScreen} */
 export function createFakeLockScreen({ alarmScheduler }) {
   const closings = createEmitter();
 

@@ -5,6 +5,7 @@ import {
   takeLatestEntries,
 } from '../../src/domain/diagnostics/retention';
 
+/** @returns {import('../../src/adapters/contracts').Logger} */
 export function createFakeLogger({ clock, persistence }) {
   const readEntries = logName => persistence.read(`logger.${logName}`, []);
 

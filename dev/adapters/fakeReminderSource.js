@@ -2,6 +2,7 @@ import { createFakePermission } from './fakePermission';
 
 const REMINDERS_KEY = 'reminderSource.reminders';
 
+/** @returns {import('../../src/adapters/contracts').ReminderSource} */
 export function createFakeReminderSource({ platform, persistence }) {
   const permission = createFakePermission({ name: 'reminderSource', platform, persistence });
 

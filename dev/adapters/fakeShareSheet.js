@@ -1,3 +1,4 @@
+/** @returns {import('../../src/adapters/contracts').ShareSheet} */
 export function createFakeShareSheet() {
   const sharedItems = [];
   let isFailing = false;

@@ -18,6 +18,7 @@ async function chooseBrowserFile() {
   return file && { name: file.name, mimeType: file.type || null, sizeBytes: file.size, blob: file };
 }
 
+/** @returns {import('../../src/adapters/contracts').SoundFiles} */
 export function createFakeSoundFiles({ platform, persistence }) {
   const disk = createFakeAudioDisk(persistence);
   const isAndroid = platform === 'android';

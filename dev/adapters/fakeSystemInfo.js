@@ -4,6 +4,7 @@ const INFO_BY_PLATFORM = {
   iosLegacy: { osName: 'iOS', osVersion: '18.6', deviceModel: 'phone' },
 };
 
+/** @returns {import('../../src/adapters/contracts').SystemInfo} */
 export function createFakeSystemInfo({ platform }) {
   return { read: () => INFO_BY_PLATFORM[platform] };
 }

@@ -17,6 +17,7 @@ import { createSoundFiles } from './sounds/soundFiles';
 import { createSplashScreen } from './device/splashScreen';
 import { createSystemInfo } from './diagnostics/systemInfo';
 
+/** @returns {import('./contracts').Adapters} */
 export function createDeviceAdapters() {
   const clock = createClock();
   const logger = createLogger({ clock });

@@ -6,11 +6,11 @@ import { calendarToggleRequested, syncRequested } from '../../../src/store/calen
 import { toIsoString } from '../../../src/utils/zonedTime';
 import {
   assertAlarmsMatchEvents,
-  assertSyncRespectedAlarms,
+  assertSyncPreservedAlarms,
   getDeviceSnapshot,
 } from './invariants';
 import { CALENDARS } from './simulation';
-import { getGridTime, linkArbitrary, titleArbitrary } from './editCommands';
+import { getAlignedTime, linkArbitrary, titleArbitrary } from './editCommands';
 
 const eventIdArbitrary = fc.constantFrom('a', 'b', 'c', 'd');
 const calendarArbitrary = fc.constantFrom(...CALENDARS);
@@ -21,7 +21,7 @@ function replaceEvent({ device }, id, events) {
 }
 
 function putEvent(simulation, { minutes, isAllDay, id, ...fields }) {
-  const startTime = getGridTime(simulation, minutes);
+  const startTime = getAlignedTime(simulation, minutes);
   const start = isAllDay ? toIsoString(startTime).slice(0, 10) : startTime;
   const calendarId = CALENDARS[id < 'c' ? 0 : 1].id;
   replaceEvent(simulation, id, [buildCalendarEvent({ id, calendarId, start, ...fields })]);
@@ -37,13 +37,13 @@ function setCalendarAccess({ device }, { access }) {
 
 async function syncNow(simulation) {
   if (!simulation.model.isReconciled) {
-    await simulation.confirm(syncRequested());
+    await simulation.sendRequest(syncRequested());
     return;
   }
   const alarmsBefore = simulation.getStoredAlarms();
-  const isConfirmed = await simulation.confirm(syncRequested());
+  const isConfirmed = await simulation.sendRequest(syncRequested());
   const snapshot = getDeviceSnapshot(simulation);
-  assertSyncRespectedAlarms(alarmsBefore, snapshot.alarms);
+  assertSyncPreservedAlarms(alarmsBefore, snapshot.alarms);
   if ((simulation.device.calendarAccess ?? 'normal') !== 'normal') {
     assert.deepEqual(snapshot.alarms, alarmsBefore, 'A failed or hidden read changed alarms');
   } else if (isConfirmed && !simulation.hasFaulted) {
@@ -51,32 +51,35 @@ async function syncNow(simulation) {
       simulation,
       CALENDARS.map(({ id }) => id),
     );
-    simulation.armFault(null);
-    await simulation.confirm(syncRequested());
+    simulation.setFault(null);
+    await simulation.sendRequest(syncRequested());
     assert.deepEqual(getDeviceSnapshot(simulation), snapshot, 'A repeated sync had an effect');
   }
 }
 
 function toggleCalendar(simulation, { calendar: { id, title, color }, enabled }) {
-  return simulation.confirm(calendarToggleRequested({ calendarId: id, title, color, enabled }));
+  return simulation.sendRequest(calendarToggleRequested({ calendarId: id, title, color, enabled }));
 }
 
-/** Makes a checked sync the first to see half of the changes; otherwise a launch often is. */
+/**
+ * With `isSyncedImmediately`, `syncNow` and its assertions follow `applyChange`. Otherwise a launch
+ * often syncs the change first, without those assertions.
+ */
 function createChangeCommand(weight, parameters, applyChange) {
   return {
     weight,
-    parameters: { ...parameters, isSyncedAtOnce: fc.boolean() },
+    parameters: { ...parameters, isSyncedImmediately: fc.boolean() },
     runsWithoutProcess: true,
-    async run(simulation, { isSyncedAtOnce, ...change }) {
+    async run(simulation, { isSyncedImmediately, ...change }) {
       applyChange(simulation, change);
-      if (isSyncedAtOnce && simulation.isRunning()) {
+      if (isSyncedImmediately && simulation.isRunning()) {
         await syncNow(simulation);
       }
     },
   };
 }
 
-const rarelyTrueArbitrary = fc.constantFrom(false, false, false, false, true);
+const falseBiasedArbitrary = fc.constantFrom(false, false, false, false, true);
 
 export const CALENDAR_COMMANDS = {
   putEvent: createChangeCommand(
@@ -87,8 +90,8 @@ export const CALENDAR_COMMANDS = {
       offsets: fc.constantFrom([], [0], [0, -15], [0, -15], [0, -15, -1440]),
       title: titleArbitrary,
       url: linkArbitrary,
-      isAllDay: rarelyTrueArbitrary,
-      isDeclined: rarelyTrueArbitrary,
+      isAllDay: falseBiasedArbitrary,
+      isDeclined: falseBiasedArbitrary,
     },
     putEvent,
   ),

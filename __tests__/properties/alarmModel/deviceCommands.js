@@ -1,4 +1,4 @@
-// What happens to the phone and to the app's process.
+// Changes of the device's state and of the app's process.
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { MINUTE_MS } from '../../../src/constants/time';
@@ -17,22 +17,22 @@ export async function openApp(simulation) {
     simulation.launch();
     simulation.dispatch(appLaunched());
   }
-  await simulation.settle();
+  await simulation.waitUntilIdle();
   simulation.model.isReconciled = !simulation.hasFaulted;
 }
 
 async function repeatReconcile(simulation) {
-  await simulation.confirm(reconcileRequested());
+  await simulation.sendRequest(reconcileRequested());
   if (!simulation.hasFaulted) {
     const snapshot = getDeviceSnapshot(simulation);
-    simulation.armFault(null);
-    await simulation.confirm(reconcileRequested());
+    simulation.setFault(null);
+    await simulation.sendRequest(reconcileRequested());
     assert.deepEqual(getDeviceSnapshot(simulation), snapshot, 'A repeated reconcile had an effect');
   }
 }
 
 function setClockBack(simulation, { minutes }) {
-  // An alarm whose ringing the app never saw, and that has no response, is due again.
+  // An alarm may fire again unless its `alertedAt` is stored or it has a response.
   const observedKeys = simulation
     .getStoredAlarms()
     .filter(alarm => alarm.alertedAt !== null)
@@ -74,7 +74,7 @@ function swipeAlert({ system }, { index }) {
   }
 }
 
-const withoutProcess = (weight, parameters, run) => ({
+const createDeviceCommand = (weight, parameters, run) => ({
   weight,
   parameters,
   run,
@@ -82,31 +82,31 @@ const withoutProcess = (weight, parameters, run) => ({
 });
 
 export const DEVICE_COMMANDS = {
-  advanceClock: withoutProcess(
+  advanceClock: createDeviceCommand(
     12,
     { minutes: fc.constantFrom(1, 5, 5, 5, 5, 10, 15, 60, 1440, 50000) },
     (simulation, { minutes }) => {
       simulation.device.clock.controls.advance(minutes * MINUTE_MS);
     },
   ),
-  setClockBack: withoutProcess(2, { minutes: fc.constantFrom(5, 20, 1440) }, setClockBack),
-  changeTimeZone: withoutProcess(
+  setClockBack: createDeviceCommand(2, { minutes: fc.constantFrom(5, 20, 1440) }, setClockBack),
+  changeTimeZone: createDeviceCommand(
     1,
     { timeZone: fc.constantFrom('America/New_York', 'Asia/Kolkata', 'Pacific/Kiritimati') },
     changeTimeZone,
   ),
-  setPermission: withoutProcess(
+  setPermission: createDeviceCommand(
     1,
     { permission: fc.constantFrom('granted', 'granted', 'denied') },
     setPermission,
   ),
-  killProcess: withoutProcess(
+  killProcess: createDeviceCommand(
     3,
     { cause: fc.constantFrom('lowMemory', 'forceStop', 'reboot') },
     killProcess,
   ),
-  swipeAlert: withoutProcess(1, { index: fc.nat(5) }, swipeAlert),
-  openApp: withoutProcess(5, {}, openApp),
+  swipeAlert: createDeviceCommand(1, { index: fc.nat(5) }, swipeAlert),
+  openApp: createDeviceCommand(5, {}, openApp),
   repeatReconcile: { weight: 2, parameters: {}, run: repeatReconcile },
   runBackgroundTask: {
     weight: 1,

@@ -14,20 +14,20 @@ const minutesArbitrary = fc.constantFrom(5, 10, 15, 30, 60, 1440, 100000);
 const soundArbitrary = fc.constantFrom('harp', 'pulse');
 export const indexArbitrary = fc.nat(20);
 
-export function getGridTime(simulation, minutesAhead) {
-  const gridMs = 5 * MINUTE_MS;
-  return Math.ceil(simulation.getTime() / gridMs) * gridMs + minutesAhead * MINUTE_MS;
+export function getAlignedTime(simulation, minutesAhead) {
+  const intervalMs = 5 * MINUTE_MS;
+  return Math.ceil(simulation.getTime() / intervalMs) * intervalMs + minutesAhead * MINUTE_MS;
 }
 
-function forgetField(model, id, field) {
+function deleteConfirmedField(model, id, field) {
   delete model.confirmedFieldsById.get(id)?.[field];
 }
 
 async function createAlarm(simulation, { minutes, title, link }) {
   const id = simulation.device.idGenerator.createId();
-  const fields = { title, link, fireAt: toIsoString(getGridTime(simulation, minutes)) };
+  const fields = { title, link, fireAt: toIsoString(getAlignedTime(simulation, minutes)) };
   const values = { ...fields, ...MANUAL_SOURCE_FIELDS, timeZone: 'UTC' };
-  if (await simulation.confirm(alarmSaveRequested({ id, values, changedFields: [] }))) {
+  if (await simulation.sendRequest(alarmSaveRequested({ id, values, changedFields: [] }))) {
     simulation.model.confirmedFieldsById.set(id, fields);
   }
 }
@@ -40,24 +40,24 @@ async function editAlarm(simulation, { index, edit: { minutes, isDetached, ...ch
   }
   const { id } = alarm;
   if (minutes) {
-    changes.fireAt = toIsoString(getGridTime(simulation, minutes));
+    changes.fireAt = toIsoString(getAlignedTime(simulation, minutes));
   }
   const isTimeChanged = minutes && changes.fireAt !== alarm.fireAt;
   if (isTimeChanged) {
-    // The user may choose a time again that they ruled out before.
-    model.forbiddenKeys.delete(getFiringKey(id, changes.fireAt));
+    // The new `fireAt` may equal one that has fired or was cancelled.
+    model.cancelledKeys.delete(getFiringKey(id, changes.fireAt));
     model.firedKeys.delete(getFiringKey(id, changes.fireAt));
   }
   const changedFields = Object.keys(changes);
   // An unconfirmed edit may or may not be stored.
-  changedFields.forEach(field => forgetField(model, id, field));
+  changedFields.forEach(field => deleteConfirmedField(model, id, field));
   const values = { ...alarm, ...changes };
-  if (await simulation.confirm(alarmSaveRequested({ id, values, changedFields, isDetached }))) {
+  if (await simulation.sendRequest(alarmSaveRequested({ id, values, changedFields, isDetached }))) {
     if (alarm.source === 'manual' && alarm.state === 'scheduled') {
       model.confirmedFieldsById.set(id, { ...model.confirmedFieldsById.get(id), ...changes });
     }
     if (isTimeChanged) {
-      model.forbiddenKeys.add(getFiringKey(id, alarm.fireAt));
+      model.cancelledKeys.add(getFiringKey(id, alarm.fireAt));
     }
   }
 }
@@ -67,12 +67,12 @@ async function deleteAlarm(simulation, { index }) {
   const alarm = pickItem(simulation.getVisibleAlarms(), index);
   const knownIds = simulation.getStoredAlarms().map(({ id }) => id);
   model.confirmedFieldsById.delete(alarm?.id);
-  if (alarm && (await simulation.confirm(alarmDeleteRequested(alarm.id)))) {
+  if (alarm && (await simulation.sendRequest(alarmDeleteRequested(alarm.id)))) {
     model.deletedIds.add(alarm.id);
     if (alarm.source === 'calendarSync') {
       model.deletedAlerts.push({ alarm, knownIds });
     }
-    model.forbiddenKeys.add(getFiringKey(alarm.id, alarm.fireAt));
+    model.cancelledKeys.add(getFiringKey(alarm.id, alarm.fireAt));
   }
 }
 
@@ -98,6 +98,6 @@ export const EDIT_COMMANDS = {
   changeDefaultSound: {
     weight: 1,
     parameters: { soundId: soundArbitrary },
-    run: (simulation, { soundId }) => simulation.confirm(defaultSoundChangeRequested(soundId)),
+    run: (simulation, { soundId }) => simulation.sendRequest(defaultSoundChangeRequested(soundId)),
   },
 };

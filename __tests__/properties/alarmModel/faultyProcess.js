@@ -1,6 +1,6 @@
 import { createAppStore } from '../../../src/store/createAppStore';
 
-const FAULTY_METHODS_BY_ADAPTER = {
+const FAULT_INJECTED_METHODS_BY_ADAPTER = {
   keyValueStorage: ['getAllEntries', 'setItem', 'removeItem'],
   calendarSource: ['getPermission', 'getCalendars', 'getEvents', 'getEventById'],
   alarmScheduler: [
@@ -14,30 +14,30 @@ const FAULTY_METHODS_BY_ADAPTER = {
   ],
 };
 
-const hangForever = () => new Promise(() => {});
+const createPendingPromise = () => new Promise(() => {});
 
 /**
- * Starts the real store on `device`. `takeFault()` runs before each device call and returns null,
+ * Starts the real store on `device`. `consumeFault()` runs before each device call and returns null,
  * 'failure', 'deathBefore' or 'deathAfter'. No call of a dead process reaches the device.
  */
-export function startFaultyProcess(device, takeFault) {
+export function startFaultyProcess(device, consumeFault) {
   const appProcess = { isDead: false };
 
   async function callWithFault(adapter, methodName, parameters) {
-    const fault = appProcess.isDead ? 'deathBefore' : takeFault();
+    const fault = appProcess.isDead ? 'deathBefore' : consumeFault();
     if (fault === 'failure') {
       throw new Error(`Injected failure of ${methodName}`);
     }
     appProcess.isDead = fault !== null;
     if (fault === 'deathBefore') {
-      return hangForever();
+      return createPendingPromise();
     }
     const result = await adapter[methodName](...parameters);
-    return appProcess.isDead ? hangForever() : result;
+    return appProcess.isDead ? createPendingPromise() : result;
   }
 
   const adapters = { ...device };
-  for (const [adapterName, methodNames] of Object.entries(FAULTY_METHODS_BY_ADAPTER)) {
+  for (const [adapterName, methodNames] of Object.entries(FAULT_INJECTED_METHODS_BY_ADAPTER)) {
     adapters[adapterName] = { ...device[adapterName] };
     for (const methodName of methodNames) {
       adapters[adapterName][methodName] = (...parameters) =>

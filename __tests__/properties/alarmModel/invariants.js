@@ -15,7 +15,7 @@ export function assertFiringsAllowed({ firings, model }) {
     const key = getFiringKey(trigger.alarmId, trigger.fireAt);
     assert(firedAt >= trigger.fireAt, `${key} fired early`);
     assert(!model.firedKeys.has(key), `${key} fired twice`);
-    assert(!model.forbiddenKeys.has(key), `${key} fired after a Stop, Delete or time edit`);
+    assert(!model.cancelledKeys.has(key), `${key} fired after a Stop, Delete or time edit`);
     model.firedKeys.add(key);
   }
 }
@@ -27,7 +27,7 @@ export function assertConfirmedChangesStored({ model }, storedAlarms) {
     assert.deepEqual({ ...alarm, ...fields }, alarm, `Alarm ${id} lost a confirmed change`);
   }
   for (const alarm of storedAlarms.filter(({ id }) => model.deletedIds.has(id))) {
-    assert.equal(alarm.state, 'cancelled', `Deleted alarm ${alarm.id} is back`);
+    assert.equal(alarm.state, 'cancelled', `Deleted alarm ${alarm.id} is not cancelled`);
   }
 }
 
@@ -78,8 +78,8 @@ export async function assertTriggersMatch(simulation, storedAlarms) {
   }
 }
 
-/** What sync must leave alone, and the capacity that it must respect. */
-export function assertSyncRespectedAlarms(alarmsBefore, alarmsAfter) {
+/** Sync stays within the capacity, and changes no manual alarm, fired alarm or edited field. */
+export function assertSyncPreservedAlarms(alarmsBefore, alarmsAfter) {
   const countScheduled = alarms => alarms.filter(isScheduled).length;
   const limit = Math.max(MAX_SCHEDULED_ALARMS, countScheduled(alarmsBefore));
   assert(countScheduled(alarmsAfter) <= limit, 'Sync exceeded the capacity');
@@ -139,8 +139,8 @@ export function assertAlarmsMatchEvents(simulation, visibleCalendarIds) {
         .forEach(alarm => matchedAlarms.add(alarm));
     }
   }
-  // Sync no longer reads an event that started over 2 days ago, so an edited alarm may outlast it.
-  const strayAlarm = syncedAlarms.find(
+  // Sync no longer reads an event that started over 2 days ago, so its edited alarm may stay unmatched.
+  const unmatchedAlarm = syncedAlarms.find(
     alarm =>
       isUnfired(alarm) &&
       Date.parse(alarm.fireAt) > now &&
@@ -148,7 +148,7 @@ export function assertAlarmsMatchEvents(simulation, visibleCalendarIds) {
       calendarIds.includes(alarm.sourceCalendarId) &&
       !matchedAlarms.has(alarm),
   );
-  assert.equal(strayAlarm, undefined, 'An alarm outlived its alert');
+  assert.equal(unmatchedAlarm, undefined, 'An unfired synced alarm matches no alert');
 }
 
 export function getDeviceSnapshot(simulation) {

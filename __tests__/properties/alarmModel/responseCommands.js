@@ -14,8 +14,11 @@ import { getFiringKey, pickItem } from './simulation';
 
 const kindArbitrary = fc.constantFrom('stop', 'open', 'snooze');
 
-/** A response ends the promise about the time and, through retention, about the record. */
-function releaseAlarmsAt({ model }, fireAt) {
+/**
+ * Stops checking the alarms that may be due at `fireAt`: a response can change their `fireAt`, and
+ * retention can then delete their records.
+ */
+function deleteConfirmedFieldsAt({ model }, fireAt) {
   for (const [id, fields] of model.confirmedFieldsById) {
     if (fields.fireAt === undefined || Date.parse(fields.fireAt) === fireAt) {
       model.confirmedFieldsById.delete(id);
@@ -29,25 +32,26 @@ async function dismissAlarm(simulation, { index }) {
   if (!alarm) {
     return;
   }
-  releaseAlarmsAt(simulation, Date.parse(alarm.fireAt));
-  if (await simulation.confirm(alarmDismissRequested(alarm.id))) {
-    simulation.model.forbiddenKeys.add(getFiringKey(alarm.id, alarm.fireAt));
+  deleteConfirmedFieldsAt(simulation, Date.parse(alarm.fireAt));
+  if (await simulation.sendRequest(alarmDismissRequested(alarm.id))) {
+    simulation.model.cancelledKeys.add(getFiringKey(alarm.id, alarm.fireAt));
   }
 }
 
-/** A snooze may land on a time that the pressed alarm, or a duplicate, has had before. */
-function allowSnoozeTime(simulation, kind) {
+/** Lets every alarm fire at the snooze time, which can equal one of its earlier fire times. */
+function resetSnoozeFiringKeys(simulation, kind) {
   for (const { id } of kind === 'snooze' ? simulation.getStoredAlarms() : []) {
     const key = getFiringKey(id, simulation.getTime() + 5 * MINUTE_MS);
     simulation.model.firedKeys.delete(key);
-    simulation.model.forbiddenKeys.delete(key);
+    simulation.model.cancelledKeys.delete(key);
   }
 }
 
-function forbidAnsweredTime(simulation, kind, alarmId, fireAt) {
-  simulation.model.forbiddenKeys.add(getFiringKey(alarmId, fireAt));
-  // After the clock is set back, the snooze can land on the answered time itself.
-  allowSnoozeTime(simulation, kind);
+/** Records that alarm `alarmId` must not fire at `fireAt` again. */
+function recordResponse(simulation, kind, alarmId, fireAt) {
+  simulation.model.cancelledKeys.add(getFiringKey(alarmId, fireAt));
+  // After the clock is set back, the snooze time can equal `fireAt`.
+  resetSnoozeFiringKeys(simulation, kind);
 }
 
 async function pressInApp(simulation, { index, kind }) {
@@ -55,16 +59,16 @@ async function pressInApp(simulation, { index, kind }) {
   if (!alarm) {
     return;
   }
-  releaseAlarmsAt(simulation, Date.parse(alarm.fireAt));
-  allowSnoozeTime(simulation, kind);
+  deleteConfirmedFieldsAt(simulation, Date.parse(alarm.fireAt));
+  resetSnoozeFiringKeys(simulation, kind);
   const isStored = simulation.getVisibleAlarms().some(({ id }) => id === alarm.id);
   // An earlier press that the app has failed to read takes precedence.
   const pendingActions = await simulation.device.alarmScheduler.getPendingActions();
-  const isConfirmed = await simulation.confirm(alarmActionRequested({ kind, alarm }));
+  const isConfirmed = await simulation.sendRequest(alarmActionRequested({ kind, alarm }));
   if (!isConfirmed || !isStored || pendingActions.length > 0) {
     return;
   }
-  forbidAnsweredTime(simulation, kind, alarm.id, alarm.fireAt);
+  recordResponse(simulation, kind, alarm.id, alarm.fireAt);
   if (kind === 'snooze') {
     const fireAt = toIsoString(simulation.getTime() + 5 * MINUTE_MS);
     simulation.model.confirmedFieldsById.set(alarm.id, { fireAt });
@@ -79,12 +83,12 @@ async function pressSystemAlert(simulation, { index, kind }) {
   const { trigger } = alert;
   const { model } = simulation;
   const pressedAt = simulation.getTime();
-  releaseAlarmsAt(simulation, trigger.fireAt);
-  allowSnoozeTime(simulation, kind);
+  deleteConfirmedFieldsAt(simulation, trigger.fireAt);
+  resetSnoozeFiringKeys(simulation, kind);
   simulation.system.pressAction(trigger.id, kind);
-  await simulation.settle();
+  await simulation.waitUntilIdle();
   if (simulation.isRunning() && model.isReconciled) {
-    forbidAnsweredTime(simulation, kind, trigger.alarmId, trigger.fireAt);
+    recordResponse(simulation, kind, trigger.alarmId, trigger.fireAt);
     model.handledActions.push({ kind, trigger, pressedAt });
   }
 }
@@ -96,11 +100,11 @@ async function repeatSystemAction(simulation, { index }) {
     return { alarm: alarms.find(({ id }) => id === action.trigger.alarmId), openedLinks };
   };
   // The event causes a reconcile, whose own effects, such as a purge, must not count.
-  await simulation.confirm(reconcileRequested());
+  await simulation.sendRequest(reconcileRequested());
   if (action && simulation.model.isReconciled) {
     const stateBefore = getState();
     simulation.system.emitEvent({ type: 'action', action });
-    await simulation.settle();
+    await simulation.waitUntilIdle();
     // The sync that follows an action may change a synced alarm for its own reasons.
     if (stateBefore.alarm?.source === 'manual') {
       assert.deepEqual(getState(), stateBefore, 'A repeated action had an effect');

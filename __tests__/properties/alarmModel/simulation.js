@@ -1,4 +1,4 @@
-// A fake phone, the app's process on it, and the model of what the user has been promised.
+// A fake device, the app's process on it, and the model of the expected state.
 import { setImmediate as waitForMacrotask } from 'node:timers/promises';
 import {
   buildCalendarRecord,
@@ -15,14 +15,14 @@ export const getFiringKey = (alarmId, fireAt) => `${alarmId} ${new Date(fireAt).
 
 function createModel() {
   return {
-    // The fields that the user saw saved, by alarm id.
+    // The fields of each successful Save, by alarm id.
     confirmedFieldsById: new Map(),
     deletedIds: new Set(),
     // Each deleted synced alarm, with the ids that were stored at that time.
     deletedAlerts: [],
-    // Firing keys that have fired, and those that a Stop, Delete or time edit has ruled out.
+    // Firing keys that have fired, and those that a Stop, Delete or time edit has cancelled.
     firedKeys: new Set(),
-    forbiddenKeys: new Set(),
+    cancelledKeys: new Set(),
     // Presses on the system alert that the app has handled, for replay as duplicates.
     handledActions: [],
     // False from a fault, or a change that the app cannot see, until the next complete reconcile.
@@ -40,7 +40,7 @@ export async function createSimulation({ platform, systemLimit }) {
 
   let appProcess = null;
   let fault = null;
-  const seenTriggers = new WeakSet();
+  const recordedTriggers = new WeakSet();
 
   const simulation = {
     device,
@@ -56,37 +56,37 @@ export async function createSimulation({ platform, systemLimit }) {
       simulation.select(selectAllAlarms).filter(alarm => alarm.state !== 'cancelled'),
     getStoredAlarms: () => readStoredRecords(device).alarms,
 
-    /** Arms `{ type, callIndex }` for the device call with that index, counted from now. */
-    armFault(nextFault) {
+    /** Injects a fault of `type` into device call number `callIndex`, counted from 0 at this call. */
+    setFault(nextFault) {
       fault = nextFault && { ...nextFault };
       simulation.hasFaulted = false;
     },
     launch() {
-      appProcess = startFaultyProcess(device, takeFault);
+      appProcess = startFaultyProcess(device, consumeFault);
     },
     kill() {
       appProcess?.stop();
       appProcess = null;
     },
-    async settle() {
+    async waitUntilIdle() {
       await waitForMacrotask();
       if (appProcess?.isDead) {
         simulation.kill();
       }
     },
     dispatch: action => appProcess.store.dispatch(action),
-    /** Resolves to true if the user saw `request` succeed. */
-    async confirm(request) {
+    /** Resolves to true if `request` resolved without an error before the process became idle or died. */
+    async sendRequest(request) {
       let isConfirmed = false;
       simulation.dispatch(request).then(({ error }) => {
         isConfirmed = !error;
       });
-      await simulation.settle();
+      await simulation.waitUntilIdle();
       return isConfirmed;
     },
   };
 
-  function takeFault() {
+  function consumeFault() {
     if (fault === null || fault.callIndex-- !== 0) {
       return null;
     }
@@ -97,8 +97,8 @@ export async function createSimulation({ platform, systemLimit }) {
 
   system.subscribe(() => {
     for (const { trigger, isSounding } of system.getAlerts()) {
-      if (isSounding && !seenTriggers.has(trigger)) {
-        seenTriggers.add(trigger);
+      if (isSounding && !recordedTriggers.has(trigger)) {
+        recordedTriggers.add(trigger);
         simulation.firings.push({ trigger, firedAt: simulation.getTime() });
       }
     }
@@ -106,7 +106,7 @@ export async function createSimulation({ platform, systemLimit }) {
   return simulation;
 }
 
-/** Returns the item of `items` that the arbitrary `index` stands for, or undefined. */
+/** Returns the item at `index` modulo the length of `items`, or undefined when `items` is empty. */
 export function pickItem(items, index) {
   return items[index % items.length];
 }

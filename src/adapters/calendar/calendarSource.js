@@ -27,6 +27,7 @@ function convertCalendarPayload({ id, ownerAccount, title, color, source, visibl
   };
 }
 
+/** @returns {import('../contracts').CalendarSource} */
 export function createCalendarSource() {
   const reader = Platform.OS === 'android' ? androidPayloadReader : iosPayloadReader;
 
@@ -70,7 +71,6 @@ export function createCalendarSource() {
       );
     },
 
-    /** Returns a one-off event at any date, or null. An occurrence of a series is always null. */
     async getEventById({ id, calendarId, timeZone }) {
       const payload = isOccurrenceId(id) ? null : await CalendarEvents.findEventById(id);
       const events = convertEvents(payload ? [payload] : [], [calendarId], timeZone);

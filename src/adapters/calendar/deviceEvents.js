@@ -21,6 +21,7 @@ function readAlerts(reader, payload, startAt) {
 /**
  * Converts library payloads to device events with the platform's `reader`. Cancelled, declined and
  * unparseable events are omitted, and so are those of a calendar outside `calendarIdByNativeId`.
+ * @returns {import('../contracts').DeviceEvent[]}
  */
 export function convertEventPayloads({ payloads, calendarIdByNativeId, reader, timeZone }) {
   const dateKeyByTimestamp = new Map();

@@ -13,7 +13,7 @@ function convertReminderPayload({ id, title, dueDate, url, notes }) {
   };
 }
 
-/** Android has no system reminders. Call the functions only when `isAvailable` is true. */
+/** @returns {import('../contracts').ReminderSource} */
 export function createReminderSource() {
   return {
     isAvailable: Platform.OS === 'ios',

@@ -1,5 +1,6 @@
 import { AppState, Linking } from 'react-native';
 
+/** @returns {import('../contracts').AppLifecycle} */
 export function createAppLifecycle() {
   return {
     isActive: () => AppState.currentState === 'active',

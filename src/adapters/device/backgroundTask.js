@@ -9,6 +9,7 @@ const FETCH_CONFIG = {
   enableHeadless: true,
 };
 
+/** @returns {import('../contracts').BackgroundTask} */
 export function createBackgroundTask({ logger }) {
   const handlers = new Set();
   let isStarted = false;

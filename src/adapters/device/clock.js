@@ -1,5 +1,6 @@
 import { SECOND_MS } from '../../constants/time';
 
+/** @returns {import('../contracts').Clock} */
 export function createClock() {
   const listeners = new Set();
   let timer;

@@ -1,5 +1,6 @@
 import { getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
 
+/** @returns {import('../contracts').DeviceLocale} */
 export function createDeviceLocale() {
   return {
     read: () => ({

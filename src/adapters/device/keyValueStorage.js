@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+/** @returns {import('../contracts').KeyValueStorage} */
 export function createKeyValueStorage() {
   return {
     getAllEntries: async () => AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),

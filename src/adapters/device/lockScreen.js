@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { AlarmSystem } from '../../../modules/alarm-system';
 
+/** @returns {import('../contracts').LockScreen} */
 export function createLockScreen() {
   if (Platform.OS === 'android') {
     return {

@@ -2,6 +2,7 @@ import { formatLogEntry } from '../../domain/diagnostics/logEntry';
 import { getLogName, MAX_LENGTH_BY_LOG_NAME } from '../../domain/diagnostics/retention';
 import { createLogFile } from './logFile';
 
+/** @returns {import('../contracts').Logger} */
 export function createLogger({ clock }) {
   const openFile = logName =>
     createLogFile({ logName, maxLength: MAX_LENGTH_BY_LOG_NAME[logName], clock });

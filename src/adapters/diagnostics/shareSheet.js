@@ -1,5 +1,6 @@
 import { Share } from 'react-native';
 
+/** @returns {import('../contracts').ShareSheet} */
 export function createShareSheet() {
   return {
     async shareText({ title, text }) {

@@ -14,6 +14,7 @@ function readIosInfo() {
   return { osName: systemName, osVersion: Platform.Version, deviceModel: interfaceIdiom };
 }
 
+/** @returns {import('../contracts').SystemInfo} */
 export function createSystemInfo() {
   return { read: Platform.OS === 'android' ? readAndroidInfo : readIosInfo };
 }

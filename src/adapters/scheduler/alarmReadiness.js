@@ -57,6 +57,7 @@ async function getIosNotificationChecks() {
   ];
 }
 
+/** @returns {import('../contracts').AlarmReadiness} */
 export function createAlarmReadiness() {
   if (Platform.OS === 'android') {
     return {

@@ -54,6 +54,7 @@ function finishAtEnd(status, finish) {
   }
 }
 
+/** @returns {import('../contracts').AudioPlayer} */
 export function createAudioPlayer() {
   let currentPlayback = null;
 
@@ -63,12 +64,10 @@ export function createAudioPlayer() {
   }
 
   return {
-    /** Resolves to the duration in seconds. Rejects when the file cannot be decoded. */
     async readDuration(uri) {
       return openPlayer(uri, (status, finish) => finish(status.duration)).result;
     },
 
-    /** Resolves when the sound ends, is stopped or is replaced. Rejects like `readDuration`. */
     async play(uri) {
       stop();
       const playback = {};

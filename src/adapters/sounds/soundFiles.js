@@ -55,6 +55,7 @@ async function detectFullDisk(writeFile) {
   }
 }
 
+/** @returns {import('../contracts').SoundFiles} */
 export function createSoundFiles() {
   const layout = Platform.OS === 'ios' ? createIosLayout() : createAndroidLayout();
   const temporaryDirectory = RNFS.TemporaryDirectoryPath.replace(/\/$/, '');
@@ -65,7 +66,6 @@ export function createSoundFiles() {
   return {
     canDecodeCaf: layout.canDecodeCaf,
 
-    /** Resolves to null when the user cancels. Every field but `uri` may be null. */
     async pickFile() {
       try {
         const [{ uri, name, type, size }] = await pick({ type: types.audio });
@@ -78,7 +78,6 @@ export function createSoundFiles() {
       }
     },
 
-    /** Copies the picked file to a temporary directory, where the player can decode it. */
     stageFile: ({ pickedUri, id, format }) =>
       detectFullDisk(async () => {
         const stagedPath = getStagedPath({ id, format });
@@ -88,7 +87,6 @@ export function createSoundFiles() {
         return { uri: toFileUri(stagedPath), sizeBytes: size };
       }),
 
-    /** Puts the staged file where the system's alarm can play it. Resolves to the file name. */
     storeFile: ({ id, format }) =>
       detectFullDisk(async () => {
         await RNFS.mkdir(layout.soundsDirectory);

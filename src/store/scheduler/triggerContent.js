@@ -1,4 +1,5 @@
 // The text and sound that the system scheduler shows and plays for an alarm.
+import { getAlarmContent } from '../../domain/alarms/content';
 import { convertAlarmToTrigger } from '../../domain/triggers/payload';
 import { i18n } from '../../localization/i18n';
 import { formatTimeSpan } from '../../utils/timeSpanFormat';
@@ -19,11 +20,5 @@ export function createTrigger(alarm, sound, previousFireAt) {
 
 /** Changes whenever `createTrigger` would return other content for the same trigger id. */
 export function getTriggerSignature(alarm, sound) {
-  return JSON.stringify([
-    alarm.title,
-    alarm.link,
-    alarm.notes,
-    alarm.sourceStartAt,
-    sound.fileName,
-  ]);
+  return JSON.stringify([getAlarmContent(alarm), alarm.sourceStartAt, sound.fileName]);
 }

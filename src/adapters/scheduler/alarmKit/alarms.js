@@ -6,7 +6,7 @@ import { i18n } from '../../../localization/i18n';
 
 function buildRequest(trigger) {
   const { link, sound } = trigger;
-  // The system alert has room for one button besides Stop.
+  // AlarmKit's alert supports one button besides Stop.
   const buttonAction = link ? 'open' : 'snooze';
   return {
     ...getTriggerPayload(trigger),
@@ -45,7 +45,8 @@ export async function listAlarms() {
 
 /**
  * AlarmKit has no update call. An unchanged alarm is left alone, and a changed one is scheduled
- * under a new system id before the old one is cancelled, so that a process death loses neither.
+ * under a new system id before the old one is cancelled, so that a process death between the two
+ * calls leaves an alarm scheduled.
  */
 export async function registerAlarm(trigger) {
   const request = buildRequest(trigger);

@@ -11,6 +11,7 @@ export function isAlarmKitAvailable() {
  * A phone that was upgraded from an iOS without AlarmKit still holds notification triggers. They
  * are listed, cancelled and answered like alarms, and each is removed once AlarmKit has accepted
  * its replacement.
+ * @returns {import('../../contracts').AlarmScheduler}
  */
 export function createAlarmKitScheduler() {
   const notificationScheduler = createNotifeeScheduler();

@@ -61,13 +61,16 @@ async function tryCreateTrigger(trigger) {
     if (!ALARM_LIMIT_PATTERN.test(error.message)) {
       throw error;
     }
-    // notifee lists the id before it calls AlarmManager.
+    // notifee stores `trigger.id` before it calls AlarmManager, and would list it as pending.
     await notifee.cancelTriggerNotification(trigger.id);
     return false;
   }
 }
 
-/** A phone that was off delivers all its overdue triggers at once, and each stays displayed. */
+/**
+ * Keeps the newest MAX_MISSED_NOTIFICATIONS timed-out notifications. After a boot, Android delivers
+ * every overdue trigger at once.
+ */
 async function cancelExcessNotifications() {
   const excessIds = parseTriggers(await notifee.getDisplayedNotifications())
     .filter(trigger => isTimedOut(trigger.fireAt, Date.now()))

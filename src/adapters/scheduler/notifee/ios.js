@@ -4,7 +4,7 @@ import { buildIosCategories, buildIosRequest } from './payload';
 
 // Beyond this count iOS silently drops the request that was added first, whatever its time.
 const SYSTEM_REQUEST_LIMIT = 64;
-// The margin lets a snooze or an edit register before the furthest trigger is cancelled.
+// Below SYSTEM_REQUEST_LIMIT, so a snooze or an edit can register before another trigger is cancelled.
 const TRIGGER_LIMIT = 60;
 
 async function getPermission() {

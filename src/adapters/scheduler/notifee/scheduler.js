@@ -9,8 +9,9 @@ const BLOCK_EVENT_TYPES = [EventType.APP_BLOCKED, EventType.CHANNEL_BLOCKED];
 /**
  * Returns null for DISMISSED, because a swipe changes no state, and for
  * TRIGGER_NOTIFICATION_CREATED, because reconciling on it would loop.
+ * @returns {?import('../../contracts').SchedulerEvent}
  */
-function toSchedulerEvent({ type, detail }) {
+function convertNotifeeEvent({ type, detail }) {
   const trigger = parseTrigger(detail.notification);
   if (!trigger) {
     return BLOCK_EVENT_TYPES.includes(type) ? { type: 'changed' } : null;
@@ -34,7 +35,7 @@ function subscribeToEvents(handler) {
   let isSubscribed = true;
 
   async function handleEvent(notifeeEvent) {
-    const event = toSchedulerEvent(notifeeEvent);
+    const event = convertNotifeeEvent(notifeeEvent);
     // notifee has no call that removes a background handler.
     if (event && isSubscribed) {
       await handler(event);
@@ -49,6 +50,7 @@ function subscribeToEvents(handler) {
   };
 }
 
+/** @returns {import('../../contracts').AlarmScheduler} */
 export function createNotifeeScheduler() {
   const platform = Platform.OS === 'android' ? androidNotifications : iosNotifications;
   let isConfigured = false;
