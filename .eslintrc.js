@@ -169,6 +169,10 @@ module.exports = {
               'CallExpression > MemberExpression[property.name=/^[gs]et(FullYear|Month|Day|Hours|Minutes|TimezoneOffset)$/]',
             message: 'Hermes caches the time zone. Use src/utils/zonedTime.js.',
           },
+          {
+            selector: "JSXAttribute[name.name='style'] Property[key.name=/(Horizontal|Vertical)$/]",
+            message: 'A class such as px-4 sets each side, which Yoga prefers. Set each side too.',
+          },
         ],
       },
     },

@@ -130,7 +130,7 @@ test('a ringing alarm stays pinned while its card is scrolled away', async () =>
   expect(screen.getAllByRole('button', { name: 'Stop Review' })).toHaveLength(2);
 });
 
-test('200 alarms mount about a screenful of rows', async () => {
+test('200 alarms mount only about one screen of rows', async () => {
   const alarms = Array.from({ length: 200 }, (_, index) => buildAlarmIn(index + 5));
   await renderApp({ alarms });
 

@@ -33,7 +33,7 @@ describe('without alarm permission', () => {
     expect(openSettings).toHaveBeenCalledTimes(1);
   });
 
-  test('the banner goes on return with the permission', async () => {
+  test('the banner is hidden on return with the permission granted', async () => {
     app.adapters.alarmScheduler.controls.setPermission('granted');
 
     await app.moveToForeground();
@@ -41,7 +41,7 @@ describe('without alarm permission', () => {
     expect(queryButton(PERMISSION_BANNER)).toBeNull();
   });
 
-  test('the header promises no next alarm', () => {
+  test('the header shows no next alarm', () => {
     expect(screen.queryByText(/^Next alarm/)).toBeNull();
   });
 

@@ -129,7 +129,7 @@ describe('with two alarms', () => {
     expect(screen.getByRole('heading', { name: 'Second' })).toBeOnTheScreen();
   });
 
-  test('a double tap answers only the first', async () => {
+  test('a double tap responds only to the first', async () => {
     const app = await renderAlert(TWO_ALARMS);
 
     await pressButton('Snooze 5 min');

@@ -59,7 +59,7 @@ test('an open alert moves to the alarm whose notification is tapped', async () =
   expect(getButton(/^Alarm 2 of 2/)).toBeOnTheScreen();
 });
 
-test('an earlier toast leaves when the alert opens', async () => {
+test('an earlier toast is hidden when the alert opens', async () => {
   const app = await renderRingingAlarms();
   await actOnDevice(() =>
     app.store.dispatch(noticePosted({ key: 'common.alarmDeleted', tone: 'success' })),

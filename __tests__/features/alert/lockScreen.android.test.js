@@ -31,7 +31,7 @@ test('the alert leaves Back to the activity, so that it still works in the app',
   expect(addListener).not.toHaveBeenCalled();
 });
 
-describe('a snooze that the system refuses', () => {
+describe('a snooze that the system rejects', () => {
   let adapters;
 
   beforeEach(async () => {
@@ -54,7 +54,7 @@ describe('a snooze that the system refuses', () => {
   });
 });
 
-test('it offers no way into the rest of the app', async () => {
+test('it has no navigation to the other screens', async () => {
   await launchLockScreenAlert();
 
   expect(screen.getAllByRole('button').map(button => button.props.accessibilityLabel)).toEqual([
@@ -64,7 +64,7 @@ test('it offers no way into the rest of the app', async () => {
   ]);
 });
 
-test('Stop works while storage has not answered', async () => {
+test('Stop works while the storage read is pending', async () => {
   const app = await launchLockScreenAlert(({ keyValueStorage }) => {
     jest.spyOn(keyValueStorage, 'getAllEntries').mockReturnValue(new Promise(() => {}));
   });

@@ -20,7 +20,7 @@ async function openEditor() {
   return app;
 }
 
-test('an untouched form closes without a question', async () => {
+test('an untouched form closes without a confirmation', async () => {
   await openEditor();
 
   await pressButton('Close');
@@ -28,7 +28,7 @@ test('an untouched form closes without a question', async () => {
   expect(isEditorOpen()).toBe(false);
 });
 
-test('a change that was undone needs no question', async () => {
+test('a change that was undone needs no confirmation', async () => {
   await openEditor();
   stepWheel('Hour', 1);
   stepWheel('Hour', -1);

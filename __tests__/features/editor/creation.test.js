@@ -97,7 +97,7 @@ test('Save confirms the time and returns to the list from another tab', async ()
   expect(screen.getByText('Alarm set for 1 h from now')).toBeOnTheScreen();
 });
 
-test('without alarm permission, Save stores the alarm and promises no ring', async () => {
+test('without alarm permission, Save stores the alarm and warns that it will not ring', async () => {
   const { readAlarms } = await startNewAlarm({
     setUpDevice: adapters => adapters.alarmScheduler.controls.setPermission('denied'),
   });

@@ -64,7 +64,7 @@ test('Save after a failure creates one alarm', async () => {
   expect(app.adapters.alarmScheduler.controls.getPendingTriggers()).toHaveLength(1);
 });
 
-test('Save at the capacity says how to make room', async () => {
+test('Save at the capacity suggests deleting an alarm', async () => {
   const alarms = Array.from({ length: MAX_SCHEDULED_ALARMS }, (_, index) =>
     buildAlarm({ fireAt: START_TIME + (index + 1) * HOUR_MS }),
   );
@@ -104,7 +104,7 @@ test('editing a field clears only its own error', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a valid link');
 });
 
-test('each refused Save announces all errors together', async () => {
+test('each rejected Save announces all errors together', async () => {
   await fillValidForm();
   enterText('Title', '');
   enterText('Link', 'foo bar');
@@ -118,7 +118,7 @@ test('each refused Save announces all errors together', async () => {
   ]);
 });
 
-test('a refused Save scrolls to the invalid field', async () => {
+test('a rejected Save scrolls to the invalid field', async () => {
   await fillValidForm();
   enterText('Link', 'foo bar');
   const { measureLayout } = screen.getByLabelText('Link').parent.instance;

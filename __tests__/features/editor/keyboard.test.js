@@ -14,7 +14,7 @@ function emitKeyboardEvent(change, height) {
   act(() => DeviceEventEmitter.emit(eventName, { duration: 0, endCoordinates: { height } }));
 }
 
-test('Save rises above the keyboard and returns with it', async () => {
+test('Save stays above the keyboard as it opens and closes', async () => {
   await openEditor();
 
   emitKeyboardEvent('Show', 300);

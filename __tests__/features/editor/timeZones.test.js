@@ -31,7 +31,7 @@ async function saveAndReadFireTime({ adapters }) {
   return adapters.alarmScheduler.controls.getPendingTriggers()[0]?.fireAt;
 }
 
-function travelTo(app, timeZone) {
+function changeDeviceTimeZone(app, timeZone) {
   app.adapters.deviceLocale.controls.set({ timeZone });
   return app.moveToForeground();
 }
@@ -139,7 +139,7 @@ test('travel with the Editor open keeps the chosen instant', async () => {
   const app = await startNewAlarm(NEW_YORK);
   setTime(20, 0);
 
-  await travelTo(app, KOLKATA);
+  await changeDeviceTimeZone(app, KOLKATA);
 
   expect(screen.getByText('Your time: Tomorrow, 6:30 AM')).toBeOnTheScreen();
   expect(await saveAndReadFireTime(app)).toBe(Date.parse('2027-01-11T01:00Z'));
@@ -147,7 +147,7 @@ test('travel with the Editor open keeps the chosen instant', async () => {
 
 test('after travel, a new alarm starts in the new zone', async () => {
   const app = await renderApp({ timeZone: NEW_YORK });
-  await travelTo(app, KIRITIMATI);
+  await changeDeviceTimeZone(app, KIRITIMATI);
 
   await openNewAlarm();
 
@@ -158,7 +158,7 @@ test('after travel, a new alarm starts in the new zone', async () => {
 test('after travel, a stored alarm is edited in its own zone', async () => {
   const alarm = buildAlarm({ title: 'Call', fireAt: '2027-01-12T14:00Z', timeZone: NEW_YORK });
   const app = await renderApp({ timeZone: NEW_YORK, alarms: [alarm] });
-  await travelTo(app, LORD_HOWE);
+  await changeDeviceTimeZone(app, LORD_HOWE);
 
   await openAlarm('Call');
 

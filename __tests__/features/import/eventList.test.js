@@ -83,7 +83,7 @@ test('links are detected only for the mounted rows of 5,000 events', async () =>
 describe('an unusual event', () => {
   const LONG_NOTES = buildInvitation({ variant: 0, length: 100000, isHtml: true });
 
-  function renderBesideOrdinaryEvent(fields) {
+  function renderWithValidEvent(fields) {
     return renderImport({ events: [buildEventIn(1, 'Odd', fields), buildEventIn(2, 'Ordinary')] });
   }
 
@@ -93,7 +93,7 @@ describe('an unusual event', () => {
     ['100 KB of notes', { notes: LONG_NOTES }, [expect.stringMatching(/^Odd, 10:00 AM, Zoom/)]],
     ['an unparseable date', { startDate: 'soon' }, []],
   ])('with %s hides no other', async (name, fields, expectedSummaries) => {
-    await renderBesideOrdinaryEvent(fields);
+    await renderWithValidEvent(fields);
 
     expect(getRowSummaries()).toEqual([...expectedSummaries, 'Ordinary, 10:00 AM']);
   });
@@ -103,7 +103,7 @@ describe('an unusual event', () => {
     ['a 500-character title', { title: 'x'.repeat(500) }, 'x'.repeat(120)],
     ['100 KB of notes', { notes: LONG_NOTES }, 'Odd'],
   ])('with %s can be saved as it is', async (name, fields, expectedTitle) => {
-    const app = await renderBesideOrdinaryEvent(fields);
+    const app = await renderWithValidEvent(fields);
     await pressAddAlarm(expectedTitle);
     await pressSave();
 
@@ -111,7 +111,7 @@ describe('an unusual event', () => {
   });
 
   test('with HTML notes is edited as plain text', async () => {
-    await renderBesideOrdinaryEvent({ notes: '<p>Q&amp;A</p><p>Bring <b>ID</b></p>' });
+    await renderWithValidEvent({ notes: '<p>Q&amp;A</p><p>Bring <b>ID</b></p>' });
     await pressAddAlarm('Odd');
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Q&A\nBring ID');

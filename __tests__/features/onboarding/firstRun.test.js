@@ -43,7 +43,7 @@ test('it explains full-screen alarms', async () => {
   expect(screen.getByText('Fills the screen and rings, even on silent')).toBeOnTheScreen();
 });
 
-test('it promises neither full screen nor silent mode on an older iOS', async () => {
+test('it mentions neither full screen nor silent mode on an older iOS', async () => {
   await renderFirstRun({ platform: 'iosLegacy' });
 
   expect(screen.queryByText(/screen|silent/)).toBeNull();

@@ -47,7 +47,7 @@ test.each([
   expect(openSettings).toHaveBeenCalledWith(checkId);
 });
 
-test('a fixed problem goes on return', async () => {
+test('a fixed problem is hidden on return to the app', async () => {
   const app = await renderWithFailedCheck('android', 'alarmVolume');
   app.adapters.alarmReadiness.controls.setCheck('alarmVolume', true);
 

@@ -18,8 +18,8 @@ import { useFieldScrolling } from './useFieldScrolling';
 export function EditorScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const alarmForm = useAlarmForm(params);
-  const scrolling = useFieldScrolling();
-  const { errorMessages, setErrorsToReveal } = useFieldErrors(alarmForm.errors, scrolling);
+  const fieldScrolling = useFieldScrolling();
+  const { errorMessages, setErrorsToReveal } = useFieldErrors(alarmForm.errors, fieldScrolling);
   const { status, errorCode, saveAlarm, deleteAlarm } = useEditorRequests(
     alarmForm,
     showSaveErrors,
@@ -28,7 +28,7 @@ export function EditorScreen({ navigation, route: { params = {} } }) {
     hasChanges: alarmForm.changedFields.length > 0,
     isFinished: status === 'finished',
   });
-  const deletion = useConfirmation();
+  const deleteConfirmation = useConfirmation();
 
   function showSaveErrors(fieldErrors) {
     alarmForm.setSaveErrors(fieldErrors);
@@ -46,12 +46,12 @@ export function EditorScreen({ navigation, route: { params = {} } }) {
         </>
       }
     >
-      <FormScrollView scrolling={scrolling}>
+      <FormScrollView fieldScrolling={fieldScrolling}>
         <AlarmFields
           alarmForm={alarmForm}
           draft={params.draft}
           errorMessages={errorMessages}
-          fieldRefs={scrolling.fieldRefs}
+          fieldRefs={fieldScrolling.fieldRefs}
         />
         {!alarmForm.isNew && (
           <Button
@@ -59,11 +59,11 @@ export function EditorScreen({ navigation, route: { params = {} } }) {
             icon={faTrash}
             variant="plainDanger"
             size="medium"
-            onPress={() => deletion.requestConfirmation(deleteAlarm)}
+            onPress={() => deleteConfirmation.requestConfirmation(deleteAlarm)}
           />
         )}
       </FormScrollView>
-      <DeleteAlarmDialog alarm={alarmForm.initialValues} {...deletion.dialogProps} />
+      <DeleteAlarmDialog alarm={alarmForm.initialValues} {...deleteConfirmation.dialogProps} />
       <ConfirmDialog
         isDestructive
         icon={faPen}

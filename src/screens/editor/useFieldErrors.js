@@ -33,10 +33,10 @@ export function useFieldErrors(errors, { fieldRefs, scrollToField }) {
 
   // A long paste pushes the error below the notes out of view.
   const hasNotesError = Boolean(errors.notes);
-  const revealNotes = useEffectEvent(() => scrollToField('notes'));
+  const scrollToNotes = useEffectEvent(() => scrollToField('notes'));
   useEffect(() => {
     if (hasNotesError) {
-      revealNotes();
+      scrollToNotes();
     }
   }, [hasNotesError]);
 

@@ -9,7 +9,7 @@ import { alarmActionRequested } from '../../../store/alert/actions';
 import { linkOpenRequested } from '../../../store/links/actions';
 import { useRequest } from '../../../store/notices/useRequest';
 
-/** Answers an alerting or missed alarm. On an upcoming alarm it only opens the link. */
+/** Opens `alarm.link`. For an alerting or missed `alarm`, it also records the 'open' response. */
 export function OpenButton({ alarm, size = 'medium', ...buttonProps }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();

@@ -2,22 +2,22 @@ import { useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Divider } from '../../../components/Divider';
 
-/** The scrolling form, with a line at each edge that cuts it off. See `useFieldScrolling`. */
-export function FormScrollView({ scrolling, children }) {
+/** Shows a divider at each edge that clips content. `fieldScrolling` is from `useFieldScrolling`. */
+export function FormScrollView({ fieldScrolling, children }) {
   const [isScrolled, setIsScrolled] = useState(false);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
 
   function handleLayout({ nativeEvent }) {
     setViewportHeight(nativeEvent.layout.height);
-    scrolling.scrollToFocusedField();
+    fieldScrolling.scrollToFocusedField();
   }
 
   return (
     <>
       <Divider className={isScrolled ? '' : 'opacity-0'} />
       <ScrollView
-        ref={scrolling.scrollViewRef}
+        ref={fieldScrolling.scrollViewRef}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
@@ -25,7 +25,7 @@ export function FormScrollView({ scrolling, children }) {
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         onLayout={handleLayout}
       >
-        <View ref={scrolling.contentRef} collapsable={false} className="gap-3 px-5 py-1">
+        <View ref={fieldScrolling.contentRef} collapsable={false} className="gap-3 px-5 py-1">
           {children}
         </View>
       </ScrollView>
