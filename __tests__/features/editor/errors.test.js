@@ -64,7 +64,7 @@ test('Save after a failure creates one alarm', async () => {
   expect(app.adapters.alarmScheduler.controls.getPendingTriggers()).toHaveLength(1);
 });
 
-test('Save at the capacity suggests deleting an alarm', async () => {
+test('Save at the capacity shows the alarm limit', async () => {
   const alarms = Array.from({ length: MAX_SCHEDULED_ALARMS }, (_, index) =>
     buildAlarm({ fireAt: START_TIME + (index + 1) * HOUR_MS }),
   );
