@@ -3,6 +3,7 @@ import { truncateText } from '../../utils/textTruncation';
 import { normalizeNotes, normalizeTitle } from '../alarms/validation';
 import { convertHtmlToText, isHtml } from '../../utils/htmlText';
 import { detectLinks, readField } from '../links/detection';
+import { getLocationQuery } from '../links/locationQuery';
 
 // A newsletter pasted into an event can hold hundreds of links, and nobody chooses among those.
 const MAX_LINK_CHOICES = 20;
@@ -26,9 +27,14 @@ function extractNotes(notes) {
  * are detected before truncation. `title` and `notes` are plain text, or null when empty.
  */
 export function extractSourceContent(source) {
+  const links = detectLinks(source).slice(0, MAX_LINK_CHOICES);
   return {
     title: extractSourceTitle(source.title),
     notes: extractNotes(source.notes),
-    links: detectLinks(source).slice(0, MAX_LINK_CHOICES),
+    link: links[0]?.url ?? null,
+    links,
+    location: getLocationQuery(readField(source.location)),
+    passcode: null,
+    alternativeLink: links.filter(({ kind }) => kind === 'video')[1]?.url ?? null,
   };
 }
