@@ -22,7 +22,7 @@ function cutAtUnmatchedBracket(text) {
 
 /** A pipe before another parameter is part of the query. Any other starts a label or a table cell. */
 export function cutAtPipe(text) {
-  const index = text.includes('|') ? text.indexOf('|', text.lastIndexOf('=')) : -1;
+  const index = text.indexOf('|', text.lastIndexOf('='));
   return index === -1 ? text : text.slice(0, index);
 }
 

@@ -22,7 +22,6 @@ const MAP_SERVICES = [
   { name: 'Waze', pattern: /^(?:ul\.)?waze\.com\/(?:ul|live-map)(?:$|[/?#])/ },
   { name: 'what3words', pattern: /^(?:what3words\.com|w3w\.co)\/./ },
 ];
-const ANY_MAP_SERVICE = new RegExp(MAP_SERVICES.map(({ pattern }) => pattern.source).join('|'));
 
 export function createMapSearchUrl(query) {
   // encodeURIComponent throws on an unpaired surrogate.
@@ -30,8 +29,13 @@ export function createMapSearchUrl(query) {
   return MAP_SEARCH_URL + encodeURIComponent(encodableQuery);
 }
 
-export function isMapLink({ host, path }) {
-  return ANY_MAP_SERVICE.test(removeWwwPrefix(host) + path);
+function findMapService({ host, path }) {
+  const address = removeWwwPrefix(host) + path;
+  return MAP_SERVICES.find(({ pattern }) => pattern.test(address));
+}
+
+export function isMapLink(link) {
+  return findMapService(link) !== undefined;
 }
 
 /** Returns the place that the parsed map `link` names, or else the name of its service. */
@@ -42,6 +46,6 @@ export function getMapLabel({ url, host, path }) {
   return (
     query ||
     decodePercentEscapes(placeSegment.replace(/\+/g, ' ')) ||
-    MAP_SERVICES.find(({ pattern }) => pattern.test(removeWwwPrefix(host) + path)).name
+    findMapService({ host, path }).name
   );
 }

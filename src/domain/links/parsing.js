@@ -65,7 +65,7 @@ export function parseLink(text) {
 /** Returns `text` with its percent escapes decoded, or null when they are malformed. */
 export function decodePercentEscapes(text) {
   try {
-    return text.includes('%') ? decodeURIComponent(text) : text;
+    return decodeURIComponent(text);
   } catch {
     return null;
   }

@@ -53,9 +53,7 @@ function isAbbreviation(link, previousLink, word) {
 }
 
 function joinWrappedLinks(text) {
-  return text.includes('<http')
-    ? text.replace(WRAPPED_LINK, link => link.replace(/\s/g, ''))
-    : text;
+  return text.replace(WRAPPED_LINK, link => link.replace(/\s/g, ''));
 }
 
 function prepareWord(rawWord) {
