@@ -11,6 +11,10 @@ function setApiLevel(apiLevel) {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
 }
 
+function setBrand(Manufacturer, Brand) {
+  jest.spyOn(Platform, 'constants', 'get').mockReturnValue({ Manufacturer, Brand });
+}
+
 async function getFailedCheckIds() {
   return (await readiness.getChecks()).filter(check => !check.isOk).map(check => check.id);
 }
@@ -19,6 +23,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
   setApiLevel(36);
+  setBrand('Google', 'google');
   ({ notifee, alarmSystem } = createNotifeeDevice());
   readiness = createAlarmReadiness();
 });
@@ -34,6 +39,7 @@ test.each([
   [{ canUseFullScreenIntent: false }, ['fullScreen']],
   [{ alarmVolumeRatio: 1 / 7 }, ['alarmVolume']],
   [{ alarmVolumeRatio: 2 / 7 }, []],
+  [{ doesDoNotDisturbBlockAlarms: true }, ['doNotDisturb']],
   [{ isBackgroundRestricted: true }, ['batteryRestriction']],
   [{ isHibernationExempt: false }, ['hibernation']],
 ])('status %j fails the checks %j', async (status, expectedIds) => {
@@ -64,11 +70,28 @@ test('a revoked full-screen permission opens its own page', async () => {
   expect(alarmSystem.nativeModule.openFullScreenIntentSettings).toHaveBeenCalled();
 });
 
-test('the volume check opens the sound settings', async () => {
+test.each([
+  ['alarmVolume', 'android.settings.SOUND_SETTINGS'],
+  ['doNotDisturb', 'android.settings.ZEN_MODE_PRIORITY_SETTINGS'],
+])('%s opens %s', async (checkId, expectedAction) => {
   const sendIntent = jest.spyOn(Linking, 'sendIntent');
-  await readiness.openSettings('alarmVolume');
+  await readiness.openSettings(checkId);
 
-  expect(sendIntent).toHaveBeenCalledWith('android.settings.SOUND_SETTINGS');
+  expect(sendIntent).toHaveBeenCalledWith(expectedAction);
+});
+
+test.each([
+  ['Xiaomi', 'Xiaomi'],
+  ['Xiaomi', 'Redmi'],
+  ['unknown', 'POCO'],
+])('a %s %s phone fails a check until its permission page is opened', async (maker, brand) => {
+  setBrand(maker, brand);
+  expect(await getFailedCheckIds()).toEqual(['xiaomiPermissions']);
+
+  await readiness.openSettings('xiaomiPermissions');
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  expect(await readiness.getChecks()).toContainEqual({ id: 'xiaomiPermissions', isOk: true });
 });
 
 test.each(['batteryRestriction', 'hibernation'])('%s opens the page of the app', async checkId => {

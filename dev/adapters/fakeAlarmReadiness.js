@@ -1,5 +1,5 @@
 const CHECK_IDS_BY_PLATFORM = {
-  android: ['fullScreen', 'alarmVolume', 'batteryRestriction', 'hibernation'],
+  android: ['fullScreen', 'alarmVolume', 'doNotDisturb', 'batteryRestriction', 'hibernation'],
   ios: [],
   iosLegacy: ['notificationSound'],
 };
@@ -9,14 +9,21 @@ export function createFakeAlarmReadiness({ platform, persistence }) {
   const readResults = () => persistence.read('alarmReadiness', {});
   const isCheckOk = id => readResults()[id] ?? true;
   const hasSystemAlarms = platform !== 'iosLegacy';
+  const setCheck = (id, isOk) =>
+    persistence.write('alarmReadiness', { ...readResults(), [id]: isOk });
+  // Setting a check that the platform lacks, such as 'xiaomiPermissions', adds it.
+  const getCheckIds = () => [
+    ...new Set([...CHECK_IDS_BY_PLATFORM[platform], ...Object.keys(readResults())]),
+  ];
 
   return {
     capabilities: { ringsInSilentMode: hasSystemAlarms, showsFullScreen: hasSystemAlarms },
-    getChecks: async () => CHECK_IDS_BY_PLATFORM[platform].map(id => ({ id, isOk: isCheckOk(id) })),
-    async openSettings() {},
-    controls: {
-      isCheckOk,
-      setCheck: (id, isOk) => persistence.write('alarmReadiness', { ...readResults(), [id]: isOk }),
+    getChecks: async () => getCheckIds().map(id => ({ id, isOk: isCheckOk(id) })),
+    async openSettings(checkId) {
+      if (checkId === 'xiaomiPermissions') {
+        setCheck(checkId, true);
+      }
     },
+    controls: { isCheckOk, setCheck },
   };
 }

@@ -75,7 +75,7 @@
 
 /**
  * @typedef {'fullScreen' | 'alarmVolume' | 'batteryRestriction' | 'hibernation'
- *   | 'notificationSound'} ReadinessCheckId
+ *   | 'doNotDisturb' | 'xiaomiPermissions' | 'notificationSound'} ReadinessCheckId
  *
  * @typedef {object} AlarmReadiness System settings, other than the permission, that affect ringing.
  * @property {{ ringsInSilentMode: boolean, showsFullScreen: boolean }} capabilities

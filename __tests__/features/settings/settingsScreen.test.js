@@ -37,6 +37,8 @@ test.each([
   ['android', 'alarmVolume', 'Turn up the volume'],
   ['android', 'batteryRestriction', 'Remove the restriction'],
   ['android', 'hibernation', 'Turn off app pausing'],
+  ['android', 'doNotDisturb', 'Let alarms through'],
+  ['android', 'xiaomiPermissions', 'Open phone settings'],
   ['iosLegacy', 'notificationSound', 'Turn on sounds'],
 ])('on %s, a failed %s check offers "%s"', async (platform, checkId, label) => {
   const { adapters } = await renderWithFailedCheck(platform, checkId);
@@ -45,6 +47,16 @@ test.each([
   await pressButton(label);
 
   expect(openSettings).toHaveBeenCalledWith(checkId);
+});
+
+test('the Xiaomi instructions move to the permissions after their page was opened', async () => {
+  const app = await renderWithFailedCheck('android', 'xiaomiPermissions');
+  await pressButton('Open phone settings');
+
+  await app.moveToForeground();
+
+  expect(screen.getByText('Ready to ring')).toBeOnTheScreen();
+  expect(getButton(/^Xiaomi, Redmi and POCO, Turn on Autostart/)).toBeOnTheScreen();
 });
 
 test('a fixed problem is hidden on return to the app', async () => {

@@ -12,6 +12,8 @@ export function createFakeAndroidAlarmSystem(notifeeControls) {
       alarmVolumeRatio: 6 / 7,
       isBackgroundRestricted: false,
       isHibernationExempt: true,
+      doesDoNotDisturbBlockAlarms: false,
+      wereVendorSettingsOpened: false,
     },
   };
 
@@ -56,6 +58,9 @@ export function createFakeAndroidAlarmSystem(notifeeControls) {
       getReadinessStatus: async () => state.readinessStatus,
       openFullScreenIntentSettings: jest.fn(async () => {}),
       canPromptForNotifications: async () => !state.wasPrompted,
+      async recordVendorSettingsOpened() {
+        state.readinessStatus.wereVendorSettingsOpened = true;
+      },
       async recordNotificationPrompt() {
         state.wasPrompted = true;
       },

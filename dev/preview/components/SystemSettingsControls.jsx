@@ -12,6 +12,8 @@ const PERMISSIONS = [
 const CHECK_LABELS = {
   fullScreen: 'Full-screen alerts allowed',
   alarmVolume: 'Alarm volume audible',
+  doNotDisturb: 'Do Not Disturb allows alarms',
+  xiaomiPermissions: 'Xiaomi settings opened',
   batteryRestriction: 'Battery use unrestricted',
   hibernation: 'Hibernation off',
   notificationSound: 'Notification sound on',

@@ -12,6 +12,15 @@ module.exports = [
     prepare: openSettings,
   },
   { name: 'settings-permission-denied', scenario: 'permissionDenied', prepare: openSettings },
+  { name: 'settings-xiaomi', scenario: 'xiaomiPhone', prepare: openSettings },
+  {
+    name: 'settings-xiaomi-row',
+    scenario: 'xiaomiPhoneReady',
+    async prepare(page) {
+      await openSettings(page);
+      await page.getByRole('button', { name: /^Xiaomi/ }).scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'settings-problems', scenario: 'readinessProblems', prepare: openSettings },
   {
     name: 'settings-test-alarm-toast',

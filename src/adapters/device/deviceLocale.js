@@ -1,10 +1,11 @@
-import { getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
+import { getLocales, uses24HourClock } from 'react-native-localize';
+import { readDeviceTimeZone } from './deviceTimeZone';
 
 /** @returns {import('../contracts').DeviceLocale} */
 export function createDeviceLocale() {
   return {
     read: () => ({
-      timeZone: getTimeZone(),
+      timeZone: readDeviceTimeZone(),
       uses24HourClock: uses24HourClock(),
       languageTag: getLocales()[0].languageTag,
     }),

@@ -8,6 +8,7 @@ import { ALARM_CHANNEL_ID } from './notifee/payload';
 const MIN_ALARM_VOLUME_RATIO = 0.2;
 // From Android 12, hibernation force-stops an unused app and so cancels its alarms.
 const HIBERNATION_API_LEVEL = 31;
+const XIAOMI_BRAND_PATTERN = /xiaomi|redmi|poco/i;
 
 /** Android shows a full-screen alert only from a channel that the user left at high importance. */
 async function isChannelImportanceLowered() {
@@ -21,10 +22,16 @@ async function getAndroidChecks() {
   const checks = [
     { id: 'fullScreen', isOk: isFullScreenOk },
     { id: 'alarmVolume', isOk: status.alarmVolumeRatio >= MIN_ALARM_VOLUME_RATIO },
+    { id: 'doNotDisturb', isOk: !status.doesDoNotDisturbBlockAlarms },
     { id: 'batteryRestriction', isOk: !status.isBackgroundRestricted },
   ];
   if (Platform.Version >= HIBERNATION_API_LEVEL) {
     checks.push({ id: 'hibernation', isOk: status.isHibernationExempt });
+  }
+  const { Manufacturer, Brand } = Platform.constants;
+  if (XIAOMI_BRAND_PATTERN.test(`${Manufacturer} ${Brand}`)) {
+    // No API reports these permissions, so the check passes once the user has seen their page.
+    checks.push({ id: 'xiaomiPermissions', isOk: status.wereVendorSettingsOpened });
   }
   return checks;
 }
@@ -38,12 +45,21 @@ async function openFullScreenSettings() {
   }
 }
 
+async function openVendorSettings() {
+  await Linking.openSettings();
+  await AlarmSystem.recordVendorSettingsOpened();
+}
+
 function openAndroidSettings(checkId) {
   switch (checkId) {
     case 'fullScreen':
       return openFullScreenSettings();
     case 'alarmVolume':
       return Linking.sendIntent('android.settings.SOUND_SETTINGS');
+    case 'doNotDisturb':
+      return Linking.sendIntent('android.settings.ZEN_MODE_PRIORITY_SETTINGS');
+    case 'xiaomiPermissions':
+      return openVendorSettings();
     default:
       // The app's own page has the battery and the unused-app settings.
       return Linking.openSettings();

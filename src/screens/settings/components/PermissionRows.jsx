@@ -2,6 +2,7 @@ import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
+import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Icon } from '../../../components/Icon';
@@ -54,7 +55,9 @@ export function PermissionRows() {
   const dispatch = useDispatch();
   const alarmPermission = useSelector(selectAlarmPermission);
   const calendarPermission = useSelector(selectCalendarPermission);
-  const fullScreenCheck = useSelector(selectReadinessChecks).find(({ id }) => id === 'fullScreen');
+  const checks = useSelector(selectReadinessChecks);
+  const fullScreenCheck = checks.find(({ id }) => id === 'fullScreen');
+  const xiaomiCheck = checks.find(({ id }) => id === 'xiaomiPermissions');
   return (
     <RowGroup>
       <PermissionRow
@@ -69,6 +72,15 @@ export function PermissionRows() {
           title={t('settings.permissions.fullScreen')}
           permission={fullScreenCheck.isOk ? 'granted' : 'denied'}
           onRequest={() => dispatch(readinessSettingsRequested(fullScreenCheck.id))}
+        />
+      )}
+      {/* No API reports these permissions, so the instructions stay after the first visit. */}
+      {xiaomiCheck?.isOk && (
+        <ListRow
+          icon={faMobileScreen}
+          title={t('settings.permissions.xiaomi')}
+          subtitle={t('settings.problems.xiaomiPermissions.message')}
+          onPress={() => dispatch(readinessSettingsRequested(xiaomiCheck.id))}
         />
       )}
       <PermissionRow
