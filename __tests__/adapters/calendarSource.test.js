@@ -57,6 +57,8 @@ describe.each([
     test.each([
       ['a timed event', { offsets: [0, -15], notes: 'Agenda', location: 'Room 4' }],
       ['an event without a title or alerts', { title: null, offsets: [] }],
+      ['an event with a stable id', { stableId: '4f1k9@example.org' }],
+      ['an unanswered invitation', { isUnanswered: true }],
       ['an all-day event', { start: '2027-01-12', offsets: [0, -1440] }],
       ["today's all-day event", { start: '2027-01-10' }],
       ['a running event of several days', { start: '2027-01-05', endDate: '2027-01-10' }],
@@ -70,13 +72,19 @@ describe.each([
       ['is cancelled', { isCancelled: true }],
       ['is declined', { isDeclined: true }],
       ['is in another calendar', { calendarId: PERSONAL_CALENDAR.id }],
-      ['has an unparseable date', { startDate: 'soon' }],
       ['ended before the range', { start: NOW - 1 }],
       ["was yesterday's all-day event", { start: '2027-01-09' }],
       ['starts after the range', { start: QUERY.endAt + 1 }],
     ])('omits only the event that %s', async (description, fields) => {
       source.controls.setEvents([buildEvent({ id: '102', ...fields }), buildEvent()]);
       expect(await source.getEvents(QUERY)).toEqual([buildEvent()]);
+    });
+
+    test('reports an event with an unparseable date as unreadable', async () => {
+      const unreadableEvent = { id: '101', calendarId: WORK_CALENDAR.id, isUnreadable: true };
+      source.controls.setEvents([buildEvent({ startDate: 'soon' }), buildEvent({ id: '102' })]);
+      expect(await source.getEvents(QUERY)).toEqual([unreadableEvent, buildEvent({ id: '102' })]);
+      expect(await source.getEventById(LOOKUP)).toEqual(unreadableEvent);
     });
 
     test.each([[[]], [['99']]])('returns no event for calendarIds %j', async calendarIds => {

@@ -53,6 +53,12 @@ test.each([
   ['at 08:00 on the day', '2027-01-10T16:00:00.000Z', -60],
   ['at the time of the event', '2027-01-11T00:00:00.000Z', 0],
   ['with the default minutes', '2027-01-10T23:59:00.000Z', 0],
+  ['30 minutes before', '2027-01-11T00:30:00.000Z', -30],
+  ['2 hours before', '2027-01-11T02:00:00.000Z', -120],
+  ['at 21:59 the day before', '2027-01-11T02:01:00.000Z', -661],
+  ['at 07:00 the day before', '2027-01-11T17:00:00.000Z', -1560],
+  ['1 day before', '2027-01-12T00:00:00.000Z', -1440],
+  ['at 06:00 on the day', '2027-01-10T18:00:00.000Z', -180],
 ])('an all-day alert %s counts from 09:00', async (description, date, expectedOffset) => {
   const payload = { ...ALL_DAY_PAYLOAD, alarms: [{ date, method: '1' }] };
   expect(await readAlertOffsets(payload)).toEqual([expectedOffset]);
@@ -85,6 +91,43 @@ test('a moved occurrence keeps its id', async () => {
   const [original] = await readEventPayloads([SERIES_PAYLOAD]);
   expect(await readEventPayloads([movedPayload])).toMatchObject([
     { id: original.id, startDate: NEXT_WEEK.startDate },
+  ]);
+});
+
+test.each([
+  ['its UID', { uid: '4f1k9@example.org', rowSyncId: '5:12' }, '4f1k9@example.org'],
+  ['its sync id when it has no UID', { rowSyncId: '5:12' }, '5:12'],
+  ['null in a local calendar', {}, null],
+])('the stable id of an event is %s', async (description, fields, stableId) => {
+  expect(await readEventPayloads([{ ...PAYLOAD, ...fields }])).toMatchObject([{ stableId }]);
+});
+
+test('a moved occurrence has the stable id of its series and its original start', async () => {
+  const movedPayload = {
+    ...PAYLOAD,
+    ...NEXT_WEEK,
+    rowSyncId: '4f1k9_20270111T140000Z',
+    syncId: '4f1k9',
+    originalInstanceTime: String(Date.parse(PAYLOAD.startDate)),
+  };
+  const events = await readEventPayloads([{ ...SERIES_PAYLOAD, rowSyncId: '4f1k9' }, movedPayload]);
+  const stableId = '4f1k9|2027-01-11T14:00:00.000Z';
+  expect(events).toMatchObject([{ stableId }, { stableId }]);
+});
+
+test.each([
+  ['an invitation without a reply', { selfAttendeeStatus: '3', isOrganizer: '0' }, true],
+  ["the organiser's own event", { selfAttendeeStatus: '3', isOrganizer: '1' }, false],
+  ['a tentative reply', { selfAttendeeStatus: '4', isOrganizer: '0' }, false],
+  ['an event without attendees', { selfAttendeeStatus: '0' }, false],
+])('isUnanswered of %s', async (description, fields, isUnanswered) => {
+  expect(await readEventPayloads([{ ...PAYLOAD, ...fields }])).toMatchObject([{ isUnanswered }]);
+});
+
+test('an edited occurrence with an unparseable date reports its series as unreadable', async () => {
+  const payload = { ...PAYLOAD, id: '77', originalId: '41', originalInstanceTime: '0' };
+  expect(await readEventPayloads([{ ...payload, startDate: '' }])).toEqual([
+    { id: '41', calendarId: WORK_CALENDAR.id, isUnreadable: true },
   ]);
 });
 

@@ -12,12 +12,34 @@ test.each([
   'rdate',
   'selfAttendeeStatus',
   'status',
+  'isOrganizer',
+  'uid',
+  'rowSyncId',
   'ownerAccount',
   'visible',
 ])('Android writes the key %s', key => {
   expect(readText(JAVA_SOURCE)).toMatch(new RegExp(`putColumn\\(\\w+, "${key}"`));
 });
 
-test.each(['eventIdentifier', 'isCancelled', 'isDeclined'])('iOS writes the key %s', key => {
+test.each([
+  'eventIdentifier',
+  'isCancelled',
+  'isDeclined',
+  'isPending',
+  'isOrganizer',
+  'externalIdentifier',
+])('iOS writes the key %s', key => {
   expect(readText(OBJECTIVE_C_SOURCE)).toContain(`forKey:@"${key}"`);
 });
+
+// The default locale writes other digits in Arabic, Persian or Bengali.
+test.each(['findEvents', 'findReminderByEventId', 'serializeEvent'])(
+  'the date formats of %s on Android have a fixed locale',
+  methodName => {
+    const [body] = readText(JAVA_SOURCE).match(
+      new RegExp(`private \\w+ ${methodName}\\(.*?\\n    }\\n`, 's'),
+    );
+    const lastArguments = body.match(/(?<=new SimpleDateFormat\(.*)[^ (]+(?=\);)/g);
+    expect(new Set(lastArguments)).toEqual(new Set(['Locale.US']));
+  },
+);

@@ -7,17 +7,21 @@ const CALENDARS_KEY = 'calendarSource.calendars';
 const EVENTS_KEY = 'calendarSource.events';
 const READ_MODE_KEY = 'calendarSource.readMode';
 
-const isReported = event =>
-  !event.isCancelled && !event.isDeclined && !Number.isNaN(Date.parse(event.startDate));
+const isReported = event => !event.isCancelled && !event.isDeclined;
 
 function toDeviceEvent({ isCancelled, isDeclined, ...event }) {
+  if (Number.isNaN(Date.parse(event.startDate))) {
+    return { id: event.id, calendarId: event.calendarId, isUnreadable: true };
+  }
   return {
+    stableId: null,
     title: null,
     endDate: event.startDate,
     isAllDay: isDateKey(event.startDate),
     url: null,
     location: null,
     notes: null,
+    isUnanswered: false,
     alarms: [],
     ...event,
   };
@@ -25,7 +29,8 @@ function toDeviceEvent({ isCancelled, isDeclined, ...event }) {
 
 /**
  * `controls.setEvents` takes device events in which only `id`, `calendarId` and `startDate` are
- * required. `isCancelled` or `isDeclined` hides an event, as the real adapter does.
+ * required. `isCancelled` or `isDeclined` hides an event, and an unparseable `startDate` makes it
+ * unreadable, as in the real adapter.
  * @returns {import('../../src/adapters/contracts').CalendarSource}
  */
 export function createFakeCalendarSource({ platform, persistence }) {
@@ -61,7 +66,9 @@ export function createFakeCalendarSource({ platform, persistence }) {
     requestPermission: permission.requestPermission,
     getCalendars,
     async getEvents({ calendarIds, ...range }) {
-      return (await readEvents(calendarIds)).filter(createEventRangeFilter(range));
+      const isInRange = createEventRangeFilter(range);
+      const events = await readEvents(calendarIds);
+      return events.filter(event => event.isUnreadable || isInRange(event));
     },
     async getEventById({ id, calendarId }) {
       const events = await readEvents([calendarId]);

@@ -25,6 +25,7 @@ export function buildCalendarEvent({ start, offsets = [0], ...fields }) {
   const startDate = isAllDay ? start : toIsoString(start);
   return {
     id: '101',
+    stableId: null,
     calendarId: WORK_CALENDAR.id,
     title: 'Design review',
     startDate,
@@ -33,6 +34,7 @@ export function buildCalendarEvent({ start, offsets = [0], ...fields }) {
     url: null,
     location: null,
     notes: null,
+    isUnanswered: false,
     alarms: offsets.map(relativeOffset => ({ relativeOffset })),
     ...fields,
   };

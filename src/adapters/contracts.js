@@ -93,6 +93,8 @@
  *
  * @typedef {object} DeviceEvent A one-off event, or one occurrence of a series.
  * @property {string} id For an occurrence, the result of `createOccurrenceId`, which a move keeps.
+ * @property {?string} stableId The account's id of the event, which outlives the row behind `id`.
+ *   For an occurrence, a result of `createOccurrenceId` too. Null for most local events.
  * @property {string} calendarId
  * @property {?string} title
  * @property {string} startDate An ISO instant, or `YYYY-MM-DD` when `isAllDay`.
@@ -101,8 +103,12 @@
  * @property {?string} url
  * @property {?string} location
  * @property {?string} notes Plain text or HTML.
+ * @property {boolean} isUnanswered True for an invitation to which the user has not replied.
  * @property {Array<{ relativeOffset: number }>} alarms The event's alerts, in minutes after its start
  *   (negative before it). An all-day event's start counts as ALL_DAY_ALERT_HOUR.
+ *
+ * @typedef {{ id: string, calendarId: string, isUnreadable: true }} UnreadableEvent An event that
+ *   exists but has a date that cannot be parsed. For an occurrence, `id` is that of its series.
  *
  * @typedef {object} DeviceReminder
  * @property {string} id
@@ -122,9 +128,11 @@
  * @property {() => Promise<SourcePermission>} requestPermission
  * @property {() => Promise<DeviceCalendar[]>} getCalendars
  * @property {(query: { calendarIds: string[], startAt: number, endAt: number, timeZone: string })
- *   => Promise<DeviceEvent[]>} getEvents The events that overlap the inclusive range.
+ *   => Promise<Array<DeviceEvent | UnreadableEvent>>} getEvents The events that overlap the
+ *   inclusive range.
  * @property {(query: { id: string, calendarId: string, timeZone: string })
- *   => Promise<?DeviceEvent>} getEventById A one-off event at any date. Null for an occurrence.
+ *   => Promise<DeviceEvent | UnreadableEvent | null>} getEventById A one-off event at any date.
+ *   Null for an occurrence.
  *
  * @typedef {object} ReminderSource Call its methods only when `isAvailable` is true.
  * @property {boolean} isAvailable False on Android, which has no system reminders.

@@ -49,7 +49,8 @@ export function installFakeCalendarModule() {
         (queriedIds.length === 0 || queriedIds.includes(calendar.id)) &&
         !hiddenIds.includes(calendar.id) &&
         status !== '2' &&
-        (!event.startDate || (event.startDate < endDate && event.endDate >= startDate)),
+        (Number.isNaN(Date.parse(event.startDate)) ||
+          (event.startDate < endDate && event.endDate >= startDate)),
     );
   }
 

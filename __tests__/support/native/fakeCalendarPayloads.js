@@ -11,6 +11,13 @@ function getNativeOffsets({ alarms, isAllDay }) {
   );
 }
 
+function getAndroidAttendeeStatus({ isDeclined, isUnanswered }) {
+  if (isDeclined) {
+    return '2';
+  }
+  return isUnanswered ? '3' : '0';
+}
+
 function serializeAndroidEvent(event) {
   const startAt = Date.parse(event.startDate);
   return {
@@ -23,7 +30,9 @@ function serializeAndroidEvent(event) {
     endDate: toIsoString(event.isAllDay ? addDaysToDateKey(event.endDate, 1) : event.endDate),
     allDay: event.isAllDay,
     availability: 'busy',
-    selfAttendeeStatus: event.isDeclined ? '2' : '0',
+    selfAttendeeStatus: getAndroidAttendeeStatus(event),
+    isOrganizer: '0',
+    ...(event.stableId && { rowSyncId: event.stableId }),
     status: event.isCancelled ? '2' : '1',
     alarms: getNativeOffsets(event).map(offset => ({
       date: toIsoString(startAt - offset * MINUTE_MS),
@@ -54,6 +63,9 @@ function serializeIosEvent(event, timeZone) {
     isDetached: false,
     isCancelled: Boolean(event.isCancelled),
     isDeclined: Boolean(event.isDeclined),
+    isPending: Boolean(event.isUnanswered),
+    isOrganizer: false,
+    ...(event.stableId && { externalIdentifier: event.stableId }),
     recurrence: '',
     recurrenceRule: { frequency: '', interval: '', occurrence: '', endDate: '' },
     alarms: getNativeOffsets(event).map(offset =>

@@ -3,6 +3,7 @@ import { toIsoString } from '../../utils/zonedTime';
 
 const STATUS_CANCELED = '2';
 const ATTENDEE_STATUS_DECLINED = '2';
+const ATTENDEE_STATUS_INVITED = '3';
 const METHOD_EMAIL = '2';
 const METHOD_SMS = '3';
 const MINUTES_DEFAULT = -1;
@@ -15,6 +16,12 @@ export const androidPayloadReader = {
 
   isAttended: payload =>
     payload.status !== STATUS_CANCELED && payload.selfAttendeeStatus !== ATTENDEE_STATUS_DECLINED,
+
+  isUnanswered: payload =>
+    payload.selfAttendeeStatus === ATTENDEE_STATUS_INVITED && payload.isOrganizer !== '1',
+
+  // Only an edited occurrence has `syncId`, which is the `rowSyncId` of its series.
+  getStableId: payload => payload.uid || payload.syncId || payload.rowSyncId,
 
   // The provider stores an all-day date as midnight UTC.
   getDateKey: timestamp => toIsoString(timestamp).slice(0, 10),

@@ -66,8 +66,9 @@ export function createCalendarSource() {
         toIsoString(endAt + DAY_MS),
         calendarIds.map(getNativeId),
       );
+      const isInRange = createEventRangeFilter({ startAt, endAt, timeZone });
       return convertEvents(payloads, calendarIds, timeZone).filter(
-        createEventRangeFilter({ startAt, endAt, timeZone }),
+        event => event.isUnreadable || isInRange(event),
       );
     },
 

@@ -1,7 +1,7 @@
 // Reads the iOS payloads of react-native-calendar-events.
 import { getDateKey } from '../../utils/zonedTime';
 
-// An edited occurrence has its own `id`. Its eventIdentifier is that of the series plus this suffix.
+// An edited occurrence has its own `id`. Its other identifiers are the series' plus this suffix.
 const OCCURRENCE_SUFFIX = /\/RID=.*$/;
 
 const LOCATION_PROXIMITIES = ['enter', 'leave'];
@@ -10,6 +10,10 @@ export const iosPayloadReader = {
   blockedStatuses: ['denied', 'restricted'],
 
   isAttended: payload => !payload.isCancelled && !payload.isDeclined,
+
+  isUnanswered: payload => Boolean(payload.isPending) && !payload.isOrganizer,
+
+  getStableId: payload => payload.externalIdentifier?.replace(OCCURRENCE_SUFFIX, ''),
 
   // EventKit gives an all-day date as midnight in the device's zone.
   getDateKey,

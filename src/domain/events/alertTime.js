@@ -5,6 +5,9 @@ import { getDateKey, isDateKey, resolveWallClock, toIsoString } from '../../util
 /** The local hour from which the alert offsets of an all-day event count. */
 export const ALL_DAY_ALERT_HOUR = 9;
 
+/** True from 22:00 to 06:59. `hour` is a local hour from 0 to 23. */
+export const isNightHour = hour => hour >= 22 || hour < 7;
+
 /**
  * Returns the timestamp of an alert. `startDate` is an ISO instant, or a date key for an all-day
  * event, whose offset is wall-clock time: one day before 09:00 is 09:00 across a clock change too.
