@@ -21,3 +21,11 @@ export function createScenarioTimes({ clock, deviceLocale }) {
       toIsoString(resolveWallClock({ dateKey: getDateInDays(dayCount), hour, minute }, timeZone)),
   };
 }
+
+/** Moves the fake clock to 09:05 on the next Monday. */
+export function advanceToMondayMorning(adapters) {
+  const { getDateInDays, getTimeInDays } = createScenarioTimes(adapters);
+  const dayCount = 7 - ((new Date(getDateInDays(0)).getUTCDay() + 6) % 7);
+  const { controls, getTime } = adapters.clock;
+  return controls.advance(Date.parse(getTimeInDays(dayCount, 9, 5)) - getTime());
+}

@@ -27,6 +27,7 @@ module.exports = [
   { name: 'onboarding', scenario: 'firstRun' },
   { name: 'onboarding-notifications-only', scenario: 'firstRun', platform: 'iosLegacy' },
   { name: 'alarms-default', scenario: 'default' },
+  { name: 'alarms-busy', scenario: 'remoteWorker' },
   { name: 'alarms-empty', scenario: 'empty' },
   { name: 'alarms-loading', scenario: 'slowLoad' },
   { name: 'alarms-failed-load', scenario: 'failedLoad' },
