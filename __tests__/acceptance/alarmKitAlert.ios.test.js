@@ -58,6 +58,7 @@ test('AlarmKit receives the time, the title, the default tone and an Open button
       alarmId: getStoredAlarm().id,
       fireAt: FIRE_TIME,
       previousFireAt: null,
+      ringAt: null,
       title: TITLE,
       link: LINK,
       soundFileName: 'chime.wav',

@@ -9,6 +9,7 @@ function createDriver() {
   const { alarmKit } = createAlarmKitDevice();
   return {
     ...alarmKit,
+    swipeAway: id => alarmKit.swipeAway(id, { runsIntent: false }),
     startProcess: createAlarmScheduler,
     deliverDueTriggers: alarmKit.deliverDueAlarms,
     getScheduledTriggers: () =>
@@ -31,7 +32,10 @@ function createDriver() {
 }
 
 // The list comes from AlarmKit itself, so it cannot hold an unscheduled trigger.
-describeSchedulerContract('AlarmKit', createDriver, { listsUnscheduledTriggers: false });
+describeSchedulerContract('AlarmKit', createDriver, {
+  listsUnscheduledTriggers: false,
+  reportsDelivery: true,
+});
 
 describe('AlarmKit scheduler', () => {
   const trigger = buildTrigger(1);

@@ -2,6 +2,7 @@ import { installFakeNotifeeModule } from '../support/native/fakeNotifeeModule';
 import { Platform } from 'react-native';
 import { AlarmSystem } from '../../modules/alarm-system';
 import { createFakeAndroidAlarmSystem } from '../support/native/fakeAndroidAlarmSystem';
+import { createFakeIosAlarmSystem } from '../support/native/fakeIosAlarmSystem';
 
 jest.mock('../../modules/alarm-system', () => ({ AlarmSystem: {} }));
 
@@ -12,9 +13,11 @@ jest.mock('../../modules/alarm-system', () => ({ AlarmSystem: {} }));
 export function createNotifeeDevice() {
   const notifee = installFakeNotifeeModule();
   if (Platform.OS === 'ios') {
-    const alarmSystem = { nativeModule: { isAlarmKitAvailable: () => false } };
-    Object.assign(AlarmSystem, alarmSystem.nativeModule);
-    return { notifee, alarmSystem };
+    const { module, controls } = createFakeIosAlarmSystem({ hasAlarmKit: false });
+    return {
+      notifee,
+      alarmSystem: { ...controls, nativeModule: Object.assign(AlarmSystem, module) },
+    };
   }
   const alarmSystem = createFakeAndroidAlarmSystem(notifee);
   Object.assign(AlarmSystem, alarmSystem.nativeModule);

@@ -1,5 +1,10 @@
 // The behavior that the sagas rely on, for the real schedulers and the fake alike.
 import { describeActions, describeDelivery } from './schedulerContractAlerts';
+import {
+  describeDeliveryRecord,
+  describeRingNow,
+  describeStoredActions,
+} from './schedulerContractRecovery';
 import { setUpContractDevice } from './schedulerContractDevice';
 import {
   describePermission,
@@ -7,7 +12,7 @@ import {
   describeSystemLimit,
 } from './schedulerContractTriggers';
 
-/** schedulerContractDevice.js describes the driver. `traits` is `{ listsUnscheduledTriggers }`. */
+/** schedulerContractDevice.js describes the driver. `traits` is `{ listsUnscheduledTriggers, reportsDelivery }`. */
 export function describeSchedulerContract(name, createDriver, traits) {
   describe(`scheduler contract: ${name}`, () => {
     const device = setUpContractDevice(createDriver);
@@ -17,5 +22,10 @@ export function describeSchedulerContract(name, createDriver, traits) {
     describeSystemLimit(device);
     describeDelivery(device);
     describeActions(device);
+    if (traits.reportsDelivery) {
+      describeDeliveryRecord(device);
+      describeRingNow(device);
+      describeStoredActions(device);
+    }
   });
 }

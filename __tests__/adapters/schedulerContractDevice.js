@@ -4,6 +4,7 @@
 //   setPermission(permission)                 setPromptAnswer(permission)
 //   deliverDueTriggers()                      isAlerting(id)
 //   pressAction(id, kind)                     repeatLastPress()
+//   swipeAway(id), which reports no press      reboot(), called while no process runs
 //   getScheduledTriggers() -> [{ id, fireAt, title, soundFileName }], as the system will fire them
 //   limitCapacity() -> the number of triggers beyond which the system refuses
 //   loseSchedule(), if the system can list a trigger that it will not fire
@@ -37,12 +38,15 @@ export function setUpContractDevice(createDriver) {
       await device.scheduler.registerTrigger(trigger);
       await device.advanceTo(trigger.fireAt);
     },
-    /** A press reaches the app as an event, as a pending action, or as both. */
+    /** A press reaches the app as an event, as a pending action, or as both. Each counts once. */
     async readActions() {
       await jest.advanceTimersByTimeAsync(0);
       const actionEvents = device.events.filter(event => event.type === 'action');
       const pendingActions = await device.scheduler.getPendingActions();
-      return [...actionEvents.map(event => event.action), ...pendingActions];
+      const eventActions = actionEvents.map(event => event.action);
+      const hasEvent = ({ kind, trigger }) =>
+        eventActions.some(action => action.kind === kind && action.trigger.id === trigger.id);
+      return [...eventActions, ...pendingActions.filter(action => !hasEvent(action))];
     },
     async getScheduledIds() {
       return (await device.driver.getScheduledTriggers()).map(trigger => trigger.id);

@@ -18,6 +18,7 @@ const { createSoundFiles } = require('../../src/adapters/sounds/soundFiles');
 
 if (Platform.OS === 'ios') {
   AlarmSystem.transcodeSound = nativeControls.transcodeSound;
+  AlarmSystem.isAlarmKitAvailable = () => true;
 }
 
 function createRealDriver() {

@@ -1,7 +1,9 @@
 // No test can run the Swift. These compare its source with what the adapters send, and with the
 // fakes that the other adapter tests run against.
 import { createAlarmKitDevice } from './createAlarmKitDevice';
+import { createCalendarChanges } from '../../src/adapters/calendar/calendarChanges';
 import { createReminderSource } from '../../src/adapters/calendar/reminderSource';
+import { createSharedText } from '../../src/adapters/device/sharedText';
 import { createAlarmKitScheduler } from '../../src/adapters/scheduler/alarmKit/scheduler';
 import { createFakeIosAlarmSystem } from '../support/native/fakeIosAlarmSystem';
 import { createFakeReminderModule } from '../support/native/fakeReminderModule';
@@ -30,17 +32,39 @@ test('only the availability check is synchronous, in the Swift and in the fake',
   expect(functionNames.map(name => module[name]())).toEqual([true]);
 });
 
-test('the Swift declares and sends the event that the adapter listens to', () => {
+test('the Swift declares and sends the events that the adapters listen to', () => {
   const addListener = jest.spyOn(createAlarmKitDevice().nativeModule, 'addListener');
 
-  const unsubscribe = createAlarmKitScheduler().subscribe(() => {});
-  unsubscribe();
+  for (const adapter of [
+    createAlarmKitScheduler(),
+    createCalendarChanges(),
+    createSharedText({}),
+  ]) {
+    const unsubscribe = adapter.subscribe(() => {});
+    unsubscribe();
+  }
 
-  const [[eventName]] = addListener.mock.calls;
-  expect(findCaptures(SWIFT_SOURCE, /(?:Events|sendEvent)\("(\w+)"\)/g)).toEqual([
-    eventName,
-    eventName,
-  ]);
+  const eventNames = new Set(addListener.mock.calls.map(([eventName]) => eventName));
+  const [declaredList] = findCaptures(SWIFT_SOURCE, /Events\((.+)\)/g);
+  expect(new Set(findCaptures(declaredList, /"(\w+)"/g))).toEqual(eventNames);
+  expect(new Set(findCaptures(SWIFT_SOURCE, /eventName: "(\w+)"/g))).toEqual(eventNames);
+});
+
+test('the adapter stores an action with exactly the properties that the Swift decodes', async () => {
+  const storeAction = jest.spyOn(createAlarmKitDevice().nativeModule, 'storeAction');
+  const nextTrigger = { id: 'next', fireAt: 2 };
+
+  const trigger = buildTrigger(1);
+  await createAlarmKitScheduler().storeAction({
+    kind: 'snooze',
+    trigger,
+    pressedAt: 1,
+    nextTrigger,
+  });
+
+  const action = JSON.parse(storeAction.mock.calls[0][0]);
+  expect(Object.keys(action).sort()).toEqual(getPropertyNames('PendingAction'));
+  expect(Object.keys(action.request).sort()).toEqual(getPropertyNames('TriggerPayload'));
 });
 
 test('the fake rejects an alarm beyond the limit with an error code of the Swift', async () => {

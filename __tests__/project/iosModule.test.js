@@ -22,9 +22,9 @@ test('each action kind has an App Intent that performs it', () => {
 
 test('the fake returns the keys of the Swift payloads', async () => {
   const { module, controls } = createFakeIosAlarmSystem();
-  const request = { id: 'a', fireAt: 0, buttonAction: 'snooze', snoozeDurationMs: 1 };
+  const request = { id: 'a', fireAt: Date.now(), buttonAction: 'snooze', snoozeDurationMs: 1 };
   await module.scheduleSystemAlarm(JSON.stringify(request));
-  controls.deliverDueAlarms();
+  controls.deliverEarly('a');
   controls.pressAction('a', 'snooze');
 
   const [alarm] = JSON.parse(await module.getSystemAlarms(null));

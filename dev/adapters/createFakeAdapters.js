@@ -3,6 +3,7 @@ import { createFakeAlarmScheduler } from './fakeAlarmScheduler';
 import { createFakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeAudioPlayer } from './fakeAudioPlayer';
 import { createFakeBackgroundTask } from './fakeBackgroundTask';
+import { createFakeCalendarChanges } from './fakeCalendarChanges';
 import { createFakeCalendarSource } from './fakeCalendarSource';
 import { createFakeClock } from './fakeClock';
 import { createFakeDeviceLocale } from './fakeDeviceLocale';
@@ -12,6 +13,7 @@ import { createFakeLinkOpener } from './fakeLinkOpener';
 import { createFakeLockScreen } from './fakeLockScreen';
 import { createFakeLogger } from './fakeLogger';
 import { createFakeReminderSource } from './fakeReminderSource';
+import { createFakeSharedText } from './fakeSharedText';
 import { createFakeShareSheet } from './fakeShareSheet';
 import { createFakeSoundFiles } from './fakeSoundFiles';
 import { createFakeSystemInfo } from './fakeSystemInfo';
@@ -34,6 +36,7 @@ export function createFakeAdapters({ platform, persistence = createMemoryPersist
     appLifecycle,
     audioPlayer: createFakeAudioPlayer(options),
     backgroundTask: createFakeBackgroundTask(options),
+    calendarChanges: createFakeCalendarChanges(),
     calendarSource: createFakeCalendarSource(options),
     clock,
     deviceLocale: createFakeDeviceLocale(options),
@@ -43,6 +46,7 @@ export function createFakeAdapters({ platform, persistence = createMemoryPersist
     lockScreen: createFakeLockScreen({ alarmScheduler }),
     logger: createFakeLogger(options),
     reminderSource: createFakeReminderSource(options),
+    sharedText: createFakeSharedText(),
     shareSheet: createFakeShareSheet(),
     soundFiles: createFakeSoundFiles(options),
     splashScreen: { async hide() {} },

@@ -8,6 +8,7 @@
  * @property {AppLifecycle} appLifecycle
  * @property {AudioPlayer} audioPlayer
  * @property {BackgroundTask} backgroundTask
+ * @property {CalendarChanges} calendarChanges
  * @property {CalendarSource} calendarSource
  * @property {Clock} clock
  * @property {DeviceLocale} deviceLocale
@@ -17,6 +18,7 @@
  * @property {LockScreen} lockScreen
  * @property {Logger} logger
  * @property {ReminderSource} reminderSource
+ * @property {SharedText} sharedText
  * @property {ShareSheet} shareSheet
  * @property {SoundFiles} soundFiles
  * @property {SplashScreen} splashScreen
@@ -134,6 +136,10 @@
  *   => Promise<DeviceEvent | UnreadableEvent | null>} getEventById A one-off event at any date.
  *   Null for an occurrence.
  *
+ * @typedef {object} CalendarChanges Silent on Android, where a change runs the BackgroundTask.
+ * @property {(handler: () => Promise<unknown>) => Unsubscribe} subscribe Calls `handler` when events
+ *   or reminders change while the app runs. One change can be reported several times.
+ *
  * @typedef {object} ReminderSource Call its methods only when `isAvailable` is true.
  * @property {boolean} isAvailable False on Android, which has no system reminders.
  * @property {() => Promise<SourcePermission>} getPermission
@@ -195,6 +201,10 @@
  * @typedef {object} LockScreen Android's alert over the lock screen. On iOS both methods do nothing.
  * @property {() => Promise<boolean>} requestUnlock False when the phone stays locked.
  * @property {() => Promise<void>} closeAlert
+ *
+ * @typedef {object} SharedText Text for a new alarm, from a share, `onthedot://new?text=…` or Siri.
+ * @property {(handler: (text: string) => unknown) => Unsubscribe} subscribe Delivers each text once,
+ *   also one that launched the app. `text` can be empty, and has at most 200,000 characters.
  *
  * @typedef {object} SplashScreen
  * @property {() => Promise<void>} hide

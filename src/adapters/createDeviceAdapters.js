@@ -3,6 +3,7 @@ import { createAlarmScheduler } from './scheduler/alarmScheduler';
 import { createAppLifecycle } from './device/appLifecycle';
 import { createAudioPlayer } from './sounds/audioPlayer';
 import { createBackgroundTask } from './device/backgroundTask';
+import { createCalendarChanges } from './calendar/calendarChanges';
 import { createCalendarSource } from './calendar/calendarSource';
 import { createClock } from './device/clock';
 import { createDeviceLocale } from './device/deviceLocale';
@@ -12,6 +13,7 @@ import { createLinkOpener } from './device/linkOpener';
 import { createLockScreen } from './device/lockScreen';
 import { createLogger } from './diagnostics/logger';
 import { createReminderSource } from './calendar/reminderSource';
+import { createSharedText } from './device/sharedText';
 import { createShareSheet } from './diagnostics/shareSheet';
 import { createSoundFiles } from './sounds/soundFiles';
 import { createSplashScreen } from './device/splashScreen';
@@ -28,6 +30,7 @@ export function createDeviceAdapters() {
     appLifecycle: createAppLifecycle(),
     audioPlayer: createAudioPlayer(),
     backgroundTask: createBackgroundTask({ logger }),
+    calendarChanges: createCalendarChanges(),
     calendarSource: createCalendarSource(),
     clock,
     deviceLocale: createDeviceLocale(),
@@ -37,6 +40,7 @@ export function createDeviceAdapters() {
     lockScreen: createLockScreen(),
     logger,
     reminderSource: createReminderSource(),
+    sharedText: createSharedText({ logger }),
     shareSheet: createShareSheet(),
     soundFiles: createSoundFiles(),
     splashScreen: createSplashScreen(),

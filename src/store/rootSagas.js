@@ -1,4 +1,5 @@
 import { refreshAlerts, watchAlerts, watchClock } from './alert/sagas';
+import { watchCalendarChanges } from './calendars/changes';
 import { calendarMutationHandlers } from './calendars/mutationHandlers';
 import { watchCalendars } from './calendars/sagas';
 import { watchMutations } from './core/mutationQueue';
@@ -41,6 +42,7 @@ export const rootSagas = [
   watchAlarmPermission,
   watchSettings,
   watchCalendars,
+  watchCalendarChanges,
   watchImport,
   watchSounds,
 ];

@@ -15,7 +15,7 @@ let device;
 
 function getFireTimes() {
   return {
-    notifications: device.notifee.getScheduledRequests().map(({ trigger }) => trigger.timestamp),
+    notifications: device.notifee.getAlarmRequests().map(({ trigger }) => trigger.timestamp),
     alarmKit: device.alarmKit.getAlarms().map(({ request }) => request.fireAt),
   };
 }

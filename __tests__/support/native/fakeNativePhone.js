@@ -66,7 +66,7 @@ function installExpoModules(alarmSystemModule) {
 
 function createNotifeeControls(notifee) {
   return {
-    getFireTimes: () => notifee.getScheduledRequests().map(({ trigger }) => trigger.timestamp),
+    getFireTimes: () => notifee.getAlarmRequests().map(({ trigger }) => trigger.timestamp),
     deliverDueAlarms: notifee.deliverDueTriggers,
     isAlerting: () => notifee.state.displayed.size > 0,
     pressAction: kind => notifee.pressAction([...notifee.state.displayed.keys()][0], kind),
@@ -76,7 +76,8 @@ function createNotifeeControls(notifee) {
 function createAlarmSystem(platform, notifee) {
   const notifeeControls = createNotifeeControls(notifee);
   if (platform === 'iosLegacy') {
-    return { ...notifeeControls, alarmSystem: { isAlarmKitAvailable: () => false } };
+    const { module } = createFakeIosAlarmSystem({ hasAlarmKit: false });
+    return { ...notifeeControls, alarmSystem: module };
   }
   if (platform === 'android') {
     const { nativeModule, getRingingSounds } = createFakeAndroidAlarmSystem(notifee);

@@ -47,7 +47,7 @@ function createAndroidMethods(state) {
   };
 }
 
-function createIosMethods(state) {
+function createIosMethods(state, events) {
   return {
     readSettings: () => ({
       authorizationStatus: AUTHORIZATION_BY_PERMISSION[state.permission],
@@ -60,7 +60,15 @@ function createIosMethods(state) {
       }
     },
     cancelTriggerNotification: async id => state.requests.delete(id),
+    cancelTriggerNotificationsWithIds: async ids => ids.forEach(id => state.requests.delete(id)),
     cancelDisplayedNotification: async id => state.displayed.delete(id),
+    cancelDisplayedNotificationsWithIds: async ids => ids.forEach(id => state.displayed.delete(id)),
+    async displayNotification(notification) {
+      if (state.permission === 'granted') {
+        state.displayed.set(notification.id, notification);
+        events.emit(NATIVE_EVENT_TYPES.delivered, { notification });
+      }
+    },
     async setNotificationCategories(categories) {
       state.categories = categories;
     },
@@ -69,7 +77,7 @@ function createIosMethods(state) {
 
 function createNativeMethods(state, events) {
   const { readSettings, storeRequest, ...platformMethods } =
-    Platform.OS === 'android' ? createAndroidMethods(state) : createIosMethods(state);
+    Platform.OS === 'android' ? createAndroidMethods(state) : createIosMethods(state, events);
   return {
     ...platformMethods,
     getNotificationSettings: async () => readSettings(),
@@ -137,6 +145,11 @@ export function installFakeNotifeeModule() {
     state,
     nativeModule,
     getScheduledRequests,
+    /** The first notification of each alarm, without follow-ups and notices. */
+    getAlarmRequests: () =>
+      getScheduledRequests().filter(
+        ({ notification: { id, data } }) => data?.trigger && JSON.parse(data.trigger).id === id,
+      ),
     deliverDueTriggers: () =>
       Promise.all(
         getScheduledRequests()

@@ -66,13 +66,14 @@ export function installFakeSoundModules() {
   const getPlayers = () => [...audio.state.players];
 
   return {
-    async transcodeSound(sourcePath, fileName) {
+    async transcodeSound(sourcePath, fileName, shouldRepeat) {
       if (disk.isFull) {
         throw new Error('The operation could not be completed');
       }
       const source = disk.readFile(sourcePath);
       const targetPath = `${fileSystem.nativeModule.RNFSLibraryDirectoryPath}/Sounds/${fileName}`;
-      disk.writeFile(targetPath, { ...source, durationSec: Math.min(source.durationSec, 29.9) });
+      const durationSec = Math.min(shouldRepeat ? Infinity : source.durationSec, 29.9);
+      disk.writeFile(targetPath, { ...source, durationSec });
     },
     reset() {
       nextPick = null;

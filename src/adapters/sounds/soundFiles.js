@@ -35,7 +35,9 @@ function createIosLayout() {
     getSourcePath: decodeURIComponent,
     async installFile(stagedPath, { id }) {
       const fileName = `${id}.caf`;
-      await AlarmSystem.transcodeSound(stagedPath, fileName);
+      // AlarmKit loops a sound. A notification plays it once, so the file itself must repeat.
+      const shouldRepeat = !AlarmSystem.isAlarmKitAvailable();
+      await AlarmSystem.transcodeSound(stagedPath, fileName, shouldRepeat);
       return fileName;
     },
   };

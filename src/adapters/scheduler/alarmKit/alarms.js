@@ -1,15 +1,21 @@
 import { AlarmSystem } from '../../../../modules/alarm-system';
 import { SNOOZE_MINUTES } from '../../../constants/limits';
-import { MINUTE_MS } from '../../../constants/time';
+import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
 import { getTriggerPayload } from '../../../domain/triggers/payload';
 import { i18n } from '../../../localization/i18n';
+import { getAvailableSince } from '../ios/ledger';
 
-function buildRequest(trigger) {
+// AlarmKit accepts a time that has passed, and never rings it.
+const RING_NOW_DELAY_MS = 2 * SECOND_MS;
+
+/** `ringAt` is null, or the time to ring when `trigger.fireAt` has passed. */
+function buildRequest(trigger, ringAt) {
   const { link, sound } = trigger;
   // AlarmKit's alert supports one button besides Stop.
   const buttonAction = link ? 'open' : 'snooze';
   return {
     ...getTriggerPayload(trigger),
+    ringAt,
     soundFileName: sound.fileName,
     buttonAction,
     buttonLabel: link ? i18n.t('notification.open') : i18n.t('notification.snooze'),
@@ -35,12 +41,47 @@ function cancelSystemAlarms(systemAlarms) {
   return Promise.all(systemAlarms.map(({ systemId }) => AlarmSystem.cancelSystemAlarm(systemId)));
 }
 
+/**
+ * Returns 'pending' or 'delivered' for an alarm that counts as a trigger, 'stale' for one that
+ * finished without ringing or was ended by a reboot, and otherwise 'unknown'.
+ */
+function getStatus({ state, request }, availableSince) {
+  const ringAt = request.ringAt ?? request.fireAt;
+  if (state === 'alerting') {
+    return 'delivered';
+  }
+  if (state === 'scheduled') {
+    // An alarm of `ringAlarm` counts as delivered during RING_NOW_DELAY_MS too.
+    return request.ringAt && ringAt >= availableSince ? 'delivered' : 'pending';
+  }
+  // An absent alarm can still exist while it is being scheduled, or while permission is denied.
+  if (ringAt > Date.now() || availableSince === Infinity) {
+    return 'unknown';
+  }
+  // A swipe can end an alarm without running an intent. Only its request then remains.
+  return ringAt >= availableSince ? 'delivered' : 'stale';
+}
+
+/** Like `getSystemAlarms`, with the `status` of each alarm. */
+async function getAlarmsWithStatus(triggerId) {
+  const permission = await AlarmSystem.getAlarmPermission();
+  const availableSince = await getAvailableSince('alarmKitPermission', permission);
+  const systemAlarms = await getSystemAlarms(triggerId);
+  return systemAlarms.map(alarm => ({ ...alarm, status: getStatus(alarm, availableSince) }));
+}
+
+const filterByStatus = (alarms, status) => alarms.filter(alarm => alarm.status === status);
+
+/** Delivered triggers come last. */
 export async function listAlarms() {
-  const systemAlarms = await getSystemAlarms(null);
-  return systemAlarms.map(({ request, isAlerting }) => ({
-    ...getTriggerPayload(request),
-    isDelivered: isAlerting,
-  }));
+  const alarms = await getAlarmsWithStatus(null);
+  await cancelSystemAlarms(filterByStatus(alarms, 'stale'));
+  return [...filterByStatus(alarms, 'pending'), ...filterByStatus(alarms, 'delivered')].map(
+    ({ request, status }) => ({
+      ...getTriggerPayload(request),
+      isDelivered: status === 'delivered',
+    }),
+  );
 }
 
 /**
@@ -48,10 +89,10 @@ export async function listAlarms() {
  * under a new system id before the old one is cancelled, so that a process death between the two
  * calls leaves an alarm scheduled.
  */
-export async function registerAlarm(trigger) {
-  const request = buildRequest(trigger);
-  const systemAlarms = await getSystemAlarms(trigger.id);
-  const currentAlarm = systemAlarms.find(alarm => isSameRequest(request, alarm.request));
+async function replaceSystemAlarms(systemAlarms, request) {
+  const currentAlarm = systemAlarms.find(
+    alarm => alarm.state !== 'absent' && isSameRequest(request, alarm.request),
+  );
   const outdatedAlarms = systemAlarms.filter(alarm => alarm !== currentAlarm);
 
   try {
@@ -70,23 +111,29 @@ export async function registerAlarm(trigger) {
   await cancelSystemAlarms(outdatedAlarms);
 }
 
+export async function registerAlarm(trigger) {
+  await replaceSystemAlarms(await getSystemAlarms(trigger.id), buildRequest(trigger, null));
+}
+
+export async function ringAlarm(trigger) {
+  const alarms = await getAlarmsWithStatus(trigger.id);
+  if (filterByStatus(alarms, 'delivered').length === 0) {
+    await replaceSystemAlarms(alarms, buildRequest(trigger, Date.now() + RING_NOW_DELAY_MS));
+  }
+}
+
 export async function cancelAlarm(triggerId) {
-  const systemAlarms = await getSystemAlarms(triggerId);
-  await cancelSystemAlarms(systemAlarms.filter(({ isAlerting }) => !isAlerting));
+  const alarms = await getAlarmsWithStatus(triggerId);
+  await cancelSystemAlarms(alarms.filter(({ status }) => status !== 'delivered'));
 }
 
 export async function silenceAlarm(triggerId) {
-  const systemAlarms = await getSystemAlarms(triggerId);
+  const alarms = filterByStatus(await getAlarmsWithStatus(triggerId), 'delivered');
   await Promise.all(
-    systemAlarms
-      .filter(({ isAlerting }) => isAlerting)
-      .map(({ systemId }) => AlarmSystem.stopSystemAlarm(systemId)),
+    alarms.map(({ state, systemId }) =>
+      state === 'alerting'
+        ? AlarmSystem.stopSystemAlarm(systemId)
+        : AlarmSystem.cancelSystemAlarm(systemId),
+    ),
   );
-}
-
-export async function getPendingActions() {
-  const actions = JSON.parse(await AlarmSystem.getPendingActions());
-  return actions
-    .map(({ request, ...action }) => ({ ...action, trigger: getTriggerPayload(request) }))
-    .sort((first, second) => first.pressedAt - second.pressedAt);
 }

@@ -1,7 +1,8 @@
 import { Linking, Platform } from 'react-native';
 import { AlarmSystem } from '../../../../modules/alarm-system';
-import { cancelAlarm, getPendingActions, listAlarms, registerAlarm, silenceAlarm } from './alarms';
-import { createNotifeeScheduler } from '../notifee/scheduler';
+import { createNotificationScheduler } from '../ios/notificationScheduler';
+import { acknowledgeActions, getPendingActions, storeAction } from '../ios/pendingActions';
+import { cancelAlarm, listAlarms, registerAlarm, ringAlarm, silenceAlarm } from './alarms';
 
 export function isAlarmKitAvailable() {
   return Platform.OS === 'ios' && AlarmSystem.isAlarmKitAvailable();
@@ -14,7 +15,7 @@ export function isAlarmKitAvailable() {
  * @returns {import('../../contracts').AlarmScheduler}
  */
 export function createAlarmKitScheduler() {
-  const notificationScheduler = createNotifeeScheduler();
+  const notificationScheduler = createNotificationScheduler();
 
   async function listTriggers() {
     const triggerLists = await Promise.all([notificationScheduler.listTriggers(), listAlarms()]);
@@ -22,13 +23,13 @@ export function createAlarmKitScheduler() {
     return [...triggersById.values()];
   }
 
-  async function registerTrigger(trigger) {
+  async function scheduleTrigger(trigger, scheduleAlarm, scheduleNotification) {
     // Scheduling without authorization would show the system prompt unasked.
     if ((await AlarmSystem.getAlarmPermission()) === 'granted') {
-      await registerAlarm(trigger);
+      await scheduleAlarm(trigger);
       await notificationScheduler.cancelTrigger(trigger.id);
     } else if ((await notificationScheduler.getPermission()) === 'granted') {
-      await notificationScheduler.registerTrigger(trigger);
+      await scheduleNotification(trigger);
     }
   }
 
@@ -58,11 +59,14 @@ export function createAlarmKitScheduler() {
     requestPermission: () => AlarmSystem.requestAlarmPermission(),
     openPermissionSettings: () => Linking.openSettings(),
     listTriggers,
-    registerTrigger,
+    registerTrigger: trigger =>
+      scheduleTrigger(trigger, registerAlarm, notificationScheduler.registerTrigger),
+    ringNow: trigger => scheduleTrigger(trigger, ringAlarm, notificationScheduler.ringNow),
     cancelTrigger,
     silenceAlert,
     getPendingActions,
-    acknowledgeActions: actionIds => AlarmSystem.acknowledgeActions(actionIds),
+    storeAction,
+    acknowledgeActions,
     subscribe,
   };
 }

@@ -7,7 +7,6 @@ import {
   TriggerType,
 } from '@notifee/react-native';
 import { lightPalette } from '../../../constants/palette';
-import { SECOND_MS } from '../../../constants/time';
 import { getTimeoutTime } from '../../../domain/alarms/timeout';
 import { getTriggerPayload } from '../../../domain/triggers/payload';
 import { i18n } from '../../../localization/i18n';
@@ -15,10 +14,8 @@ import { i18n } from '../../../localization/i18n';
 export const ALARM_CHANNEL_ID = 'alarms';
 const SERVICE_CHANNEL_ID = 'alarm-sound';
 const ALERT_ACTIVITY = 'app.onthedot.alarm.AlarmActivity';
-const LINK_CATEGORY_ID = 'alarm-with-link';
-const PLAIN_CATEGORY_ID = 'alarm';
 
-function getActions(hasLink) {
+export function getActions(hasLink) {
   const open = { id: 'open', title: i18n.t('notification.open'), opensApp: true };
   const stop = { id: 'stop', title: i18n.t('notification.stop'), opensApp: false };
   const snooze = { id: 'snooze', title: i18n.t('notification.snooze'), opensApp: false };
@@ -26,7 +23,7 @@ function getActions(hasLink) {
 }
 
 // notifee rejects null in `data`, and native code stores the trigger without reading it.
-function serializeTrigger(trigger) {
+export function serializeTrigger(trigger) {
   return JSON.stringify(getTriggerPayload(trigger));
 }
 
@@ -108,41 +105,6 @@ export function buildAndroidRequest(trigger) {
     timestamp: trigger.fireAt,
     // Doze defers every other alarm type.
     alarmManager: { type: AlarmType.SET_ALARM_CLOCK },
-  };
-  return { notification, schedule };
-}
-
-function buildIosCategory(categoryId, hasLink) {
-  return {
-    id: categoryId,
-    actions: getActions(hasLink).map(({ id, title, opensApp }) => ({
-      id,
-      title,
-      foreground: opensApp,
-    })),
-  };
-}
-
-export function buildIosCategories() {
-  return [buildIosCategory(LINK_CATEGORY_ID, true), buildIosCategory(PLAIN_CATEGORY_ID, false)];
-}
-
-export function buildIosRequest(trigger) {
-  const notification = {
-    id: trigger.id,
-    title: trigger.title,
-    ...(trigger.body && { body: trigger.body }),
-    data: { trigger: serializeTrigger(trigger) },
-    ios: {
-      categoryId: trigger.link ? LINK_CATEGORY_ID : PLAIN_CATEGORY_ID,
-      interruptionLevel: 'timeSensitive',
-      sound: trigger.sound.fileName,
-    },
-  };
-  const schedule = {
-    type: TriggerType.TIMESTAMP,
-    // iOS drops the milliseconds, which would fire a snoozed alarm early.
-    timestamp: Math.ceil(trigger.fireAt / SECOND_MS) * SECOND_MS,
   };
   return { notification, schedule };
 }

@@ -1,58 +1,10 @@
-import notifee, { EventType } from '@notifee/react-native';
-import { Platform } from 'react-native';
-import { androidNotifications } from './android';
-import { iosNotifications } from './ios';
-import { parseTrigger, parseTriggers } from './payload';
-
-const BLOCK_EVENT_TYPES = [EventType.APP_BLOCKED, EventType.CHANNEL_BLOCKED];
-
-/**
- * Returns null for DISMISSED, because a swipe changes no state, and for
- * TRIGGER_NOTIFICATION_CREATED, because reconciling on it would loop.
- * @returns {?import('../../contracts').SchedulerEvent}
- */
-function convertNotifeeEvent({ type, detail }) {
-  const trigger = parseTrigger(detail.notification);
-  if (!trigger) {
-    return BLOCK_EVENT_TYPES.includes(type) ? { type: 'changed' } : null;
-  }
-  switch (type) {
-    case EventType.DELIVERED:
-      return { type: 'delivered', trigger };
-    case EventType.PRESS:
-      return { type: 'pressed', trigger };
-    case EventType.ACTION_PRESS:
-      return {
-        type: 'action',
-        action: { kind: detail.pressAction.id, trigger, pressedAt: Date.now() },
-      };
-    default:
-      return null;
-  }
-}
-
-function subscribeToEvents(handler) {
-  let isSubscribed = true;
-
-  async function handleEvent(notifeeEvent) {
-    const event = convertNotifeeEvent(notifeeEvent);
-    // notifee has no call that removes a background handler.
-    if (event && isSubscribed) {
-      await handler(event);
-    }
-  }
-
-  notifee.onBackgroundEvent(handleEvent);
-  const removeForegroundHandler = notifee.onForegroundEvent(handleEvent);
-  return () => {
-    isSubscribed = false;
-    removeForegroundHandler();
-  };
-}
+import notifee from '@notifee/react-native';
+import { androidNotifications as platform } from './android';
+import { convertNotifeeEvent, subscribeToNotifee } from './events';
+import { parseTriggers } from './payload';
 
 /** @returns {import('../../contracts').AlarmScheduler} */
 export function createNotifeeScheduler() {
-  const platform = Platform.OS === 'android' ? androidNotifications : iosNotifications;
   let isConfigured = false;
 
   async function requestPermission() {
@@ -96,9 +48,12 @@ export function createNotifeeScheduler() {
   }
 
   function subscribe(handler) {
-    return subscribeToEvents(async event => {
-      await handler(event);
-      if (event.type === 'delivered') {
+    return subscribeToNotifee(async notifeeEvent => {
+      const event = convertNotifeeEvent(notifeeEvent);
+      if (event) {
+        await handler(event);
+      }
+      if (event?.type === 'delivered') {
         await platform.cancelExcessNotifications();
       }
     });
