@@ -12,6 +12,7 @@ import { createFakeKeyValueStorage } from './fakeKeyValueStorage';
 import { createFakeLinkOpener } from './fakeLinkOpener';
 import { createFakeLockScreen } from './fakeLockScreen';
 import { createFakeLogger } from './fakeLogger';
+import { createFakeNotifier } from './fakeNotifier';
 import { createFakeReminderSource } from './fakeReminderSource';
 import { createFakeSharedText } from './fakeSharedText';
 import { createFakeShareSheet } from './fakeShareSheet';
@@ -45,6 +46,7 @@ export function createFakeAdapters({ platform, persistence = createMemoryPersist
     linkOpener: createFakeLinkOpener(),
     lockScreen: createFakeLockScreen({ alarmScheduler }),
     logger: createFakeLogger(options),
+    notifier: createFakeNotifier(options),
     reminderSource: createFakeReminderSource(options),
     sharedText: createFakeSharedText(),
     shareSheet: createFakeShareSheet(),

@@ -1,12 +1,12 @@
 import { getTriggerPayload } from '../../src/domain/triggers/payload';
 import { createFakeAlarmSystem } from './fakeAlarmSystem';
 
-const IOS_NOTIFICATION_LIMIT = 60;
+const IOS_NOTIFICATION_LIMIT = 43;
 
 /** @returns {import('../../src/adapters/contracts').AlarmScheduler} */
 export function createFakeAlarmScheduler(options) {
-  const { platform, clock } = options;
-  const { state, update, events, controls } = createFakeAlarmSystem(options);
+  const { platform, clock, idGenerator } = options;
+  const { state, update, events, deliverTrigger, controls } = createFakeAlarmSystem(options);
   const triggerLimit = platform === 'iosLegacy' ? IOS_NOTIFICATION_LIMIT : Infinity;
 
   function assertRegistrable({ id, fireAt }) {
@@ -39,7 +39,7 @@ export function createFakeAlarmScheduler(options) {
     async openPermissionSettings() {},
     async listTriggers() {
       const alerts = Object.values(state.alertsById).filter(
-        alert => alert.isVisible || alert.isSounding,
+        alert => alert.isVisible || alert.isSounding || platform !== 'android',
       );
       const toListEntry = isDelivered => entry => ({
         ...getTriggerPayload(entry.trigger),
@@ -53,6 +53,16 @@ export function createFakeAlarmScheduler(options) {
     async registerTrigger(trigger) {
       assertRegistrable(trigger);
       state.pendingById[trigger.id] = { trigger, isScheduled: state.permission === 'granted' };
+      update();
+    },
+    async ringNow(trigger) {
+      if (!state.alertsById[trigger.id]) {
+        // The app handles the delivery event after the reconcile that made this call.
+        deliverTrigger(trigger, clock.getTime());
+      }
+    },
+    async storeAction(action) {
+      state.pendingActions.push({ ...action, actionId: idGenerator.createId() });
       update();
     },
     async cancelTrigger(id) {
@@ -72,9 +82,6 @@ export function createFakeAlarmScheduler(options) {
       });
     },
     subscribe(handler) {
-      const { queuedEvents } = state;
-      update({ queuedEvents: [] });
-      Promise.resolve().then(() => queuedEvents.forEach(event => handler(event)));
       return events.subscribe(handler);
     },
   };

@@ -4,6 +4,8 @@ import { isTimedOut } from '../../src/domain/alarms/timeout';
 import { getTriggerPayload } from '../../src/domain/triggers/payload';
 import { createEmitter } from './createEmitter';
 
+const SILENT = { isSounding: false, isVibrating: false };
+
 function getAlertActions(platform, { link }) {
   if (platform === 'ios') {
     return [link ? 'open' : 'snooze', 'stop'];
@@ -24,7 +26,6 @@ export function createFakeAlarmSystem({ platform, persistence, clock, appLifecyc
     pendingById: {},
     alertsById: {},
     pendingActions: [],
-    queuedEvents: [],
   });
 
   function update(fields) {
@@ -61,7 +62,7 @@ export function createFakeAlarmSystem({ platform, persistence, clock, appLifecyc
     const now = clock.getTime();
     for (const alert of Object.values(state.alertsById)) {
       if (!isAlarmKit && alert.isSounding && isTimedOut(alert.trigger.fireAt, now)) {
-        state.alertsById[alert.trigger.id] = { ...alert, isSounding: false, isVibrating: false };
+        state.alertsById[alert.trigger.id] = { ...alert, ...SILENT };
         update();
       }
     }
@@ -85,12 +86,7 @@ export function createFakeAlarmSystem({ platform, persistence, clock, appLifecyc
   }
 
   function reportAction(action) {
-    if (platform !== 'iosLegacy') {
-      state.pendingActions.push({ actionId: idGenerator.createId(), ...action });
-    } else if (!events.hasListeners()) {
-      // iOS starts the app for a notification action and then delivers the event.
-      state.queuedEvents.push({ type: 'action', action });
-    }
+    state.pendingActions.push({ actionId: idGenerator.createId(), ...action });
     update();
     return events.emit(isAlarmKit ? { type: 'changed' } : { type: 'action', action });
   }
@@ -121,6 +117,7 @@ export function createFakeAlarmSystem({ platform, persistence, clock, appLifecyc
     state,
     update,
     events,
+    deliverTrigger,
     controls: {
       subscribe: changes.subscribe,
       setPermission: permission => update({ permission }),
@@ -139,10 +136,21 @@ export function createFakeAlarmSystem({ platform, persistence, clock, appLifecyc
       emitEvent: events.emit,
       pressAction,
       pressBody,
-      swipeAway(id) {
-        state.alertsById[id] = { ...state.alertsById[id], isVisible: false };
+      /**
+       * Only on Android does the sound go on. AlarmKit usually runs its Stop intent on a swipe, which
+       * `isReported` imitates, and sometimes reports nothing.
+       */
+      async swipeAway(id, { isReported = false } = {}) {
+        if (isAlarmKit && isReported) {
+          await pressAction(id, 'stop');
+          return;
+        }
+        const alert = { ...state.alertsById[id], isVisible: false };
+        state.alertsById[id] = platform === 'android' ? alert : { ...alert, ...SILENT };
         update();
       },
+      /** Delivers a pending trigger before its time, as AlarmKit sometimes does at midnight. */
+      deliverEarly: id => deliverTrigger(state.pendingById[id].trigger, clock.getTime()),
       /** On Android a force-stop removes the alerts and unschedules triggers that stay listed. */
       forceStop() {
         if (platform === 'android') {

@@ -17,6 +17,7 @@
  * @property {LinkOpener} linkOpener
  * @property {LockScreen} lockScreen
  * @property {Logger} logger
+ * @property {Notifier} notifier
  * @property {ReminderSource} reminderSource
  * @property {SharedText} sharedText
  * @property {ShareSheet} shareSheet
@@ -44,6 +45,8 @@
  * @property {Trigger} trigger
  * @property {number} pressedAt
  * @property {string} [actionId] Set on the results of `getPendingActions`.
+ * @property {string} [link] For Open in the app, a link other than the alarm's.
+ * @property {number} [snoozeUntil] For Snooze in the app, a time other than the default.
  * @property {{ id: string, fireAt: number }} [nextTrigger] Set when the snooze is already registered.
  *
  * @typedef {{ type: 'delivered', trigger: Trigger }} DeliveredEvent Not sent by AlarmKit, nor by an
@@ -65,6 +68,11 @@
  * @property {() => Promise<void>} openPermissionSettings
  * @property {() => Promise<Array<Trigger & { isDelivered: boolean }>>} listTriggers After an Android
  *   force-stop it also lists pending triggers that will not fire until they are registered again.
+ *   A delivered trigger stays listed after a swipe, until it is silenced or its press is stored, but
+ *   not after the system has ended its alert, as a reboot does.
+ * @property {(trigger: TriggerRequest) => Promise<void>} ringNow Delivers an overdue trigger at once
+ *   and replaces a pending one with its id. Does nothing if that id is ringing.
+ * @property {(action: Action) => Promise<void>} storeAction Appends to the pending actions.
  * @property {(trigger: TriggerRequest) => Promise<void>} registerTrigger `fireAt` must be in the
  *   future. Replaces a trigger with the same id. Rejects with code 'LIMIT_REACHED' at the system limit.
  * @property {(triggerId: string) => Promise<void>} cancelTrigger Removes a pending trigger, if any.
@@ -208,6 +216,15 @@
  *
  * @typedef {object} SplashScreen
  * @property {() => Promise<void>} hide
+ */
+
+/**
+ * @typedef {{ id: string, title: string, body: string }} Notice Replaces one with the same id.
+ *
+ * @typedef {object} Notifier Ordinary notifications, which do not ring.
+ * @property {(notice: Notice) => Promise<void>} showNotice
+ * @property {(notice: Notice & { fireAt: number }) => Promise<void>} scheduleNotice
+ * @property {(id: string) => Promise<void>} cancelNotice Removes a scheduled or shown notice.
  */
 
 /**

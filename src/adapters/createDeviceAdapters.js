@@ -12,6 +12,7 @@ import { createKeyValueStorage } from './device/keyValueStorage';
 import { createLinkOpener } from './device/linkOpener';
 import { createLockScreen } from './device/lockScreen';
 import { createLogger } from './diagnostics/logger';
+import { createNotifier } from './scheduler/notifier';
 import { createReminderSource } from './calendar/reminderSource';
 import { createSharedText } from './device/sharedText';
 import { createShareSheet } from './diagnostics/shareSheet';
@@ -39,6 +40,7 @@ export function createDeviceAdapters() {
     linkOpener: createLinkOpener(),
     lockScreen: createLockScreen(),
     logger,
+    notifier: createNotifier(),
     reminderSource: createReminderSource(),
     sharedText: createSharedText({ logger }),
     shareSheet: createShareSheet(),

@@ -12,6 +12,8 @@ export const CALENDAR_WINDOW_DAYS = 60;
 
 export const SNOOZE_MINUTES = 5;
 export const ALERT_TIMEOUT_MS = 10 * MINUTE_MS;
+export const EARLY_DELIVERY_TOLERANCE_MS = MINUTE_MS;
+export const SCHEDULER_RETRY_DELAY_MS = 15 * SECOND_MS;
 export const RETENTION_MS = 30 * DAY_MS;
 export const TEST_ALARM_DELAY_MS = 10 * SECOND_MS;
 export const OPEN_LINK_TIMEOUT_MS = 2 * MINUTE_MS;

@@ -15,6 +15,7 @@ export function createAppStore(adapters) {
       adapters: addFailureLogging(adapters),
       triggerSignatures: new Map(),
       loggedDeliveries: new Set(),
+      triggerIdsAnsweredWithoutRecord: new Set(),
     },
     onError(error) {
       console.error(error);

@@ -28,7 +28,7 @@ const mutationHandlers = {
 };
 
 // Each saga is a root of its own, so that an uncaught exception in one does not disable Stop.
-// The order matters: the first reconcile, which loads storage, must head the mutation queue, and
+// The order matters: the first reconcile, which loads storage, must be first in the mutation queue, and
 // the foreground reconcile must be queued before the foreground sync.
 export const rootSagas = [
   watchDiagnostics,

@@ -54,6 +54,18 @@ describe('a snooze that the system rejects', () => {
   });
 });
 
+test('a cancelled unlock keeps Open on the lock screen', async () => {
+  const { adapters } = await launchLockScreenAlert(({ lockScreen }) => {
+    jest.spyOn(lockScreen, 'requestUnlock').mockResolvedValueOnce(false);
+  });
+  await pressButton('Open example.org');
+  await advanceTimers(500);
+
+  await pressButton('Open again');
+
+  expect(adapters.linkOpener.controls.getOpenedLinks()).toHaveLength(1);
+});
+
 test('it has no navigation to the other screens', async () => {
   await launchLockScreenAlert();
 

@@ -69,7 +69,7 @@ test('an Open that JavaScript sees an hour later does not launch the link', asyn
   app.kill();
   await pressSystemAlert(app, 'open');
   await app.advanceClock(HOUR_MS);
-  expect((await app.restart()).getAlarm('call').state).toBe('opened');
+  expect((await app.restart()).getAlarm('call').state).toBe('stopped');
   expect(app.adapters.linkOpener.controls.getOpenedLinks()).toEqual([]);
 });
 

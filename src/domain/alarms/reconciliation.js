@@ -1,6 +1,7 @@
 import { RETENTION_MS } from '../../constants/limits';
 import { toIsoString } from '../../utils/zonedTime';
-import { findDuplicates, getFireTime, isFinished, rescheduleAlarm } from './record';
+import { findDuplicates, getFireTime, isFinished } from './record';
+import { isEarlyDelivery, replaceTrigger } from './responses';
 import { getTimeoutTime, isTimedOut } from './timeout';
 import { applyTransition } from './transitions';
 
@@ -16,12 +17,16 @@ function fireAlarm(alarm, now) {
   return applyTransition(alarm, 'fire', now, { alertedAt: toIsoString(now) });
 }
 
-function applyClock(alarm, { now, isPermitted, createId }) {
+/** True if a clock that was wrongly set forward skipped `alarm`, and the clock is now corrected. */
+function isSkippedByClock(alarm, now) {
+  return alarm.state === 'missed' && alarm.alertedAt === null && now < getFireTime(alarm);
+}
+
+function applyClock(alarm, context) {
+  const { now, isPermitted } = context;
   const fireAt = getFireTime(alarm);
-  if (alarm.state === 'missed' && alarm.alertedAt === null && now < fireAt) {
-    // A clock that was wrongly set forward skipped this alarm, and the clock is now corrected.
-    const { snoozeCount } = alarm;
-    return rescheduleAlarm(alarm, { fireAt, systemAlarmId: createId(), snoozeCount, now });
+  if (isSkippedByClock(alarm, now)) {
+    return replaceTrigger(alarm, context);
   }
   if (now < getNextTransitionTime(alarm, isPermitted)) {
     return alarm;
@@ -29,11 +34,15 @@ function applyClock(alarm, { now, isPermitted, createId }) {
   return isTimedOut(fireAt, now) ? applyTransition(alarm, 'timeout', now) : fireAlarm(alarm, now);
 }
 
-/** An alert that is showing has fired, even if the clock was set back after its delivery. */
-function applyDelivery(alarmsById, trigger, { now, isPermitted }) {
+/** Handles an alert that shows before its fire time. Later ones follow from the clock. */
+function applyDelivery(alarmsById, trigger, context) {
+  const { now, isPermitted } = context;
   const alarm = alarmsById.get(trigger.alarmId);
   if (!isPermitted || alarm?.systemAlarmId !== trigger.id || now >= trigger.fireAt) {
     return [];
+  }
+  if (isEarlyDelivery(alarm, now)) {
+    return [replaceTrigger(alarm, context)];
   }
   return findDuplicates([...alarmsById.values()], alarm).map(other => fireAlarm(other, now));
 }
@@ -47,7 +56,9 @@ function isExpired(alarm, cutoffTime) {
  * `context` is `{ now, isPermitted, createId }`.
  */
 export function planReconciliation(alarms, triggers, context) {
-  const activeAlarms = alarms.filter(alarm => !isFinished(alarm));
+  const activeAlarms = alarms.filter(
+    alarm => !isFinished(alarm) || isSkippedByClock(alarm, context.now),
+  );
   const alarmsById = new Map(activeAlarms.map(alarm => [alarm.id, alarm]));
   const update = nextAlarms => nextAlarms.forEach(alarm => alarmsById.set(alarm.id, alarm));
 

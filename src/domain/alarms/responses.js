@@ -1,11 +1,46 @@
 // How Stop, Open and Snooze change the stored alarms. A plan is `{ upserts, removedIds }`.
-import { SNOOZE_MINUTES } from '../../constants/limits';
+import { EARLY_DELIVERY_TOLERANCE_MS, SNOOZE_MINUTES } from '../../constants/limits';
 import { MINUTE_MS } from '../../constants/time';
-import { findDuplicates, getFireTime, isFinished, rescheduleAlarm } from './record';
+import { isDateKey } from '../../utils/zonedTime';
+import { findDuplicates, getFireTime, isFinished, isUnfired, rescheduleAlarm } from './record';
 import { applyTransition } from './transitions';
 
+const SNOOZE_MS = SNOOZE_MINUTES * MINUTE_MS;
+
 export function getSnoozeTime(pressedAt) {
-  return pressedAt + SNOOZE_MINUTES * MINUTE_MS;
+  return pressedAt + SNOOZE_MS;
+}
+
+/** True while the timed event of `alarm` starts at least a minute after `now`. */
+export function canRingAtStart({ sourceStartAt }, now) {
+  return (
+    sourceStartAt !== null &&
+    !isDateKey(sourceStartAt) &&
+    Date.parse(sourceStartAt) >= now + MINUTE_MS
+  );
+}
+
+/** True if an alert that showed at `shownAt` must not count as the firing of `alarm`. */
+export function isEarlyDelivery(alarm, shownAt) {
+  return isUnfired(alarm) && shownAt < getFireTime(alarm) - EARLY_DELIVERY_TOLERANCE_MS;
+}
+
+/** Returns `alarm` scheduled for the same time with a new trigger. */
+export function replaceTrigger(alarm, { now, createId }) {
+  const { snoozeCount } = alarm;
+  const fireAt = getFireTime(alarm);
+  return rescheduleAlarm(alarm, { fireAt, systemAlarmId: createId(), snoozeCount, now });
+}
+
+/** Returns the ringing and snoozed alarms that share an event with `alarm` or with a duplicate. */
+export function findActiveEventAlarms(alarms, alarm) {
+  const eventIds = findDuplicates(alarms, alarm).map(({ eventId }) => eventId);
+  return alarms.filter(
+    other =>
+      other.eventId &&
+      eventIds.includes(other.eventId) &&
+      (other.state === 'alerting' || (other.state === 'scheduled' && !isUnfired(other))),
+  );
 }
 
 /** False if `action` repeats an applied one or belongs to an earlier fire time of `alarm`. */
@@ -19,19 +54,36 @@ export function isActionCurrent({ trigger, pressedAt }, alarm) {
   return alarm.systemAlarmId === trigger.id || wasDue;
 }
 
-/** Returns `alarm` and its duplicates after `event`. A press proves that they have fired. */
+/** A press proves that `alarm` has fired, even if JavaScript did not see that. */
+function applyPress(alarm, event, now) {
+  return applyTransition(applyTransition(alarm, 'fire', now), event, now);
+}
+
 function applyToDuplicates(alarms, alarm, event, now) {
   return findDuplicates(alarms, alarm)
     .filter(duplicate => !isFinished(duplicate))
-    .map(duplicate => applyTransition(applyTransition(duplicate, 'fire', now), event, now));
+    .map(duplicate => applyPress(duplicate, event, now));
 }
 
 export function planStop(alarms, alarm, { now }) {
   return { upserts: applyToDuplicates(alarms, alarm, 'stop', now), removedIds: [] };
 }
 
+/** Also stops the event's other ringing and snoozed alarms, which would ring into the call. */
 export function planOpen(alarms, alarm, { now }) {
-  return { upserts: applyToDuplicates(alarms, alarm, 'open', now), removedIds: [] };
+  const openedAlarms = applyToDuplicates(alarms, alarm, 'open', now);
+  const stoppedAlarms = findActiveEventAlarms(alarms, alarm)
+    .filter(other => !openedAlarms.some(({ id }) => id === other.id))
+    .map(other => applyPress(other, 'stop', now));
+  return { upserts: [...openedAlarms, ...stoppedAlarms], removedIds: [] };
+}
+
+/** An alarm whose link did not open was only stopped. */
+export function planOpenFailure(alarms, alarm, { now }) {
+  const upserts = findDuplicates(alarms, alarm)
+    .filter(duplicate => duplicate.state === 'opened')
+    .map(duplicate => applyTransition(duplicate, 'failOpen', now));
+  return { upserts, removedIds: [] };
 }
 
 /** `nextTrigger` is the `{ id, fireAt }` with which `alarm` rings again. */
@@ -53,7 +105,8 @@ export function isUnrecordedSnooze(trigger, alarm) {
     alarm !== undefined &&
     !isFinished(alarm) &&
     alarm.systemAlarmId !== trigger.id &&
-    getFireTime(alarm) === trigger.previousFireAt
+    getFireTime(alarm) === trigger.previousFireAt &&
+    !isEarlyDelivery(alarm, trigger.fireAt - SNOOZE_MS)
   );
 }
 

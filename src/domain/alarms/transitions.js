@@ -21,7 +21,7 @@ const TRANSITIONS = {
   },
   snoozed: { reschedule: 'scheduled', cancel: 'cancelled' },
   stopped: { reschedule: 'scheduled', cancel: 'cancelled' },
-  opened: { reschedule: 'scheduled', cancel: 'cancelled' },
+  opened: { failOpen: 'stopped', reschedule: 'scheduled', cancel: 'cancelled' },
   cancelled: {},
 };
 

@@ -8,14 +8,15 @@ const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const EXCEPTION_NAME = /^[\w.$]+(Exception|Error|ErrorDomain)$/;
 const SYSTEM_NAME =
   /^((android\.permission|com\.apple|AlarmSystem)\.[\w.]+|(E|ERR|SQLITE)_[A-Z_]+)$/;
-const NUMBER = /^-?\d+$/;
+// A longer number can be a passcode, a meeting id or a phone number.
+const NUMBER = /^-?\d{1,5}$/;
 const CAMEL_CASE_NAME = /^[a-z]{2,}([A-Z][a-z]+)+$/;
 // What the word before a token proves that token to be, as in "error 4" and "property 'fireAt'".
 const PATTERNS_BY_PREVIOUS_WORD = new Map([
   ['error', NUMBER],
   ['status', NUMBER],
   ['within', NUMBER],
-  ['property', /^\w+$/],
+  ['property', /^[a-z]\w*$/],
   ['invalid', /^(alarm|calendar|settings|sound)\.[a-zA-Z]+$/],
 ]);
 

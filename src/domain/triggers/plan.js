@@ -1,5 +1,12 @@
+import { DAY_MS } from '../../constants/time';
 import { isUnrecordedSnooze } from '../alarms/responses';
-import { compareByFireTime, getFireTime, isFinished, removeDuplicates } from '../alarms/record';
+import {
+  compareByFireTime,
+  getFireTime,
+  isFinished,
+  isSynced,
+  removeDuplicates,
+} from '../alarms/record';
 import { isTimedOut } from '../alarms/timeout';
 
 /** Among duplicates, prefers one with its own sound, and then one that is already registered. */
@@ -13,6 +20,20 @@ function findDistinctFutureAlarms(alarms, pendingIds, now) {
         : compareByFireTime(first, second),
     );
   return removeDuplicates(futureAlarms);
+}
+
+/** Lower is first: the next 24 hours, then what the user set or edited, then the rest. */
+function getPriority(alarm, now) {
+  if (getFireTime(alarm) <= now + DAY_MS) {
+    return 0;
+  }
+  return !isSynced(alarm) || alarm.isCustomized ? 1 : 2;
+}
+
+/** Returns the time up to which every one of `futureAlarms` is registered, or null if all are. */
+function getRegisteredUntil(futureAlarms, selectedIds) {
+  const gapIndex = futureAlarms.findIndex(alarm => !selectedIds.has(alarm.systemAlarmId));
+  return gapIndex < 0 ? null : getFireTime(futureAlarms[Math.max(gapIndex - 1, 0)]);
 }
 
 /**
@@ -34,8 +55,8 @@ function isUnansweredTrigger(trigger, alarm, { now, ringsUntilSilenced }) {
 }
 
 /**
- * Returns the operations that make the system hold the nearest distinct alarms, in execution
- * order, and the number of alarms beyond `triggerLimit`. An operation is
+ * Returns the operations that make the system hold the distinct alarms that fit `triggerLimit`,
+ * in execution order, and the number of the others. An operation is
  * `{ type: 'silence' | 'cancel', alarmId, triggerId }` or `{ type: 'register', alarmId, alarm }`.
  * `isRegistrationCurrent(alarm)` tells whether a listed trigger has the alarm's current content.
  */
@@ -62,14 +83,16 @@ export function planTriggers({
     alarm => !deliveredIds.has(alarm.systemAlarmId),
   );
   const availableCount = Math.max(0, triggerLimit - pendingTriggers.filter(isProtected).length);
-  const nearestAlarms = futureAlarms.slice(0, availableCount);
-  const nearestIds = new Set(nearestAlarms.map(alarm => alarm.systemAlarmId));
+  const selectedAlarms = [...futureAlarms]
+    .sort((first, second) => getPriority(first, now) - getPriority(second, now))
+    .slice(0, availableCount);
+  const selectedIds = new Set(selectedAlarms.map(alarm => alarm.systemAlarmId));
 
-  const registrations = nearestAlarms
+  const registrations = selectedAlarms
     .filter(alarm => !pendingIds.has(alarm.systemAlarmId) || !isRegistrationCurrent(alarm))
     .map(alarm => ({ type: 'register', alarmId: alarm.id, alarm }));
   const cancellations = pendingTriggers
-    .filter(trigger => !nearestIds.has(trigger.id) && !isProtected(trigger))
+    .filter(trigger => !selectedIds.has(trigger.id) && !isProtected(trigger))
     .map(trigger => createRemoval('cancel', trigger));
   const silenceOperations = deliveredTriggers
     .filter(trigger => !isProtected(trigger))
@@ -77,7 +100,7 @@ export function planTriggers({
 
   // A replaced trigger is cancelled after its replacement is registered, unless `triggerLimit`
   // would be exceeded.
-  const addedCount = nearestAlarms.filter(alarm => !pendingIds.has(alarm.systemAlarmId)).length;
+  const addedCount = selectedAlarms.filter(alarm => !pendingIds.has(alarm.systemAlarmId)).length;
   const overflowCount = Math.max(0, pendingTriggers.length + addedCount - triggerLimit);
   return {
     operations: [
@@ -86,6 +109,10 @@ export function planTriggers({
       ...registrations,
       ...cancellations.slice(overflowCount),
     ],
-    unregisteredCount: futureAlarms.length - nearestAlarms.length,
+    unregisteredCount: futureAlarms.length - selectedAlarms.length,
+    omittedSnoozeIds: futureAlarms
+      .filter(alarm => alarm.snoozeCount > 0 && !selectedIds.has(alarm.systemAlarmId))
+      .map(alarm => alarm.id),
+    registeredUntil: getRegisteredUntil(futureAlarms, selectedIds),
   };
 }

@@ -1,15 +1,11 @@
 import { useSelector } from 'react-redux';
-import { selectFailedSnoozeTitle, selectRingingAlerts } from '../../store/alert/selectors';
+import { selectResponseFailure, selectRingingAlerts } from '../../store/alert/selectors';
 import { AlertScreen } from './AlertScreen';
-import { SnoozeFailure } from './components/SnoozeFailure';
+import { ResponseFailure } from './components/ResponseFailure';
 
-/** The lock screen has no toast, so it shows SnoozeFailure once no other alarm is ringing. */
+/** The lock screen has no toast, so a failed Snooze or Open gets a screen once nothing else rings. */
 export function LockScreenAlertScreen() {
   const isRinging = useSelector(selectRingingAlerts).length > 0;
-  const failedSnoozeTitle = useSelector(selectFailedSnoozeTitle);
-  return failedSnoozeTitle === null || isRinging ? (
-    <AlertScreen />
-  ) : (
-    <SnoozeFailure alarmTitle={failedSnoozeTitle} />
-  );
+  const failure = useSelector(selectResponseFailure);
+  return failure === null || isRinging ? <AlertScreen /> : <ResponseFailure failure={failure} />;
 }

@@ -1,7 +1,10 @@
 import { createAction } from '@reduxjs/toolkit';
 import { createRequest } from '../core/requests';
 
-/** The payload is `{ kind, alarm }`, where `kind` is 'stop', 'open' or 'snooze'. */
+/**
+ * The payload is `{ kind, alarm, link? }`. `kind` is 'stop', 'open', 'snooze' or 'ringAtStart'. Open
+ * works in every state of `alarm`, and `link` replaces the alarm's own.
+ */
 export const alarmActionRequested = createRequest('alert/alarmActionRequested');
 export const silenceAllRequested = createAction('alert/silenceAllRequested');
 
@@ -11,6 +14,4 @@ export const alertClosed = createAction('alert/closed');
 export const lockScreenAlertOpened = createAction('alert/lockScreenAlertOpened');
 export const lockScreenAlertEmptied = createAction('alert/lockScreenAlertEmptied');
 
-/** The payload is the title of the alarm whose snooze the system refused. */
-export const snoozeFailed = createAction('alert/snoozeFailed');
-export const snoozeFailureDismissed = createAction('alert/snoozeFailureDismissed');
+export const responseFailureDismissed = createAction('alert/responseFailureDismissed');

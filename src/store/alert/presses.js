@@ -5,6 +5,7 @@ import { convertTriggerToAlarm } from '../../domain/triggers/payload';
 import { selectAlertingAlarms } from '../alarms/selectors';
 import { attemptAdapterCall } from '../core/adapters';
 import { reconcileRequested, responseRequested } from '../scheduler/actions';
+import { triggersSilenced } from '../scheduler/slice';
 import { selectAlertsWithoutRecord } from '../scheduler/withoutRecord';
 import { selectStorageStatus } from '../storage/selectors';
 import { alarmActionFinished, alarmActionStarted } from './slice';
@@ -28,7 +29,8 @@ function selectDuplicateTriggerIds(state, trigger) {
 /** Silences outside the mutation queue, so that neither storage nor a running sync delays it. */
 export function* handlePress(action) {
   const triggerIds = yield select(selectDuplicateTriggerIds, action.trigger);
-  yield put(alarmActionStarted(triggerIds));
+  yield put(alarmActionStarted());
+  yield put(triggersSilenced(triggerIds));
   yield call(silenceTriggers, triggerIds);
   if ((yield select(selectStorageStatus)) === 'failed') {
     // Retries the load, so that the response can be stored.

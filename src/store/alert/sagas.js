@@ -1,9 +1,13 @@
 import { all, call, put, putResolve, select, takeEvery } from 'redux-saga/effects';
+import { isFinished, isUnfired } from '../../domain/alarms/record';
+import { findActiveEventAlarms } from '../../domain/alarms/responses';
 import { convertAlarmToTrigger } from '../../domain/triggers/payload';
+import { selectAllAlarms } from '../alarms/selectors';
 import { syncRequested } from '../calendars/actions';
 import { attemptAdapterCall, getTime, watchAdapter } from '../core/adapters';
 import { respondWith } from '../core/requests';
 import { appForegrounded } from '../device/actions';
+import { linkOpenRequested } from '../links/actions';
 import { createErrorNotice } from '../notices/slice';
 import { reconcileRequested, triggerDelivered } from '../scheduler/actions';
 import { listTriggersOrNone } from '../scheduler/triggers';
@@ -15,7 +19,6 @@ import {
   lockScreenAlertEmptied,
   lockScreenAlertOpened,
   silenceAllRequested,
-  snoozeFailed,
 } from './actions';
 import { handlePress, silenceTriggers } from './presses';
 import { selectIsAlertFinished, selectNextRefreshTime, selectRingingAlerts } from './selectors';
@@ -26,7 +29,7 @@ function* closeAlertIfSilent() {
   }
 }
 
-/** The ringing triggers are read beside `request`, so that the alert does not wait for storage. */
+/** The ringing triggers are read concurrently with `request`, so that the alert does not wait for storage. */
 export function* refreshAlerts(request = reconcileRequested()) {
   const [{ hasAppliedAction }] = yield all([putResolve(request), call(readRingingTriggers)]);
   yield call(closeAlertIfSilent);
@@ -54,13 +57,30 @@ function* handleSystemEvent({ type, trigger, action }) {
   }
 }
 
-function* handleScreenAction({ kind, alarm }) {
-  const action = { kind, trigger: convertAlarmToTrigger(alarm), pressedAt: yield getTime() };
-  const { error } = yield call(handlePress, action);
-  if (error === 'schedulingFailed') {
-    yield put(snoozeFailed(alarm.title));
+function createAction({ kind, alarm, link }, pressedAt) {
+  const action = { kind, trigger: convertAlarmToTrigger(alarm), pressedAt, link };
+  return kind === 'ringAtStart'
+    ? { ...action, kind: 'snooze', snoozeUntil: Date.parse(alarm.sourceStartAt) }
+    : action;
+}
+
+/** Open on an alarm that awaits no response answers its event's ringing or snoozed one, if any. */
+function* handleScreenAction({ kind, alarm, link = alarm.link }) {
+  if (kind !== 'open' || !(isUnfired(alarm) || isFinished(alarm))) {
+    return yield call(answerAlarm, { kind, alarm, link });
   }
-  if (error) {
+  const [activeAlarm] = findActiveEventAlarms(yield select(selectAllAlarms), alarm);
+  if (activeAlarm) {
+    return yield call(answerAlarm, { kind, alarm: activeAlarm, link });
+  }
+  yield put(linkOpenRequested(link));
+  return { error: null };
+}
+
+function* answerAlarm(press) {
+  const { error } = yield call(handlePress, createAction(press, yield getTime()));
+  // A rejected snooze reports itself.
+  if (error && error !== 'schedulingFailed') {
     yield put(createErrorNotice(error));
   }
   yield call(closeAlertIfSilent);

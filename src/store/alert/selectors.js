@@ -3,11 +3,13 @@ import { shallowEqual } from 'react-redux';
 import { getNextTransitionTime } from '../../domain/alarms/reconciliation';
 import { compareByFireTime, removeDuplicates } from '../../domain/alarms/record';
 import { selectAlertingAlarms, selectNextTransitionTime } from '../alarms/selectors';
+import { selectRetryTime, selectSilencedTriggerIds } from '../scheduler/selectors';
 import { selectAlertsWithoutRecord } from '../scheduler/withoutRecord';
 
 export const selectPresentedAlarmId = state => state.alert.presentedAlarmId;
-export const selectFailedSnoozeTitle = state => state.alert.failedSnoozeTitle;
-const selectSilencedTriggerIds = state => state.alert.silencedTriggerIds;
+
+/** `{ kind: 'snooze', title }`, `{ kind: 'open', title, trigger, url }` or null. */
+export const selectResponseFailure = state => state.alert.responseFailure;
 
 /** One item for each distinct alarm that rings now, also before and after a failed load. */
 export const selectRingingAlerts = createSelector(
@@ -29,6 +31,7 @@ export const selectRingingAlerts = createSelector(
 export const selectNextRefreshTime = state =>
   Math.min(
     selectNextTransitionTime(state),
+    selectRetryTime(state),
     ...selectRingingAlerts(state).map(alarm => getNextTransitionTime(alarm, true)),
   );
 
@@ -37,5 +40,5 @@ export const selectIsAlertPresented = state =>
 
 export const selectIsAlertFinished = state =>
   state.alert.operationCount === 0 &&
-  selectFailedSnoozeTitle(state) === null &&
+  selectResponseFailure(state) === null &&
   selectRingingAlerts(state).length === 0;

@@ -1,26 +1,29 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { alertLinkOpenFinished, alertLinkOpenRequested } from '../links/actions';
+import {
+  alertLinkOpenFailed,
+  alertLinkOpenFinished,
+  alertLinkOpenRequested,
+  alertLinkRetryRequested,
+} from '../links/actions';
+import { snoozeFailed } from '../scheduler/actions';
 import {
   alertClosed,
   alertPresented,
   lockScreenAlertOpened,
-  snoozeFailed,
-  snoozeFailureDismissed,
+  responseFailureDismissed,
 } from './actions';
 
 const slice = createSlice({
   name: 'alert',
   initialState: {
     presentedAlarmId: null,
-    silencedTriggerIds: [],
     // Actions and link launches in progress. The lock-screen alert stays open until they end.
     operationCount: 0,
     // The lock-screen alert also stays open until the user dismisses this failure.
-    failedSnoozeTitle: null,
+    responseFailure: null,
   },
   reducers: {
-    alarmActionStarted(state, { payload: triggerIds }) {
-      state.silencedTriggerIds.push(...triggerIds);
+    alarmActionStarted(state) {
       state.operationCount += 1;
     },
     alarmActionFinished(state) {
@@ -35,19 +38,27 @@ const slice = createSlice({
       .addCase(alertClosed, state => {
         state.presentedAlarmId = null;
       })
-      .addCase(alertLinkOpenRequested, state => {
-        state.operationCount += 1;
-      })
       .addCase(alertLinkOpenFinished, state => {
         state.operationCount -= 1;
       })
       .addCase(snoozeFailed, (state, { payload: title }) => {
-        state.failedSnoozeTitle = title;
+        state.responseFailure = { kind: 'snooze', title };
       })
-      // A failure from before the lock-screen alert opened was shown in a toast.
-      .addMatcher(isAnyOf(snoozeFailureDismissed, lockScreenAlertOpened), state => {
-        state.failedSnoozeTitle = null;
-      });
+      .addCase(alertLinkOpenFailed, (state, { payload: { trigger, url, isExpired } }) => {
+        if (!isExpired) {
+          state.responseFailure = { kind: 'open', title: trigger.title, trigger, url };
+        }
+      })
+      .addMatcher(isAnyOf(alertLinkOpenRequested, alertLinkRetryRequested), state => {
+        state.operationCount += 1;
+      })
+      // The app's own screens have shown a failure from before the lock-screen alert opened.
+      .addMatcher(
+        isAnyOf(responseFailureDismissed, alertLinkRetryRequested, lockScreenAlertOpened),
+        state => {
+          state.responseFailure = null;
+        },
+      );
   },
 });
 

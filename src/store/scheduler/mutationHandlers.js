@@ -1,7 +1,8 @@
+import { alertLinkOpenFailed } from '../links/actions';
 import { loadRetryRequested } from '../storage/actions';
 import { reconcileRequested, responseRequested, triggerDelivered } from './actions';
 import { reconcileAlarms, reconcileDelivery } from './reconciliation';
-import { respondToAlarm } from './responses';
+import { recordOpenFailure, respondToAlarm } from './responses';
 
 /** These also run while storage is unreadable. */
 export const schedulerMutationHandlers = {
@@ -9,4 +10,5 @@ export const schedulerMutationHandlers = {
   [loadRetryRequested.type]: reconcileAlarms,
   [triggerDelivered.type]: reconcileDelivery,
   [responseRequested.type]: respondToAlarm,
+  [alertLinkOpenFailed.type]: recordOpenFailure,
 };

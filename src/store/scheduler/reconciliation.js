@@ -8,8 +8,9 @@ import { selectIsAlarmPermitted } from '../device/selectors';
 import { assertLoaded, loadRecords } from '../storage/records';
 import { selectIsStorageReady } from '../storage/selectors';
 import { writeAlarmsOrDefer } from './alarmWrites';
+import { ringUndeliveredAlarms } from './lateRinging';
 import { applyPendingActions, recoverSnoozes } from './responses';
-import { alarmsReconciled } from './slice';
+import { alarmsReconciled, reconcileStarted } from './slice';
 import { updateTriggers } from './triggers';
 
 /** Logs each delivery once in a process. AlarmKit reports one only through its list of triggers. */
@@ -35,7 +36,8 @@ function* applyClock(triggers) {
 }
 
 /** `reportedTriggers` were delivered, although the system's list may not show that yet. */
-function* reconcileWith(reportedTriggers) {
+function* runReconciliation(reportedTriggers) {
+  yield put(reconcileStarted());
   if (!(yield select(selectIsStorageReady))) {
     yield call(loadRecords);
   }
@@ -48,9 +50,13 @@ function* reconcileWith(reportedTriggers) {
 
   yield call(logDeliveries, triggers);
   yield call(recoverSnoozes, triggers);
-  const hasAppliedAction = yield call(applyPendingActions);
+  const { isRead, hasAppliedAction } = yield call(applyPendingActions);
   yield call(assertLoaded);
   yield call(applyClock, triggers);
+  // After a failed read, an alarm without an alert may be ringing or may have been stopped.
+  if (listedTriggers && isRead) {
+    yield call(ringUndeliveredAlarms, triggers);
+  }
   yield put(alarmsReconciled());
   yield call(updateTriggers, yield select(selectAlarmsById), {
     // A snooze among the actions has changed the system's list.
@@ -60,9 +66,9 @@ function* reconcileWith(reportedTriggers) {
 }
 
 export function* reconcileAlarms() {
-  return yield call(reconcileWith, []);
+  return yield call(runReconciliation, []);
 }
 
 export function* reconcileDelivery(trigger) {
-  return yield call(reconcileWith, [{ ...trigger, isDelivered: true }]);
+  return yield call(runReconciliation, [{ ...trigger, isDelivered: true }]);
 }

@@ -1,13 +1,21 @@
 // Keeps the system scheduler in step with the alarms.
 import { call, getContext, put, select } from 'redux-saga/effects';
+import { SCHEDULER_RETRY_DELAY_MS } from '../../constants/limits';
 import { planTriggers } from '../../domain/triggers/plan';
 import { selectAlarmsById } from '../alarms/selectors';
-import { attemptAdapterCall, callAdapter, getTime, logEvent } from '../core/adapters';
+import {
+  attemptAdapterCall,
+  callAdapter,
+  getPlanContext,
+  getTime,
+  logEvent,
+} from '../core/adapters';
 import { selectIsAlarmPermitted } from '../device/selectors';
 import { RequestError } from '../core/requests';
 import { selectSoundResolver } from '../sounds/selectors';
 import { selectUnreadableAlarmIds } from '../storage/selectors';
-import { triggersUpdated } from './slice';
+import { selectHasSchedulingFailure, selectUnscheduledAlarmIds } from './selectors';
+import { retryScheduled, triggersUpdated } from './slice';
 import { createTrigger, getTriggerSignature } from './triggerContent';
 
 const isLimitError = error => error.code === 'LIMIT_REACHED';
@@ -20,6 +28,10 @@ export function* listTriggersOrNone() {
     alarmScheduler.listTriggers(),
   );
   return value;
+}
+
+export function* scheduleRetry() {
+  yield put(retryScheduled((yield getTime()) + SCHEDULER_RETRY_DELAY_MS));
 }
 
 function* registerAlarm(alarm, previousFireAt) {
@@ -82,15 +94,35 @@ function* createPlan(alarmsById, triggers, triggerLimit) {
   }
   signatures.clear();
   const operations = plan.operations.filter(operation => operation.type !== 'register');
-  return { operations, unregisteredCount: 0 };
+  return { operations, omittedSnoozeIds: [], unregisteredCount: 0, registeredUntil: null };
+}
+
+/**
+ * Rolling back a move cancels its new trigger. If the system cannot cancel, both times would stay
+ * registered, so this throws before the first registration. An unknown id cancels nothing.
+ */
+function* assertCanRollBack(operations, requiredAlarmIds) {
+  const types = operations
+    .filter(({ alarmId }) => requiredAlarmIds.includes(alarmId))
+    .map(({ type }) => type);
+  if (types.includes('register') && types.includes('cancel')) {
+    const { createId } = yield getPlanContext();
+    yield callAdapter(({ alarmScheduler }) => alarmScheduler.cancelTrigger(createId()));
+  }
 }
 
 function* executePlan({ alarmsById, triggers, requiredAlarmIds, observedLimit }) {
   const triggerLimit = yield callAdapter(({ alarmScheduler }) => alarmScheduler.triggerLimit);
-  const plan = yield call(createPlan, alarmsById, triggers, observedLimit ?? triggerLimit);
+  const { operations, omittedSnoozeIds, ...coverage } = yield call(
+    createPlan,
+    alarmsById,
+    triggers,
+    observedLimit ?? triggerLimit,
+  );
+  yield call(assertCanRollBack, operations, requiredAlarmIds);
   const triggersById = new Map(triggers.map(trigger => [trigger.id, trigger]));
-  let hasSchedulingFailure = false;
-  for (const operation of plan.operations) {
+  const failedOperations = [];
+  for (const operation of operations) {
     try {
       yield call(executeOperation, operation, triggersById);
     } catch (error) {
@@ -98,13 +130,18 @@ function* executePlan({ alarmsById, triggers, requiredAlarmIds, observedLimit })
       if (canReplan || requiredAlarmIds.includes(operation.alarmId)) {
         throw error;
       }
-      hasSchedulingFailure = true;
+      failedOperations.push(operation);
     }
   }
-  yield put(triggersUpdated({ unregisteredCount: plan.unregisteredCount, hasSchedulingFailure }));
+  const unscheduledAlarmIds = failedOperations
+    .filter(({ type }) => type === 'register')
+    .map(({ alarmId }) => alarmId)
+    .concat(omittedSnoozeIds);
+  const hasSchedulingFailure = failedOperations.length + omittedSnoozeIds.length > 0;
+  yield put(triggersUpdated({ ...coverage, hasSchedulingFailure, unscheduledAlarmIds }));
 }
 
-/** A system without a fixed limit reveals it by refusing a trigger. */
+/** A system without a fixed limit reports it by rejecting a trigger. */
 function* executeWithinLimit(options) {
   try {
     yield call(executePlan, options);
@@ -121,7 +158,7 @@ function* executeWithinLimit(options) {
 /**
  * Makes the system's triggers match `alarmsById`. `triggers` is the system's list, if the caller
  * has just read it. A failure that concerns one of `requiredAlarmIds` throws 'schedulingFailed';
- * any other failure shows a notice and is retried by the next reconcile.
+ * any other failure shows a notice and is retried.
  */
 export function* updateTriggers(alarmsById, { triggers, requiredAlarmIds = [] } = {}) {
   try {
@@ -136,6 +173,9 @@ export function* updateTriggers(alarmsById, { triggers, requiredAlarmIds = [] } 
     }
     yield put(triggersUpdated({ hasSchedulingFailure: true }));
   }
+  if (yield select(selectHasSchedulingFailure)) {
+    yield call(scheduleRetry);
+  }
 }
 
 export function* refreshTriggers() {
@@ -146,7 +186,7 @@ export function* refreshTriggers() {
 export function* retryRegistration(alarmId) {
   try {
     yield call(updateTriggers, yield select(selectAlarmsById), { requiredAlarmIds: [alarmId] });
-    return null;
+    return (yield select(selectUnscheduledAlarmIds)).includes(alarmId) ? 'schedulingFailed' : null;
   } catch (error) {
     return error.code;
   }

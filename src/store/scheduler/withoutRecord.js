@@ -1,11 +1,10 @@
 // The fallback for an alarm whose record is damaged or not loaded. Its trigger's payload stands in
 // for the record, so that the alert still shows and Stop, Open and Snooze still work.
 import { createSelector } from '@reduxjs/toolkit';
-import { call, put } from 'redux-saga/effects';
-import { getSnoozeTime } from '../../domain/alarms/responses';
+import { call, getContext, put } from 'redux-saga/effects';
 import { isTimedOut } from '../../domain/alarms/timeout';
 import { convertTriggerToAlarm } from '../../domain/triggers/payload';
-import { getPlanContext, getTime } from '../core/adapters';
+import { getTime } from '../core/adapters';
 import { alertLinkOpenRequested } from '../links/actions';
 import { selectIsStorageReady, selectUnreadableAlarmIds } from '../storage/selectors';
 import { selectIsReconciled } from './selectors';
@@ -33,27 +32,30 @@ export function* readRingingTriggers() {
   yield put(ringingTriggersRead(triggers.filter(isRinging)));
 }
 
-/** A press can arrive twice, and only the system's list shows that the first one was handled. */
-function* snoozeWithoutRecord({ trigger, pressedAt }) {
+/** Only the system's list shows that an earlier process has handled the same stored press. */
+function* snoozeWithoutRecord({ trigger, nextTrigger }) {
   const isSnoozed = (yield call(listTriggersOrNone)).some(
     ({ alarmId, previousFireAt }) =>
       alarmId === trigger.alarmId && previousFireAt === trigger.fireAt,
   );
-  const { now, createId } = yield getPlanContext();
-  const fireAt = getSnoozeTime(pressedAt);
-  if (isSnoozed || fireAt <= now) {
-    return null;
-  }
-  const snoozedAlarm = convertTriggerToAlarm({ ...trigger, id: createId(), fireAt });
-  const isRegistered = yield call(attemptRegistration, snoozedAlarm, trigger.fireAt);
+  const snoozedAlarm = convertTriggerToAlarm({ ...trigger, ...nextTrigger });
+  const isRegistered = isSnoozed || (yield call(attemptRegistration, snoozedAlarm, trigger.fireAt));
   return isRegistered ? null : 'schedulingFailed';
 }
 
-/** Returns an error code or null. Stop has nothing to do, because the alert is already silenced. */
+/** Returns `{ isApplied, error }`. Stop has nothing to do, because the alert is already silenced. */
 export function* respondWithoutRecord(action) {
-  const { kind, trigger, pressedAt, nextTrigger } = action;
-  if (kind === 'open' && trigger.link) {
-    yield put(alertLinkOpenRequested({ triggerId: trigger.id, url: trigger.link, pressedAt }));
+  const { kind, trigger, pressedAt, needsRegistration } = action;
+  const answeredIds = yield getContext('triggerIdsAnsweredWithoutRecord');
+  if (answeredIds.has(trigger.id)) {
+    return { isApplied: false };
   }
-  return kind === 'snooze' && !nextTrigger ? yield call(snoozeWithoutRecord, action) : null;
+  answeredIds.add(trigger.id);
+  if (kind === 'open' && trigger.link) {
+    yield put(alertLinkOpenRequested({ trigger, url: trigger.link, pressedAt }));
+  }
+  return {
+    isApplied: true,
+    error: needsRegistration ? yield call(snoozeWithoutRecord, action) : null,
+  };
 }

@@ -43,7 +43,7 @@ function* changeDefaultSound(defaultSoundId) {
   yield call(refreshTriggers);
 }
 
-/** The file goes last, so that an interrupted deletion leaves no alarm without its sound. */
+/** The file is deleted last, so that an interrupted deletion leaves no alarm without its sound. */
 function* deleteSound(id) {
   const sound = yield select(selectSoundRecordById, id);
   if (!sound) {

@@ -7,14 +7,16 @@ import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { TouchDelay } from '../../../components/TouchDelay';
-import { snoozeFailureDismissed } from '../../../store/alert/actions';
+import { responseFailureDismissed } from '../../../store/alert/actions';
+import { alertLinkRetryRequested } from '../../../store/links/actions';
 import { AlertBackground } from './AlertBackground';
 
-export function SnoozeFailure({ alarmTitle }) {
+export function ResponseFailure({ failure }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const title = t('alert.snoozeFailed.title');
-  const message = t('alert.snoozeFailed.message', { title: alarmTitle });
+  const title = t(`alert.${failure.kind}Failed.title`);
+  const message = t(`alert.${failure.kind}Failed.message`, { title: failure.title });
+  const canRetry = failure.kind === 'open';
   useAnnouncement(`${title}. ${message}`);
 
   return (
@@ -31,11 +33,18 @@ export function SnoozeFailure({ alarmTitle }) {
           {message}
         </AppText>
       </ScrollView>
-      <TouchDelay className="px-5 pt-2">
+      <TouchDelay className="gap-3 px-5 pt-2">
+        {canRetry && (
+          <Button
+            label={t('alert.openFailed.retry')}
+            variant="whiteOnDark"
+            onPress={() => dispatch(alertLinkRetryRequested(failure))}
+          />
+        )}
         <Button
           label={t('common.close')}
-          variant="whiteOnDark"
-          onPress={() => dispatch(snoozeFailureDismissed())}
+          variant={canRetry ? 'plainOnDark' : 'whiteOnDark'}
+          onPress={() => dispatch(responseFailureDismissed())}
         />
       </TouchDelay>
     </AlertBackground>
