@@ -34,11 +34,14 @@ function createFakeDriver(platform) {
       return SYSTEM_LIMIT;
     },
     loseSchedule: controls.forceStop,
+    swipeAway: controls.swipeAway,
+    reboot: controls.reboot,
   };
 }
 
 for (const platform of Platform.select({ android: ['android'], ios: ['ios', 'iosLegacy'] })) {
   describeSchedulerContract(`fake ${platform}`, () => createFakeDriver(platform), {
     listsUnscheduledTriggers: platform === 'android',
+    reportsDelivery: true,
   });
 }
