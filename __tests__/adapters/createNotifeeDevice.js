@@ -1,7 +1,7 @@
 import { installFakeNotifeeModule } from '../support/native/fakeNotifeeModule';
 import { Platform } from 'react-native';
 import { AlarmSystem } from '../../modules/alarm-system';
-import { createFakeAndroidAlarmSystem } from '../support/native/fakeAndroidAlarmSystem';
+import { createFakeAndroidAlarmSystem } from '../support/native/android/fakeAndroidAlarmSystem';
 import { createFakeIosAlarmSystem } from '../support/native/fakeIosAlarmSystem';
 
 jest.mock('../../modules/alarm-system', () => ({ AlarmSystem: {} }));

@@ -1,13 +1,10 @@
-// No test can run the Kotlin. These compare its source with what the adapters send, and with the
+// Jest cannot run the Kotlin. These tests compare its source with what the adapters send, and with the
 // fake that the other adapter tests run against.
 import { createNotifeeDevice } from './createNotifeeDevice';
 import { readdirSync } from 'node:fs';
-import { NativeModules } from 'react-native';
-import {
-  buildAndroidChannels,
-  buildAndroidRequest,
-} from '../../src/adapters/scheduler/notifee/payload';
-import { createNotifeeScheduler } from '../../src/adapters/scheduler/notifee/scheduler';
+import { AppRegistry, NativeModules } from 'react-native';
+import { buildChannels, buildNotifeeRequest } from '../../src/adapters/scheduler/android/payload';
+import { createAndroidScheduler } from '../../src/adapters/scheduler/android/scheduler';
 import {
   APP_DIRECTORY,
   findClassPath,
@@ -15,12 +12,13 @@ import {
   readKotlin,
   readKotlinString,
 } from '../support/androidSource';
+import { installFakeBackgroundFetchModule } from '../support/native/fakeBackgroundFetchModule';
 import { installFakeSoundModules } from '../support/native/fakeSoundModules';
 import { findCaptures } from '../support/swiftSource';
 import { buildTrigger, START_TIME } from './buildTrigger';
 
 const trigger = buildTrigger(1);
-const { notification } = buildAndroidRequest(trigger);
+const { notification } = buildNotifeeRequest(trigger);
 
 const findKotlinNames = (fileName, pattern) => new Set(findCaptures(readKotlin(fileName), pattern));
 const getKeys = object => new Set(Object.keys(object));
@@ -28,10 +26,9 @@ const getKeys = object => new Set(Object.keys(object));
 describe('the fake', () => {
   test('has exactly the functions of the Kotlin', () => {
     const { nativeModule } = createNotifeeDevice().alarmSystem;
+    const kotlinNames = findKotlinNames('AlarmSystemModule', /AsyncFunction(?:<.*>)?\("(\w+)"\)/g);
 
-    expect(getKeys(nativeModule)).toEqual(
-      findKotlinNames('AlarmSystemModule', /AsyncFunction(?:<.*>)?\("(\w+)"\)/g),
-    );
+    expect(getKeys(nativeModule)).toEqual(kotlinNames.add('addListener'));
   });
 
   test('reports exactly the readiness keys of the Kotlin', async () => {
@@ -40,48 +37,66 @@ describe('the fake', () => {
     expect(getKeys(status)).toEqual(findKotlinNames('SystemSettings', /"(\w+)" to /g));
   });
 
-  test('persists a press with exactly the keys of the Kotlin', async () => {
+  test('stores a snoozed record with exactly the keys of the Kotlin', async () => {
     jest.useFakeTimers({ now: START_TIME });
     const { notifee, alarmSystem } = createNotifeeDevice();
-    await createNotifeeScheduler().registerTrigger(trigger);
+    notifee.setProcessState('terminated');
+    await createAndroidScheduler().registerTrigger({ ...trigger, previousFireAt: START_TIME });
     jest.setSystemTime(trigger.fireAt);
-    await notifee.deliverDueTriggers();
+    await alarmSystem.deliverDueTriggers();
 
-    await notifee.pressAction(trigger.id, 'stop');
+    await alarmSystem.pressAction(trigger.id, 'snooze');
 
-    const [serializedAction] = await alarmSystem.nativeModule.getPendingActions();
-    expect(getKeys(JSON.parse(serializedAction))).toEqual(
-      findKotlinNames('PendingActionStore', /\.put\("(\w+)"/g),
+    const record = JSON.parse((await alarmSystem.nativeModule.getTriggerRecords()).at(-1));
+    expect(getKeys({ ...record, ...record.press })).toEqual(
+      findKotlinNames('TriggerJson', /\.put(?:Opt)?\(\s*"(\w+)"/g),
     );
   });
 });
 
-describe('the notification', () => {
-  test('has exactly the data keys that the Kotlin reads', () => {
-    expect(getKeys(notification.data)).toEqual(
-      findKotlinNames('RingingAlarm', /data\.getString\("(\w+)"\)/g),
-    );
-  });
+test('the Kotlin reads exactly the keys of a record that it writes', () => {
+  expect(findKotlinNames('TriggerJson', /\.(?:get|opt)\w+\("(\w+)"\)/g)).toEqual(
+    findKotlinNames('TriggerJson', /\.put(?:Opt)?\(\s*"(\w+)"/g),
+  );
+});
 
-  test('launches the same alert activity as the sound service', () => {
+test('the adapters register the headless tasks that the Kotlin starts', () => {
+  installFakeBackgroundFetchModule();
+  const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+  const { createBackgroundTask } = require('../../src/adapters/device/backgroundTask');
+
+  createAndroidScheduler().subscribe(jest.fn())();
+  createBackgroundTask({ logger: { log() {} } }).subscribe(jest.fn());
+
+  expect(registerHeadlessTask.mock.calls.map(([taskKey]) => taskKey)).toEqual(
+    expect.arrayContaining([
+      readKotlinString('HeadlessTasks', 'ALARM_EVENT_TASK'),
+      readKotlinString('BackgroundSyncService', 'SYNC_TASK'),
+    ]),
+  );
+});
+
+describe('the notification', () => {
+  test('launches the same alert activity as its replacement', () => {
     const { launchActivity } = notification.android.fullScreenAction;
 
-    expect(launchActivity).toBe(readKotlinString('AlarmSoundService', 'ALERT_ACTIVITY'));
+    expect(launchActivity).toBe(readKotlinString('AlarmIntents', 'ALERT_ACTIVITY'));
     expect(findClassPath(launchActivity)).toMatch(/AlarmActivity\.kt$/);
   });
 
-  test('has the icon of the sound service, which exists', () => {
+  test('has the icon of its replacement, which exists', () => {
     const { smallIcon } = notification.android;
 
-    expect(readKotlin('AlarmSoundService')).toContain(`getIdentifier("${smallIcon}", "drawable"`);
+    expect(readKotlin('AlarmNotifications')).toContain(`getIdentifier("${smallIcon}", "drawable"`);
     expect(readdirSync(`${APP_DIRECTORY}/res/drawable-mdpi`)).toContain(`${smallIcon}.png`);
   });
 });
 
-test('the adapter creates the channel of the sound service', () => {
-  expect(buildAndroidChannels().map(channel => channel.id)).toContain(
-    readKotlinString('AlarmSoundService', 'SERVICE_CHANNEL_ID'),
-  );
+test('the adapter creates the channels that the Kotlin posts to', () => {
+  expect(buildChannels().map(channel => channel.id)).toEqual([
+    readKotlinString('AlarmNotifications', 'ALARM_CHANNEL_ID'),
+    readKotlinString('AlarmNotifications', 'SERVICE_CHANNEL_ID'),
+  ]);
 });
 
 test('the player and the backup rules use the directory that imports are stored in', () => {

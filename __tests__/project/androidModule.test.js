@@ -29,6 +29,11 @@ test('autolinking lists the module with a class that exists', () => {
   ]);
 });
 
+test("the application registers the listener for notifee's events at process start", () => {
+  expect(readKotlin('MainApplication')).toMatch(/fun onCreate\(\)[^}]*AppStartup\.register\(/);
+  expect(readKotlin('AppStartup')).toContain('EventSubscriber.register(AlarmEventListener(');
+});
+
 test('the fallback sound is the default tone', () => {
   const defaultSound = SYSTEM_SOUNDS.find(sound => sound.id === DEFAULT_SOUND_ID);
 

@@ -186,7 +186,8 @@
  *
  * @typedef {object} BackgroundTask
  * @property {(handler: () => Promise<unknown>) => Unsubscribe} subscribe The system runs `handler`
- *   at most every 15 minutes, and may end the process once its promise resolves.
+ *   at most every 15 minutes, and on Android also after a calendar change, a reboot and an update.
+ *   It may end the process once the promise resolves.
  *
  * @typedef {object} Clock
  * @property {() => number} getTime

@@ -2,7 +2,7 @@
 import { installFakeNotifeeModule } from './fakeNotifeeModule';
 import { randomUUID } from 'node:crypto';
 import { AppState, NativeModules } from 'react-native';
-import { createFakeAndroidAlarmSystem } from './fakeAndroidAlarmSystem';
+import { createFakeAndroidAlarmSystem } from './android/fakeAndroidAlarmSystem';
 import { createFakeIosAlarmSystem } from './fakeIosAlarmSystem';
 import { installFakeSoundModules } from './fakeSoundModules';
 
@@ -80,9 +80,15 @@ function createAlarmSystem(platform, notifee) {
     return { ...notifeeControls, alarmSystem: module };
   }
   if (platform === 'android') {
-    const { nativeModule, getRingingSounds } = createFakeAndroidAlarmSystem(notifee);
-    const isAlerting = () => notifeeControls.isAlerting() || getRingingSounds().length > 0;
-    return { ...notifeeControls, alarmSystem: nativeModule, isAlerting };
+    const android = createFakeAndroidAlarmSystem(notifee);
+    return {
+      android,
+      alarmSystem: android.nativeModule,
+      getFireTimes: notifeeControls.getFireTimes,
+      deliverDueAlarms: android.deliverDueTriggers,
+      isAlerting: () => android.getNotifications().length + android.getRingingSounds().length > 0,
+      pressAction: kind => android.pressAction(android.getNotifications()[0].id, kind),
+    };
   }
   const { module, controls } = createFakeIosAlarmSystem();
   const findAlertingAlarm = () => controls.getAlarms().find(alarm => alarm.isAlerting);
@@ -105,6 +111,7 @@ export function installFakeNativePhone(platform) {
 
   return {
     ...alarmControls,
+    notifee,
     valuesByKey: installStorage(),
     /** `processState` is 'foreground', 'background' or 'terminated'. */
     setProcessState(processState) {

@@ -20,11 +20,19 @@ NativeModules.HeadlessJsTaskSupport = {
   notifyTaskFinished: taskId => resolversByTaskId.get(taskId)?.(),
 };
 
-function runHeadlessTask(event) {
+// Each process of a test registers its tasks with the same AppRegistry, which warns about that.
+const logWarning = console.warn;
+console.warn = (message, ...values) => {
+  if (!/^registerHeadlessTask .* called multiple times/.test(message)) {
+    logWarning(message, ...values);
+  }
+};
+
+function runHeadlessTask(taskKey, data) {
   lastTaskId += 1;
   return new Promise(resolve => {
     resolversByTaskId.set(lastTaskId, resolve);
-    AppRegistry.startHeadlessTask(lastTaskId, EVENT_NAME, event);
+    AppRegistry.startHeadlessTask(lastTaskId, taskKey, data);
   });
 }
 
@@ -40,7 +48,7 @@ export function createNotifeeEvents() {
       DeviceEventEmitter.emit(EVENT_NAME, event);
     } else if (processState === 'background') {
       await (isAndroid
-        ? runHeadlessTask(event)
+        ? runHeadlessTask(EVENT_NAME, event)
         : DeviceEventEmitter.emit(IOS_BACKGROUND_EVENT_NAME, event));
     } else if (!isAndroid) {
       queuedEvents.push(event);
@@ -49,6 +57,9 @@ export function createNotifeeEvents() {
 
   return {
     isInForeground: () => processState === 'foreground',
+    /** Resolves when the task has finished. While terminated it is lost, like an event. */
+    runHeadlessTask: async (taskKey, data) =>
+      processState !== 'terminated' && runHeadlessTask(taskKey, data),
     addNativeListener: listener => nativeListeners.push(listener),
     emit(type, detail) {
       const event = { type, detail };

@@ -91,11 +91,24 @@ function createNativeMethods(state, events) {
       events.emit(NATIVE_EVENT_TYPES.triggerCreated, { notification });
     },
     getTriggerNotificationIds: async () => [...state.requests.keys()],
-    getTriggerNotifications: async () =>
-      [...state.requests.values()].map(({ notification, trigger }) => ({ notification, trigger })),
+    async getTriggerNotifications() {
+      if (!state.isDatabaseReadable) {
+        throw new Error('java.lang.IllegalStateException: Bad magic number for Bundle');
+      }
+      return [...state.requests.values()].map(({ notification, trigger }) => ({
+        notification,
+        trigger,
+      }));
+    },
     getDisplayedNotifications: async () =>
       [...state.displayed].map(([id, notification]) => ({ id, notification })),
   };
+}
+
+function unscheduleRequests(requests) {
+  requests.forEach(request => {
+    request.isScheduled = false;
+  });
 }
 
 /** Resets the native module to a fresh phone with permission granted, and returns its controls. */
@@ -106,6 +119,7 @@ export function installFakeNotifeeModule() {
     permission: 'granted',
     promptAnswer: 'granted',
     canScheduleExactAlarms: true,
+    isDatabaseReadable: true,
     isSoundEnabled: true,
     channels: {},
     categories: [],
@@ -117,6 +131,8 @@ export function installFakeNotifeeModule() {
     createNativeMethods(state, events),
   );
   const getScheduledRequests = () => [...state.requests.values()].filter(item => item.isScheduled);
+  const getDueRequests = () =>
+    getScheduledRequests().filter(({ trigger }) => trigger.timestamp <= Date.now());
   let lastPress;
 
   async function deliverNotification(notification) {
@@ -151,11 +167,9 @@ export function installFakeNotifeeModule() {
         ({ notification: { id, data } }) => data?.trigger && JSON.parse(data.trigger).id === id,
       ),
     deliverDueTriggers: () =>
-      Promise.all(
-        getScheduledRequests()
-          .filter(({ trigger }) => trigger.timestamp <= Date.now())
-          .map(({ notification }) => deliverNotification(notification)),
-      ),
+      Promise.all(getDueRequests().map(({ notification }) => deliverNotification(notification))),
+    /** Android fires the due alarms at a process in which notifee cannot run. */
+    dropDueAlarms: () => unscheduleRequests(getDueRequests()),
     pressAction: (id, kind) => pressNotification(id, NATIVE_EVENT_TYPES.actionPress, kind),
     pressBody: id => pressNotification(id, NATIVE_EVENT_TYPES.press, 'default'),
     repeatLastPress: () => events.emit(...lastPress),
@@ -165,10 +179,6 @@ export function installFakeNotifeeModule() {
       return events.emit(NATIVE_EVENT_TYPES.dismissed, { notification });
     },
     /** Android cancels the alarms, and notifee's database keeps listing them. */
-    forceStop() {
-      state.requests.forEach(request => {
-        request.isScheduled = false;
-      });
-    },
+    forceStop: () => unscheduleRequests(state.requests),
   };
 }

@@ -1,6 +1,8 @@
-import { AppState, Platform } from 'react-native';
+import { AppRegistry, AppState, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
+// BackgroundSyncService.kt runs this task after a calendar change, a reboot and an update.
+const ANDROID_SYNC_TASK = 'OnTheDotBackgroundSync';
 const FETCH_CONFIG = {
   // In minutes. Both systems treat it as a lower bound.
   minimumFetchInterval: 15,
@@ -14,11 +16,18 @@ export function createBackgroundTask({ logger }) {
   const handlers = new Set();
   let isStarted = false;
 
+  const runHandlers = () => Promise.all([...handlers].map(handler => handler()));
+
+  async function runSyncJob() {
+    logger.log('syncJobStarted');
+    await runHandlers();
+  }
+
   async function runTask({ taskId, timeout }) {
     logger.log(timeout ? 'backgroundTaskTimedOut' : 'backgroundTaskStarted');
     try {
       if (!timeout) {
-        await Promise.all([...handlers].map(handler => handler()));
+        await runHandlers();
       }
     } finally {
       BackgroundFetch.finish(taskId);
@@ -59,6 +68,7 @@ export function createBackgroundTask({ logger }) {
     isStarted = true;
     if (Platform.OS === 'android') {
       BackgroundFetch.registerHeadlessTask(runTask);
+      AppRegistry.registerHeadlessTask(ANDROID_SYNC_TASK, () => runSyncJob);
       configureFetchWhenActive();
     } else {
       configureFetch();

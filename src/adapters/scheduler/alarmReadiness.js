@@ -2,7 +2,7 @@ import notifee, { AndroidImportance, IOSNotificationSetting } from '@notifee/rea
 import { Linking, Platform } from 'react-native';
 import { AlarmSystem } from '../../../modules/alarm-system';
 import { isAlarmKitAvailable } from './alarmKit/scheduler';
-import { ALARM_CHANNEL_ID } from './notifee/payload';
+import { ALARM_CHANNEL_ID } from './android/payload';
 
 // Android does not let the alarm volume reach zero, so its lowest step (1 of 7) counts as too low.
 const MIN_ALARM_VOLUME_RATIO = 0.2;

@@ -1,12 +1,12 @@
 import { Platform } from 'react-native';
 import { createAlarmKitScheduler, isAlarmKitAvailable } from './alarmKit/scheduler';
+import { createAndroidScheduler } from './android/scheduler';
 import { createNotificationScheduler } from './ios/notificationScheduler';
-import { createNotifeeScheduler } from './notifee/scheduler';
 
 /** @returns {import('../contracts').AlarmScheduler} */
 export function createAlarmScheduler() {
   if (Platform.OS === 'android') {
-    return createNotifeeScheduler();
+    return createAndroidScheduler();
   }
   return isAlarmKitAvailable() ? createAlarmKitScheduler() : createNotificationScheduler();
 }

@@ -53,6 +53,17 @@
                 <action android:name="android.intent.action.MAIN" />
                 <category android:name="android.intent.category.LAUNCHER" />
             </intent-filter>
+            <intent-filter>
+                <action android:name="android.intent.action.SEND" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data android:mimeType="text/plain" />
+            </intent-filter>
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:host="new" android:scheme="onthedot" />
+            </intent-filter>
         </activity>
 
         <!-- Its own task keeps the rest of the app behind the lock screen. -->
@@ -78,5 +89,8 @@
         <!-- AlarmSoundService and AlarmRescheduleReceiver replace these. -->
         <service android:name="app.notifee.core.ForegroundService" tools:node="remove" />
         <receiver android:name="app.notifee.core.RebootBroadcastReceiver" tools:node="remove" />
+        <receiver
+            android:name="app.notifee.core.AlarmPermissionBroadcastReceiver"
+            tools:node="remove" />
     </application>
 </manifest>

@@ -1,4 +1,5 @@
 import { createNotifeeDevice } from './createNotifeeDevice';
+import { AlarmSystem } from '../../modules/alarm-system';
 import { createAlarmScheduler } from '../../src/adapters/scheduler/alarmScheduler';
 import { ALERT_TIMEOUT_MS } from '../../src/constants/limits';
 import { NATIVE_EVENT_TYPES } from '../support/native/fakeNotifeeEvents';
@@ -13,6 +14,8 @@ beforeEach(() => {
   jest.useFakeTimers({ now: START_TIME });
   ({ notifee, alarmSystem } = createNotifeeDevice());
   scheduler = createAlarmScheduler();
+  // Kotlin's events need a registered task, as they have in the app.
+  scheduler.subscribe(jest.fn())();
 });
 
 async function registerTrigger(fields) {
@@ -23,7 +26,7 @@ async function registerTrigger(fields) {
 async function fireTrigger() {
   await registerTrigger();
   jest.setSystemTime(trigger.fireAt);
-  await notifee.deliverDueTriggers();
+  await alarmSystem.deliverDueTriggers();
 }
 
 describe('payload', () => {
@@ -78,13 +81,25 @@ describe('payload', () => {
     const sound = { kind: 'imported', fileName: 'recording.mp3' };
     const { notification } = await registerTrigger({ sound });
 
-    expect(notification.data).toEqual({
-      trigger: JSON.stringify(pickReportedFields(trigger)),
-      expiresAt: String(trigger.fireAt + ALERT_TIMEOUT_MS),
-      soundKind: 'imported',
+    expect(JSON.parse(notification.data.trigger)).toEqual({
+      ...pickReportedFields(trigger),
+      body: null,
+      timeoutMs: ALERT_TIMEOUT_MS,
+      snoozeDurationMs: 300_000,
+      isSoundImported: true,
       soundFileName: 'recording.mp3',
-      serviceTitle: 'An alarm is ringing',
+      stopLabel: 'Stop',
+      snoozeLabel: 'Snooze 5 min',
+      openLabel: 'Open',
+      ringingLabel: 'An alarm is ringing',
+      missedLabel: 'Missed alarm',
     });
+  });
+
+  test('escapes the title', async () => {
+    const { notification } = await registerTrigger({ title: 'R&D <b>review</b>' });
+
+    expect(notification.title).toBe('R&amp;D &lt;b&gt;review&lt;/b&gt;');
   });
 
   test('escapes the body and keeps its line breaks', async () => {
@@ -128,7 +143,7 @@ describe('payload', () => {
 describe('a swiped alert', () => {
   beforeEach(async () => {
     await fireTrigger();
-    await notifee.swipeAway(trigger.id);
+    await alarmSystem.swipeAway(trigger.id);
   });
 
   test('is listed while it rings', async () => {
@@ -142,7 +157,35 @@ describe('a swiped alert', () => {
   });
 });
 
+test('cancelling a trigger also cancels its fallback', async () => {
+  await registerTrigger();
+  await scheduler.cancelTrigger(trigger.id);
+
+  expect(alarmSystem.getFallbackTriggers()).toEqual([]);
+});
+
+test('a trigger whose fallback could not be cancelled stays listed', async () => {
+  await registerTrigger();
+  jest.spyOn(AlarmSystem, 'cancelTrigger').mockRejectedValueOnce(new Error('Failed'));
+  await expect(scheduler.cancelTrigger(trigger.id)).rejects.toThrow('Failed');
+
+  expect(await scheduler.listTriggers()).toMatchObject([{ id: trigger.id, isDelivered: false }]);
+});
+
 describe('events', () => {
+  test.each([
+    ['granted', { type: 'delivered', trigger: pickReportedFields(trigger) }],
+    ['denied', { type: 'changed' }],
+  ])('a delivery with permission %s is one event', async (permission, expectedEvent) => {
+    const handler = jest.fn();
+    const unsubscribe = scheduler.subscribe(handler);
+    notifee.state.permission = permission;
+    await fireTrigger();
+
+    expect(handler.mock.calls).toEqual([[expectedEvent]]);
+    unsubscribe();
+  });
+
   test('the headless task lasts until the handler resolves', async () => {
     await fireTrigger();
     let resolveHandler;
@@ -152,7 +195,7 @@ describe('events', () => {
     notifee.setProcessState('background');
     const onTaskFinished = jest.fn();
 
-    notifee.pressAction(trigger.id, 'snooze').then(onTaskFinished);
+    alarmSystem.pressAction(trigger.id, 'snooze').then(onTaskFinished);
     await jest.advanceTimersByTimeAsync(0);
     expect(onTaskFinished).not.toHaveBeenCalled();
     resolveHandler();
