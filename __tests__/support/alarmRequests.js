@@ -1,25 +1,11 @@
 // Steps that drive a headless test process through the requests that the screens dispatch.
 import { Platform } from 'react-native';
-import { MANUAL_SOURCE_FIELDS } from '../../src/domain/alarms/record';
-import { alarmSaveRequested } from '../../src/store/alarms/actions';
 import { selectAlarmById } from '../../src/store/alarms/selectors';
 import { alarmActionRequested } from '../../src/store/alert/actions';
 import { selectRingingAlerts } from '../../src/store/alert/selectors';
-import { toIsoString } from '../../src/utils/zonedTime';
+import { selectEditorForm } from '../../src/store/events/selectors';
+import { createSaveRequest } from './saveRequest';
 import { createTestDevice, startTestProcess, waitUntilIdle } from './startTestProcess';
-
-export function createAlarmValues({ fireAt, ...values }) {
-  return {
-    title: 'Exam',
-    fireAt: toIsoString(fireAt),
-    timeZone: 'Europe/London',
-    link: null,
-    notes: null,
-    soundId: null,
-    ...MANUAL_SOURCE_FIELDS,
-    ...values,
-  };
-}
 
 export async function launchProcess(adapters) {
   const { store, stop } = await startTestProcess(adapters);
@@ -32,6 +18,9 @@ export async function launchProcess(adapters) {
     return result;
   }
   const dispatch = action => run(() => store.dispatch(action));
+  const openEditor = options =>
+    selectEditorForm(store.getState(), { now: adapters.clock.getTime(), ...options });
+  const saveForm = (form, changes) => dispatch(createSaveRequest(form, changes));
 
   return {
     adapters,
@@ -43,14 +32,11 @@ export async function launchProcess(adapters) {
     select: selector => selector(store.getState()),
     getTriggerTimes: () => system.getPendingTriggers().map(trigger => trigger.fireAt),
     advanceClock: durationMs => run(() => adapters.clock.controls.advance(durationMs)),
-    createAlarm: (id, values) =>
-      dispatch(alarmSaveRequested({ id, values: createAlarmValues(values), changedFields: [] })),
-    editAlarm(id, changes, isDetached = false) {
-      const fireAt = changes.fireAt ? toIsoString(changes.fireAt) : getAlarm(id).fireAt;
-      const values = { ...getAlarm(id), ...changes, fireAt };
-      const changedFields = Object.keys(changes);
-      return dispatch(alarmSaveRequested({ id, values, changedFields, isDetached }));
-    },
+    openEditor,
+    saveForm,
+    createAlarm: (id, values) => saveForm(openEditor({ newId: id }), { title: 'Exam', ...values }),
+    editAlarm: (id, changes, isDetached = false) =>
+      saveForm(openEditor({ alarmId: id }), { ...changes, isDetached }),
     pressOnAlertScreen(kind) {
       const [alarm] = selectRingingAlerts(store.getState());
       return dispatch(alarmActionRequested({ kind, alarm }));

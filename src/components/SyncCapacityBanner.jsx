@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from './Banner';
 
-/** Counts the calendar alerts that have no alarm. Renders nothing when `skippedCount` is 0. */
-export function SyncCapacityBanner({ skippedCount, className }) {
+/** Says that the capacity left calendar alerts out. Renders nothing when `setUntil` is null. */
+export function SyncCapacityBanner({ setUntil, className }) {
   const { t } = useTranslation();
-  return skippedCount > 0 ? (
+  return setUntil ? (
     <Banner
       title={t('sync.capacity.title')}
-      message={t('sync.capacity.message', { count: skippedCount })}
+      message={t('sync.capacity.message')}
       className={className}
     />
   ) : null;

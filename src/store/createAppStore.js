@@ -14,6 +14,7 @@ export function createAppStore(adapters) {
     context: {
       adapters: addFailureLogging(adapters),
       triggerSignatures: new Map(),
+      scanCache: { results: new Map() },
       loggedDeliveries: new Set(),
       triggerIdsAnsweredWithoutRecord: new Set(),
     },

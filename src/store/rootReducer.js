@@ -3,6 +3,7 @@ import { alarmsReducer } from './alarms/slice';
 import { alertReducer } from './alert/slice';
 import { calendarsReducer } from './calendars/slice';
 import { deviceReducer } from './device/slice';
+import { eventsReducer } from './events/slice';
 import { importReducer } from './import/slice';
 import { noticesReducer } from './notices/slice';
 import { schedulerReducer } from './scheduler/slice';
@@ -15,6 +16,7 @@ export const rootReducer = combineReducers({
   alert: alertReducer,
   calendars: calendarsReducer,
   device: deviceReducer,
+  events: eventsReducer,
   import: importReducer,
   notices: noticesReducer,
   scheduler: schedulerReducer,

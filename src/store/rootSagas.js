@@ -1,7 +1,5 @@
 import { refreshAlerts, watchAlerts, watchClock } from './alert/sagas';
 import { watchCalendarChanges } from './calendars/changes';
-import { calendarMutationHandlers } from './calendars/mutationHandlers';
-import { watchCalendars } from './calendars/sagas';
 import { watchMutations } from './core/mutationQueue';
 import { readDeviceStatus, watchDevice } from './device/sagas';
 import { watchDiagnostics } from './diagnostics/sagas';
@@ -15,12 +13,14 @@ import { settingsMutationHandlers, watchSettings } from './settings/sagas';
 import { soundMutationHandlers } from './soundLibrary/mutationHandlers';
 import { watchSounds } from './soundLibrary/sagas';
 import { requireLoadedStorage } from './storage/loadGuard';
+import { syncMutationHandlers } from './sync/mutationHandlers';
+import { watchCalendars } from './sync/sagas';
 
 const mutationHandlers = {
   ...schedulerMutationHandlers,
   ...requireLoadedStorage({
     ...alarmMutationHandlers,
-    ...calendarMutationHandlers,
+    ...syncMutationHandlers,
     ...damagedRecordMutationHandlers,
     ...settingsMutationHandlers,
     ...soundMutationHandlers,

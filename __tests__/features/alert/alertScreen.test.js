@@ -24,7 +24,6 @@ const buildEventFields = sourceStartAt => ({
   source: 'calendar',
   sourceId: 'event',
   sourceCalendarId: 'work',
-  sourceAlertOffsetMin: -15,
   sourceStartAt,
 });
 

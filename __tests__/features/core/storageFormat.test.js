@@ -22,7 +22,10 @@ test('alarms of format 1 open with all their fields', async () => {
   const app = await openFixture();
   const expectedAlarms = Object.entries(storedValues)
     .filter(([key]) => key.startsWith('alarm:'))
-    .map(([, { schemaVersion, ...alarm }]) => alarm);
+    .map(([, { schemaVersion, ...alarm }]) => ({
+      ...alarm,
+      sourceStartAt: alarm.sourceStartAt ?? alarm.fireAt,
+    }));
   expect(app.select(selectAllAlarms)).toMatchObject(expectedAlarms);
 });
 

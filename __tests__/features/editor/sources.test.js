@@ -121,9 +121,7 @@ describe('an imported event', () => {
     await pressButton('Detach from source');
     await pressSave();
 
-    expect(readAlarms()).toMatchObject([
-      { source: 'manual', sourceId: null, sourceStartAt: null, link: ZOOM_LINK },
-    ]);
+    expect(readAlarms()).toMatchObject([{ source: 'manual', sourceId: null, link: ZOOM_LINK }]);
   });
 });
 

@@ -40,12 +40,14 @@ test('an imported reminder shows Added', async () => {
   expect(queryButton(/^Added/)).toBeOnTheScreen();
 });
 
-test('the next occurrence of a repeating reminder can be added', async () => {
+test('the alarm of a reminder follows its due date', async () => {
   const { adapters } = await importRent();
   adapters.reminderSource.controls.setReminders([{ ...RENT, dueDate: '2027-02-11T09:00:00.000Z' }]);
   await pullToRefresh();
 
-  expect(queryButton('Add alarm for Pay the rent')).toBeOnTheScreen();
+  expect(adapters.alarmScheduler.controls.getPendingTriggers()).toMatchObject([
+    { fireAt: Date.parse('2027-02-11T09:00:00.000Z') },
+  ]);
 });
 
 test('an empty list says what to do', async () => {

@@ -59,5 +59,5 @@ test('the deleted alarm of an all-day occurrence stays deleted after travel', as
   app.adapters.deviceLocale.controls.set({ timeZone: 'Asia/Tokyo' });
   await syncSeries(app, dateKeys, 'Asia/Tokyo');
 
-  expect(app.getTriggerTimes()).toEqual([Date.parse('2027-01-20T09:00:00Z')]);
+  expect(app.getTriggerTimes()).toEqual([Date.parse('2027-01-20T09:00:00+09:00')]);
 });

@@ -1,47 +1,32 @@
 import { MAX_SCHEDULED_ALARMS } from '../../constants/limits';
-import { isDateKey } from '../../utils/zonedTime';
-import { compareByFireTime, getFireTime, isSynced, isUnfired } from './record';
+import { compareByFireTime, isUnfired } from './record';
 
-/** True if `alarm` may be removed at capacity, because a later sync can recreate it exactly. */
-function isEvictable(alarm) {
-  return (
-    isSynced(alarm) &&
-    isUnfired(alarm) &&
-    !alarm.userEdited &&
-    !alarm.contentEdited &&
-    alarm.soundId === null
-  );
-}
-
-/** A snooze may exceed MAX_SCHEDULED_ALARMS, and the result is then 0. */
-export function countFreeSlots(alarms) {
-  const scheduledCount = alarms.filter(alarm => alarm.state === 'scheduled').length;
-  return Math.max(0, MAX_SCHEDULED_ALARMS - scheduledCount);
-}
+/** A later sync recreates an alarm that the user has neither set nor edited. */
+const isEvictable = alarm => isUnfired(alarm) && !alarm.isCustomized;
 
 /**
- * Returns `{ id, fireAt }` of each evictable alarm, nearest first. `fireAt` is the time at which
- * sync would recreate the alarm, so that its rank is the same before and after an eviction. For an
- * all-day event that is `resolveAlertTime(startDate, offsetMinutes)` in the device's time zone,
- * which differs from the stored time after a time zone change.
+ * Returns the scheduled ones of `alarms` that exceed the capacity, nearest first: the furthest
+ * evictable ones and, if those are too few, the furthest that were not scheduled before.
  */
-export function rankEvictableAlarms(alarms, resolveAlertTime) {
-  return alarms
-    .filter(isEvictable)
-    .map(alarm => ({
-      id: alarm.id,
-      fireAt: isDateKey(alarm.sourceStartAt)
-        ? resolveAlertTime(alarm.sourceStartAt, alarm.sourceAlertOffsetMin)
-        : getFireTime(alarm),
-    }))
-    .sort(compareByFireTime);
-}
-
-/** Returns the ids to remove so that one more alarm can be scheduled, or null if none is evictable. */
-export function findIdsToEvict(alarms, resolveAlertTime) {
-  if (countFreeSlots(alarms) > 0) {
+export function findExcessAlarms(alarms, previousAlarmsById) {
+  const isNew = alarm => previousAlarmsById[alarm.id]?.state !== 'scheduled';
+  const scheduledAlarms = alarms.filter(alarm => alarm.state === 'scheduled');
+  // A snooze may have exceeded the limit. Nothing is evicted unless another alarm takes its slot.
+  const excessCount = Math.min(
+    scheduledAlarms.length - MAX_SCHEDULED_ALARMS,
+    scheduledAlarms.filter(isNew).length,
+  );
+  if (excessCount <= 0) {
     return [];
   }
-  const furthestAlarm = rankEvictableAlarms(alarms, resolveAlertTime).pop();
-  return furthestAlarm ? [furthestAlarm.id] : null;
+  // An existing alarm wins a tie, so that a repeated sync changes nothing.
+  const compareByRank = (first, second) =>
+    (first.fireAt === second.fireAt && isNew(first) - isNew(second)) ||
+    compareByFireTime(first, second);
+  return [
+    ...scheduledAlarms.filter(alarm => isNew(alarm) && !isEvictable(alarm)).sort(compareByRank),
+    ...scheduledAlarms.filter(isEvictable).sort(compareByRank),
+  ]
+    .slice(-excessCount)
+    .sort(compareByFireTime);
 }

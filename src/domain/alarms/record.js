@@ -2,18 +2,30 @@ import { toIsoString } from '../../utils/zonedTime';
 import { createRecord } from '../storage/schema';
 import { applyTransition } from './transitions';
 
-export const MANUAL_SOURCE_FIELDS = {
-  source: 'manual',
-  sourceId: null,
-  sourceCalendarId: null,
-  sourceStartAt: null,
-  sourceAlertOffsetMin: null,
-};
+function inferTiming(alarm) {
+  const { fireAt, sourceStartAt, sourceAlertOffsetMin: offset } = alarm;
+  if (sourceStartAt === null || (offset === null && fireAt === sourceStartAt)) {
+    return 0;
+  }
+  return offset === null || (isSynced(alarm) && alarm.userEdited) ? fireAt : offset;
+}
+
+/** Returns the fields that tie an alarm to its event, for one that has only the spec's fields. */
+export function inferEventFields(alarm) {
+  const { id, sourceId, sourceCalendarId, userEdited, contentEdited, soundId } = alarm;
+  return {
+    eventId: sourceId === null ? id : `${sourceCalendarId ?? alarm.source}/${sourceId}`,
+    timing: inferTiming(alarm),
+    sourceStartAt: alarm.sourceStartAt ?? alarm.fireAt,
+    isCustomized: !isSynced(alarm) || userEdited || contentEdited || soundId !== null,
+  };
+}
 
 /** `fields` holds at least `id`, `systemAlarmId`, `title`, `fireAt` (ISO) and `timeZone`. */
 export function createAlarm({ now, ...fields }) {
   const createdAt = toIsoString(now);
-  return createRecord('alarm', { createdAt, updatedAt: createdAt, ...fields });
+  const alarm = createRecord('alarm', { createdAt, updatedAt: createdAt, ...fields });
+  return alarm.eventId ? alarm : { ...alarm, ...inferEventFields(alarm) };
 }
 
 export function rescheduleAlarm(alarm, { fireAt, systemAlarmId, now, snoozeCount = 0 }) {
@@ -34,13 +46,23 @@ export function isSynced(alarm) {
   return alarm.source === 'calendarSync';
 }
 
-/** True for the hidden record that Delete or Detach leaves so that sync does not recreate it. */
+/** True for the hidden record that the deletion of a fired alarm leaves. */
 export function isCancelled(alarm) {
   return alarm.state === 'cancelled';
 }
 
 export function isUnfired(alarm) {
   return alarm.state === 'scheduled' && alarm.snoozeCount === 0;
+}
+
+/** True for an alarm that a rule keeps silent. It has no trigger. */
+export function isMuted(alarm) {
+  return alarm.state === 'muted';
+}
+
+/** True for an alarm that has not fired, whether it is scheduled or muted. */
+export function isPending(alarm) {
+  return (alarm.state === 'scheduled' || isMuted(alarm)) && alarm.snoozeCount === 0;
 }
 
 /** True from the fire time until the user stops, opens, snoozes or dismisses the alarm. */
@@ -62,11 +84,11 @@ export function findDuplicates(alarms, alarm) {
   return alarms.filter(other => other.fireAt === alarm.fireAt && getDuplicateKey(other) === key);
 }
 
-/** Keeps the first alarm of each duplicate key. */
-export function removeDuplicates(alarms) {
+/** Keeps the first alarm of each key. */
+export function removeDuplicates(alarms, getKey = getDuplicateKey) {
   const keys = new Set();
   return alarms.filter(alarm => {
-    const key = getDuplicateKey(alarm);
+    const key = getKey(alarm);
     const isFirst = !keys.has(key);
     keys.add(key);
     return isFirst;

@@ -2,7 +2,14 @@ import { toIsoString } from '../../utils/zonedTime';
 
 // The next state for each state and event. An event that a row omits does not apply in that state.
 const TRANSITIONS = {
-  scheduled: { fire: 'alerting', timeout: 'missed', reschedule: 'scheduled', cancel: 'cancelled' },
+  scheduled: {
+    fire: 'alerting',
+    timeout: 'missed',
+    reschedule: 'scheduled',
+    mute: 'muted',
+    cancel: 'cancelled',
+  },
+  muted: { reschedule: 'scheduled', cancel: 'cancelled' },
   alerting: {
     stop: 'stopped',
     open: 'opened',

@@ -1,58 +1,164 @@
-// The Editor's form is `{ ...content, soundId, time, sourceFields, isDetached }`. The content
-// fields hold what the user typed, and `time` is described in formTime.js.
-import { MAX_NOTES_LENGTH } from '../../constants/limits';
-import { isSupportedTimeZone, toIsoString } from '../../utils/zonedTime';
-import { CONTENT_FIELDS } from '../alarms/content';
-import { getFireTime, MANUAL_SOURCE_FIELDS } from '../alarms/record';
-import { normalizeAlarmText } from '../alarms/validation';
-import { getAlertTime } from '../events/alertTime';
-import { createDefaultTime, createFormTime, createLeadTime, findLeadTimeOffset } from './formTime';
+// The Editor's form describes an event and the timings at which it rings. The text fields hold what
+// the user typed, and `time` is described in formTime.js. For a manual event `time` is the start.
+// With a `source` the start is the source's, and `time` is that of the first of `timings`.
+import isEqual from 'fast-deep-equal';
+import { MAX_NOTES_LENGTH, MIN_LEAD_TIME_MS } from '../../constants/limits';
+import { isDateKey, isSupportedTimeZone, toIsoString } from '../../utils/zonedTime';
+import { getFireTime } from '../alarms/record';
+import { normalizeAlarmText, validateAlarm } from '../alarms/validation';
 import { extractSourceContent } from '../events/content';
+import { isManual } from '../events/record';
+import { createTimingResolver, EVENING_BEFORE, isFixedTiming } from '../events/timings';
+import { createDefaultTime, createFormTime } from './formTime';
 
-function createForm(record, time) {
-  const sourceEntries = Object.entries(MANUAL_SOURCE_FIELDS).map(([field, defaultValue]) => [
-    field,
-    record[field] ?? defaultValue,
-  ]);
+export const TIMING_PRESETS = [
+  ...[0, -1, -5, -10, -15, -30, -60, -120, -180],
+  ...[EVENING_BEFORE, -1440, -10080],
+];
+
+const TIME_FIELDS = ['startAt', 'timings'];
+
+function createForm({ content, ...fields }) {
   return {
-    ...Object.fromEntries(CONTENT_FIELDS.map(field => [field, record[field] ?? ''])),
-    soundId: record.soundId ?? null,
-    time,
-    sourceFields: Object.fromEntries(sourceEntries),
+    isNew: true,
+    title: content?.title ?? '',
+    link: content?.link ?? '',
+    notes: content?.notes ?? '',
+    soundId: null,
+    timings: [0],
+    source: null,
     isDetached: false,
+    ...fields,
   };
 }
 
-/** Returns the form for a stored `alarm`, for an imported `draft`, or for a new alarm. */
-export function createAlarmForm({ alarm, draft, now, deviceTimeZone }) {
-  if (alarm) {
-    const timeZone = isSupportedTimeZone(alarm.timeZone) ? alarm.timeZone : deviceTimeZone;
-    return createForm(alarm, createFormTime(getFireTime(alarm), timeZone));
-  }
-  if (draft) {
-    const time = createLeadTime(draft.sourceStartAt, 0, deviceTimeZone);
-    return createForm({ ...draft, link: draft.links[0]?.url }, time);
-  }
-  return createForm({}, createDefaultTime(now, deviceTimeZone));
+/** `event` is `{ startAt, timeZone }`. */
+const resolveTiming = (event, timing) => createTimingResolver(event.timeZone)(event, timing);
+
+function getFormEvent({ source, time }) {
+  return { startAt: source?.startAt ?? toIsoString(time.fireAt), timeZone: time.timeZone };
 }
 
-/** Returns the alarm fields that `form` describes. */
-export function getAlarmValues(form) {
-  const { time } = form;
-  const sourceFields = form.isDetached ? MANUAL_SOURCE_FIELDS : form.sourceFields;
-  const { sourceStartAt } = sourceFields;
-  return {
-    ...normalizeAlarmText(form),
-    fireAt: toIsoString(time.fireAt),
-    timeZone: time.timeZone,
-    soundId: form.soundId,
-    ...sourceFields,
-    sourceAlertOffsetMin: sourceStartAt ? findLeadTimeOffset(time, sourceStartAt) : null,
-  };
+/** The id is allocated when the Editor opens, so that a repeated Save cannot create a second alarm. */
+export function createNewForm({ newId, now, deviceTimeZone }) {
+  const time = createDefaultTime(now, deviceTimeZone);
+  return createForm({ alarmId: newId, eventId: newId, time });
 }
 
-export function getChangedFields(initialValues, values) {
-  return Object.keys(values).filter(field => values[field] !== initialValues[field]);
+/** Preselects those of the remembered `timings` that are still ahead, or else the start. */
+export function createImportForm({ source }, { newId, timings, now, deviceTimeZone }) {
+  const event = { startAt: source.startAt, timeZone: deviceTimeZone };
+  const futureTimings = timings.filter(
+    timing => resolveTiming(event, timing) >= now + MIN_LEAD_TIME_MS,
+  );
+  const [firstTiming = 0, ...otherTimings] = futureTimings;
+  return createForm({
+    alarmId: newId,
+    eventId: newId,
+    content: source.content,
+    source,
+    timings: [firstTiming, ...otherTimings],
+    time: createFormTime(resolveTiming(event, firstTiming), deviceTimeZone),
+  });
+}
+
+/** `timings` are those of `event`, which is the event of `alarm`. */
+export function createEditForm(alarm, { event, timings, deviceTimeZone }) {
+  const hasOwnZone = !isDateKey(event.startAt) && isSupportedTimeZone(event.timeZone);
+  const shownTime = isManual(event) ? Date.parse(event.startAt) : getFireTime(alarm);
+  return createForm({
+    alarmId: alarm.id,
+    eventId: event.id,
+    isNew: false,
+    content: alarm,
+    soundId: alarm.soundId,
+    source: isManual(event) ? null : event,
+    timings: [...new Set([alarm.timing, ...timings])],
+    time: createFormTime(shownTime, hasOwnZone ? event.timeZone : deviceTimeZone),
+  });
+}
+
+/** With a source, another instant turns the timing that the pickers show into a fixed time. */
+export function setFormTime(form, time) {
+  if (!form.source || time.fireAt === form.time.fireAt) {
+    return { ...form, time };
+  }
+  const timings = [...new Set([toIsoString(time.fireAt), ...form.timings.slice(1)])];
+  return { ...form, time, timings };
+}
+
+/** The last timing cannot be removed. A lead time replaces a fixed time that the pickers show. */
+export function toggleTiming(form, timing) {
+  const [shownTiming, ...otherTimings] = form.timings;
+  let timings = form.timings.filter(other => other !== timing);
+  if (timings.length === form.timings.length) {
+    timings = isFixedTiming(shownTiming) ? [timing, ...otherTimings] : [...form.timings, timing];
+  }
+  if (timings.length === 0) {
+    return form;
+  }
+  if (!form.source || timings[0] === shownTiming) {
+    return { ...form, timings };
+  }
+  const fireAt = resolveTiming(getFormEvent(form), timings[0]);
+  return { ...form, timings, time: createFormTime(fireAt, form.time.timeZone) };
+}
+
+/** Returns `{ timing, fireAt, isSelected, isDisabled }` for the presets and the form's own timings. */
+export function listTimingOptions(form, now) {
+  const event = getFormEvent(form);
+  return [...new Set([...TIMING_PRESETS, ...form.timings])].map(timing => {
+    const fireAt = resolveTiming(event, timing);
+    const isSelected = form.timings.includes(timing);
+    return {
+      timing,
+      fireAt,
+      isSelected,
+      isDisabled: !isSelected && fireAt < now + MIN_LEAD_TIME_MS,
+    };
+  });
+}
+
+/** Returns the distinct future times at which the form's event rings, in ascending order. */
+export function getRingTimes(form, now) {
+  const event = getFormEvent(form);
+  return [...new Set(form.timings.map(timing => resolveTiming(event, timing)))]
+    .filter(fireAt => fireAt > now)
+    .sort((first, second) => first - second);
+}
+
+function getFormValues(form) {
+  const { soundId, timings } = form;
+  return { ...normalizeAlarmText(form), soundId, ...getFormEvent(form), timings };
+}
+
+/** Returns the payload of `alarmSaveRequested`. */
+export function createSavePayload(initialForm, form) {
+  const getComparableValues = ({ timings, isDetached, ...fields }) => ({
+    ...getFormValues({ ...fields, timings: [...timings].sort() }),
+    isDetached,
+  });
+  const initialValues = getComparableValues(initialForm);
+  const changedFields = Object.entries(getComparableValues(form))
+    .filter(([field, value]) => !isEqual(value, initialValues[field]))
+    .map(([field]) => field);
+  const { alarmId: id, eventId, source, isNew, isDetached } = form;
+  return { id, eventId, source, values: getFormValues(form), changedFields, isNew, isDetached };
+}
+
+export function isTimeChanged({ isNew, changedFields }) {
+  return isNew || TIME_FIELDS.some(field => changedFields.includes(field));
+}
+
+/**
+ * Returns the result of `validateAlarm` for a save payload. The time limits apply to a fixed time
+ * on the pickers, or else to the last alarm: an earlier one that has passed is merely left out.
+ */
+export function validateForm(payload, now) {
+  const { values } = payload;
+  const timings = isFixedTiming(values.timings[0]) ? values.timings.slice(0, 1) : values.timings;
+  const fireAt = toIsoString(Math.max(...timings.map(timing => resolveTiming(values, timing))));
+  return validateAlarm({ ...values, fireAt }, { now, isTimeChanged: isTimeChanged(payload) });
 }
 
 // Notes at the length limit are truncated, and their last word can be part of a link.
@@ -60,18 +166,9 @@ function removeTruncatedWord(notes) {
   return notes.length < MAX_NOTES_LENGTH ? notes : notes.replace(/(?:^|\s)\S+$/, '');
 }
 
-/** Returns the links in the fields of an imported or synced alarm, as `DetectedLink[]`. */
-export function getLinkChoices({ title, link, notes, sourceFields }) {
-  return sourceFields.source === 'manual'
-    ? []
-    : extractSourceContent({ title, url: link, notes: removeTruncatedWord(notes) }).links;
-}
-
-/** True if the form has a source whose `sourceStartAt` is after `now`, which lead times require. */
-export function hasUpcomingSource({ sourceFields, isDetached, time }, now) {
-  const { sourceStartAt: startDate } = sourceFields;
-  if (isDetached || !startDate) {
-    return false;
-  }
-  return getAlertTime({ startDate, offsetMinutes: 0, timeZone: time.timeZone }) > now;
+/** Returns the links that an alarm from a source still holds, as `DetectedLink[]`. */
+export function getLinkChoices({ title, link, notes, source }) {
+  return source
+    ? extractSourceContent({ title, url: link, notes: removeTruncatedWord(notes) }).links
+    : [];
 }

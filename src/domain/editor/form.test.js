@@ -5,7 +5,7 @@ const ZOOM = 'https://zoom.us/j/0005550001';
 const PAGE = 'https://example.org/agenda';
 
 function getChoiceUrls(notes) {
-  const form = { title: 'Review', link: ZOOM, notes, sourceFields: { source: 'calendarSync' } };
+  const form = { title: 'Review', link: ZOOM, notes, source: { source: 'calendarSync' } };
   return getLinkChoices(form).map(link => link.url);
 }
 

@@ -10,10 +10,8 @@ import {
   getWallClock,
   resolveWallClock,
 } from '../../utils/zonedTime';
-import { getAlertTime } from '../events/alertTime';
 
 export const DELAY_PRESET_MINUTES = [15, 60];
-export const LEAD_TIME_OFFSETS = [0, -5, -15, -60, -1440];
 
 // The default time has to stay valid while the user fills in the form.
 const DEFAULT_TIME_MARGIN_MS = 10 * MINUTE_MS;
@@ -62,19 +60,6 @@ export function setDelay(time, delayMinutes, now) {
 export function setDayOffset(time, dayOffset, now) {
   const dateKey = addDaysToDateKey(getDateKey(now, time.timeZone), dayOffset);
   return { ...setWallClock(time, { dateKey }, now), delayMinutes: null };
-}
-
-export function createLeadTime(sourceStartAt, offsetMinutes, timeZone) {
-  const fireAt = getAlertTime({ startDate: sourceStartAt, offsetMinutes, timeZone });
-  return createFormTime(fireAt, timeZone);
-}
-
-/** Returns the member of LEAD_TIME_OFFSETS that gives `time`, or null. */
-export function findLeadTimeOffset({ fireAt, timeZone }, sourceStartAt) {
-  const offset = LEAD_TIME_OFFSETS.find(
-    offsetMinutes => getAlertTime({ startDate: sourceStartAt, offsetMinutes, timeZone }) === fireAt,
-  );
-  return offset ?? null;
 }
 
 export function isSkippedTime({ fireAt, timeZone, wallClock }) {

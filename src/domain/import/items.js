@@ -1,8 +1,12 @@
-// An import item is an event or a reminder in one shape: the source fields of its alarm, the text
-// that links are detected in, `startAt` (a timestamp, midnight UTC when `isAllDay`) and `color`.
+// An import item is a device event, or a reminder in that shape, with its `source`, a `key`,
+// `startAt` (a timestamp, midnight UTC when `isAllDay`) and its calendar's `color`.
 import { CALENDAR_WINDOW_DAYS, MAX_YEARS_AHEAD } from '../../constants/limits';
 import { addDaysToDateKey, getDateKey, getStartOfDay, isDateKey } from '../../utils/zonedTime';
-import { compareByFireTime, isCancelled } from '../alarms/record';
+import { compareByFireTime } from '../alarms/record';
+import { hasCancellationPrefix } from '../events/cancellation';
+import { extractSourceContent } from '../events/content';
+import { getRowKey } from '../events/identity';
+import { convertReminderToEvent, createListing, createSource } from '../events/source';
 
 // EventKit reads at most four years per query, so later events are read one year at a time.
 const PAGE_DAYS = 365;
@@ -28,70 +32,62 @@ export function getPageRange({ pageIndex, now, timeZone }) {
   return getDayRange({ firstDayOffset, lastDayOffset: getLastDayOffset(pageIndex), now, timeZone });
 }
 
-// The start is part of the key because a repeating reminder keeps its id, and because an imported
-// alarm does not follow an event that moves.
-function getSourceKey(sourceCalendarId, sourceId, startAt) {
-  return `${sourceCalendarId ?? ''}\n${sourceId}\n${startAt}`;
-}
-
-function createItem(record, { source, sourceCalendarId, sourceStartAt, color }) {
-  const startAt = Date.parse(sourceStartAt);
+function createItem(deviceEvent, source, color) {
+  const { id, calendarId, startDate } = deviceEvent;
   return {
-    key: getSourceKey(sourceCalendarId, record.id, startAt),
+    ...deviceEvent,
+    key: getRowKey({ calendarId, sourceId: id }),
     source,
-    sourceId: record.id,
-    sourceCalendarId,
-    sourceStartAt,
-    startAt,
-    isAllDay: isDateKey(sourceStartAt),
+    sourceStartAt: startDate,
+    startAt: Date.parse(startDate),
+    isAllDay: isDateKey(startDate),
     color,
-    title: record.title,
-    url: record.url,
-    location: record.location,
-    notes: record.notes,
   };
 }
 
-/** Returns the items of the events that start in `range` and have not started at `now`. */
-export function createEventItems({ events, calendars, range, now, timeZone }) {
+/**
+ * Returns the items of the events that start in `range` and have not started at `now`.
+ * The generator yields wherever the caller may pause it.
+ */
+export function* createEventItems({ events, calendars, range, now, timeZone }) {
   const colorByCalendarId = new Map(calendars.map(({ id, color }) => [id, color]));
   const earliestStart = Math.max(range.startAt, now);
   const earliestDate = Date.parse(getDateKey(earliestStart, timeZone));
-  return events
-    .map(event =>
-      createItem(event, {
-        source: 'calendar',
-        sourceCalendarId: event.calendarId,
-        sourceStartAt: event.startDate,
-        color: colorByCalendarId.get(event.calendarId),
-      }),
-    )
-    .filter(({ startAt, isAllDay }) => startAt >= (isAllDay ? earliestDate : earliestStart));
+  const items = [];
+  for (const event of events.filter(({ isUnreadable }) => !isUnreadable)) {
+    const item = createItem(event, 'calendar', colorByCalendarId.get(event.calendarId));
+    const isAhead = item.startAt >= (item.isAllDay ? earliestDate : earliestStart);
+    if (isAhead && !hasCancellationPrefix(event.title)) {
+      items.push(item);
+    }
+    yield;
+  }
+  return items;
 }
 
 export function createReminderItems(reminders) {
   return reminders
-    .map(reminder =>
-      createItem(reminder, {
-        source: 'reminder',
-        sourceCalendarId: null,
-        sourceStartAt: reminder.dueDate,
-        color: null,
-      }),
-    )
+    .map(reminder => createItem(convertReminderToEvent(reminder), 'reminder', null))
     .filter(item => !Number.isNaN(item.startAt));
 }
 
-/** Maps an item's `key` to the id of its next scheduled alarm, or else of one that has fired. */
+/** Returns the Editor's `draft`: the `source` fields of the event, and the `links` to choose from. */
+export function createImportDraft(item, untitledTitle) {
+  const scan = extractSourceContent(item);
+  const source = createSource(createListing(item, untitledTitle), scan);
+  return { source: { ...source, source: item.source }, links: scan.links };
+}
+
+/** Maps an item's `key` to the id of the next alarm that will ring for it. */
 export function mapItemKeysToAlarmIds(alarms) {
-  const alarmIdByKey = new Map();
-  const sourcedAlarms = alarms.filter(alarm => alarm.sourceId && !isCancelled(alarm));
-  for (const alarm of sourcedAlarms.sort(compareByFireTime).reverse()) {
-    const startAt = Date.parse(alarm.sourceStartAt);
-    const key = getSourceKey(alarm.sourceCalendarId, alarm.sourceId, startAt);
-    if (alarm.state === 'scheduled' || !alarmIdByKey.has(key)) {
-      alarmIdByKey.set(key, alarm.id);
-    }
-  }
-  return alarmIdByKey;
+  const scheduledAlarms = alarms.filter(alarm => alarm.sourceId && alarm.state === 'scheduled');
+  return new Map(
+    scheduledAlarms
+      .sort(compareByFireTime)
+      .reverse()
+      .map(({ id, sourceId, sourceCalendarId }) => [
+        getRowKey({ calendarId: sourceCalendarId, sourceId }),
+        id,
+      ]),
+  );
 }

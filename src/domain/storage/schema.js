@@ -2,9 +2,22 @@
 import { SNOOZE_MINUTES } from '../../constants/limits';
 import { DEFAULT_SOUND_ID } from '../../constants/systemSounds';
 import { ALARM_STATES } from '../alarms/transitions';
-import { allowNull, allowValues, isBoolean, isString, isTime, isTimeOrDate } from './validators';
+import {
+  allowArrayOf,
+  allowNull,
+  allowValues,
+  isBoolean,
+  isContent,
+  isPartialContent,
+  isString,
+  isTime,
+  isTimeOrDate,
+  isTiming,
+} from './validators';
 
 const ALARM_SOURCES = ['manual', 'calendar', 'reminder', 'calendarSync'];
+
+export const RING_FOR_CHOICES = ['alerts', 'calls', 'all'];
 
 /**
  * `listName` is the property of the result of `parseEntries` that holds the kind's records.
@@ -16,11 +29,16 @@ export const SCHEMAS = {
     getId: alarm => alarm.id,
     fields: {
       id: { isValid: isString },
+      eventId: { isValid: isString },
+      timing: { isValid: isTiming, defaultValue: 0 },
       title: { isValid: isString },
       fireAt: { isValid: isTime },
       timeZone: { isValid: isString },
       link: { isValid: allowNull(isString), defaultValue: null },
       notes: { isValid: allowNull(isString), defaultValue: null },
+      location: { isValid: allowNull(isString), defaultValue: null },
+      passcode: { isValid: allowNull(isString), defaultValue: null },
+      alternativeLink: { isValid: allowNull(isString), defaultValue: null },
       soundId: { isValid: allowNull(isString), defaultValue: null },
       source: { isValid: allowValues(ALARM_SOURCES), defaultValue: 'manual' },
       sourceId: { isValid: allowNull(isString), defaultValue: null },
@@ -32,10 +50,49 @@ export const SCHEMAS = {
       snoozeCount: { isValid: Number.isInteger, defaultValue: 0 },
       userEdited: { isValid: isBoolean, defaultValue: false },
       contentEdited: { isValid: isBoolean, defaultValue: false },
+      isCustomized: { isValid: isBoolean, defaultValue: false },
       alertedAt: { isValid: allowNull(isString), defaultValue: null },
       dismissedAt: { isValid: allowNull(isString), defaultValue: null },
       createdAt: { isValid: isString },
       updatedAt: { isValid: isString },
+    },
+  },
+  event: {
+    listName: 'events',
+    getId: event => event.id,
+    fields: {
+      id: { isValid: isString },
+      // The source as it was last read.
+      source: { isValid: allowValues(ALARM_SOURCES), defaultValue: 'manual' },
+      sourceId: { isValid: allowNull(isString), defaultValue: null },
+      calendarId: { isValid: allowNull(isString), defaultValue: null },
+      stableId: { isValid: allowNull(isString), defaultValue: null },
+      startAt: { isValid: isTimeOrDate },
+      timeZone: { isValid: isString },
+      content: { isValid: isContent },
+      hasCall: { isValid: isBoolean, defaultValue: false },
+      alertOffsets: { isValid: allowArrayOf(Number.isInteger), defaultValue: [] },
+      sameTitleStarts: { isValid: allowArrayOf(isTimeOrDate), defaultValue: [] },
+      isUnanswered: { isValid: isBoolean, defaultValue: false },
+      isMissing: { isValid: isBoolean, defaultValue: false },
+      isRecovered: { isValid: isBoolean, defaultValue: false },
+      isTest: { isValid: isBoolean, defaultValue: false },
+      // The user's choices.
+      editedContent: { isValid: isPartialContent, defaultValue: {} },
+      chosenTimings: { isValid: allowNull(allowArrayOf(isTiming)), defaultValue: null },
+      deletedOffsets: { isValid: allowArrayOf(Number.isInteger), defaultValue: [] },
+      fixedForStartAt: { isValid: allowNull(isTimeOrDate), defaultValue: null },
+      soundId: { isValid: allowNull(isString), defaultValue: null },
+      isNightAllowed: { isValid: isBoolean, defaultValue: false },
+    },
+  },
+  series: {
+    listName: 'series',
+    getId: series => series.id,
+    fields: {
+      id: { isValid: isString },
+      title: { isValid: isString },
+      seriesKeys: { isValid: allowArrayOf(isString) },
     },
   },
   sound: {
@@ -60,6 +117,8 @@ export const SCHEMAS = {
       color: { isValid: allowNull(isString), defaultValue: null },
       enabled: { isValid: isBoolean },
       lastSyncAt: { isValid: allowNull(isTime), defaultValue: null },
+      ringFor: { isValid: allowValues(RING_FOR_CHOICES), defaultValue: 'alerts' },
+      ringOffset: { isValid: Number.isInteger, defaultValue: -1 },
     },
   },
   settings: {
@@ -69,6 +128,8 @@ export const SCHEMAS = {
       defaultSoundId: { isValid: isString, defaultValue: DEFAULT_SOUND_ID },
       snoozeMinutes: { isValid: Number.isInteger, defaultValue: SNOOZE_MINUTES },
       onboardingDone: { isValid: isBoolean, defaultValue: false },
+      pausedUntil: { isValid: allowNull(isTime), defaultValue: null },
+      importTimings: { isValid: allowArrayOf(isTiming), defaultValue: [0] },
     },
   },
 };

@@ -1,4 +1,5 @@
 import { isDateKey } from '../../utils/zonedTime';
+import { EVENING_BEFORE } from '../events/timings';
 
 const ISO_TIME_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;
 
@@ -8,3 +9,17 @@ export const isTime = value => ISO_TIME_PATTERN.test(value) && !Number.isNaN(Dat
 export const isTimeOrDate = value => isTime(value) || isDateKey(value);
 export const allowNull = isValid => value => value === null || isValid(value);
 export const allowValues = values => value => values.includes(value);
+export const allowArrayOf = isValid => value => Array.isArray(value) && value.every(isValid);
+export const isTiming = value =>
+  Number.isInteger(value) || value === EVENING_BEFORE || isTime(value);
+
+const isNullableString = allowNull(isString);
+
+/** Any of the content fields. */
+export const isPartialContent = value =>
+  typeof value === 'object' &&
+  value !== null &&
+  Object.values(value).every(isNullableString) &&
+  value.title !== null;
+
+export const isContent = value => isPartialContent(value) && isString(value.title);

@@ -3,7 +3,7 @@
  * `unlistedCalendars` (enabled ones that the device no longer lists, so that they can be turned off).
  */
 export function groupCalendars(deviceCalendars, enabledRecords) {
-  const enabledIds = new Set(enabledRecords.map(record => record.calendarId));
+  const recordsById = new Map(enabledRecords.map(record => [record.calendarId, record]));
   const listedIds = new Set(deviceCalendars.map(calendar => calendar.id));
   const accountNames = new Set(deviceCalendars.map(calendar => calendar.accountName));
   return {
@@ -12,10 +12,11 @@ export function groupCalendars(deviceCalendars, enabledRecords) {
       calendars: deviceCalendars
         .filter(calendar => calendar.accountName === name)
         .map(({ id, title, color, isVisible }) => ({
+          ...recordsById.get(id),
           calendarId: id,
           title,
           color,
-          enabled: enabledIds.has(id),
+          enabled: recordsById.has(id),
           isHidden: !isVisible,
         })),
     })),

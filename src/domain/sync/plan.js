@@ -1,139 +1,95 @@
-import { getOrCreateEntry } from '../../utils/mapEntries';
-import { toIsoString } from '../../utils/zonedTime';
-import { hasSameContent } from '../alarms/content';
-import { createAlarm, isSynced, isCancelled, isUnfired } from '../alarms/record';
-import {
-  findUnfiredAlarm,
-  updateAlarmTime,
-  updateCancelledRecord,
-  getInheritedSoundId,
-  needsAlarm,
-} from './alerts';
-import { allocateCapacity } from './capacity';
-import { getEventKey, getSourceEventKey } from './scope';
-import { createAlertTimeResolver } from '../events/alertTime';
-import { extractSourceContent } from '../events/content';
+// Applies a comparison to the records as they are now. It runs inside the mutation queue.
+import { isCancelled, isPending, isSynced } from '../alarms/record';
+import { getCopyKey, getRowKey, getSeriesKeys } from '../events/identity';
+import { planEvents } from '../events/plan';
+import { createEvent, getChoices, hasChoices, isImported } from '../events/record';
+import { getSkippedSeriesKeys } from '../events/ringRules';
+import { followSource } from '../events/source';
 
-// Link detection is slow, so `getContent` computes each event's content once.
-function createContext({ now, timeZone, createId, untitledTitle }) {
-  const contentByEvent = new Map();
-  return {
-    now,
-    timeZone,
-    createId,
-    getContent: event =>
-      getOrCreateEntry(contentByEvent, event, () => {
-        const { title, notes, links } = extractSourceContent(event);
-        return { title: title ?? untitledTitle, link: links[0]?.url ?? null, notes };
+function followComparison(event, { sourcesByEventId, missingIds }, context) {
+  if (sourcesByEventId.has(event.id)) {
+    return followSource(event, sourcesByEventId.get(event.id), context);
+  }
+  return missingIds.has(event.id) ? { ...event, isMissing: true } : event;
+}
+
+/** A further copy of a meeting starts with the choices that the user made for the first. */
+function createSyncedEvents(sources, events, { createId, timeZone }) {
+  const getKey = ({ startAt, content }) => getCopyKey(startAt, content);
+  const sourcedEvents = events.filter(event => event.sourceId && !event.isMissing);
+  const choicesByCopyKey = new Map(
+    sourcedEvents.filter(hasChoices).map(event => [getKey(event), getChoices(event)]),
+  );
+  // The user can import an event while it is being read.
+  const rowKeys = new Set(sourcedEvents.map(getRowKey));
+  return sources
+    .filter(source => !rowKeys.has(getRowKey(source)))
+    .map(source =>
+      createEvent({
+        ...source,
+        ...choicesByCopyKey.get(getKey(source)),
+        id: createId(),
+        source: 'calendarSync',
+        timeZone,
       }),
-    resolveAlertTime: createAlertTimeResolver(timeZone),
+    );
+}
+
+/** Returns `record` with the keys that its occurrences have after a split or a re-insertion. */
+function followSeries(record, events, { sourcesByEventId }) {
+  const isMember = event => getSeriesKeys(event).some(key => record.seriesKeys.includes(key));
+  const currentKeys = events
+    .filter(event => sourcesByEventId.has(event.id) && isMember(event))
+    .flatMap(event => getSeriesKeys(sourcesByEventId.get(event.id)));
+  const seriesKeys = [...new Set([...record.seriesKeys, ...currentKeys])];
+  return seriesKeys.length > record.seriesKeys.length ? { ...record, seriesKeys } : record;
+}
+
+/** Returns `{ event, change }` for each move or removal that affects an alarm that the user set. */
+function listNotableChanges({ alarms, eventsById }, events) {
+  const pendingEventIds = new Set(alarms.filter(isPending).map(alarm => alarm.eventId));
+  return events
+    .filter(event => isImported(event) || (isSynced(event) && event.fixedForStartAt !== null))
+    .filter(event => pendingEventIds.has(event.id))
+    .flatMap(event => {
+      const previousEvent = eventsById[event.id];
+      if (event.isMissing) {
+        return previousEvent.isMissing ? [] : { event, change: 'removed' };
+      }
+      return event.startAt === previousEvent.startAt ? [] : { event, change: 'moved' };
+    });
+}
+
+function countChanges({ upserts, removedIds }, alarmsById) {
+  const changedAlarms = upserts.filter(alarm => isPending(alarm) && alarmsById[alarm.id]);
+  const movedAlarms = changedAlarms.filter(alarm => alarm.fireAt !== alarmsById[alarm.id].fireAt);
+  return {
+    added: upserts.filter(alarm => !alarmsById[alarm.id]).length,
+    moved: movedAlarms.length,
+    updated: changedAlarms.length - movedAlarms.length,
+    removed: removedIds.filter(id => !isCancelled(alarmsById[id])).length,
   };
 }
 
-function listAlerts(event, records, context) {
-  const offsets = new Set(event.alarms.map(({ relativeOffset }) => relativeOffset));
-  return [...offsets].map(offsetMinutes => ({
-    event,
-    offsetMinutes,
-    fireAt: context.resolveAlertTime(event.startDate, offsetMinutes),
-    records: records.filter(record => record.sourceAlertOffsetMin === offsetMinutes),
-  }));
-}
-
-function updateAlarmContent(alarm, event, context) {
-  if (alarm.contentEdited) {
-    return alarm;
-  }
-  const content = context.getContent(event);
-  return hasSameContent(alarm, content) ? alarm : { ...alarm, ...content };
-}
-
-/** Returns `record` itself when it is current, its next version, or null to remove it. */
-function reviseRecord(record, event, alerts, context) {
-  if (isCancelled(record)) {
-    return updateCancelledRecord(record, event);
-  }
-  if (!isUnfired(record)) {
-    return record;
-  }
-  const alert = alerts.find(candidate => findUnfiredAlarm(candidate) === record);
-  const alarm = alert ? updateAlarmTime(record, alert, context) : null;
-  return alarm && updateAlarmContent(alarm, event, context);
-}
-
-function createSyncedAlarm(alert, { now, timeZone, createId, getContent }) {
-  const { event, offsetMinutes, fireAt } = alert;
-  return createAlarm({
-    id: createId(),
-    systemAlarmId: createId(),
-    now,
-    ...getContent(event),
-    fireAt: toIsoString(fireAt),
-    timeZone,
-    soundId: getInheritedSoundId(alert),
-    source: 'calendarSync',
-    sourceId: event.id,
-    sourceCalendarId: event.calendarId,
-    sourceStartAt: event.startDate,
-    sourceAlertOffsetMin: offsetMinutes,
-  });
-}
-
-function compareWithEvents({ alarms, events, deletedEvents, calendarIds }, context) {
-  const recordsByEventKey = new Map();
-  alarms.filter(isSynced).forEach(alarm => {
-    getOrCreateEntry(recordsByEventKey, getSourceEventKey(alarm), () => []).push(alarm);
-  });
-  const isInScope = event => calendarIds.includes(event.calendarId);
-  const eventByKey = new Map(events.filter(isInScope).map(event => [getEventKey(event), event]));
-
-  const revisionById = new Map();
-  const newAlerts = [];
-  eventByKey.forEach((event, eventKey) => {
-    const records = recordsByEventKey.get(eventKey) ?? [];
-    const alerts = listAlerts(event, records, context);
-    newAlerts.push(...alerts.filter(alert => needsAlarm(alert, context.now)));
-    records.forEach(record => {
-      revisionById.set(record.id, reviseRecord(record, event, alerts, context));
-    });
-  });
-  deletedEvents
-    .filter(isInScope)
-    .flatMap(event => recordsByEventKey.get(getEventKey(event)) ?? [])
-    .filter(isUnfired)
-    .forEach(record => revisionById.set(record.id, null));
-  return { revisionById, newAlerts };
-}
-
 /**
- * Compares `alarms` (every record) with a successful read of the calendars in `calendarIds`.
- * An alarm is cancelled only when its event is in `deletedEvents`, never because `events` lacks it.
- * Returns the records to `create` and `update`, the ids to `cancel`, and the counts to show.
+ * Returns the result of `planEvents` for all events, with the `changedSeries` to write first, the
+ * `notableChanges` and the `counts` to show.
+ * @param {import('../events/plan').Records & { series: object[] }} records
+ * @param {import('./comparison').Comparison} comparison
  */
-export function planCalendarSync(input) {
-  const { alarms, now } = input;
-  const context = createContext(input);
-  const { revisionById, newAlerts } = compareWithEvents(input, context);
-  const getRevision = alarm => (revisionById.has(alarm.id) ? revisionById.get(alarm.id) : alarm);
-
-  const capacity = allocateCapacity(alarms.map(getRevision).filter(Boolean), newAlerts, context);
-  capacity.evictedIds.forEach(id => revisionById.set(id, null));
-
-  const changedAlarms = alarms.filter(alarm => getRevision(alarm) !== alarm);
-  const cancel = changedAlarms.filter(alarm => !getRevision(alarm)).map(alarm => alarm.id);
-  const revisedAlarms = changedAlarms.filter(getRevision);
-  const visibleAlarms = revisedAlarms.filter(alarm => !isCancelled(alarm));
-  const movedAlarms = visibleAlarms.filter(alarm => getRevision(alarm).fireAt !== alarm.fireAt);
+export function planSync(records, comparison, context) {
+  const series = records.series.map(record => followSeries(record, records.events, comparison));
+  const followedEvents = records.events.map(event => followComparison(event, comparison, context));
+  const newEvents = createSyncedEvents(comparison.newSources, followedEvents, context);
+  const plan = planEvents(
+    records,
+    { events: [...followedEvents, ...newEvents] },
+    { ...context, skippedSeriesKeys: getSkippedSeriesKeys(series) },
+  );
   return {
-    create: capacity.acceptedAlerts.map(alert => createSyncedAlarm(alert, context)),
-    update: revisedAlarms.map(alarm => ({ ...getRevision(alarm), updatedAt: toIsoString(now) })),
-    cancel,
-    counts: {
-      added: capacity.acceptedAlerts.length,
-      moved: movedAlarms.length,
-      updated: visibleAlarms.length - movedAlarms.length,
-      removed: cancel.length,
-    },
-    skippedCount: capacity.skippedCount,
+    ...plan,
+    changedSeries: series.filter(record => !records.series.includes(record)),
+    notableChanges: listNotableChanges(records, followedEvents),
+    counts: countChanges(plan.alarmChanges, records.alarmsById),
   };
 }

@@ -1,56 +1,75 @@
-// Which events a sync reads and which alarms it may change.
+// Which events a sync reads, and for which stored events the read is authoritative.
 import { CALENDAR_WINDOW_DAYS } from '../../constants/limits';
 import { DAY_MS } from '../../constants/time';
-import { isCancelled, isSynced, isUnfired } from '../alarms/record';
-import { isOccurrenceId } from '../events/identity';
+import { isPending, isSynced } from '../alarms/record';
+import { getRowKey, getSeriesId, isOccurrenceId } from '../events/identity';
+import { isImported } from '../events/record';
 
-// CALENDAR_WINDOW_DAYS limits the alert's time, which can be up to 28 days before its event's start
-// or after it, so the read range is wider.
-const READ_DAYS_BEFORE = 2;
-const READ_DAYS_AFTER = CALENDAR_WINDOW_DAYS + 28;
-
-export const getEventKey = ({ calendarId, id }) => `${calendarId}\n${id}`;
-
-export const getSourceEventKey = alarm =>
-  getEventKey({ calendarId: alarm.sourceCalendarId, id: alarm.sourceId });
+// The window applies to the alert, which can be four weeks before its event or follow its start.
+const READ_BEFORE_MS = 2 * DAY_MS;
+const ALERT_REACH_MS = 28 * DAY_MS;
 
 export function getReadRange(now) {
-  return { startAt: now - READ_DAYS_BEFORE * DAY_MS, endAt: now + READ_DAYS_AFTER * DAY_MS };
+  return {
+    startAt: now - READ_BEFORE_MS,
+    endAt: now + CALENDAR_WINDOW_DAYS * DAY_MS + ALERT_REACH_MS,
+  };
+}
+
+/** The margin covers an all-day event, whose local date differs from its date in UTC. */
+export const isBeyondReadRange = (event, now) =>
+  Date.parse(event.startAt) > getReadRange(now).endAt - DAY_MS;
+
+/** The range that is read for an imported event beyond the read range. */
+export function getRangeAround({ startAt }) {
+  const startTime = Date.parse(startAt);
+  return { startAt: startTime - ALERT_REACH_MS, endAt: startTime + ALERT_REACH_MS };
+}
+
+/** Returns the calendars whose events are followed. Null stands for the reminders. */
+export function listFollowedCalendarIds(events, enabledCalendarIds) {
+  const importedIds = events.filter(isImported).map(event => event.calendarId);
+  return [...new Set([...enabledCalendarIds, ...importedIds])];
+}
+
+/**
+ * False for an event that started before the read range. Also false for a synced occurrence beyond
+ * it, as when the clock is set back, because an occurrence has no lookup by id.
+ */
+function isInReach(event, now) {
+  return (
+    Date.parse(event.startAt) >= getReadRange(now).startAt &&
+    (!isBeyondReadRange(event, now) || isImported(event) || !isOccurrenceId(event.sourceId))
+  );
+}
+
+/** Returns the `events` whose absence from a read of `calendarIds` means that they are gone. */
+export function findVerifiableEvents(events, calendarIds, now) {
+  return events.filter(
+    event => event.sourceId && calendarIds.includes(event.calendarId) && isInReach(event, now),
+  );
+}
+
+/** Returns the `events` whose row is not among `deviceEvents`. */
+export function findUnlistedEvents(events, deviceEvents) {
+  const eventsByRowKey = new Map(events.map(event => [getRowKey(event), event]));
+  deviceEvents.forEach(({ calendarId, id }) =>
+    eventsByRowKey.delete(getRowKey({ calendarId, sourceId: id })),
+  );
+  return [...eventsByRowKey.values()];
+}
+
+/** True if `event` is, or is an occurrence of, one that the adapter could not parse. */
+export function isUnreadable(event, unreadableEvents) {
+  return unreadableEvents.some(
+    ({ calendarId, id }) =>
+      calendarId === event.calendarId && getSeriesId(id) === getSeriesId(event.sourceId),
+  );
 }
 
 /** Returns the alarms that are removed when the user turns `calendarId` off. */
 export function findCalendarAlarms(alarms, calendarId) {
   return alarms.filter(
-    alarm => alarm.sourceCalendarId === calendarId && isSynced(alarm) && isUnfired(alarm),
+    alarm => alarm.sourceCalendarId === calendarId && isSynced(alarm) && isPending(alarm),
   );
-}
-
-/**
- * True if sync can tell whether the alarm's event was deleted. False when `sourceStartAt` is before
- * `startAt`, and for an occurrence of a series after `endAt` (the clock was set back), because
- * `getEventById` cannot find an occurrence.
- */
-function canVerifyEvent({ sourceId, sourceStartAt }, { startAt, endAt }) {
-  const eventStartAt = Date.parse(sourceStartAt);
-  return eventStartAt >= startAt && (eventStartAt <= endAt || !isOccurrenceId(sourceId));
-}
-
-/**
- * Returns `{ calendarId, id }` of each event that a record refers to and `events` lacks. It has
- * either moved out of the read range or been deleted.
- */
-export function findMissingEvents({ alarms, events, calendarIds, now }) {
-  const readRange = getReadRange(now);
-  const missingByKey = new Map(
-    alarms
-      .filter(alarm => isSynced(alarm) && calendarIds.includes(alarm.sourceCalendarId))
-      .filter(alarm => isUnfired(alarm) || isCancelled(alarm))
-      .filter(alarm => canVerifyEvent(alarm, readRange))
-      .map(alarm => [
-        getSourceEventKey(alarm),
-        { calendarId: alarm.sourceCalendarId, id: alarm.sourceId },
-      ]),
-  );
-  events.forEach(event => missingByKey.delete(getEventKey(event)));
-  return [...missingByKey.values()];
 }

@@ -63,7 +63,10 @@ export function EditorScreen({ navigation, route: { params = {} } }) {
           />
         )}
       </FormScrollView>
-      <DeleteAlarmDialog alarm={alarmForm.initialValues} {...deleteConfirmation.dialogProps} />
+      <DeleteAlarmDialog
+        alarm={{ title: alarmForm.initialForm.title, source: alarmForm.form.source?.source }}
+        {...deleteConfirmation.dialogProps}
+      />
       <ConfirmDialog
         isDestructive
         icon={faPen}

@@ -1,12 +1,16 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useSelector, useStore } from 'react-redux';
+import { useStore } from 'react-redux';
 import { useClock } from '../../context/ClockContext';
 import { useIdGenerator } from '../../context/IdGeneratorContext';
-import { createAlarmForm, getAlarmValues, getChangedFields } from '../../domain/editor/form';
-import { hasNewFireTime } from '../../domain/alarms/editPlan';
 import { validateTextLengths } from '../../domain/alarms/validation';
-import { selectAlarmById } from '../../store/alarms/selectors';
-import { selectTimeZone } from '../../store/device/selectors';
+import {
+  createSavePayload,
+  isTimeChanged,
+  setFormTime,
+  toggleTiming,
+} from '../../domain/editor/form';
+import { selectEditorForm } from '../../store/events/selectors';
+import { toIsoString } from '../../utils/zonedTime';
 
 /** Holds the Editor's form for the route parameters `alarmId`, `draft`, or neither. */
 export function useAlarmForm({ alarmId, draft }) {
@@ -15,23 +19,17 @@ export function useAlarmForm({ alarmId, draft }) {
   const idGenerator = useIdGenerator();
 
   // Read once: sync or firing can change the stored alarm, and must not change what the user sees.
-  // A new alarm's id is allocated here, so that a repeated Save cannot create a second alarm.
-  const [initial] = useState(() => {
-    const state = store.getState();
-    const alarm = selectAlarmById(state, alarmId);
-    const deviceTimeZone = selectTimeZone(state);
-    const form = createAlarmForm({ alarm, draft, now: clock.getTime(), deviceTimeZone });
-    const id = alarm?.id ?? idGenerator.createId();
-    return { id, isNew: !alarm, form, values: getAlarmValues(form) };
-  });
-  const [form, setForm] = useState(initial.form);
-  const [saveErrors, setSaveErrors] = useState({});
-
-  const values = useMemo(() => getAlarmValues(form), [form]);
-  const changedFields = getChangedFields(initial.values, values);
-  const isTimeChanged = useSelector(state =>
-    hasNewFireTime(selectAlarmById(state, initial.id), { values, changedFields }),
+  const [initialForm] = useState(() =>
+    selectEditorForm(store.getState(), {
+      alarmId,
+      draft,
+      newId: idGenerator.createId(),
+      now: clock.getTime(),
+    }),
   );
+  const [form, setForm] = useState(initialForm);
+  const [saveErrors, setSaveErrors] = useState({});
+  const payload = useMemo(() => createSavePayload(initialForm, form), [initialForm, form]);
 
   // Both setters are stable, so that typing does not render the pickers, nor a wheel the fields.
   const setField = useCallback((field, value) => {
@@ -43,23 +41,29 @@ export function useAlarmForm({ alarmId, draft }) {
   const updateTime = useCallback(
     getNextTime => {
       const now = clock.getTime();
-      setForm(currentForm => ({ ...currentForm, time: getNextTime(currentForm.time, now) }));
+      setForm(currentForm => setFormTime(currentForm, getNextTime(currentForm.time, now)));
       setSaveErrors(errors => ({ ...errors, time: null }));
     },
     [clock],
   );
 
+  function toggleLeadTime(timing) {
+    setForm(currentForm =>
+      toggleTiming({ ...currentForm, timings: [toIsoString(currentForm.time.fireAt)] }, timing),
+    );
+    setSaveErrors(errors => ({ ...errors, time: null }));
+  }
+
   return {
-    id: initial.id,
-    isNew: initial.isNew,
-    initialForm: initial.form,
-    initialValues: initial.values,
+    isNew: form.isNew,
+    initialForm,
     form,
-    values,
-    changedFields,
-    isTimeChanged,
+    payload,
+    changedFields: payload.changedFields,
+    isTimeChanged: isTimeChanged(payload),
+    toggleLeadTime,
     // An over-long paste is reported at once, and the other errors on Save.
-    errors: { ...saveErrors, ...validateTextLengths(values) },
+    errors: { ...saveErrors, ...validateTextLengths(payload.values) },
     setField,
     updateTime,
     setSaveErrors,

@@ -10,7 +10,7 @@ import { formatTimeSpan } from '../../utils/timeSpanFormat';
  * Saves or deletes the alarm of `useAlarmForm`. `onInvalid(fieldErrors)` receives the errors of a
  * Save that fails validation. Any other failure leaves its code in `errorCode`.
  */
-export function useEditorRequests({ id, form, values, changedFields, isTimeChanged }, onInvalid) {
+export function useEditorRequests({ payload, isTimeChanged }, onInvalid) {
   const dispatch = useDispatch();
   const clock = useClock();
   const isAlarmPermitted = useSelector(selectIsAlarmPermitted);
@@ -18,15 +18,15 @@ export function useEditorRequests({ id, form, values, changedFields, isTimeChang
   // A second tap can arrive before the render that disables the button.
   const isLockedRef = useRef(false);
 
-  async function sendRequest(request, notice) {
+  async function sendRequest(request, getNotice) {
     if (isLockedRef.current) {
       return;
     }
     isLockedRef.current = true;
     setProgress({ status: 'pending' });
-    const { error, fieldErrors } = await dispatch(request);
+    const { error, fieldErrors, nextFireAt } = await dispatch(request);
     if (!error) {
-      dispatch(noticePosted({ tone: 'success', ...notice }));
+      dispatch(noticePosted({ tone: 'success', ...getNotice(nextFireAt) }));
       setProgress({ status: 'finished' });
       return;
     }
@@ -37,24 +37,23 @@ export function useEditorRequests({ id, form, values, changedFields, isTimeChang
     }
   }
 
-  function getSaveNotice() {
-    if (!isTimeChanged) {
+  function getSaveNotice(nextFireAt) {
+    if (!isTimeChanged || !nextFireAt) {
       return { key: 'editor.notices.saved' };
     }
     if (!isAlarmPermitted) {
       return { key: 'editor.notices.savedWithoutPermission', tone: 'error' };
     }
-    const span = formatTimeSpan(form.time.fireAt - clock.getTime());
+    const span = formatTimeSpan(nextFireAt - clock.getTime());
     return { key: 'editor.notices.scheduled', values: { span } };
   }
 
   function saveAlarm() {
-    const { isDetached } = form;
-    sendRequest(alarmSaveRequested({ id, values, changedFields, isDetached }), getSaveNotice());
+    sendRequest(alarmSaveRequested(payload), getSaveNotice);
   }
 
   function deleteAlarm() {
-    sendRequest(alarmDeleteRequested(id), { key: 'common.alarmDeleted' });
+    sendRequest(alarmDeleteRequested(payload.id), () => ({ key: 'common.alarmDeleted' }));
   }
 
   return { status, errorCode, saveAlarm, deleteAlarm };

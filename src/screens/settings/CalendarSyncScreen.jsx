@@ -12,7 +12,7 @@ import {
   selectCalendarAvailability,
   selectCalendarGroups,
   selectEnabledCalendars,
-  selectSkippedAlertCount,
+  selectSetUntil,
 } from '../../store/calendars/selectors';
 import { CalendarSections } from './components/CalendarSections';
 import { CalendarUnavailableState } from './components/CalendarUnavailableState';
@@ -22,7 +22,7 @@ import { SyncStatusCard } from './components/SyncStatusCard';
 function AvailableContent() {
   const { t } = useTranslation();
   const { accounts, unlistedCalendars } = useSelector(selectCalendarGroups);
-  const skippedCount = useSelector(selectSkippedAlertCount);
+  const setUntil = useSelector(selectSetUntil);
   const sections = [
     ...accounts.map(({ name, calendars }) => ({
       heading: name ?? t('sync.calendar.localAccount'),
@@ -33,7 +33,7 @@ function AvailableContent() {
   return (
     <>
       <SyncStatusCard />
-      <SyncCapacityBanner skippedCount={skippedCount} className="mt-3" />
+      <SyncCapacityBanner setUntil={setUntil} className="mt-3" />
       <CalendarSections sections={sections} />
     </>
   );

@@ -5,6 +5,9 @@ import {
   isAwaitingResponse,
   isCancelled,
   isFinished,
+  isMuted,
+  isPending,
+  removeDuplicates,
 } from '../../domain/alarms/record';
 import { selectIsAlarmPermitted } from '../device/selectors';
 
@@ -14,24 +17,35 @@ export const selectUnsavedIds = state => state.alarms.unsavedIds;
 export const selectWriteError = state =>
   selectUnsavedIds(state).length > 0 ? 'writeFailed' : null;
 
-/** Includes the hidden cancelled records. */
+/** Includes duplicates and the hidden records. */
 export const selectAllAlarms = createSelector(selectAlarmsById, alarmsById =>
   Object.values(alarmsById),
 );
 
+/** The ringing and the missed alarms, with their duplicates. */
+export const selectAlarmsAwaitingResponse = createSelector(selectAllAlarms, alarms =>
+  alarms.filter(isAwaitingResponse),
+);
+
+/** Returns one alarm for each row, earliest first. */
+const listRows = (alarms, isListed) =>
+  removeDuplicates(alarms.filter(isListed).sort(compareByFireTime));
+
 export const selectAlertingAlarms = createSelector(selectAllAlarms, alarms =>
-  alarms.filter(isAwaitingResponse).sort(compareByFireTime).reverse(),
+  listRows(alarms, isAwaitingResponse).reverse(),
 );
 
 export const selectUpcomingAlarms = createSelector(selectAllAlarms, alarms =>
-  alarms.filter(alarm => alarm.state === 'scheduled').sort(compareByFireTime),
+  listRows(alarms, alarm => alarm.state === 'scheduled'),
+);
+
+/** The unanswered invitations that will not ring at night. */
+export const selectMutedAlarms = createSelector(selectAllAlarms, alarms =>
+  listRows(alarms, alarm => isMuted(alarm) && isPending(alarm)),
 );
 
 export const selectPastAlarms = createSelector(selectAllAlarms, alarms =>
-  alarms
-    .filter(alarm => isFinished(alarm) && !isCancelled(alarm))
-    .sort(compareByFireTime)
-    .reverse(),
+  listRows(alarms, alarm => isFinished(alarm) && !isCancelled(alarm) && !isMuted(alarm)).reverse(),
 );
 
 export const selectNextTransitionTime = createSelector(

@@ -2,7 +2,7 @@
 import { all, call, put, putResolve, select } from 'redux-saga/effects';
 import { findDuplicates } from '../../domain/alarms/record';
 import { convertTriggerToAlarm } from '../../domain/triggers/payload';
-import { selectAlertingAlarms } from '../alarms/selectors';
+import { selectAlarmsAwaitingResponse } from '../alarms/selectors';
 import { attemptAdapterCall } from '../core/adapters';
 import { reconcileRequested, responseRequested } from '../scheduler/actions';
 import { triggersSilenced } from '../scheduler/slice';
@@ -21,7 +21,7 @@ export function* silenceTriggers(triggerIds) {
 
 /** Duplicate alarms share one registered trigger, which need not be the pressed `trigger`. */
 function selectDuplicateTriggerIds(state, trigger) {
-  const alarms = [...selectAlertingAlarms(state), ...selectAlertsWithoutRecord(state)];
+  const alarms = [...selectAlarmsAwaitingResponse(state), ...selectAlertsWithoutRecord(state)];
   const duplicates = findDuplicates(alarms, convertTriggerToAlarm(trigger));
   return [...new Set([trigger.id, ...duplicates.map(alarm => alarm.systemAlarmId)])];
 }

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { getNextTransitionTime } from '../../domain/alarms/reconciliation';
 import { compareByFireTime, removeDuplicates } from '../../domain/alarms/record';
-import { selectAlertingAlarms, selectNextTransitionTime } from '../alarms/selectors';
+import { selectAlarmsAwaitingResponse, selectNextTransitionTime } from '../alarms/selectors';
 import { selectRetryTime, selectSilencedTriggerIds } from '../scheduler/selectors';
 import { selectAlertsWithoutRecord } from '../scheduler/withoutRecord';
 
@@ -13,7 +13,7 @@ export const selectResponseFailure = state => state.alert.responseFailure;
 
 /** One item for each distinct alarm that rings now, also before and after a failed load. */
 export const selectRingingAlerts = createSelector(
-  selectAlertingAlarms,
+  selectAlarmsAwaitingResponse,
   selectAlertsWithoutRecord,
   selectSilencedTriggerIds,
   (alertingAlarms, alertsWithoutRecord, silencedIds) =>

@@ -1,14 +1,27 @@
-// The calendar permission, and the list of the device's calendars.
+// Access to the device's calendars and reminders. Every read has a timeout; a prompt has none.
 import { call, put, select } from 'redux-saga/effects';
-import { attemptAdapterCall, callAdapter } from '../core/adapters';
+import { SECOND_MS } from '../../constants/time';
+import { callAdapter } from '../core/adapters';
+import { readWithTimeout } from '../core/timeout';
 import { appSettingsRequested } from '../device/actions';
 import { syncRequested } from './actions';
 import { selectCalendarListStatus } from './selectors';
 import { calendarListFailed, calendarListRead, calendarPermissionRead } from './slice';
 
-/** Returns undefined after a failed call, which keeps the last known permission in the store. */
-function* storePermission(permissionEffect) {
-  const { value: permission } = yield permissionEffect;
+const PERMISSION_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Returns the permission that `effect` results in, or undefined when it fails. */
+function* attemptPermissionCall(effect) {
+  try {
+    return yield effect;
+  } catch {
+    return undefined;
+  }
+}
+
+/** A failed call keeps the last known permission in the store. */
+function* storePermission(effect) {
+  const permission = yield call(attemptPermissionCall, effect);
   if (permission) {
     yield put(calendarPermissionRead(permission));
   }
@@ -17,18 +30,33 @@ function* storePermission(permissionEffect) {
 
 export function readCalendarPermission() {
   return storePermission(
-    attemptAdapterCall(({ calendarSource }) => calendarSource.getPermission()),
+    readWithTimeout(({ calendarSource }) => calendarSource.getPermission(), PERMISSION_TIMEOUT_MS),
   );
 }
 
 function promptForCalendarPermission() {
-  return storePermission(
-    attemptAdapterCall(({ calendarSource }) => calendarSource.requestPermission()),
+  return storePermission(callAdapter(({ calendarSource }) => calendarSource.requestPermission()));
+}
+
+/** Returns 'unavailable' on a device without reminders. */
+export function readReminderPermission() {
+  return attemptPermissionCall(
+    readWithTimeout(
+      ({ reminderSource }) =>
+        reminderSource.isAvailable ? reminderSource.getPermission() : 'unavailable',
+      PERMISSION_TIMEOUT_MS,
+    ),
+  );
+}
+
+export function readEventsInRange(calendarIds, range, timeZone) {
+  return readWithTimeout(({ calendarSource }) =>
+    calendarSource.getEvents({ calendarIds, ...range, timeZone }),
   );
 }
 
 export function* readCalendars() {
-  const calendars = yield callAdapter(({ calendarSource }) => calendarSource.getCalendars());
+  const calendars = yield readWithTimeout(({ calendarSource }) => calendarSource.getCalendars());
   yield put(calendarListRead(calendars));
   return calendars;
 }

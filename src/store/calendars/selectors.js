@@ -12,14 +12,36 @@ export const selectSyncError = state => state.calendars.syncError;
 /** `{ added, moved, updated, removed }` of the latest sync, or null if it read no calendar. */
 export const selectSyncCounts = state => state.calendars.syncCounts;
 
-/** The number of alerts that have no alarm because of the capacity limit. */
-export const selectSkippedAlertCount = state => state.calendars.skippedCount;
+/** The time of the first alarm that the capacity left out, or null. */
+export const selectSetUntil = state => state.calendars.summary.setUntil;
 
-export const selectCalendarRecord = (state, calendarId) => state.calendars.recordsById[calendarId];
+/** The time at which synced alarms ring again, or null. It can be in the past. */
+export const selectPausedUntil = ({ settings: { pausedUntil } }) =>
+  pausedUntil && Date.parse(pausedUntil);
 
-export const selectEnabledCalendars = createSelector(
-  state => state.calendars.recordsById,
-  recordsById => Object.values(recordsById).filter(record => record.enabled),
+export const selectPausedEventCount = state => state.calendars.summary.pausedCount;
+
+export const selectCalendarsById = state => state.calendars.recordsById;
+
+/** Null for a manual alarm, a reminder, and a calendar that has no colour. */
+export const selectCalendarColor = (state, calendarId) =>
+  (
+    selectCalendarsById(state)[calendarId] ??
+    state.calendars.deviceCalendars.find(({ id }) => id === calendarId)
+  )?.color ?? null;
+
+export const selectEnabledCalendars = createSelector(selectCalendarsById, recordsById =>
+  Object.values(recordsById).filter(record => record.enabled),
+);
+
+/** The enabled calendars that ring for event alerts, and have events but no alerts. */
+export const selectCalendarsWithoutAlerts = createSelector(
+  selectEnabledCalendars,
+  state => state.calendars.summary.calendarIdsWithoutAlerts,
+  (records, calendarIds) =>
+    records.filter(
+      record => record.ringFor === 'alerts' && calendarIds.includes(record.calendarId),
+    ),
 );
 
 export const selectEnabledCalendarIds = createSelector(selectEnabledCalendars, records =>

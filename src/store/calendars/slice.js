@@ -2,6 +2,8 @@ import { createSlice } from '@reduxjs/toolkit';
 import { storageLoaded } from '../storage/slice';
 import { calendarListRetried, calendarSyncOpened, syncRunRequested } from './actions';
 
+const EMPTY_SUMMARY = { setUntil: null, pausedCount: 0, calendarIdsWithoutAlerts: [] };
+
 const slice = createSlice({
   name: 'calendars',
   initialState: {
@@ -13,7 +15,8 @@ const slice = createSlice({
     isSyncing: false,
     syncError: null,
     syncCounts: null,
-    skippedCount: 0,
+    // What the latest successful sync found.
+    summary: EMPTY_SUMMARY,
   },
   reducers: {
     calendarPermissionRead(state, { payload }) {
@@ -30,11 +33,11 @@ const slice = createSlice({
     calendarRecordSaved(state, { payload }) {
       state.recordsById[payload.calendarId] = payload;
     },
-    syncFinished(state, { payload: { error, counts = null, skippedCount = 0 } }) {
+    syncFinished(state, { payload: { error, counts = null, summary = EMPTY_SUMMARY } }) {
       state.isSyncing = false;
       state.syncError = error;
       state.syncCounts = counts;
-      state.skippedCount = error ? state.skippedCount : skippedCount;
+      state.summary = error ? state.summary : summary;
     },
   },
   extraReducers: builder => {

@@ -1,53 +1,122 @@
-import { call, select } from 'redux-saga/effects';
-import { planDeletion, planDismissal, planSave, planTestAlarm } from '../../domain/alarms/editPlan';
+// One handler for each thing that the user does to an alarm.
+import { call, put, select } from 'redux-saga/effects';
+import { createSkippedSeries, planDeletion, planUndo } from '../../domain/edits/deletion';
+import {
+  planDismissal,
+  planDismissalOfAll,
+  planUnmute,
+  planUpdate,
+} from '../../domain/edits/rowActions';
+import { planSave } from '../../domain/edits/save';
+import { planTestAlarm } from '../../domain/edits/testAlarm';
+import { isFixedTiming } from '../../domain/events/timings';
 import { i18n } from '../../localization/i18n';
-import { getPlanContext, getTime } from '../core/adapters';
-import { selectTimeZone } from '../device/selectors';
 import {
   alarmDeleteRequested,
   alarmDismissRequested,
   alarmSaveRequested,
+  alarmUnmuteRequested,
+  alarmUpdateRequested,
+  deletionUndoRequested,
+  missedAlarmsDismissRequested,
+  seriesSkipRequested,
   testAlarmRequested,
 } from '../alarms/actions';
-import { writeAlarmsOrRollBack } from '../scheduler/alarmWrites';
-import { selectAlarmById, selectAllAlarms } from '../alarms/selectors';
+import { syncRequested } from '../calendars/actions';
+import { getPlanContext } from '../core/adapters';
+import { RequestError } from '../core/requests';
+import { runPlanner } from '../events/planning';
+import { applyRingRules } from '../events/ringRules';
+import { selectLastDeletion } from '../events/selectors';
+import { lastDeletionChanged } from '../events/slice';
+import { saveSeries, writePlanOrRollBack } from '../events/writes';
+import { settingsUpdateRequested } from '../settings/actions';
 
-function* saveAlarm(edit) {
-  const { changes, ...rejection } = planSave(yield select(selectAllAlarms), {
-    ...edit,
-    ...(yield getPlanContext()),
-    deviceTimeZone: yield select(selectTimeZone),
-  });
-  if (!changes) {
+function* commitPlan(plan) {
+  if (plan.skippedAlarms.some(alarm => alarm.isCustomized)) {
+    throw new RequestError('capacityReached');
+  }
+  yield call(writePlanOrRollBack, plan);
+  if (plan.skippedAlarms.length > 0) {
+    // Sync finds the time until which alarms are now set.
+    yield put(syncRequested());
+  }
+}
+
+function* commitEdit(createPlan) {
+  yield call(commitPlan, yield call(runPlanner, createPlan));
+}
+
+/** Returns the handler of a request whose payload is an alarm id. */
+const handleRowAction = planAction => alarmId =>
+  commitEdit((records, context) => planAction(records, alarmId, context));
+
+function* saveAlarm(payload) {
+  const { plan, nextFireAt, ...rejection } = yield call(runPlanner, (records, context) =>
+    planSave(records, payload, context),
+  );
+  if (!plan) {
     return rejection;
   }
-  yield call(writeAlarmsOrRollBack, changes);
-  return { error: null };
+  yield call(commitPlan, plan);
+  const importTimings = payload.values.timings.filter(timing => !isFixedTiming(timing));
+  if (payload.isNew && payload.source && importTimings.length > 0) {
+    yield put(settingsUpdateRequested({ importTimings }));
+  }
+  return { error: null, nextFireAt };
 }
 
-function* changeAlarm(planChanges, id) {
-  const alarm = yield select(selectAlarmById, id);
-  if (alarm) {
-    const now = yield getTime();
-    yield call(writeAlarmsOrRollBack, planChanges(alarm, now, yield select(selectAllAlarms)));
+function* deleteAlarm(alarmId) {
+  const result = yield call(runPlanner, (records, context) =>
+    planDeletion(records, alarmId, context),
+  );
+  if (result) {
+    yield call(writePlanOrRollBack, result.plan);
+    yield put(lastDeletionChanged(result.deletion));
   }
 }
 
-function* createTestAlarm() {
-  const { now, createId } = yield getPlanContext();
-  const changes = planTestAlarm(yield select(selectAllAlarms), {
-    id: createId(),
-    systemAlarmId: createId(),
-    title: i18n.t('notification.testAlarmTitle'),
-    timeZone: yield select(selectTimeZone),
-    now,
-  });
-  yield call(writeAlarmsOrRollBack, changes);
+/** Returns null for a repeated tap, which finds the deletion undone. */
+function* findDeletion(alarmId) {
+  const deletion = yield select(selectLastDeletion);
+  return deletion?.alarmId === alarmId ? deletion : null;
+}
+
+function* undoDeletion(alarmId) {
+  const deletion = yield call(findDeletion, alarmId);
+  if (deletion) {
+    yield call(commitEdit, (records, context) => planUndo(records, deletion, context));
+    yield put(lastDeletionChanged(null));
+  }
+}
+
+/** The skip replaces the single deletion, so that restoring the series brings back all of it. */
+function* skipSeries(alarmId) {
+  const deletion = yield call(findDeletion, alarmId);
+  if (deletion?.canSkipSeries) {
+    const { createId } = yield getPlanContext();
+    yield call(saveSeries, createSkippedSeries(deletion, createId()));
+    yield call(applyRingRules);
+    yield call(commitEdit, (records, context) =>
+      planUndo(records, { ...deletion, alarms: [] }, context),
+    );
+    yield put(lastDeletionChanged(null));
+  }
+}
+
+function createTestAlarm() {
+  const title = i18n.t('notification.testAlarmTitle');
+  return commitEdit((records, context) => planTestAlarm(records, title, context));
 }
 
 export const alarmMutationHandlers = {
   [alarmSaveRequested.type]: saveAlarm,
-  [alarmDeleteRequested.type]: id => changeAlarm(planDeletion, id),
-  [alarmDismissRequested.type]: id => changeAlarm(planDismissal, id),
+  [alarmDeleteRequested.type]: deleteAlarm,
+  [deletionUndoRequested.type]: undoDeletion,
+  [seriesSkipRequested.type]: skipSeries,
+  [alarmUpdateRequested.type]: handleRowAction(planUpdate),
+  [alarmUnmuteRequested.type]: handleRowAction(planUnmute),
+  [alarmDismissRequested.type]: handleRowAction(planDismissal),
+  [missedAlarmsDismissRequested.type]: () => commitEdit(planDismissalOfAll),
   [testAlarmRequested.type]: createTestAlarm,
 };

@@ -1,6 +1,5 @@
 // Each saga here needs access to its source and throws when a read fails.
 import { call, delay, put, select } from 'redux-saga/effects';
-import { SECOND_MS } from '../../constants/time';
 import {
   createEventItems,
   createReminderItems,
@@ -8,18 +7,16 @@ import {
   getPageRange,
   MAX_PAGE_COUNT,
 } from '../../domain/import/items';
-import { callAdapter, getTime } from '../core/adapters';
+import { readEventsInRange } from '../calendars/access';
+import { getTime } from '../core/adapters';
+import { runInSlices } from '../core/slices';
 import { selectTimeZone } from '../device/selectors';
-import { runWithTimeout } from '../core/timeout';
+import { readWithTimeout } from '../core/timeout';
 import { selectImportList } from './selectors';
 import { importItemsRead } from './slice';
 
-const READ_TIMEOUT_MS = 30 * SECOND_MS;
 const NEAREST_DAYS = { firstDayOffset: 0, lastDayOffset: 2 };
 const SCREENFUL_ITEM_COUNT = 8;
-
-/** @param {import('../core/adapters').AdapterCall} adapterCall */
-const readWithTimeout = adapterCall => runWithTimeout(READ_TIMEOUT_MS, callAdapter(adapterCall));
 
 function* createReadContext() {
   const calendars = yield readWithTimeout(({ calendarSource }) => calendarSource.getCalendars());
@@ -31,14 +28,9 @@ function* createReadContext() {
 }
 
 function* readRange(context, range) {
-  const events = yield readWithTimeout(({ calendarSource }) =>
-    calendarSource.getEvents({
-      ...range,
-      calendarIds: context.calendars.map(calendar => calendar.id),
-      timeZone: context.timeZone,
-    }),
-  );
-  return createEventItems({ ...context, events, range });
+  const calendarIds = context.calendars.map(calendar => calendar.id);
+  const events = yield readEventsInRange(calendarIds, range, context.timeZone);
+  return yield runInSlices(createEventItems({ ...context, events, range }));
 }
 
 function readPage(context, pageIndex) {

@@ -1,7 +1,7 @@
 import { call, put, putResolve, select, takeEvery, takeLatest } from 'redux-saga/effects';
-import { attemptAdapterCall, callAdapter } from '../core/adapters';
-import { readCalendarPermission } from '../calendars/access';
-import { calendarAccessRequested } from '../calendars/actions';
+import { attemptAdapterCall } from '../core/adapters';
+import { readCalendarPermission, readReminderPermission } from '../calendars/access';
+import { calendarAccessRequested, syncRequested } from '../calendars/actions';
 import { appForegrounded, appSettingsRequested } from '../device/actions';
 import { noticePosted } from '../notices/slice';
 import { importAccessRequested, importReadRequested } from './actions';
@@ -16,14 +16,6 @@ import {
   laterEventsFailed,
   laterEventsRequested,
 } from './slice';
-
-function* readReminderPermission() {
-  const isAvailable = yield callAdapter(({ reminderSource }) => reminderSource.isAvailable);
-  if (!isAvailable) {
-    return 'unavailable';
-  }
-  return (yield attemptAdapterCall(({ reminderSource }) => reminderSource.getPermission())).value;
-}
 
 function* requestReminderAccess() {
   if ((yield call(readReminderPermission)) === 'blocked') {
@@ -102,6 +94,10 @@ const READ_TRIGGERS = [
 export function* watchImport() {
   yield takeEvery(importListShown.type, promptAtFirstUse);
   yield takeEvery(importAccessRequested.type, requestAccess);
+  // Imported alarms follow what a refreshed list shows.
+  yield takeEvery(importRefreshRequested.type, function* requestSync() {
+    yield put(syncRequested());
+  });
   // One read runs at a time, so an older result never replaces a newer one.
   yield takeLatest(READ_TRIGGERS, action =>
     laterEventsRequested.match(action) ? appendLaterEvents() : readVisibleList(),

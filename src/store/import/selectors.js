@@ -20,5 +20,5 @@ export const selectImportRows = createSelector(
 
 const selectAlarmIdByItemKey = createSelector(selectAllAlarms, mapItemKeysToAlarmIds);
 
-/** The id of the imported or synced alarm of an item, or undefined. */
-export const selectItemAlarmId = (state, itemKey) => selectAlarmIdByItemKey(state).get(itemKey);
+/** The id of the next imported or synced alarm that will ring for `item`, or undefined. */
+export const selectItemAlarmId = (state, item) => selectAlarmIdByItemKey(state).get(item.key);

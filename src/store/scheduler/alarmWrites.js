@@ -2,7 +2,7 @@
 // They differ in what a failure does. Call them only from the mutation queue.
 import { call, put, select } from 'redux-saga/effects';
 import { RequestError } from '../core/requests';
-import { removeRecord, writeRecord } from '../storage/records';
+import { writeRecords } from '../storage/records';
 import { selectAlarmsById, selectUnsavedIds } from '../alarms/selectors';
 import { alarmsChanged, unsavedIdsChanged } from '../alarms/slice';
 import { refreshTriggers, updateTriggers } from './triggers';
@@ -21,30 +21,13 @@ function* getAlarmsAfter({ upserts, removedIds }) {
   return alarmsById;
 }
 
-/** Writes or removes each of `ids` until one fails, and returns the number that succeeded. */
-function* writeIds(alarmsById, ids) {
-  for (const [index, id] of ids.entries()) {
-    try {
-      yield alarmsById[id]
-        ? call(writeRecord, 'alarm', alarmsById[id])
-        : call(removeRecord, 'alarm', id);
-    } catch (error) {
-      if (!(error instanceof RequestError)) {
-        throw error;
-      }
-      return index;
-    }
-  }
-  return ids.length;
-}
-
 /** Writes `ids` and the ids of earlier failures, and remembers those that fail. */
 function* writeIdsOrDefer(alarmsById, ids) {
   const pendingIds = [...new Set([...ids, ...(yield select(selectUnsavedIds))])];
   if (pendingIds.length === 0) {
     return;
   }
-  const writtenCount = yield call(writeIds, alarmsById, pendingIds);
+  const writtenCount = yield call(writeRecords, 'alarm', alarmsById, pendingIds);
   yield put(unsavedIdsChanged(pendingIds.slice(writtenCount)));
 }
 
@@ -60,7 +43,7 @@ function* restoreAlarms(ids) {
 export function* writeAlarmsOrRollBack(changes) {
   const ids = getChangedIds(changes);
   const alarmsById = yield call(getAlarmsAfter, changes);
-  const writtenCount = yield call(writeIds, alarmsById, ids);
+  const writtenCount = yield call(writeRecords, 'alarm', alarmsById, ids);
   try {
     if (writtenCount < ids.length) {
       throw new RequestError('writeFailed');
@@ -77,7 +60,7 @@ export function* writeAlarmsOrRollBack(changes) {
 /** As much as can be written, for repeatable batches such as a sync. A failed write throws. */
 export function* writeAlarmsUntilFailure(changes) {
   const ids = getChangedIds(changes);
-  const writtenCount = yield call(writeIds, yield call(getAlarmsAfter, changes), ids);
+  const writtenCount = yield call(writeRecords, 'alarm', yield call(getAlarmsAfter, changes), ids);
   const writtenIds = new Set(ids.slice(0, writtenCount));
   if (writtenCount > 0) {
     const writtenChanges = {

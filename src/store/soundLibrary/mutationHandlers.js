@@ -1,11 +1,11 @@
 import { call, put, select } from 'redux-saga/effects';
 import { DEFAULT_SOUND_ID } from '../../constants/systemSounds';
+import { planEvents } from '../../domain/events/plan';
 import { getSoundNameError, normalizeSoundName } from '../../domain/sounds/names';
-import { toIsoString } from '../../utils/zonedTime';
-import { attemptAdapterCall, getTime } from '../core/adapters';
-import { writeAlarmsUntilFailure } from '../scheduler/alarmWrites';
+import { attemptAdapterCall } from '../core/adapters';
+import { runPlanner } from '../events/planning';
+import { writePlanUntilFailure } from '../events/writes';
 import { refreshTriggers } from '../scheduler/triggers';
-import { selectAllAlarms } from '../alarms/selectors';
 import { RequestError } from '../core/requests';
 import { updateSettings } from '../settings/sagas';
 import { selectDefaultSoundId } from '../settings/selectors';
@@ -53,11 +53,12 @@ function* deleteSound(id) {
     yield call(changeDefaultSound, DEFAULT_SOUND_ID);
   }
 
-  const updatedAt = toIsoString(yield getTime());
-  const upserts = (yield select(selectAllAlarms))
-    .filter(alarm => alarm.soundId === id)
-    .map(alarm => ({ ...alarm, soundId: null, updatedAt }));
-  yield call(writeAlarmsUntilFailure, { upserts, removedIds: [] });
+  const plan = yield call(runPlanner, (records, context) => {
+    const usingEvents = records.events.filter(event => event.soundId === id);
+    const events = usingEvents.map(event => ({ ...event, soundId: null }));
+    return planEvents(records, { events }, context);
+  });
+  yield call(writePlanUntilFailure, plan);
 
   yield call(removeRecord, 'sound', id);
   yield put(soundRemoved(id));

@@ -79,3 +79,23 @@ export function* writeRecord(kind, record) {
 export function* removeRecord(kind, id) {
   yield call(writeAfterMigration, getRecordKey(kind, id), null);
 }
+
+/**
+ * Writes each of `ids`, or removes it if `recordsById` lacks it, until one fails. Returns the
+ * number that succeeded.
+ */
+export function* writeRecords(kind, recordsById, ids) {
+  for (const [index, id] of ids.entries()) {
+    try {
+      yield recordsById[id]
+        ? call(writeRecord, kind, recordsById[id])
+        : call(removeRecord, kind, id);
+    } catch (error) {
+      if (!(error instanceof RequestError)) {
+        throw error;
+      }
+      return index;
+    }
+  }
+  return ids.length;
+}

@@ -1,3 +1,4 @@
+import { inferEventFields } from '../../alarms/record';
 import { isFormat1Record } from './format1';
 
 /**
@@ -12,9 +13,18 @@ import { isFormat1Record } from './format1';
  *   on which other inputs are present.
  */
 
+/** The event records are then recovered from the alarms, and the first sync stores them. */
+function addEventFields(storedRecords) {
+  return storedRecords.map(({ kind, id, record }) => ({
+    kind,
+    id,
+    record: kind === 'alarm' ? { ...record, ...inferEventFields(record) } : record,
+  }));
+}
+
 /** @type {Migration[]} In ascending order of `toVersion`. */
 export const MIGRATIONS = [
-  { toVersion: 2, isValidInput: isFormat1Record, migrate: storedRecords => storedRecords },
+  { toVersion: 2, isValidInput: isFormat1Record, migrate: addEventFields },
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS[MIGRATIONS.length - 1].toVersion;

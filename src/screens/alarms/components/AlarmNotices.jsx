@@ -10,7 +10,7 @@ import {
   selectUnregisteredCount,
 } from '../../../store/scheduler/selectors';
 import { calendarAccessRequested } from '../../../store/calendars/actions';
-import { selectIsSyncPaused, selectSkippedAlertCount } from '../../../store/calendars/selectors';
+import { selectIsSyncPaused, selectSetUntil } from '../../../store/calendars/selectors';
 import { alarmPermissionRequested } from '../../../store/device/actions';
 import { selectIsAlarmPermitted } from '../../../store/device/selectors';
 import { selectDamagedRecordCount, selectNewerRecordCount } from '../../../store/storage/selectors';
@@ -21,7 +21,7 @@ export function AlarmNotices() {
   const dispatch = useDispatch();
   const canRing = useSelector(selectIsAlarmPermitted);
   const isSyncPaused = useSelector(selectIsSyncPaused);
-  const skippedCount = useSelector(selectSkippedAlertCount);
+  const setUntil = useSelector(selectSetUntil);
   const hasSchedulingFailure = useSelector(selectHasSchedulingFailure);
   const unregisteredCount = useSelector(selectUnregisteredCount);
   const damagedCount = useSelector(selectDamagedRecordCount);
@@ -62,7 +62,7 @@ export function AlarmNotices() {
           onPress={() => dispatch(calendarAccessRequested())}
         />
       )}
-      <SyncCapacityBanner skippedCount={skippedCount} className="mb-3" />
+      <SyncCapacityBanner setUntil={setUntil} className="mb-3" />
       {unregisteredCount > 0 && (
         <Banner
           icon={faHourglassHalf}

@@ -18,7 +18,8 @@ export function AlertDetails({ alarm }) {
   const isBellVisible = height / fontScale >= MIN_HEIGHT_FOR_BELL;
   const isBellLarge = height / fontScale >= MIN_HEIGHT_FOR_LARGE_BELL && !hasLongTitle;
   // An all-day event has a plain date and no start time.
-  const hasStartTime = Boolean(sourceStartAt) && !isDateKey(sourceStartAt);
+  const hasStartTime =
+    !isDateKey(sourceStartAt) && (alarm.source !== 'manual' || alarm.timing !== 0);
 
   return (
     <ScrollView

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components/TextField';
 import { useClockValue } from '../../../context/ClockContext';
-import { getLinkChoices, hasUpcomingSource } from '../../../domain/editor/form';
+import { getLinkChoices, listTimingOptions } from '../../../domain/editor/form';
 import { DetailsCard } from './DetailsCard';
 import { LeadTimeChips } from './LeadTimeChips';
 import { QuickTimeChips } from './QuickTimeChips';
@@ -12,10 +12,12 @@ import { TimeCard } from './TimeCard';
 /** `alarmForm` is the result of `useAlarmForm`. */
 export function AlarmFields({ alarmForm, draft, errorMessages, fieldRefs }) {
   const { t } = useTranslation();
-  const { initialForm, form, values, isTimeChanged, setField, updateTime } = alarmForm;
-  const { source, sourceStartAt } = form.sourceFields;
+  const { initialForm, form, isTimeChanged, setField, updateTime, toggleLeadTime } = alarmForm;
+  const { source } = form;
   const links = useMemo(() => draft?.links ?? getLinkChoices(initialForm), [draft, initialForm]);
-  const hasLeadTimes = useClockValue(now => hasUpcomingSource(form, now));
+  const hasLeadTimes = useClockValue(
+    now => source !== null && !form.isDetached && listTimingOptions(form, now)[0].fireAt > now,
+  );
 
   return (
     <>
@@ -31,11 +33,7 @@ export function AlarmFields({ alarmForm, draft, errorMessages, fieldRefs }) {
         enterKeyHint="done"
       />
       {hasLeadTimes ? (
-        <LeadTimeChips
-          sourceStartAt={sourceStartAt}
-          selectedOffset={values.sourceAlertOffsetMin}
-          onUpdateTime={updateTime}
-        />
+        <LeadTimeChips timings={form.timings} onToggle={toggleLeadTime} />
       ) : (
         <QuickTimeChips time={form.time} onUpdateTime={updateTime} />
       )}
@@ -56,11 +54,11 @@ export function AlarmFields({ alarmForm, draft, errorMessages, fieldRefs }) {
         fieldRefs={fieldRefs}
         onChangeField={setField}
       />
-      {source !== 'manual' && (
+      {source && (
         <SourceCard
-          title={initialForm.title}
-          source={source}
-          sourceStartAt={sourceStartAt}
+          title={source.content.title}
+          source={source.source}
+          sourceStartAt={source.startAt}
           isDetached={form.isDetached}
           onChangeDetached={isDetached => setField('isDetached', isDetached)}
         />

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createLeadTime, LEAD_TIME_OFFSETS } from '../../../domain/editor/formTime';
 import { GridChip } from './GridChip';
 
-export function LeadTimeChips({ sourceStartAt, selectedOffset, onUpdateTime }) {
+const LEAD_TIME_OFFSETS = [0, -5, -15, -60, -1440];
+
+export function LeadTimeChips({ timings, onToggle }) {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('editor.leadTime')} className="flex-row flex-wrap gap-2">
@@ -12,9 +13,9 @@ export function LeadTimeChips({ sourceStartAt, selectedOffset, onUpdateTime }) {
           key={offset}
           role="radio"
           label={t(`editor.leadTimes.${Math.abs(offset)}`)}
-          isSelected={offset === selectedOffset}
+          isSelected={timings.includes(offset)}
           columnCount={3}
-          onPress={() => onUpdateTime(time => createLeadTime(sourceStartAt, offset, time.timeZone))}
+          onPress={() => onToggle(offset)}
         />
       ))}
     </View>

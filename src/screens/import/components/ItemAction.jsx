@@ -4,20 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { ROUTES } from '../../../constants/routes';
-import { extractSourceContent } from '../../../domain/events/content';
+import { createImportDraft } from '../../../domain/import/items';
 import { selectItemAlarmId } from '../../../store/import/selectors';
-
-function createDraft(item, title) {
-  const { source, sourceId, sourceCalendarId, sourceStartAt } = item;
-  const content = extractSourceContent(item);
-  return { ...content, title, source, sourceId, sourceCalendarId, sourceStartAt };
-}
 
 /** Opens the Editor with a draft of `item`, or with the alarm that it already has. */
 export function ItemAction({ item, displayTitle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const alarmId = useSelector(state => selectItemAlarmId(state, item.key));
+  const alarmId = useSelector(state => selectItemAlarmId(state, item));
 
   return alarmId ? (
     <Button
@@ -34,7 +28,11 @@ export function ItemAction({ item, displayTitle }) {
       variant="secondary"
       label={t('import.addAlarm')}
       accessibilityLabel={t('import.addAlarmLabel', { title: displayTitle })}
-      onPress={() => navigation.navigate(ROUTES.editor, { draft: createDraft(item, displayTitle) })}
+      onPress={() =>
+        navigation.navigate(ROUTES.editor, {
+          draft: createImportDraft(item, t('common.untitledEvent')),
+        })
+      }
     />
   );
 }

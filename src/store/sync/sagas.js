@@ -4,15 +4,17 @@ import { reconcileRequested } from '../scheduler/actions';
 import { appForegrounded, appLaunched } from '../device/actions';
 import { respondWith } from '../core/requests';
 import { storageLoaded, storageLoadFailed } from '../storage/slice';
-import { prepareSyncScreen, refreshCalendarList, requestCalendarAccess } from './access';
+import { prepareSyncScreen, refreshCalendarList, requestCalendarAccess } from '../calendars/access';
 import {
   calendarAccessRequested,
   calendarListRetried,
   calendarSyncOpened,
   syncRequested,
   syncRunRequested,
-} from './actions';
-import { runSync, watchSyncRequests } from './sync';
+  weekEventsRequested,
+} from '../calendars/actions';
+import { runSync, watchSyncRequests } from './run';
+import { listWeekEvents } from './weekEvents';
 
 function* refreshAndSync() {
   yield put(syncRequested());
@@ -40,6 +42,7 @@ export function* watchCalendars() {
     refreshAndSync,
   );
   yield takeEvery(calendarAccessRequested.type, respondWith(requestCalendarAccess));
+  yield takeEvery(weekEventsRequested.type, respondWith(listWeekEvents));
   yield takeEvery(calendarSyncOpened.type, prepareSyncScreen);
   yield call(watchAdapter, ({ backgroundTask }) => backgroundTask, handleBackgroundTask);
 }

@@ -1,0 +1,87 @@
+// Delete, and the two actions that the toast offers after it: Undo and Skip series.
+import { isPending, isSynced } from '../alarms/record';
+import { applyTransition } from '../alarms/transitions';
+import { getSeriesKeys } from '../events/identity';
+import { planEvents } from '../events/plan';
+import { getTimings } from '../events/ringRules';
+import { chooseTimings } from '../events/timings';
+import { findEventsOf, findRowAlarms, replaceAlarms } from './rows';
+
+/**
+ * @typedef {object} Deletion
+ * @property {string} alarmId
+ * @property {string} title
+ * @property {boolean} canSkipSeries
+ * @property {object[]} events As they were before the deletion.
+ * @property {object[]} alarms As they were before the deletion.
+ */
+
+/** Without another alarm, ahead or fired, the whole event is silenced, whatever alerts it gets. */
+function deleteTimings(event, deletedTimings, otherAlarms, context) {
+  const timings = getTimings(event, context).filter(timing => !deletedTimings.includes(timing));
+  const hasOtherAlarm = timings.some(
+    timing =>
+      context.resolveTiming(event, timing) > context.now ||
+      otherAlarms.some(alarm => alarm.timing === timing && alarm.sourceStartAt === event.startAt),
+  );
+  if (hasOtherAlarm && event.chosenTimings === null) {
+    return { ...event, deletedOffsets: [...event.deletedOffsets, ...deletedTimings] };
+  }
+  return chooseTimings(event, hasOtherAlarm ? timings : [], event.fixedForStartAt);
+}
+
+/** The hidden record of a fired alarm keeps its event from ringing again for the same start. */
+function hideAlarm(alarm, now) {
+  const alertedAt = alarm.alertedAt ?? (alarm.state === 'missed' ? null : alarm.fireAt);
+  return applyTransition(alarm, 'cancel', now, { systemAlarmId: null, notes: null, alertedAt });
+}
+
+function removeRow(records, rowAlarms, context) {
+  const events = findEventsOf(records, rowAlarms);
+  if (!isPending(rowAlarms[0])) {
+    const hiddenAlarms = rowAlarms.map(alarm => hideAlarm(alarm, context.now));
+    return { events, alarms: replaceAlarms(records.alarms, hiddenAlarms) };
+  }
+  const alarms = records.alarms.filter(alarm => !rowAlarms.includes(alarm));
+  return {
+    alarms,
+    events: events.map(event => {
+      const isOwn = alarm => alarm.eventId === event.id;
+      const deletedTimings = rowAlarms.filter(isOwn).map(alarm => alarm.timing);
+      return deleteTimings(event, deletedTimings, alarms.filter(isOwn), context);
+    }),
+  };
+}
+
+const listSeriesKeys = events => [...new Set(events.filter(isSynced).flatMap(getSeriesKeys))];
+
+/** Returns the `plan` and the `deletion`, or null when `alarmId` has no row. */
+export function planDeletion(records, alarmId, context) {
+  const alarms = findRowAlarms(records, alarmId);
+  if (alarms.length === 0) {
+    return null;
+  }
+  const events = findEventsOf(records, alarms);
+  const canSkipSeries = listSeriesKeys(events).length > 0;
+  return {
+    plan: planEvents(records, removeRow(records, alarms, context), context),
+    deletion: { alarmId, title: alarms[0].title, canSkipSeries, events, alarms },
+  };
+}
+
+/** Restores the choices and the alarms of `deletion`, and keeps what sync has found since. */
+export function planUndo(records, deletion, context) {
+  const events = deletion.events.map(event => {
+    const { chosenTimings, deletedOffsets, fixedForStartAt } = event;
+    const currentEvent = records.eventsById[event.id] ?? event;
+    return { ...currentEvent, chosenTimings, deletedOffsets, fixedForStartAt };
+  });
+  // Registering a trigger id that was just cancelled is a race in the system's scheduler.
+  const alarms = deletion.alarms.map(alarm => ({ ...alarm, systemAlarmId: context.createId() }));
+  return planEvents(records, { events, alarms: replaceAlarms(records.alarms, alarms) }, context);
+}
+
+/** Returns the record that silences the series of the occurrence in `deletion`. */
+export function createSkippedSeries({ events }, id) {
+  return { id, title: events[0].content.title, seriesKeys: listSeriesKeys(events) };
+}

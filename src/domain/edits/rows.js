@@ -1,0 +1,25 @@
+// A row of the list stands for an alarm and its duplicates, and an edit applies to all of them.
+import { findDuplicates, isCancelled, isPending } from '../alarms/record';
+
+/** Returns the alarms of the row of `alarmId`, that alarm first, or none if it is not visible. */
+export function findRowAlarms({ alarms, alarmsById }, alarmId) {
+  const alarm = alarmsById[alarmId];
+  if (!alarm || isCancelled(alarm)) {
+    return [];
+  }
+  const duplicates = findDuplicates(alarms, alarm).filter(
+    other => other !== alarm && !isCancelled(other) && isPending(other) === isPending(alarm),
+  );
+  return [alarm, ...duplicates];
+}
+
+/** Returns the distinct events of `alarms`. One whose record cannot be read is left out. */
+export function findEventsOf({ eventsById }, alarms) {
+  return [...new Set(alarms.map(alarm => eventsById[alarm.eventId]))].filter(Boolean);
+}
+
+/** Returns `alarms` with each of `replacements` in place of the alarm with its id, or added. */
+export function replaceAlarms(alarms, replacements) {
+  const replacedIds = new Set(replacements.map(alarm => alarm.id));
+  return [...replacements, ...alarms.filter(alarm => !replacedIds.has(alarm.id))];
+}

@@ -1,0 +1,79 @@
+// When an event should ring. A target is `{ timing, fireAt }`, with `fireAt` as a timestamp.
+import { CALENDAR_WINDOW_DAYS } from '../../constants/limits';
+import { DAY_MS, MINUTE_MS } from '../../constants/time';
+import { getFireTime, isCancelled, isPending, isSynced, isUnfired } from '../alarms/record';
+import { getCopyKey } from './identity';
+import { getEventContent, isAllDay, isManual } from './record';
+import { getTimings, isSilenced } from './ringRules';
+import { isFixedTiming } from './timings';
+
+export const getWindowEnd = now => now + CALENDAR_WINDOW_DAYS * DAY_MS;
+
+const getEarliestTime = (event, context) => (isSynced(event) ? context.syncedAfter : context.now);
+
+const isForCurrentStart = (alarm, event) =>
+  alarm.sourceStartAt === event.startAt || isFixedTiming(alarm.timing);
+
+/** Deleting the row of an alarm that a wrong clock skipped does not keep it from ringing. */
+const hasFired = alarm => !isPending(alarm) && !(isCancelled(alarm) && alarm.alertedAt === null);
+
+function findTarget(event, timing, alarms, context) {
+  const ownAlarms = alarms.filter(alarm => alarm.timing === timing);
+  if (ownAlarms.some(alarm => hasFired(alarm) && isForCurrentStart(alarm, event))) {
+    return null;
+  }
+  const pendingAlarms = ownAlarms.filter(isPending);
+  const earliestTime = getEarliestTime(event, context);
+  const fireAt = context.resolveTiming(event, timing);
+  if (fireAt > earliestTime) {
+    const isWindowed = event.chosenTimings === null && pendingAlarms.length === 0;
+    return isWindowed && fireAt > getWindowEnd(context.now) ? null : { timing, fireAt };
+  }
+  // The timing has passed. A late alarm that stands in for it stays, and so does an overdue one.
+  const lateAlarm = pendingAlarms.find(
+    alarm =>
+      isForCurrentStart(alarm, event) &&
+      (getFireTime(alarm) > earliestTime ||
+        (isUnfired(alarm) && getFireTime(alarm) <= context.now)),
+  );
+  return lateAlarm ? { timing, fireAt: getFireTime(lateAlarm) } : null;
+}
+
+/** An alarm for an earlier start does not count, so a postponed event rings again. */
+function hasRung(event, alarms, { firedCopyKeys }) {
+  return (
+    alarms.some(alarm => !isPending(alarm) && alarm.sourceStartAt >= event.startAt) ||
+    firedCopyKeys.has(getCopyKey(event.startAt, getEventContent(event)))
+  );
+}
+
+/** The one alarm of a timed event that is still ahead although all its timings passed unrung. */
+function findLateTarget(event, timings, alarms, context) {
+  const startTime = Date.parse(event.startAt);
+  const earliestTime = getEarliestTime(event, context);
+  const timing = timings.find(candidate => !isFixedTiming(candidate));
+  if (
+    timing === undefined ||
+    isManual(event) ||
+    isAllDay(event) ||
+    startTime <= earliestTime ||
+    timings.some(candidate => context.resolveTiming(event, candidate) > earliestTime) ||
+    hasRung(event, alarms, context)
+  ) {
+    return null;
+  }
+  const isOvertaken = alarms.some(alarm => isUnfired(alarm) && !isForCurrentStart(alarm, event));
+  if (isOvertaken && earliestTime === context.now) {
+    return { timing, fireAt: context.now };
+  }
+  return { timing, fireAt: [startTime - MINUTE_MS, startTime].find(time => time > earliestTime) };
+}
+
+/** `context` also holds `firedCopyKeys`, the copy keys of all alarms that have fired. */
+export function listTargets(event, alarms, context) {
+  const timings = isSilenced(event, context) ? [] : getTimings(event, context);
+  const targets = timings.map(timing => findTarget(event, timing, alarms, context)).filter(Boolean);
+  return targets.length > 0
+    ? targets
+    : [findLateTarget(event, timings, alarms, context)].filter(Boolean);
+}

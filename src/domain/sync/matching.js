@@ -1,0 +1,98 @@
+// Tells which listed event each stored event is. Providers delete and re-insert rows, split series
+// and renumber calendars, so a row id alone is no identity.
+import { groupBy } from '../../utils/grouping';
+import { getRowKey, isOccurrenceId } from '../events/identity';
+import { isImported } from '../events/record';
+
+const inSameCalendar = ({ getKey, ...rule }) => ({
+  ...rule,
+  getKey: item => getKey(item) && `${item.calendarId}\n${getKey(item)}`,
+});
+
+const SAME_ROW = {
+  getKey: getRowKey,
+  accepts: (event, listing) =>
+    !event.stableId || !listing.stableId || event.stableId === listing.stableId,
+};
+const SAME_STABLE_ID = { getKey: ({ stableId }) => stableId };
+const SAME_TITLE_AND_START = { getKey: ({ title, startAt }) => `${title}\n${startAt}` };
+const SAME_ID_AND_TITLE = { ...SAME_ROW, getKey: ({ sourceId, title }) => `${sourceId}\n${title}` };
+const SAME_TITLE_AND_DAY = {
+  getKey: ({ dayKey }) => dayKey,
+  // An occurrence that the previous read listed beside the event is another one.
+  accepts: (event, listing) => !event.sameTitleStarts.includes(listing.startAt),
+  mustBeUnique: true,
+};
+
+// Each rule applies to the events and listings that the rules before it left unmatched.
+const MATCH_RULES = [
+  SAME_ROW,
+  inSameCalendar(SAME_STABLE_ID),
+  inSameCalendar(SAME_TITLE_AND_START),
+  SAME_STABLE_ID,
+  SAME_TITLE_AND_START,
+  SAME_ID_AND_TITLE,
+  inSameCalendar(SAME_TITLE_AND_DAY),
+  SAME_TITLE_AND_DAY,
+];
+
+/** A synced event moves only to an enabled calendar, and a reminder to no calendar. */
+function canChangeCalendar(event, listing, { calendarsById }) {
+  return (
+    event.calendarId !== null &&
+    listing.calendarId !== null &&
+    (isImported(event) || Boolean(calendarsById[listing.calendarId]?.enabled))
+  );
+}
+
+function findPairs({ getKey, accepts = () => true, mustBeUnique }, events, listings, context) {
+  const eventsByKey = groupBy(events.filter(getKey), getKey);
+  const candidates = listings.filter(listing => eventsByKey.has(getKey(listing)));
+  const pairs = new Map();
+  groupBy(candidates, getKey).forEach((keyListings, key) => {
+    const keyEvents = eventsByKey.get(key);
+    const freeListings = new Set(keyListings);
+    for (const event of keyEvents) {
+      const matches = [...freeListings].filter(
+        listing =>
+          (listing.calendarId === event.calendarId || canChangeCalendar(event, listing, context)) &&
+          accepts(event, listing),
+      );
+      const isAmbiguous = mustBeUnique && (keyEvents.length > 1 || matches.length > 1);
+      if (matches.length > 0 && !isAmbiguous) {
+        pairs.set(event.id, matches[0]);
+        freeListings.delete(matches[0]);
+      }
+    }
+  });
+  return pairs;
+}
+
+/** Returns a key for the title and the local day of an occurrence, and null for other events. */
+export function getOccurrenceDayKey({ sourceId, title, startAt }, getDayIndex) {
+  return isOccurrenceId(sourceId) ? `${title}\n${getDayIndex(startAt)}` : null;
+}
+
+/**
+ * Returns `listingsByEventId` and the `unmatchedListings`. Each listing has a `dayKey`.
+ * The generator yields wherever the caller may pause it.
+ */
+export function* matchEvents(events, listings, context) {
+  const listingsByEventId = new Map();
+  let unmatchedEvents = events.map(event => {
+    const titledEvent = { ...event, title: event.content.title };
+    return { ...titledEvent, dayKey: getOccurrenceDayKey(titledEvent, context.getDayIndex) };
+  });
+  let unmatchedListings = listings;
+  for (const rule of MATCH_RULES) {
+    if (unmatchedEvents.length > 0) {
+      const pairs = findPairs(rule, unmatchedEvents, unmatchedListings, context);
+      const matchedListings = new Set(pairs.values());
+      pairs.forEach((listing, eventId) => listingsByEventId.set(eventId, listing));
+      unmatchedEvents = unmatchedEvents.filter(event => !pairs.has(event.id));
+      unmatchedListings = unmatchedListings.filter(listing => !matchedListings.has(listing));
+      yield;
+    }
+  }
+  return { listingsByEventId, unmatchedListings };
+}

@@ -1,0 +1,30 @@
+import { call, delay } from 'redux-saga/effects';
+import { callAdapter } from './adapters';
+
+const SLICE_MS = 10;
+
+/** Advances `steps` until it ends or SLICE_MS have passed. */
+function runSlice(steps, clock) {
+  const endTime = clock.getTime() + SLICE_MS;
+  let step = steps.next();
+  while (!step.done && clock.getTime() < endTime) {
+    step = steps.next();
+  }
+  return step;
+}
+
+/**
+ * Results in the return value of the generator `steps`, which yields wherever it may be paused.
+ * The event loop runs between slices, so that a long computation delays no tap.
+ */
+export function runInSlices(steps) {
+  return call(function* runSlices() {
+    while (true) {
+      const { done, value } = yield callAdapter(({ clock }) => runSlice(steps, clock));
+      if (done) {
+        return value;
+      }
+      yield delay(0);
+    }
+  });
+}

@@ -1,0 +1,27 @@
+import { getContext, select } from 'redux-saga/effects';
+import { createTextScanner } from '../../domain/events/source';
+import { getWeekRange, readWeekEvents } from '../../domain/sync/ringChoices';
+import { i18n } from '../../localization/i18n';
+import { readEventsInRange } from '../calendars/access';
+import { getTime } from '../core/adapters';
+import { RequestError } from '../core/requests';
+import { runInSlices } from '../core/slices';
+import { selectTimeZone } from '../device/selectors';
+
+function* readDeviceEvents(calendarId) {
+  const range = getWeekRange(yield getTime());
+  try {
+    return yield readEventsInRange([calendarId], range, yield select(selectTimeZone));
+  } catch (error) {
+    throw new RequestError('readFailed', { cause: error });
+  }
+}
+
+/** Returns the `events` of the next seven days, for `summarizeRingChoice`. */
+export function* listWeekEvents(calendarId) {
+  const deviceEvents = yield* readDeviceEvents(calendarId);
+  const { scanText } = createTextScanner((yield getContext('scanCache')).results);
+  const untitledTitle = i18n.t('common.untitledEvent');
+  const events = yield runInSlices(readWeekEvents(deviceEvents, { untitledTitle, scanText }));
+  return { error: null, events };
+}
