@@ -1,6 +1,7 @@
 // `hosts`: a leading '*.' covers the host and its subdomains; every host covers its 'www.' form.
 // `joinPath`: tested against the path, query and fragment. The matched text identifies the
 // meeting, so it must stop before a passcode. Without `joinPath`, any path is a join path.
+// `roomPath`: the join paths of personal rooms and community invitations.
 // `hasGlobalIds`: a meeting has the same id on every host of the service.
 // `hostPrefix`: text that the host must start with.
 
@@ -8,7 +9,14 @@ const ZOOM_HOSTS = ['us', 'com', 'com.cn', 'de'].flatMap(suffix => [
   `*.zoom.${suffix}`,
   `*.zoom-x.${suffix}`,
 ]);
-const TEAMS_JOIN_PATH = /^\/(?:l\/meetup-join\/[^/?#]+|meet\/\d+)/;
+const TEAMS_JOIN_PATH =
+  /^\/(?:(?:_#\/|v2\/[^#]*#\/)?l\/meetup-join\/[^/?#]+|meet\/\d+|convene\/\w+\?[^&#]+|dl\/launcher\/.*meetup-join.*)/;
+const ZOHO_HOSTS = ['com', 'eu', 'in', 'com.au', 'com.cn', 'jp'].flatMap(suffix => [
+  `meeting.zoho.${suffix}`,
+  `meet.zoho.${suffix}`,
+]);
+const ANY_PATH = /^/;
+const PATH_OF_ONE_SEGMENT = /^\/[\w-]+(?=\/?(?:$|[?#]))/;
 const NUMERIC_JOIN_PATH = /^\/j\/\d+/;
 
 export const CONFERENCE_SERVICES = [
@@ -22,7 +30,8 @@ export const CONFERENCE_SERVICES = [
   {
     name: 'Zoom',
     hosts: ZOOM_HOSTS,
-    joinPath: /^\/(?:j|w|s|my|wc(?:\/join)?)\/[^/?#]+/,
+    joinPath: /^\/(?:j|w|s|my|wc(?:\/join)?|ej)\/[^/?#]+/,
+    roomPath: /^\/my\//,
     hasGlobalIds: true,
   },
   { name: 'ZoomGov', hosts: ['*.zoomgov.com'], joinPath: /^\/j\/[^/?#]+/, hasGlobalIds: true },
@@ -39,18 +48,27 @@ export const CONFERENCE_SERVICES = [
     hasGlobalIds: true,
   },
   {
+    name: 'Teams',
+    hosts: ['events.teams.microsoft.com', 'events.gcc.teams.microsoft.com'],
+    joinPath: /^\/event\/[^/?#]+(?=\/?(?:$|[?#]))/,
+  },
+  {
     name: 'Webex',
     hosts: ['*.webex.com'],
-    joinPath: /^\/(?:(?:[^/?#]+\/)?j\.php\?(?:[^#]*&)?MTID=\w+|(?:meet|join)\/[^/?#]+)/i,
+    joinPath:
+      /^\/(?:(?:[^/?#]+\/){0,2}[egjk]\d?\.php\?(?:[^#]*&)?MTID=\w+|(?:meet|join)\/[^/?#]+|(?:wbxmjs\/joinservice|webappng)\/sites\/[^/?#]+\/meeting\/(?:download|info)\/\w+)/i,
+    roomPath: /^\/(?:meet|join)\//,
   },
   { name: 'Jitsi', hosts: ['meet.jit.si'] },
   { name: 'Chime', hosts: ['*.chime.aws'], joinPath: /^\/\d+\b/ },
   { name: 'RingCentral', hosts: ['*.ringcentral.com'] },
   {
     name: 'GoTo Meeting',
-    hosts: ['*.gotomeeting.com', 'meet.goto.com'],
+    hosts: ['*.gotomeeting.com'],
     joinPath: /^\/(?:join\/)?\d[\d-]*\b/,
   },
+  { name: 'GoTo Meeting', hosts: ['meet.goto.com', 'gotomeet.me'], roomPath: /^\/[a-z]/i },
+  { name: 'GoTo Meeting', hosts: ['app.goto.com'], joinPath: /^\/meeting\/[^/?#]+/ },
   { name: 'GoTo Webinar', hosts: ['*.gotowebinar.com'] },
   { name: '8x8', hosts: ['8x8.vc'] },
   { name: 'Demio', hosts: ['event.demio.com'] },
@@ -60,7 +78,7 @@ export const CONFERENCE_SERVICES = [
   { name: 'VSee', hosts: ['vsee.com', '*.vsee.me'] },
   { name: 'VooV', hosts: ['voovmeeting.com', 'meeting.tencent.com'] },
   { name: 'Lifesize', hosts: ['call.lifesizecloud.com'] },
-  { name: 'Skype', hosts: ['meet.lync.com'] },
+  { name: 'Skype', hosts: ['meet.lync.com', 'join.skype.com'] },
   { name: 'FaceTime', hosts: ['facetime.apple.com'], joinPath: /^\/join\/?#.+/ },
   { name: 'Vonage', hosts: ['meetings.vonage.com'], joinPath: /^\/\d{9}\b/ },
   { name: 'Jam', hosts: ['jam.systems'] },
@@ -68,9 +86,10 @@ export const CONFERENCE_SERVICES = [
     name: 'Discord',
     hosts: ['discord.com'],
     joinPath: /^\/(?:channels\/[^/?#]+|invite)\/[^/?#]+/,
+    roomPath: /^\/invite\//,
   },
-  { name: 'Discord', hosts: ['discord.gg'] },
-  { name: 'Collaborate', hosts: ['us.bbcollab.com'] },
+  { name: 'Discord', hosts: ['discord.gg'], roomPath: ANY_PATH },
+  { name: 'Collaborate', hosts: ['*.bbcollab.com'] },
   { name: 'CoScreen', hosts: ['join.coscreen.co'] },
   { name: 'Zhumu', hosts: ['welink.zhumu.com'], joinPath: /^\/(?:j|wc\/join)\/\d+/ },
   { name: 'Lark', hosts: ['vc.larksuite.com'], joinPath: NUMERIC_JOIN_PATH },
@@ -91,13 +110,17 @@ export const CONFERENCE_SERVICES = [
   { name: 'Pop', hosts: ['pop.com'], joinPath: /^\/j\/[\d-]+/ },
   { name: 'Chorus', hosts: ['go.chorus.ai'] },
   { name: 'Gong', hosts: ['*.join.gong.io'] },
-  { name: 'Livestorm', hosts: ['app.livestorm.com'], joinPath: /^\/p\/[^/?#]+/ },
+  {
+    name: 'Livestorm',
+    hosts: ['app.livestorm.com', 'app.livestorm.co'],
+    joinPath: /^\/p\/[^/?#]+/,
+  },
   { name: 'Tuple', hosts: ['tuple.app'], joinPath: /^\/c\/[^/?#]+/ },
   { name: 'Pumble', hosts: ['meet.pumble.com'], joinPath: /^\/[a-z-]+(?=$|[/?#])/i },
   { name: 'Suit Conference', hosts: ['*.conference.istesuit.com'] },
   { name: 'Doxy.me', hosts: ['*.doxy.me'] },
   { name: 'Cal Video', hosts: ['app.cal.com'], joinPath: /^\/video\/[^/?#]+/ },
-  { name: 'zm.page', hosts: ['*.zm.page'] },
+  { name: 'zm.page', hosts: ['*.zm.page'], roomPath: ANY_PATH },
   { name: 'LiveKit', hosts: ['*.livekit.io'], hostPrefix: 'meet', joinPath: /^\/rooms\/[^/?#]+/ },
   { name: 'Meetecho', hosts: ['meetings.conf.meetecho.com'] },
   {
@@ -106,12 +129,61 @@ export const CONFERENCE_SERVICES = [
     joinPath: /^\/(?:guest\/)?[a-z\d]{8,13}(?=\/?(?:$|[?#]))/i,
   },
   { name: 'Riverside', hosts: ['riverside.com', 'riverside.fm'], joinPath: /^\/studio\/[^/?#]+/ },
+  { name: 'Calendly', hosts: ['calendly.com'], joinPath: /^\/events\/[\w-]+\/\w+/ },
+  { name: 'WhatsApp', hosts: ['call.whatsapp.com'], joinPath: /^\/(?:video|voice)\/[^/?#]+/ },
+  { name: 'Signal', hosts: ['signal.link'], joinPath: /^\/call\/?#.+/ },
+  {
+    name: 'Zoho Meeting',
+    hosts: ZOHO_HOSTS,
+    joinPath: /^\/(?:(?:meeting\/)?join\?(?:[^#]*&)?key=\w+|[\w-]{8,}(?=$|[?#]))/,
+  },
+  {
+    name: 'Telemost',
+    hosts: ['telemost.yandex.ru', 'telemost.yandex.com', 'telemost.360.yandex.ru'],
+    joinPath: NUMERIC_JOIN_PATH,
+  },
+  { name: 'VK Calls', hosts: ['vk.com', 'vk.ru'], joinPath: /^\/call\/join\/[^/?#]+/ },
+  { name: 'Kontur Talk', hosts: ['*.ktalk.ru'] },
+  { name: 'DingTalk', hosts: ['meeting.dingtalk.com'], joinPath: /^\/j\/[^/?#]+/ },
+  { name: 'kMeet', hosts: ['kmeet.infomaniak.com'] },
+  { name: 'Adobe Connect', hosts: ['*.adobeconnect.com'], joinPath: PATH_OF_ONE_SEGMENT },
+  { name: 'Dialpad', hosts: ['meetings.dialpad.com'] },
+];
+
+// Servers that run on an organization's own host. `joinAddress` is tested against the host followed
+// by the path, and the matched text identifies the meeting.
+export const SELF_HOSTED_SERVERS = [
+  {
+    name: 'Jitsi',
+    joinAddress: /^(?:jitsi|meet|visio|webconf)[\d-]*\.[^/.]+\.[^/]+\/[\w%-]+(?=\/?(?:$|[?#]))/,
+  },
+  {
+    name: 'Skype',
+    joinAddress: /^(?:meet|join|lync|skype)\.[^/]+(?:\/[\w.-]+){1,2}\/[A-Z\d]{8}\b/,
+  },
+  {
+    name: 'Nextcloud',
+    joinAddress: /^[^/]+(?:\/nextcloud)?(?:\/index\.php)?\/call\/[a-z\d]{8,10}(?=$|[?#])/,
+  },
+  {
+    name: 'BigBlueButton BBB',
+    joinAddress:
+      /^[^/]+\/(?:(?:b|rooms)\/\w{3}(?:-\w{3}){2,3}\b|bigbluebutton\/api\/join\?.+|mod\/bigbluebuttonbn\/view\.php\?id=\d+)/,
+  },
+  {
+    name: 'Pexip',
+    joinAddress: /^[^/]+\/webapp\d?\/(?:(?:m|conference)\/[^/?#]+|.*[?&]conference=[^&#]+)/,
+  },
+  {
+    name: 'Cisco Meeting Server',
+    joinAddress: /^[^/]+\/(?:invited\.sf\?.+|meeting\/\d+(?=\?secret=))/,
+  },
 ];
 
 // Subdomains and first path segments that never lead into a meeting, whatever the service.
 export const NON_JOIN_SUBDOMAIN = /^(?:help|support|dialin|downloads?|docs|status|blog)\./;
 export const NON_JOIN_PATH =
-  /^\/(?:help|support|downloads?|install|apps|dial-?in\w*|teleconference|rec|recordings?|information|pricing|privacy|terms|legal|(?:[^/?#]+\/)?static)(?:$|[/?#.])/i;
+  /^\/(?:help|support|downloads?|install|apps|dial-?in\w*|teleconference|rec|recordings?|information|pricing|privacy|terms|legal|playback|(?:[^/?#]+\/)?(?:static|regist(?:er|ration)))(?:$|[/?#.])/i;
 
 const ZOOM_APP = { name: 'Zoom', joinPath: /^\/join\?(?:[^#]*confno=\d+|.+)/, hosts: ZOOM_HOSTS };
 

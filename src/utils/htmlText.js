@@ -1,70 +1,161 @@
 // Calendar notes are plain text or HTML, and nothing says which. Plain text has angle brackets
-// too (<https://…>, <name@host>), which an HTML parser would drop as tags. No pattern here reads
-// past the next '<' without consuming it, so each takes linear time.
-import { decodeHTML } from 'entities/decode';
+// too (<https://…>, <name@host>), which an HTML parser would drop as tags.
 
-const BLOCK_NAMES = 'br|p|div|li|ul|ol|tr|table|h[1-6]|hr|blockquote|pre|section|body';
-const INLINE_NAMES = 'a|b|i|u|em|strong|span|font|img|wbr|td|html|html-blob|style|script';
+const BLOCK_NAMES = 'p|div|li|ul|ol|tr|table|h1|h2|h3|h4|h5|h6|blockquote|section|body|pre';
+const OTHER_NAMES = 'br|hr|a|b|i|u|em|strong|span|font|img|wbr|td|html|html-blob|style|script';
 
-const KNOWN_TAG = new RegExp(`</?(?:${BLOCK_NAMES}|${INLINE_NAMES})(?:\\s[^<>]*|/)?>`, 'i');
-const BLOCK_TAG = new RegExp(`</?(?:${BLOCK_NAMES}|t[dh])(?:\\s[^<>]*|/)?>`, 'gi');
-const HIDDEN_CONTENT =
-  /<(?:!--[^]*?(?:-->|$)|(style|script|title)[\s>][^]*?(?:<\/\1>|$)|[!?][^<>]*>)/gi;
-const ANY_TAG = /<\/?[a-z][a-z\d-]*(?::[a-z]+)?(?:\s[^<>]*|\/)?>/gi;
-const ANCHOR_TAG = /<a\s[^<>]*>|<\/a>/gi;
-const HREF = /\shref\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]+))/i;
+const KNOWN_TAG = new RegExp(`</?(?:${BLOCK_NAMES}|${OTHER_NAMES})(?:\\s[^<>]*|/)?>`, 'i');
+const TAG_NAME = /^(?:\/?[a-z][a-z\d-]*(?::[a-z]+)?(?=\s|\/?$)|[!?])/i;
+const COMMENT = /<!--[^]*?(?:-->|$)/g;
+const HREF = /\s(?:href|HREF)\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]+))/;
+const ALT = /\salt="([^"]*)"/i;
+const INVISIBLE_TEXT = /^(?:[\s\u200b]|&nbsp;)*$/;
 
 export function isHtml(text) {
   return text.includes('<') && KNOWN_TAG.test(text);
 }
 
-// A browser encodes a space in a URL and ignores a tab or a line break.
-function encodeHrefSpace(character) {
-  return character === ' ' ? '%20' : '';
+function writeText(output, text) {
+  // Line breaks in a block's source are formatting. Google Calendar writes real ones outside blocks.
+  const isFormatted = output.blockDepth > 0 && !output.isPreformatted && text.includes('\n');
+  const visibleText = isFormatted ? text.replace(/\s+/g, ' ') : text;
+  if (output.anchor) {
+    output.anchor.text += visibleText;
+  } else if (output.hasOpenLine) {
+    output.text += visibleText;
+  } else if (visibleText.trim() !== '') {
+    output.text += output.bullet + visibleText;
+    output.bullet = '';
+    output.hasOpenLine = true;
+  }
 }
 
-function replaceAnchorTag(tag) {
+function closeAnchor(output) {
+  const { anchor } = output;
+  output.anchor = null;
+  if (anchor && !INVISIBLE_TEXT.test(anchor.text)) {
+    const label = anchor.text === anchor.href ? ' ' : anchor.text.trimEnd();
+    writeText(output, `${label}<${anchor.href}>${anchor.text.endsWith(' ') ? ' ' : ''}`);
+  }
+}
+
+// A browser encodes a space in a URL and ignores a tab or a line break.
+function encodeHref(href) {
+  return href
+    .trim()
+    .replaceAll(' ', '%20')
+    .replaceAll('\r', '')
+    .replaceAll('\n', '')
+    .replaceAll('\t', '');
+}
+
+function openAnchor(output, tag) {
+  closeAnchor(output);
   const match = HREF.exec(tag);
-  const href = match && (match[1] ?? match[2] ?? match[3]);
-  return href ? ` <${href.trim().replace(/\s/g, encodeHrefSpace)}> ` : ' ';
+  const href = match && encodeHref(match[1] ?? match[2] ?? match[3]);
+  output.anchor = href ? { href, text: '' } : null;
+}
+
+function breakLine(output) {
+  if (!output.anchor) {
+    output.text += '\n';
+    output.hasOpenLine = false;
+  }
+}
+
+function endOpenLine(output) {
+  if (output.hasOpenLine) {
+    breakLine(output);
+  }
+}
+
+function openBlock(output, tag) {
+  endOpenLine(output);
+  output.blockDepth += 1;
+  output.isPreformatted ||= tag.startsWith('pre') || tag.includes('pre-wrap');
+}
+
+function openListItem(output, tag) {
+  openBlock(output, tag);
+  output.bullet = '• ';
+}
+
+function closeBlock(output) {
+  endOpenLine(output);
+  output.blockDepth = Math.max(0, output.blockDepth - 1);
+  output.isPreformatted = false;
+}
+
+// An image shows only as the label of an anchor, in square brackets.
+function writeImage(output, tag) {
+  if (output.anchor) {
+    writeText(output, `[${ALT.exec(tag)?.[1] ?? ''}]`);
+  }
+}
+
+const separateCells = output => writeText(output, ' ');
+
+const hideText = output => Object.assign(output, { isHidden: true });
+const showText = output => Object.assign(output, { isHidden: false });
+const ignoreTag = () => {};
+
+const HANDLER_BY_TAG_NAME = new Map([
+  ...BLOCK_NAMES.split('|').flatMap(name => [
+    [name, openBlock],
+    [`/${name}`, closeBlock],
+  ]),
+  ...['style', 'script', 'title'].flatMap(name => [
+    [name, hideText],
+    [`/${name}`, showText],
+  ]),
+  ['li', openListItem],
+  ['a', openAnchor],
+  ['/a', closeAnchor],
+  ['br', breakLine],
+  ['hr', endOpenLine],
+  ['img', writeImage],
+  ['/td', separateCells],
+  ['/th', separateCells],
+]);
+
+/** Returns the handler for the text `tag` between angle brackets, or null when it is no tag. */
+function findHandler(tag) {
+  const name = TAG_NAME.exec(tag)?.[0].toLowerCase();
+  return name ? (HANDLER_BY_TAG_NAME.get(name) ?? ignoreTag) : null;
 }
 
 /**
- * Returns the visible text of `html` with each anchor's target as `<href>`, the form that mail
- * programs use in plain text. Character references stay encoded.
+ * Returns `html` as mail programs write it in plain text: one line per block, and each visible
+ * anchor as `text<href>`. Character references stay encoded.
  */
-export function exposeLinkTargets(html) {
-  return html
-    .replace(HIDDEN_CONTENT, '')
-    .replace(ANCHOR_TAG, replaceAnchorTag)
-    .replace(BLOCK_TAG, '\n')
-    .replace(ANY_TAG, '');
-}
-
-function replaceBlockTag(tag) {
-  if (/^<li/i.test(tag)) {
-    return '\r• ';
-  }
-  if (/^<\/?t[dh]/i.test(tag)) {
-    return ' ';
-  }
-  return /^<br/i.test(tag) ? '\n' : '\r';
-}
-
-/** Returns `html` as the user would read it, with one line per block. */
 export function convertHtmlToText(html) {
-  // Google Calendar mixes anchors with literal line breaks, so those count when no block tag does.
-  const hasBlocks = html.search(BLOCK_TAG) !== -1;
-  const text = html
-    .replace(HIDDEN_CONTENT, '')
-    .replace(hasBlocks ? /\s+/g : /[^\S\n]+/g, ' ')
-    .replace(BLOCK_TAG, replaceBlockTag)
-    .replace(ANY_TAG, '')
-    // '\r' marks a block boundary, and adjacent boundaries make one line break.
-    .replace(/\r[ \r]*/g, '\n');
-  return decodeHTML(text)
-    .split('\n')
-    .map(line => line.replace(/\s+/g, ' ').trim())
-    .join('\n')
-    .replace(/\n{3,}/g, '\n\n');
+  const output = {
+    text: '',
+    hasOpenLine: false,
+    bullet: '',
+    anchor: null,
+    blockDepth: 0,
+    isPreformatted: false,
+    isHidden: false,
+  };
+  // A document repeats a few tags, and matching each of them again would take most of the time.
+  const handlerByTag = new Map();
+  const parts = (html.includes('<!--') ? html.replace(COMMENT, '') : html).split('<');
+  writeText(output, parts[0]);
+  for (let index = 1; index < parts.length; index += 1) {
+    const part = parts[index];
+    const tagLength = part.indexOf('>');
+    const tag = tagLength === -1 ? '' : part.slice(0, tagLength);
+    let handleTag = handlerByTag.get(tag);
+    if (handleTag === undefined) {
+      handleTag = findHandler(tag);
+      handlerByTag.set(tag, handleTag);
+    }
+    handleTag?.(output, tag);
+    if (!output.isHidden && (!handleTag || tagLength + 1 < part.length)) {
+      writeText(output, handleTag ? part.slice(tagLength + 1) : `<${part}`);
+    }
+  }
+  closeAnchor(output);
+  return output.text;
 }

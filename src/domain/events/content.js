@@ -1,9 +1,12 @@
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../constants/limits';
 import { truncateText } from '../../utils/textTruncation';
 import { normalizeNotes, normalizeTitle } from '../alarms/validation';
-import { convertHtmlToText, isHtml } from '../../utils/htmlText';
-import { detectLinks, readField } from '../links/detection';
-import { getLocationQuery } from '../links/locationQuery';
+import { isCancellationUrl } from '../links/auxiliaryLinks';
+import { hasPasscode } from '../links/conferences';
+import { rankLinks, toDetectedLink } from '../links/detection';
+import { parseFields, parsePlainText, readField } from '../links/fields';
+import { findCallPasscode } from '../links/passcodes';
+import { extractWrittenText, shortenLinks } from './notes';
 
 // A newsletter pasted into an event can hold hundreds of links, and nobody chooses among those.
 const MAX_LINK_CHOICES = 20;
@@ -17,24 +20,47 @@ export function extractSourceTitle(title) {
   return fitText(normalizeTitle(readField(title)), MAX_TITLE_LENGTH);
 }
 
-function extractNotes(notes) {
-  const text = readField(notes);
-  return fitText(normalizeNotes(isHtml(text) ? convertHtmlToText(text) : text), MAX_NOTES_LENGTH);
+function extractNotes(field) {
+  return fitText(normalizeNotes(extractWrittenText(field)), MAX_NOTES_LENGTH);
+}
+
+function extractPasscode(call, fields) {
+  return call && !hasPasscode(call.url) ? findCallPasscode(call.key, fields) : null;
 }
 
 /**
- * Returns the `{ title, notes, links }` that an alarm takes from an event or a reminder. Links
- * are detected before truncation. `title` and `notes` are plain text, or null when empty.
+ * Returns what an alarm takes from an event or a reminder. `links` are the `DetectedLink`s worth
+ * offering and `link` is the default URL, which is never a cancellation link. `notes` is the text that a person wrote, `passcode`
+ * is the call's when `link` lacks it, and `alternativeLink` is the URL of a second call. Each text
+ * is plain, or null when it is absent.
  */
 export function extractSourceContent(source) {
-  const links = detectLinks(source).slice(0, MAX_LINK_CHOICES);
+  const fields = parseFields(source);
+  const links = rankLinks(fields).filter(
+    ({ role, url }) => role !== 'auxiliary' || isCancellationUrl(url),
+  );
+  const [call, alternativeCall] = links.filter(({ role }) => role === 'call');
   return {
     title: extractSourceTitle(source.title),
-    notes: extractNotes(source.notes),
-    link: links[0]?.url ?? null,
-    links,
-    location: getLocationQuery(readField(source.location)),
-    passcode: null,
-    alternativeLink: links.filter(({ kind }) => kind === 'video')[1]?.url ?? null,
+    notes: extractNotes(fields.notes),
+    link: links.find(({ role }) => role !== 'auxiliary')?.url ?? null,
+    links: links.slice(0, MAX_LINK_CHOICES).map(toDetectedLink),
+    location: extractSourceTitle(fields.location.query),
+    passcode: extractPasscode(call, [fields.location, fields.notes]),
+    alternativeLink: alternativeCall?.url ?? null,
   };
+}
+
+/**
+ * Returns the `{ location, passcode, notes }` that the alert and the notification show for `alarm`.
+ * Stored notes can hold a whole invitation, which the user pasted or an earlier version copied.
+ */
+export function getAlertDetails({ link, notes, location, passcode }) {
+  const field = parsePlainText(notes ?? '');
+  const [call] = parsePlainText(link ?? '').links;
+  // Without a link to open, the ids and numbers in the notes are the only way into the call.
+  const shownField = link ? parsePlainText(extractWrittenText(field)) : field;
+  const shownNotes = normalizeNotes(shortenLinks(shownField));
+  const notesPasscode = call?.role === 'call' ? extractPasscode(call, [field]) : null;
+  return { location: location ?? null, passcode: passcode ?? notesPasscode, notes: shownNotes };
 }

@@ -1,3 +1,6 @@
+// The fixture holds invented, model-labelled invitations.
+import joinLinkCases from '../../../__tests__/fixtures/joinLinks.json';
+import { INVITATIONS } from '../../../dev/sampleData/invitations';
 import { extractSourceContent } from './content';
 
 test.each([null, '', ' \n ', '\u200b'])('the title %j is null', title => {
@@ -40,7 +43,11 @@ test.each([
   ['One<br>Two<br/><br /><br>Three', 'One\nTwo\n\nThree'],
   ['Bring:<ul><li>ID</li><li>Pen</li></ul>', 'Bring:\n• ID\n• Pen'],
   ['<table><tr><td>ID</td><td>12</td></tr></table>', 'ID 12'],
-  ['<a href="https://example.org">Join</a>\nID: 12', 'Join\nID: 12'],
+  ['<a href="https://example.org">Agenda</a>\nID: 12', 'Agenda\nID: 12'],
+  ['<b>One</b><br>Two\nThree\n\nFour', 'One\nTwo\nThree\n\nFour'],
+  ['<div>One<br></div><div><br></div><div>Two</div>', 'One\n\nTwo'],
+  ['<pre>One\nTwo</pre>', 'One\nTwo'],
+  [`Hi <img src="data:image/png;base64,${'QUJD'.repeat(20)}">`, 'Hi'],
   ['<style>p{margin:0}</style><!-- a --><p>Hi<o:p></o:p></p>', 'Hi'],
   ['<p>&lt;b&gt; is bold</p>', '<b> is bold'],
   ['<html><body> </body></html>', null],
@@ -49,7 +56,81 @@ test.each([
 });
 
 test('plain notes keep their angle brackets', () => {
-  const notes = 'Ask <Mira> <mira@example.org> if a < b\nJoin<https://example.org>';
+  const notes = 'Ask <Mira> <mira@example.org> if a < b';
 
   expect(extractSourceContent({ notes }).notes).toBe(notes);
+});
+
+test.each(joinLinkCases)('the link of: $name', ({ event, expectedAlarmLink }) => {
+  expect(extractSourceContent(event).link).toBe(expectedAlarmLink);
+});
+
+describe('a full-length invitation', () => {
+  const MESSAGE = 'Bring the Q4 figures.\n\nFinance presents first';
+
+  test.each([
+    ['zoom', '480213'],
+    ['zoomWithPasscodeInLink', null],
+    ['teams', null],
+    ['meet', null],
+    ['webex', 'Qx7pL2mN4'],
+  ])('from %s gives its call, its passcode and the message', (name, passcode) => {
+    const { link, block } = INVITATIONS[name];
+
+    expect(extractSourceContent({ notes: `${MESSAGE}\n\n${block}` })).toMatchObject({
+      link,
+      passcode,
+      notes: MESSAGE,
+      alternativeLink: null,
+    });
+  });
+
+  test.each(Object.keys(INVITATIONS))('from %s keeps a message below it', name => {
+    const notes = `${INVITATIONS[name].block}\n\n${MESSAGE}`;
+
+    expect(extractSourceContent({ notes }).notes).toBe(MESSAGE);
+  });
+
+  test.each(Object.keys(INVITATIONS))('from %s offers no help link', name => {
+    const { link, block } = INVITATIONS[name];
+
+    expect(extractSourceContent({ notes: block }).links.map(({ url }) => url)).toEqual([link]);
+  });
+
+  test('has a second call as its alternative, without taking its passcode', () => {
+    const { meet, zoom } = INVITATIONS;
+
+    expect(extractSourceContent({ notes: `${zoom.block}\n${meet.block}` })).toMatchObject({
+      link: meet.link,
+      alternativeLink: zoom.link,
+      passcode: null,
+    });
+  });
+});
+
+test.each([
+  ['Passcode: 480 213', '480 213'],
+  ['Kenncode: aB3$x9', 'aB3$x9'],
+  ['Code secret\u00a0: 480213', '480213'],
+  ['会议密码：4802', '4802'],
+  ['The PIN is 4802, see you.', '4802'],
+  ['Vergadering-id: 000 555 0001\nWachtwoordcode: aB3dx9', 'aB3dx9'],
+  ['Host PIN: 1111\nGuest PIN: 2222', '2222'],
+  ['Password: will follow by email', null],
+  ['Wi-Fi password: visitor1', null],
+  ['Dial +1 202-555-0171 PIN: 000 555 022#', null],
+])('the passcode in %j is %j', (text, expectedPasscode) => {
+  expect(extractSourceContent({ notes: `https://zoom.us/j/1\n${text}` }).passcode).toBe(
+    expectedPasscode,
+  );
+});
+
+test.each([
+  ['Microsoft Teams Meeting; Room 4', 'Room 4'],
+  ['Room 4 or https://zoom.us/j/1', 'Room 4'],
+  ['Café Example, https://maps.app.goo.gl/Example1', 'Café Example'],
+  ['Zoom: https://zoom.us/j/1', null],
+  ['Online', null],
+])('the location %j is shown as %j', (location, expectedLocation) => {
+  expect(extractSourceContent({ location }).location).toBe(expectedLocation);
 });

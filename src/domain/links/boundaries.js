@@ -7,7 +7,7 @@ const TRAILING_PUNCTUATION = ".,;:!?'*~([–";
 // starts after a delimiter, whereas the next word of the sentence follows a letter or a digit.
 const LINK_BEFORE_UNSPACED_TEXT = /^[!-~]*[a-z\d](?=[\u0e00-\u0e7f\u2e80-\ud7ff])/i;
 const UNSPACED_SCRIPT_OR_BRACKET = /[)\]\u0e00-\u0e7f\u2e80-\ud7ff]/;
-const PUNCTUATION_BEFORE_WORD = /[,;(|][a-z]/i;
+const PUNCTUATION_BEFORE_WORD = /[,;(|][a-zA-Z]/;
 
 function cutAtUnmatchedBracket(text) {
   let depth = 0;

@@ -3,11 +3,19 @@ import {
   MEETING_APP_BY_SCHEME,
   NON_JOIN_PATH,
   NON_JOIN_SUBDOMAIN,
+  SELF_HOSTED_SERVERS,
 } from '../../constants/conferenceHosts';
 import { decodePercentEscapes, isWebScheme, removeWwwPrefix } from './parsing';
+import { combinePatterns } from './patterns';
 
 const PATH_WITHOUT_QUERY = /^\/[^?#]+/;
 const PASSCODE = /[?&#](?:p|pw|pwd|passcode|password|pin|wpk|tk)[=-][^&#]/i;
+
+const ANY_SELF_HOSTED_ADDRESS = combinePatterns(
+  SELF_HOSTED_SERVERS.map(({ joinAddress }) => joinAddress),
+);
+// 'meet.google.com.example.org' imitates a service.
+const EMBEDDED_DOMAIN = /\.(?:com|si)\.[^.]+\./;
 
 const entryByDomain = new Map(
   CONFERENCE_SERVICES.flatMap(service =>
@@ -32,13 +40,31 @@ function findHostEntry(host) {
   return entry;
 }
 
-function findWebMeeting(link) {
-  const host = removeWwwPrefix(link.host);
-  const entry = findHostEntry(host);
-  if (!entry || NON_JOIN_SUBDOMAIN.test(host) || NON_JOIN_PATH.test(link.path)) {
+/** True if `host` belongs to a known call service and is not one of its help sites. */
+export function isServiceHost(host) {
+  return findHostEntry(host) !== undefined && !NON_JOIN_SUBDOMAIN.test(host);
+}
+
+/** True if the parsed link is a page about a call, such as its recording or its registration. */
+export function isNonJoinPage({ host, path }) {
+  return NON_JOIN_SUBDOMAIN.test(host) || NON_JOIN_PATH.test(path);
+}
+
+// The host is the meeting's name, because anyone can put any product's path on any host.
+function findSelfHostedMeeting(host, path) {
+  const address = host + path;
+  const server =
+    ANY_SELF_HOSTED_ADDRESS.test(address) &&
+    SELF_HOSTED_SERVERS.find(({ joinAddress }) => joinAddress.test(address));
+  if (!server || EMBEDDED_DOMAIN.test(host)) {
     return null;
   }
-  const { name, joinPath, hasGlobalIds, hostPrefix = '' } = entry.service;
+  const id = server.joinAddress.exec(address)[0];
+  return { name: host, id, serviceHint: `${server.name} ${host}`, isStandingRoom: false };
+}
+
+function findServiceMeeting(link, host, entry) {
+  const { name, joinPath, roomPath, hasGlobalIds, hostPrefix = '' } = entry.service;
   const meetingPath = (joinPath ?? PATH_WITHOUT_QUERY).exec(link.path)?.[0];
   // Without a path, a customer's subdomain is a room and the service's own host is its home page.
   const isRoomHost = !joinPath && host !== entry.domain;
@@ -46,22 +72,39 @@ function findWebMeeting(link) {
     return null;
   }
   const path = (meetingPath ?? '').replace(/\/$/, '');
-  return { name, id: (hasGlobalIds ? name : host) + (decodePercentEscapes(path) ?? path) };
+  const meetingNumber = hasGlobalIds && /\/(\d+)$/.exec(path)?.[1];
+  return {
+    name,
+    id: (hasGlobalIds ? name : host) + (meetingNumber || (decodePercentEscapes(path) ?? path)),
+    // Calendly's path ends in the service that it redirects to.
+    serviceHint: `${name} ${path.slice(path.lastIndexOf('/'))}`,
+    isStandingRoom: Boolean(roomPath?.test(link.path)),
+  };
+}
+
+function findWebMeeting(link) {
+  const host = removeWwwPrefix(link.host);
+  const entry = findHostEntry(host);
+  const meeting = entry
+    ? findServiceMeeting(link, host, entry)
+    : findSelfHostedMeeting(host, link.path);
+  return meeting && !isNonJoinPage(link) ? meeting : null;
 }
 
 function findAppMeeting({ url, scheme, host, path }) {
   const { name, joinPath, hosts } = MEETING_APP_BY_SCHEME.get(scheme);
   if (!joinPath) {
-    return { name, id: url };
+    return { name, id: url, serviceHint: name };
   }
   const meetingPath = joinPath.exec(path)?.[0];
-  const isServiceHost = !hosts || findHostEntry(host)?.service.hosts === hosts;
-  return meetingPath && isServiceHost ? { name, id: scheme + meetingPath } : null;
+  const isOwnHost = !hosts || findHostEntry(host)?.service.hosts === hosts;
+  return meetingPath && isOwnHost ? { name, id: scheme + meetingPath, serviceHint: name } : null;
 }
 
 /**
- * Returns `{ name, id }` when the parsed `link` joins a meeting, else null. `name` is the
- * service's, and `id` is equal for copies of one join link with and without a passcode.
+ * Returns `{ name, id, serviceHint, isStandingRoom }` when the parsed `link` joins a meeting, else
+ * null. `name` is the service's, and `id` is equal for copies of one join link with and without a
+ * passcode. A standing room is a personal room or a community, which outlasts the event.
  */
 export function findMeeting(link) {
   return isWebScheme(link.scheme) ? findWebMeeting(link) : findAppMeeting(link);

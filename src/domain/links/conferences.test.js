@@ -82,6 +82,31 @@ const JOIN_LINKS = [
   ['StreamYard', 'https://www.streamyard.com/guest/ex4mple123'],
   ['Riverside', 'https://riverside.fm/studio/example-1?t=abc'],
   ['Riverside', 'https://riverside.com/studio/example-1'],
+  ['GoTo Meeting', 'https://meet.goto.com/MiraOkafor'],
+  ['GoTo Meeting', 'https://www.gotomeet.me/MiraOkafor'],
+  ['Teams', 'https://events.teams.microsoft.com/event/0000-1111@2222-3333'],
+  [
+    'Webex',
+    'https://example.webex.com/wbxmjs/joinservice/sites/example/meeting/download/a1?MTID=m1',
+  ],
+  ['Calendly', 'https://calendly.com/events/0000-1111/microsoft_teams'],
+  ['WhatsApp', 'https://call.whatsapp.com/video/Example1'],
+  ['Signal', 'https://signal.link/call/#key=bcdf-ghkm'],
+  ['Zoho Meeting', 'https://meeting.zoho.eu/meeting/join?key=000555001'],
+  ['Telemost', 'https://telemost.yandex.ru/j/000555001'],
+  ['VK Calls', 'https://vk.com/call/join/Example1'],
+  ['Kontur Talk', 'https://example.ktalk.ru/room1'],
+  ['DingTalk', 'https://meeting.dingtalk.com/j/Example1'],
+  ['kMeet', 'https://kmeet.infomaniak.com/example1'],
+  ['Adobe Connect', 'https://example.adobeconnect.com/room1/'],
+  ['Dialpad', 'https://meetings.dialpad.com/room/mira'],
+  // A self-hosted server is named by its host.
+  ['jitsi.example.org', 'https://jitsi.example.org/WeeklySync'],
+  ['meet.example.org', 'https://meet.example.org/mira/K3J9Q2LM'],
+  ['cloud.example.org', 'https://cloud.example.org/index.php/call/x7k2m9qp'],
+  ['learn.example.edu', 'https://learn.example.edu/b/mir-a1b-c2d'],
+  ['vc.example.org', 'https://vc.example.org/webapp/#/?conference=board'],
+  ['join.example.org', 'https://join.example.org/meeting/000555?secret=a1'],
 ];
 
 const OTHER_PAGES = [
@@ -116,10 +141,14 @@ const OTHER_PAGES = [
   'https://lu.ma/example-party',
   'https://cloud.livekit.io/rooms/1',
   'https://zm.page',
+  'https://calendly.com/mira/30min',
+  'https://chat.whatsapp.com/Example1',
+  'https://example.org/call/for-papers',
 ];
 
 const LOOK_ALIKES = [
   'https://zoom.us.example.com/j/0005550001',
+  'https://meet.google.com.example.org/abc-defg-hij',
   'https://notzoom.us/j/0005550001',
   'https://zoom.us@example.com/j/0005550001',
   'https://zoom.us:443@example.com/j/0005550001',

@@ -10,6 +10,18 @@ test.each([
   ['https://www.google.com/maps/place/Town+Hall/@1,2', 'location', 'Town Hall', 'google.com'],
   ['https://maps.app.goo.gl/Example1', 'location', 'Google Maps', 'maps.app.goo.gl'],
   [`${SAFE_LINKS}https%3A%2F%2Fexample.org`, 'web', 'example.org', 'example.org'],
+  [
+    'https://eur02.safelinks.protection.outlook.com/#?url=https%3A%2F%2Fzoom.us%2Fj%2F1',
+    'web',
+    'eur02.safelinks.protection.outlook.com',
+    'eur02.safelinks.protection.outlook.com',
+  ],
+  [
+    `${SAFE_LINKS}https%3A%2F%2Fexample.org#&url=https%3A%2F%2Fzoom.us%2Fj%2F1`,
+    'web',
+    'example.org',
+    'example.org',
+  ],
   ['https://zoom.us@example.org/j/1', 'web', 'example.org', 'example.org'],
   ['https://z\u043e\u043em.us/j/1', 'web', 'xn--zm-fmca.us', 'xn--zm-fmca.us'],
   ['damaged', 'web', 'damaged', 'damaged'],

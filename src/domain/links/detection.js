@@ -1,78 +1,90 @@
-import { findMeeting, hasPasscode } from './conferences';
-import { createMapSearchUrl, isMapLink } from './maps';
-import { decodePercentEscapes, parseLink, removeWwwPrefix } from './parsing';
-import { scanLinks } from './scanning';
-import { normalizeLink } from './validation';
-import { unwrapLink } from './wrappers';
-import { getLocationQuery } from './locationQuery';
+import { hasPasscode } from './conferences';
+import { parseFields } from './fields';
+import { findGeneratedBlocks } from './generatedBlocks';
+import { findServiceNames } from './labels';
+import { splitLines } from './lines';
 
-const MAX_FIELD_LENGTH = 200000;
-const ORIGINS = ['url', 'location', 'notes', 'title'];
-// In 'Crypto.com Arena', the domain is part of the venue's name.
-const DOMAIN_IN_VENUE_NAME = /(?:^|\s)[A-Z][a-z]+\.com(?= [A-Z])/g;
+const KIND_BY_ROLE = { call: 'video', map: 'location', page: 'web', auxiliary: 'web' };
 
-/** Returns the part of an event's field that is read, or '' when the field is not text. */
-export function readField(value) {
-  return typeof value === 'string' ? value.slice(0, MAX_FIELD_LENGTH) : '';
+// A copy that is known to be a call replaces one that is not, such as its repeat in the location.
+function isBetterCopy(copy, earlierCopy) {
+  return copy.role === earlierCopy.role
+    ? hasPasscode(copy.url) && !hasPasscode(earlierCopy.url)
+    : copy.role === 'call' || earlierCopy.role === 'auxiliary';
 }
 
-function findLinksInLocation(text) {
-  const links = scanLinks(text.replace(DOMAIN_IN_VENUE_NAME, ''));
-  const query = links.length === 0 && getLocationQuery(text);
-  return query ? [parseLink(createMapSearchUrl(query))] : links;
+function mergeCopies(fields) {
+  const linkByKey = new Map();
+  Object.keys(fields).forEach(origin => {
+    fields[origin].links.forEach(link => {
+      const earlierCopy = linkByKey.get(link.key);
+      if (!earlierCopy || isBetterCopy(link, earlierCopy)) {
+        const firstOrigin = earlierCopy?.firstOrigin ?? origin;
+        linkByKey.set(link.key, { ...link, origin, firstOrigin });
+      }
+    });
+  });
+  return Array.from(linkByKey.values());
 }
 
-function findLinksInField(text, origin) {
-  // The URL field holds one link and no prose, so its last characters are not punctuation.
-  const wholeUrl = origin === 'url' && normalizeLink(text);
-  if (wholeUrl) {
-    return [parseLink(wholeUrl)];
+/** Returns `{ keys, isFenced }` for each generated block, with the keys of the links in it. */
+function listBlocks(notes) {
+  const lines = splitLines(notes);
+  return findGeneratedBlocks(lines).map(({ firstIndex, lastIndex, isFenced }) => ({
+    keys: lines.slice(firstIndex, lastIndex + 1).flatMap(line => line.links.map(({ key }) => key)),
+    isFenced,
+  }));
+}
+
+/** Sorts different `calls` by the first criterion in which they differ, then by their position. */
+function rankCalls(calls, fields) {
+  const serviceNames = findServiceNames(fields.location.text);
+  const blocks = listBlocks(fields.notes);
+  const isInBlock = (call, { keys }) => keys.includes(call.key);
+  const criteria = [
+    ({ firstOrigin }) => firstOrigin === 'url' || firstOrigin === 'location',
+    call => findServiceNames(call.serviceHint).some(name => serviceNames.includes(name)),
+    call => blocks.some(block => block.isFenced && isInBlock(call, block)),
+    call => blocks.some(block => isInBlock(call, block)),
+    call => !call.isStandingRoom,
+  ];
+  const [firstCall, ...otherCalls] = calls
+    .map(call => ({ call, score: criteria.reduce((sum, meets) => 2 * sum + meets(call), 0) }))
+    .sort((first, second) => second.score - first.score)
+    .map(({ call }) => call);
+  // Teams writes two addresses of one meeting into its block.
+  const ownBlocks = blocks.filter(block => block.isFenced && isInBlock(firstCall, block));
+  return [firstCall, ...otherCalls.filter(call => !ownBlocks.some(own => isInBlock(call, own)))];
+}
+
+function getPageRank({ role, firstOrigin }) {
+  if (role === 'auxiliary') {
+    return 3;
   }
-  return origin === 'location' ? findLinksInLocation(text) : scanLinks(text);
-}
-
-// Copies that differ only in scheme, 'www.', a default port, percent-encoding or a trailing slash
-// open the same page.
-function getPageKey({ host, port, path }) {
-  const pathWithoutSlash = path.endsWith('/') ? path.slice(0, -1) : path.replace('/?', '?');
-  return `${removeWwwPrefix(host)}:${port}${decodePercentEscapes(pathWithoutSlash) ?? pathWithoutSlash}`;
-}
-
-function classifyLink(link) {
-  const target = unwrapLink(link);
-  const meeting = findMeeting(target);
-  if (meeting) {
-    return { key: meeting.id, url: target.url, kind: 'video' };
-  }
-  // The wrapper stays, because it is the organization's check of an unknown site.
-  return { key: getPageKey(target), url: link.url, kind: isMapLink(link) ? 'location' : 'web' };
-}
-
-function getRank({ kind, origin }) {
-  if (kind === 'video') {
+  if (firstOrigin === 'url') {
     return 0;
   }
-  if (origin === 'url') {
-    return 1;
-  }
-  return kind === 'location' || origin === 'location' ? 2 : 3;
+  return role === 'map' || firstOrigin === 'location' ? 1 : 2;
 }
 
 /**
- * Returns the `{ url, kind, origin }` links of an event or a reminder without duplicates, best
- * first: join links, the event's URL, its location, then the rest. Any field may be null.
+ * Returns the links of the parsed `fields` without duplicates, best first: calls, the event's URL,
+ * its location, other pages, then auxiliary links.
  */
+export function rankLinks(fields) {
+  const links = mergeCopies(fields);
+  const calls = links.filter(({ role }) => role === 'call');
+  const pages = links
+    .filter(({ role }) => role !== 'call')
+    .sort((first, second) => getPageRank(first) - getPageRank(second));
+  return [...(calls.length > 1 ? rankCalls(calls, fields) : calls), ...pages];
+}
+
+export function toDetectedLink({ url, role, origin }) {
+  return { url, kind: KIND_BY_ROLE[role], origin };
+}
+
+/** Returns the `{ url, kind, origin }` links of an event or a reminder, best first. Any field may be null. */
 export function detectLinks(source) {
-  const linkByKey = new Map();
-  for (const origin of ORIGINS) {
-    const text = readField(source[origin]);
-    for (const link of text ? findLinksInField(text, origin) : []) {
-      const { key, url, kind } = classifyLink(link);
-      const earlierCopy = linkByKey.get(key);
-      if (!earlierCopy || (hasPasscode(url) && !hasPasscode(earlierCopy.url))) {
-        linkByKey.set(key, { url, kind, origin });
-      }
-    }
-  }
-  return [...linkByKey.values()].sort((first, second) => getRank(first) - getRank(second));
+  return rankLinks(parseFields(source)).map(toDetectedLink);
 }

@@ -50,6 +50,38 @@ test.each([
   expect(detectUrls({ notes: `${' '.repeat(offset)}${ZOOM}` })).toEqual(expectedUrls);
 });
 
+test('an inline image does not count towards the limit', () => {
+  const notes = `<img src="data:image/png;base64,${'QUJD'.repeat(75000)}"><p>${ZOOM}</p>`;
+
+  expect(detectUrls({ notes })).toEqual([ZOOM]);
+});
+
+test('domains beyond their limit do not hide a join link', () => {
+  const domains = Array.from({ length: 500 }, (_, index) => `é${index}.co`).join(' ');
+  const urls = detectUrls({ notes: `${domains} ${ZOOM}` });
+
+  expect(urls[0]).toBe(ZOOM);
+  expect(urls).toHaveLength(21);
+});
+
+describe('different calls', () => {
+  const ROOM = 'https://example.zoom.us/my/mira';
+
+  test.each([
+    ['the location names', { location: 'Google Meet', notes: `${ZOOM}\n${MEET}` }, [MEET, ZOOM]],
+    ['a generated block holds', { notes: `${MEET}\n\n${ZOOM}\nID: 000 555 0001` }, [ZOOM, MEET]],
+    ['comes first', { notes: `${MEET}\n${ZOOM}` }, [MEET, ZOOM]],
+    ['is no personal room', { notes: `${ROOM}\n${MEET}` }, [MEET, ROOM]],
+    [
+      'is no community',
+      { notes: `https://discord.gg/a1\n${MEET}` },
+      [MEET, 'https://discord.gg/a1'],
+    ],
+  ])('the first is the one that %s', (name, source, expectedUrls) => {
+    expect(detectUrls(source)).toEqual(expectedUrls);
+  });
+});
+
 describe('duplicates', () => {
   test.each([
     [`${ZOOM} ${ZOOM}?pwd=a`, `${ZOOM}?pwd=a`],

@@ -11,21 +11,30 @@ const PLACEHOLDER_WORDS = createWordSet(`zoom zoomgov teams meet hangout hangout
   voov online virtual virtually remote remotely video videocall videoconference teleconference
   webinar phone telephone call telehealth livestream tbd tba tbc confirmed determined announced n/a
   none description web person hybrid ligne línea virtuell videokonferenz visioconférence
-  videollamada オンライン 线上 線上 腾讯会议 온라인`);
+  videollamada visio videochiamata videoconferencia videoconferenza videosprechstunde telefon telefonisch
+  telefonat téléphone teléfono telefono distanciel remoto webinaire bigbluebutton bbb nextcloud
+  signal zoho calendly telemost телемост онлайн дистанционно видеозвонок видеоконференция телефон
+  çevrimiçi uzaktan onlayn الإنترنت أونلاين افتراضي 在线 线上会议 视频会议 飞书 钉钉 オンライン 线上 線上 腾讯会议 온라인`);
 const FILLER_WORDS = createWordSet(`microsoft ms google cisco amazon apple meeting meetings
   conference event session class appointment visit room personal only for business via on by over in
   at the a an or and to be will see below above follow sent provided notes id passcode
   password code pin join dial besprechung réunion reunión reunião riunione vergadering möte møde
-  møte kokous spotkanie de di do en 会議 会议 會議 모임`);
-const LINK_REFERENCE_WORDS = createWordSet('link links url details instructions invite invitation');
+  møte talk server waiting attendee konferenz raum per à distance par llamada a da конференция встреча
+  звонок по яндекс toplantı toplantısı görüş عبر اجتماع kokous spotkanie de di do en 会議 会议 會議 모임`);
+const LINK_REFERENCE_WORDS =
+  createWordSet(`link links url details instructions invite invitation lien
+  enlace beschreibung ссылка bağlantı رابط`);
 // Outlook translates the words around the name. With a comma, the text can also hold an address.
 const SERVICE_NAME_WITHOUT_ADDRESS = /^[^,]*(?:microsoft\steams|google\smeet\b)[^,]*$/i;
 
+// What is left at the ends of a part when a link is taken out, as in 'Room 4 or …'.
+const DANGLING_TEXT =
+  /^[\s,)]+|(?:[\s,:(/&–-]|\s(?:or|and|oder|und|ou|et|o|y|или|и|veya|via)(?=\s))+$/g;
 const PART_SEPARATOR = /[;|\n]| \/ /;
 const WORD_SEPARATOR = /(?:[\s,.:()[\]#!?+\-–—]|(?<!\bn)\/)+/;
 const PHONE_NUMBER = /^(?=(?:\D*\d){7})\+?[\d\s()-]+(?:,,[\d,#*]+)?$/;
 const ADDRESS_OF_OTHER_KIND =
-  /^(?:\S+@\S+|[a-z][\w+.:-]*:\/\S*|(?:javascript|data|tel|intent):\S.*)$/i;
+  /^(?:\S+@\S+|[a-z][\w+.:-]*:\/\S*|(?:javascript|data|tel|intent|integrations):\S.*)$/i;
 const NO_LETTER_OR_DIGIT = /^[^a-z\d\u00c0-\u1fff\u2e80-\ud7ff]*$/i;
 
 function isPlaceholder(part) {
@@ -57,7 +66,7 @@ export function getLocationQuery(location) {
   if (ADDRESS_OF_OTHER_KIND.test(text)) {
     return null;
   }
-  const parts = text.split(PART_SEPARATOR).map(part => part.trim());
+  const parts = text.split(PART_SEPARATOR).map(part => part.replace(DANGLING_TEXT, ''));
   const places = parts.filter(isPlace);
   const isOneLinePlace = places.length === parts.length && !text.includes('\n');
   return (isOneLinePlace ? text : places.join(', ')) || null;

@@ -1,6 +1,7 @@
 import { URL } from 'whatwg-url-minimum';
 import { truncateText } from '../../utils/textTruncation';
 import { decodePercentEscapes, removeWwwPrefix } from './parsing';
+import { combinePatterns } from './patterns';
 
 // Both platforms hand this URL to the Google Maps app when it is installed, else to the browser.
 const MAP_SEARCH_URL = 'https://www.google.com/maps/search/?api=1&query=';
@@ -22,6 +23,7 @@ const MAP_SERVICES = [
   { name: 'Waze', pattern: /^(?:ul\.)?waze\.com\/(?:ul|live-map)(?:$|[/?#])/ },
   { name: 'what3words', pattern: /^(?:what3words\.com|w3w\.co)\/./ },
 ];
+const ANY_MAP_SERVICE = combinePatterns(MAP_SERVICES.map(({ pattern }) => pattern));
 
 export function createMapSearchUrl(query) {
   // encodeURIComponent throws on an unpaired surrogate.
@@ -29,13 +31,8 @@ export function createMapSearchUrl(query) {
   return MAP_SEARCH_URL + encodeURIComponent(encodableQuery);
 }
 
-function findMapService({ host, path }) {
-  const address = removeWwwPrefix(host) + path;
-  return MAP_SERVICES.find(({ pattern }) => pattern.test(address));
-}
-
-export function isMapLink(link) {
-  return findMapService(link) !== undefined;
+export function isMapLink({ host, path }) {
+  return ANY_MAP_SERVICE.test(removeWwwPrefix(host) + path);
 }
 
 /** Returns the place that the parsed map `link` names, or else the name of its service. */
@@ -46,6 +43,6 @@ export function getMapLabel({ url, host, path }) {
   return (
     query ||
     decodePercentEscapes(placeSegment.replace(/\+/g, ' ')) ||
-    findMapService({ host, path }).name
+    MAP_SERVICES.find(({ pattern }) => pattern.test(removeWwwPrefix(host) + path)).name
   );
 }

@@ -5,10 +5,12 @@ import { MEETING_APP_BY_SCHEME } from '../../constants/conferenceHosts';
 const MAX_LINK_LENGTH = 8192;
 const MAX_AUTHORITY_LENGTH = 512;
 
-const LINK_START = /^([a-z][a-z-]*):(?:\/\/([^/?#]*))?/i;
+const LINK_START = /^([a-zA-Z][a-zA-Z-]*):(?:\/\/([^/?#]*))?/;
+// A link pasted after a typed 'https://'.
+const REPEATED_SCHEME = /^(?:https?:\/\/)+(?=[a-z-]+:\/\/)/i;
 // eslint-disable-next-line no-control-regex
 const NO_SPACE_OR_CONTROL = /^[^\s\u0000-\u001f\u007f]+$/;
-const ASCII_DOMAIN = /^(?:[a-z\d-]{1,63}\.){1,8}[a-z]{2,63}$/i;
+const ASCII_DOMAIN = /^(?:[a-z\d-]{1,63}\.){1,8}[a-z]{2,63}$/;
 // The parser's Punycode conversion takes quadratic time in the length of a label.
 const OVERLONG_LABEL = /(?:^|[.@])[^.@]{70}[^@]*$/;
 const VALID_HOSTNAME = /^(?:[\w-]+(?:\.[\w-]+)*|\[[\da-f:]+\])$/;
@@ -21,7 +23,7 @@ export function isWebScheme(scheme) {
 function parseAuthority(authority) {
   // Such a domain is its own host, and the parser costs more than the rest of link detection.
   if (ASCII_DOMAIN.test(authority)) {
-    return { host: authority.toLowerCase(), port: '' };
+    return { host: authority, port: '' };
   }
   if (authority.length > MAX_AUTHORITY_LENGTH || OVERLONG_LABEL.test(authority)) {
     return null;
@@ -32,13 +34,16 @@ function parseAuthority(authority) {
   }
   const parsedUrl = URL.parse(`https://${authority}`);
   const host = parsedUrl?.hostname.replace(/\.$/, '');
-  return host && VALID_HOSTNAME.test(host) ? { host, port: parsedUrl.port } : null;
+  return host && VALID_HOSTNAME.test(host) && !isWebScheme(host)
+    ? { host, port: parsedUrl.port }
+    : null;
 }
 
 /**
  * Returns `{ url, scheme, host, port, path }` for an absolute http, https or meeting-app URL, else
- * null. `path` includes the query and the fragment. `url` differs from `text` only in the case of
- * the scheme and the host, because services sign their URLs and compare passcodes byte for byte.
+ * null. `path` includes the query and the fragment. `url` differs from `text` only in a repeated
+ * scheme and in the case of the scheme and the host, because services sign their URLs and
+ * compare passcodes byte for byte.
  */
 export function parseLink(text) {
   const parts = text.length <= MAX_LINK_LENGTH && LINK_START.exec(text);
@@ -48,7 +53,10 @@ export function parseLink(text) {
   const scheme = parts[1].toLowerCase();
   const authority = parts[2] ?? '';
   const path = text.slice(parts[0].length);
-  const { host, port } = parseAuthority(authority) ?? { host: '', port: '' };
+  if (authority.endsWith(':') && REPEATED_SCHEME.test(text)) {
+    return parseLink(text.replace(REPEATED_SCHEME, ''));
+  }
+  const { host, port } = parseAuthority(authority.toLowerCase()) ?? { host: '', port: '' };
 
   if (isWebScheme(scheme) && host) {
     const hostIndex = authority.lastIndexOf('@') + 1;

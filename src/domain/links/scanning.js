@@ -1,6 +1,4 @@
-import { decodeHTMLStrict } from 'entities/decode';
 import { MEETING_APP_BY_SCHEME } from '../../constants/conferenceHosts';
-import { exposeLinkTargets, isHtml } from '../../utils/htmlText';
 import { parseBareDomainInProse } from './bareDomains';
 import { cutAtPipe, trimSurroundingText } from './boundaries';
 import { parseLink } from './parsing';
@@ -8,9 +6,7 @@ import { parseLink } from './parsing';
 // Every link has a period or a colon before two letters or a slash. Matching that character first and
 // then widening to the whole word skips ordinary prose, where most of the time would go.
 const WORD_WITH_LINK_HINT = /[.:](?=[a-zA-Z]{2}|\/)(?<=(\S*))(\S*)/g;
-// Mail programs wrap long lines, and only angle brackets show that a link continues.
-const WRAPPED_LINK = /<https?:\/\/[^<>\s]+(?:\r?\n ?[^<>\s]+)+>/g;
-const INVISIBLE_BREAK = /[\u00ad\u200b\u2060]/g;
+const WORD_WITH_SCHEME = /:(?=\/)(?<=(\S*))(\S*)/g;
 const SEPARATOR_BEFORE_LINK = /[,;(|\u2e80-\ud7ff](?=https?:\/\/)/g;
 
 // Letters of other scripts. Typographic and CJK punctuation, symbols and emoji end a link.
@@ -31,62 +27,72 @@ const OTHER_URL = String.raw`(?:://|\b(?:javascript|vbscript|data|file|intent|bl
 // Outlook writes an image as '[url]' in plain text, and escaped HTML keeps its attributes.
 const IMAGE = String.raw`\[https?://[^\s[\]?]+\.(?:png|jpe?g|gif|svg|webp)(?:\?[^\s[\]]*)?\]|\bsrc=[^\s<>]*`;
 
+// Matched against lower-case text, because the 'i' flag makes these ranges several times slower.
 const LINK_CANDIDATE = new RegExp(
   `(${WEB_URL}|${APP_URL})|${OTHER_URL}|${IMAGE}|(${BARE_DOMAIN})`,
-  'gi',
+  'g',
 );
 
-function parseCandidate({ 1: absoluteUrl, 2: bareDomain, index, input }) {
-  if (!absoluteUrl && !bareDomain) {
-    return null;
-  }
-  const candidate = cutAtPipe(absoluteUrl ?? bareDomain);
-  const precedingCharacter = input[index - 1];
-  const isDelimited = precedingCharacter === '<' && input[index + candidate.length] === '>';
+// Parsing is the costly step. Domains without a scheme have their own limit, so that text full of
+// them cannot hide a later join link.
+const MAX_URL_COUNT = 300;
+const MAX_BARE_DOMAIN_COUNT = 20;
+
+function parseCandidate({ 0: matchedText, 1: absoluteUrl, index }, word, wordStart) {
+  const candidate = cutAtPipe(word.slice(index, index + matchedText.length));
+  const precedingCharacter = word[index - 1];
+  const isDelimited = precedingCharacter === '<' && word[index + candidate.length] === '>';
   const text = isDelimited ? candidate : trimSurroundingText(candidate, precedingCharacter);
-  return absoluteUrl ? parseLink(text) : parseBareDomainInProse(text);
+  const link = absoluteUrl ? parseLink(text) : parseBareDomainInProse(text);
+  const start = wordStart + index;
+  const margin = isDelimited ? 1 : 0;
+  return link && { link, start: start - margin, end: start + text.length + margin };
 }
 
-// An anchor's text is often its target cut short with an ellipsis.
-function isAbbreviation(link, previousLink, word) {
-  return (word.endsWith('...') || word.endsWith('…')) && previousLink?.url.startsWith(link.url);
-}
-
-function joinWrappedLinks(text) {
-  return text.replace(WRAPPED_LINK, link => link.replace(/\s/g, ''));
-}
-
-function prepareWord(rawWord) {
-  // Strict decoding needs the semicolon, so a query parameter such as '&copy=1' is kept.
-  const decodedWord = rawWord.includes(';') ? decodeHTMLStrict(rawWord) : rawWord;
-  const word = decodedWord.replace(INVISIBLE_BREAK, '');
+function separateUrls(word) {
   const hasSeveralUrls = word.includes('://', word.indexOf('://') + 1);
-  return hasSeveralUrls ? word.replace(SEPARATOR_BEFORE_LINK, '$& ') : word;
+  return hasSeveralUrls ? word.replace(SEPARATOR_BEFORE_LINK, ' ') : word;
 }
 
 // String.prototype.matchAll compiles a copy of the pattern on each call.
-function findMatches(text, globalPattern) {
-  const matches = [];
-  for (let match = globalPattern.exec(text); match; match = globalPattern.exec(text)) {
-    matches.push(match);
-  }
-  return matches;
+function findMatchFrom(text, globalPattern, index) {
+  globalPattern.lastIndex = index;
+  return index < text.length ? globalPattern.exec(text) : null;
 }
 
-/** Returns the parsed links in plain-text or HTML `text`, in order. They may repeat. */
+function scanWord(word, wordStart, scan) {
+  // 'İ' is the only letter whose lower case is longer, which would shift the indexes.
+  const lowerCaseWord = word.replaceAll('İ', 'ı').toLowerCase();
+  let match = findMatchFrom(lowerCaseWord, LINK_CANDIDATE, 0);
+  while (match && scan.urlCount < MAX_URL_COUNT) {
+    const isParsed = match[1] || (match[2] && scan.bareDomainCount < MAX_BARE_DOMAIN_COUNT);
+    const occurrence = isParsed && parseCandidate(match, word, wordStart);
+    if (occurrence) {
+      scan.occurrences.push(occurrence);
+    }
+    scan.urlCount += match[1] ? 1 : 0;
+    scan.bareDomainCount += match[2] ? 1 : 0;
+    match = findMatchFrom(lowerCaseWord, LINK_CANDIDATE, match.index + match[0].length);
+  }
+}
+
+/**
+ * Returns `{ link, start, end }` for each link in the plain `text`, in order. `link` is parsed, and
+ * the indexes include its angle brackets.
+ */
 export function scanLinks(text) {
-  const plainText = isHtml(text) ? exposeLinkTargets(text) : joinWrappedLinks(text);
-  const words = findMatches(plainText, WORD_WITH_LINK_HINT).map(match => match[1] + match[2]);
-  const links = [];
-  words.forEach((rawWord, index) => {
-    const isRepeatOfAnchorTarget = words[index - 1] === `<${rawWord}>`;
-    const word = isRepeatOfAnchorTarget ? '' : prepareWord(rawWord);
-    findMatches(word, LINK_CANDIDATE).forEach(match => {
-      const link = parseCandidate(match);
-      if (link && !isAbbreviation(link, links[links.length - 1], word)) {
-        links.push(link);
-      }
-    });
-  });
-  return links;
+  const scan = { occurrences: [], urlCount: 0, bareDomainCount: 0 };
+  let match = findMatchFrom(text, WORD_WITH_LINK_HINT, 0);
+  while (match && scan.urlCount < MAX_URL_COUNT) {
+    const word = match[1] + match[2];
+    const wordStart = match.index + 1 - match[1].length;
+    const isEmailAddress = word.includes('@') && !word.includes('/');
+    if (!isEmailAddress) {
+      scanWord(separateUrls(word), wordStart, scan);
+    }
+    const acceptsBareDomains = scan.bareDomainCount < MAX_BARE_DOMAIN_COUNT;
+    const nextWord = acceptsBareDomains ? WORD_WITH_LINK_HINT : WORD_WITH_SCHEME;
+    match = findMatchFrom(text, nextWord, wordStart + word.length);
+  }
+  return scan.occurrences;
 }

@@ -1,6 +1,7 @@
 /* global atob */
 // Mail filters and calendars replace a link with a redirect that carries the original URL.
 import { decodePercentEscapes, parseLink } from './parsing';
+import { combinePatterns } from './patterns';
 
 const MAX_WRAPPER_DEPTH = 5;
 const BASE64_URL_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
@@ -31,33 +32,67 @@ function decodeProofpointV3(maskedUrl, encodedCharacters) {
   return usedCount > removedCharacters.length ? null : url.replace(/^(https?:\/)(?!\/)/, '$1/');
 }
 
+function decodeSophos(encodedUrl) {
+  const base64Text = decodePercentEscapes(encodedUrl)?.replace(/[=]+$/, '') ?? '';
+  return /^[\w+/-]+$/.test(base64Text) ? decodeBase64Url(base64Text) : null;
+}
+
+/** Returns a pattern for the query parameter `name`. A server never receives the fragment. */
+function createParameterPattern(name, pathPrefix = '[^?#]*') {
+  return new RegExp(`^${pathPrefix}\\?(?:[^#]*?&)??${name}=([^&#]+)`);
+}
+
 const PROOFPOINT_HOST = /^urldefense\.(?:com|us|proofpoint\.com)$/;
 
-// `decode` receives the capture groups of `path`.
+// `decode` receives the capture groups of `path`. The default is percent-decoding.
 const WRAPPERS = [
   {
-    host: /(?:^|\.)safelinks\.protection\.(?:outlook\.com|office365\.us|partner\.outlook\.cn)$/,
-    path: /[?&]url=([^&#]+)/,
-    decode: decodePercentEscapes,
+    host: /^(?:[\w-]+\.)?safelinks\.protection\.(?:outlook\.com|office365\.us|partner\.outlook\.cn)$/,
+    path: createParameterPattern('url'),
+  },
+  {
+    host: /^(?:statics\.teams\.cdn\.office\.net|[\w-]+\.(?:check\.)?trendmicro\.com|\w+\.content\.exclaimer\.net)$/,
+    path: createParameterPattern('url'),
   },
   {
     host: /^(?:www\.)?google\.(?:com|(?:com?\.)?[a-z]{2})$/,
-    path: /^\/url\?(?:[^#]*?&)??(?:q|url)=([^&#]+)/,
-    decode: decodePercentEscapes,
+    path: createParameterPattern('(?:q|url)', '/url'),
   },
-  { host: PROOFPOINT_HOST, path: /^\/v1\/url\?u=([^&#]+)/, decode: decodePercentEscapes },
-  { host: PROOFPOINT_HOST, path: /^\/v2\/url\?u=([^&#]+)/, decode: decodeProofpointV2 },
-  { host: PROOFPOINT_HOST, path: /^\/v3\/__(.+)__;([\w-]*)/, decode: decodeProofpointV3 },
+  { host: /^linkprotect\.cudasvc\.com$/, path: createParameterPattern('a', '/url') },
+  {
+    host: /^(?:clicktime\.symantec|protect2\.fireeye|link\.edgepilot|scanmail\.trustwave|l\.facebook)\.com$/,
+    path: createParameterPattern('u'),
+  },
+  { host: /^secure-web\.cisco\.com$/, path: /^\/[^/?#]+\/(http[^?#]+)/ },
+  {
+    host: /^[\w-]+\.protection\.sophos\.com$/,
+    path: createParameterPattern('u'),
+    decode: decodeSophos,
+  },
+  {
+    host: /^(?:protect\.checkpoint\.com|(?:url\.)?avanan\.(?:click|url-protection\.com))$/,
+    path: /^\/v\d\/(?:r\d+\/)?___([^#]+)___\./,
+    decode: url => url,
+  },
+  { host: PROOFPOINT_HOST, path: createParameterPattern('u', '/v1/url') },
+  {
+    host: PROOFPOINT_HOST,
+    path: createParameterPattern('u', '/v2/url'),
+    decode: decodeProofpointV2,
+  },
+  { host: PROOFPOINT_HOST, path: /^\/v3\/__([^#]+)__;([\w-]*)/, decode: decodeProofpointV3 },
 ];
 
-// One test rules out nearly every host, which saves one test per wrapper.
-const ANY_WRAPPER_HOST = new RegExp(WRAPPERS.map(({ host }) => host.source).join('|'));
+const MIMECAST_HOST = /^(?:protect-\w+\.mimecast|url\.[\w.]+\.mimecastprotect)\.com$/;
+const MIMECAST_DOMAIN = createParameterPattern('domain');
+
+const ANY_WRAPPER_HOST = combinePatterns(WRAPPERS.map(({ host }) => host));
 
 function unwrapOnce(link) {
   if (!ANY_WRAPPER_HOST.test(link.host)) {
     return null;
   }
-  for (const { host, path, decode } of WRAPPERS) {
+  for (const { host, path, decode = decodePercentEscapes } of WRAPPERS) {
     const match = host.test(link.host) && path.exec(link.path);
     if (match) {
       return parseLink(decode(match[1], match[2]) ?? '');
@@ -70,4 +105,9 @@ function unwrapOnce(link) {
 export function unwrapLink(link, remainingDepth = MAX_WRAPPER_DEPTH) {
   const target = remainingDepth > 0 && unwrapOnce(link);
   return target ? unwrapLink(target, remainingDepth - 1) : link;
+}
+
+/** Returns the host that a wrapper names although it hides its target's URL, or else ''. */
+export function getHiddenTargetHost({ host, path }) {
+  return (MIMECAST_HOST.test(host) && MIMECAST_DOMAIN.exec(path)?.[1]) || '';
 }

@@ -1,3 +1,4 @@
+/* global btoa */
 import { detectLinks } from './detection';
 
 const ZOOM = 'https://example.zoom.us/j/0005550001?pwd=Ex4+mpLe.1&from=addon';
@@ -15,6 +16,11 @@ test.each([
   wrapInSafeLinks(ZOOM),
   wrapInSafeLinks(ZOOM, 'usg01.safelinks.protection.office365.us'),
   wrapInGoogleRedirect(ZOOM),
+  `https://linkprotect.cudasvc.com/url?a=${encodeURIComponent(ZOOM)}&c=E,1,x`,
+  `https://secure-web.cisco.com/1Ex-4/${encodeURIComponent(ZOOM)}`,
+  `https://eu-west-1.protection.sophos.com?d=zoom.us&u=${btoa(ZOOM)}&i=a`,
+  `https://ddec1-0-en-ctp.trendmicro.com:443/wis/clicktime/v1/query?url=${encodeURIComponent(ZOOM)}`,
+  `https://protect.checkpoint.com/v2/___${ZOOM}___.YzJ1OmV4`,
   `https://www.google.co.uk/url?sa=t&url=${encodeURIComponent(ZOOM)}`,
   wrapInGoogleRedirect(wrapInSafeLinks(ZOOM)),
   wrapInSafeLinks(`https://urldefense.com/v3/__${ZOOM}__;!!Ex!sig$`),

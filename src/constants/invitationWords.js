@@ -1,0 +1,137 @@
+// The words that invitations put beside a link. Each list has one line per language: English,
+// German, French, Spanish, Italian, Russian, Turkish, Azerbaijani, Arabic and Chinese. An entry is
+// a lower-case pattern that matches at the start of a word, and '_' stands for a space or a hyphen.
+
+export const JOIN_WORDS = String.raw`
+  join\b
+  teilnehm teilzunehm teilnahme beitret beizutret beitritt nehmen_sie.*teil\b nimm.*teil\b einw[aä]hl
+  rejoi[ng] participe[rz]\b
+  unir[stm]e [uú]nete [uú]nase participar
+  partecipa(?:re)?\b unisciti unirsi unirti collegati collegarsi collegarti
+  присоедин подключ
+  katıl bağlan(?!tı)
+  qoşul
+  نضم لتحاق
+  加入 入会 参会`;
+
+// These words lead into a call only together with one of CALL_WORDS.
+export const ENTRY_WORDS = String.raw`
+  enter\b attend\b connect\b access start\b launch watch tune_in go_to
+  zugang betret starten zum\b zur\b
+  acc[eéè][ds] connexion connecte entre[rz]\b suivre
+  entra ingres con[eé]ct conexi[oó]n
+  collegamento
+  войти вход перейти смотреть участ
+  giriş girmek
+  daxil_ol iştirak
+  دخول حضور
+  进入 参加 观看`;
+
+export const LINK_WORDS = String.raw`
+  [a-z]*link\b url\b
+  lien\b
+  enlace v[ií]nculo liga\b
+  ссылк
+  bağlantı linki
+  keçid
+  رابط
+  链接 地址 入口`;
+
+export const CALL_WORDS = String.raw`
+  meeting call\b conference webinar webcast session class(?:room)?\b lesson lecture visit\b consult interview room\b stream broadcast live\b video virtual online hearing town_?hall
+  besprechung konferenz sitzung [a-z]*raum\b sprechstunde vorlesung gespräch übertragung
+  r[eé]uni[oó]n appel\b conférence webinaire séance salle\b salon\b cours\b entretien vidéo en_ligne direct\b
+  llamada conferencia sesi[oó]n sala\b clase\b aula\b entrevista transmisi[oó]n en_línea
+  riunione chiamata conferenza incontro lezione stanza colloquio diretta visita
+  встреч звон созвон конференц собрани совещани вебинар трансляц заняти урок комнат консультац собеседован эфир онлайн видео
+  toplantı görüşme ders oda yayın mülakat
+  görüş iclas zəng konfrans vebinar dərs otağ otaq onlayn
+  جتماع مكالمة ندوة جلسة محاضرة غرفة لقاء بث مقابلة استشارة
+  会议 通话 直播 课堂 上课 面试 研讨会 问诊`;
+
+// Each of these names a call without any other word.
+export const VIDEO_CALL_WORDS = String.raw`
+  video_?(?:call|chat|conferenc|meeting|visit|room|consult|appointment) (?:online|virtual|web)_(?:meeting|room|class|conference) waiting_room live_?stream telehealth
+  video_?(?:konferenz|anruf|sprechstunde|termin|raum) web_?konferenz wartezimmer
+  visio(?:conf|\b) vidéoconf appel_vidéo t[eé]l[eé]consult salle_d.attente (?:salle|classe)_virtuelle
+  video_?llamada (?:sala|aula|reunión)_virtual sala_de_espera
+  video_?(?:chiamata|conferenza) televisita (?:stanza|sala)_virtuale
+  видео(?:звон|конференц|встреч|связ) онлайн_встреч вкс(?![а-я])
+  görüntülü video_konferans çevrim_?içi_toplantı canlı_(?:ders|yayın)
+  video_?(?:zəng|konfrans|görüş) onlayn_görüş
+  مكالمة_(?:ال)?فيديو بث_(?:ال)?مباشر
+  视频会议 视频通话 在线会议 线上会议`;
+
+// A label with one of these words describes something that accompanies a call.
+export const MATERIAL_WORDS = String.raw`
+  agenda slides? notes\b minutes\b record replay doc(?:s|uments?)?\b materials? papers?\b read\b forms?\b survey feedback regist sign_?up rsvp before\b guide instruction tips test\b check\b mailing newsletter wait_?list community group\b channel workspace program book(?:ing)?\b pay ticket directions map\b
+  tagesordnung folien protokoll aufzeichnung unterlagen dokument formular fragebogen umfrage anmeld anleitung vorab technik_?(?:test|check) anfahrt buch(?:en|ung)
+  ordre_du_jour compte_rendu enregistrement diapo supports\b questionnaire sondage inscri avant\b
+  orden_del_día acta\b grabaci presentaci cuestionario encuesta antes\b guía prueba
+  ordine_del_giorno verbale modulo iscri prima\b istruzioni
+  повестк протокол запис(?:ь|и) материал презентац документ анкет опрос регистрац инструкц провер
+  gündem kay[ıd] sunum belge anket kılavuz
+  gündəlik qeydiyyat təqdimat sənəd sorğu təlimat
+  جدول_(?:ال)?أعمال تسجيل(?!_الدخول) مستند ستبيان محضر دليل
+  议程 纪要 录制 录像 回放 资料 材料 文档 问卷 报名 注册 指南`;
+
+// Labels of help, dial-in, cancellation and legal links.
+export const AUXILIARY_WORDS = String.raw`
+  need_help help\W*$ help_cent get_help learn_more_about_(?:meet|teams|zoom) trouble (?:tech(?:nical)?|contact)_support can.?t_join meeting_options (?:local|phone|in|international|more|other)_numbers? (?:download|install|get)_(?:the_)?(?:app|client) system_(?:check|test|requirements) cancel(?:\b|lation) reschedul unsubscrib opt_out privacy terms_(?:of|and) disclaimer powered_by (?:get|sent_from)_outlook
+  hilfe\W*$ besprechungsoptionen einwahlnummer absagen stornier verschieben umbuchen abmelden abbestellen datenschutz impressum
+  besoin_d.aide aide\W*$ options_de_réunion annul reprogramm replanifi d[eé]sinscri d[eé]sabonn confidentialité
+  ayuda\W*$ opciones_de_(?:la_)?reunión cancelar darse_de_baja darte_de_baja privacidad
+  aiuto\W*$ opzioni_riunione disdi riprogramm disiscri
+  справка нужна_помощь помощь:?\s*$ отмен(?:ить|а) перенести отписа конфиденциальност
+  yardım(?:_mı|:?\s*$) i̇?ptal yeniden_planla abonelik gizlilik
+  kömək:?\s*$ ləğv abunə məxfilik
+  مساعدة لغاء إعادة_(?:ال)?جدولة خصوصية
+  帮助 取消 改期 退订 隐私`;
+
+export const PASSCODE_WORDS = String.raw`
+  pass_?code password pin\b
+  kenncode kennwort passwort kennung
+  code_secret mot_de_passe
+  código_de_acceso contraseña clave\b
+  codice_d.accesso
+  код_доступа секретный_код пароль пин
+  parola şifre geçiş_kodu
+  parol şifrə giriş_kodu
+  رمز_(?:المرور|الدخول) كلمة_(?:المرور|السر)
+  密码`;
+
+// A passcode with one of these words before it is not the attendee's passcode for the call.
+export const OTHER_PASSCODE_WORDS = String.raw`
+  host\b moderat wi_?fi door gate\b record phone dial
+  wlan gastgeber tür
+  porte\b hôte
+  puerta anfitri
+  organizzator
+  организатор
+  主持人`;
+
+export const INVITATION_WORDS = String.raw`
+  invit
+  lädt eingeladen
+  пригла
+  davet
+  dəvət
+  يدعو
+  邀请`;
+
+// The last line of a message before its signature.
+export const CLOSING_WORDS = String.raw`
+  (?:(?:best|kind|warm|with)_)?regards best(?:_wishes)? all_the_best (?:many_)?thanks thank_you cheers (?:yours_)?sincerely warmly sent_from_my.*
+  (?:mit_)?(?:freundliche|beste|viele|liebe|herzliche)n?_grü(?:ß|ss)en? gru(?:ß|ss) grüße danke mfg vg lg
+  (?:bien_)?cordialement bien_à_(?:vous|toi) merci
+  (?:un_)?saludos?(?:_cordial(?:es)?)? atentamente gracias
+  (?:(?:cordiali|distinti)_)?saluti grazie a_presto
+  с_уважением спасибо
+  saygılar(?:ımla)? teşekkürler [iİ]yi_çalışmalar
+  hörmətlə təşəkkürlər
+  (?:مع_)?(?:أطيب_|خالص_)?(?:تحياتي|التحيات|التحية) شكرا
+  此致 祝好 谢谢 顺祝商祺`;
+
+export const SERVICE_WORDS = String.raw`zoom teams webex meet\b skype jitsi bigbluebutton bbb\b
+  nextcloud go_?to_?(?:meeting|webinar) whereby chime facetime discord slack whatsapp signal\b zoho
+  ringcentral pexip`;

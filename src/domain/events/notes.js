@@ -1,0 +1,91 @@
+// Reduces an invitation to the text that a person wrote. A line of uncertain origin is kept.
+import { MAX_NOTES_LENGTH } from '../../constants/limits';
+import { describeLink } from '../links/description';
+import { replaceLinks } from '../links/fields';
+import { findGeneratedBlocks } from '../links/generatedBlocks';
+import { findServiceNames, isCallLabel } from '../links/labels';
+import { findCallLink, isAuxiliaryLine, isSeparatorLine, splitLines } from '../links/lines';
+
+// Mail programs write an image as '[cid:…]' or as its address in square brackets.
+const IMAGE_PLACEHOLDER =
+  /\[(?:cid:[^\s[\]]*|https?:\/\/[^\s[\]]*)?\]|<(?:mailto|tel|sip):[^<>\s]*>/g;
+const ONLY_PUNCTUATION = /^[\s.,:;|•*<>()[\]-]*$/;
+const MAX_LINK_LABEL_LENGTH = 50;
+// A code point takes up to two characters, and no more than the limit is stored.
+const MAX_WRITTEN_LENGTH = 2 * MAX_NOTES_LENGTH;
+
+const getLabel = ({ text, links }) => replaceLinks(text, links, () => '').trim();
+
+// "Join Zoom Meeting", "Zoom:" and the like say nothing that the Open button does not.
+function isJoinLabel(label) {
+  return (
+    label.length <= MAX_LINK_LABEL_LENGTH &&
+    !/[.!?,] /.test(label) &&
+    (isCallLabel(label.toLowerCase()) ||
+      (/^\S+(?: \S+)?[:：]$/.test(label) && findServiceNames(label).length > 0))
+  );
+}
+
+function isHelpLine(line) {
+  return isAuxiliaryLine(line) && !/[.!] /.test(getLabel(line));
+}
+
+/** Returns how many lines are generated, counting back from `line`: 0, 1, or 2 with its heading. */
+function countGeneratedLines(line, previousLine) {
+  if (line.links.length === 0) {
+    return isSeparatorLine(line) ? 1 : 0;
+  }
+  const heading = previousLine?.links.length === 0 ? previousLine.text : '';
+  const label = getLabel(line);
+  const isBareLink = ONLY_PUNCTUATION.test(label);
+  if (isHelpLine(line)) {
+    return /[?？:：]$/.test(heading) ? 2 : 1;
+  }
+  if (findCallLink(line)) {
+    return isBareLink && isJoinLabel(heading) ? 2 : Number(isBareLink || isJoinLabel(label));
+  }
+  return Number(isBareLink && !/[:：]$/.test(heading));
+}
+
+function listWrittenLines(field) {
+  const lines = splitLines(field);
+  const isGenerated = lines.map(() => false);
+  for (const { firstIndex, lastIndex } of findGeneratedBlocks(lines)) {
+    isGenerated.fill(true, firstIndex, lastIndex + 1);
+  }
+  lines.forEach((line, index) => {
+    const count = line.text && !isGenerated[index] && countGeneratedLines(line, lines[index - 1]);
+    if (count) {
+      isGenerated.fill(true, index + 1 - count, index + 1);
+    }
+  });
+  return lines.filter((line, index) => !isGenerated[index]);
+}
+
+// An anchor, 'text<target>', is reduced to its text.
+function formatLine({ text, links }) {
+  return links.length === 0
+    ? text
+    : replaceLinks(text, links, ({ start, end }) => {
+        const linkText = text.slice(start, end);
+        const isAfterText = /[^\s:：]/.test(text[start - 1] ?? '');
+        return isAfterText && linkText[0] === '<' ? '' : linkText.replace(/^<|>$| ?<.*/g, '');
+      });
+}
+
+/** Returns the text of the parsed `field` that a person wrote. */
+export function extractWrittenText(field) {
+  return listWrittenLines(field)
+    .map(formatLine)
+    .join('\n')
+    .trimStart()
+    .slice(0, MAX_WRITTEN_LENGTH)
+    .replace(IMAGE_PLACEHOLDER, '')
+    .replace(/[ \u00a0]{2,}|\u00a0/g, ' ')
+    .replace(/\n{3,}/g, '\n\n');
+}
+
+/** Returns the text of the parsed `field` with the host of each link in place of its address. */
+export function shortenLinks({ text, links }) {
+  return replaceLinks(text, links, ({ url }) => describeLink(url).host);
+}

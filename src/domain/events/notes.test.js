@@ -1,0 +1,81 @@
+import { INVITATIONS } from '../../../dev/sampleData/invitations';
+import { extractSourceContent, getAlertDetails } from './content';
+
+const ZOOM = 'https://zoom.us/j/0005550001';
+const PAGE = 'https://docs.example.org/d/17';
+const FENCE = '_'.repeat(80);
+
+const extractNotes = notes => extractSourceContent({ notes }).notes;
+
+test.each([
+  [`Hello\nJoin: ${ZOOM}\nBring a pen`, 'Hello\nBring a pen'],
+  [`Hello\nJoin Zoom Meeting\n${ZOOM}`, 'Hello'],
+  [`Hello\n${PAGE}`, 'Hello'],
+  [`Read the agenda<${PAGE}> first`, 'Read the agenda first'],
+  ['One\n----------\nTwo [cid:image001.png@01DA]', 'One\nTwo'],
+  ['Haircut\nNeed to make changes?\nCancel: https://calendly.com/cancellations/a', 'Haircut'],
+  [`${ZOOM}\nID: 000 555 0001\nSam's mobile: +44 20 7946 0145`, "Sam's mobile: +44 20 7946 0145"],
+  [
+    `Hoi\n${FENCE}\nMicrosoft Teams-vergadering\nNu deelnemen<https://teams.microsoft.com/meet/1>\nVergadering-id: 000 555 000 012\n${FENCE}`,
+    'Hoi',
+  ],
+  [
+    `带上报表\n\n李明邀请您参加预先安排的 Zoom 会议。\n\n主题：周会\n加入 Zoom 会议\n${ZOOM}\n\n会议号：000 555 0001\n密码：4802`,
+    '带上报表',
+  ],
+])('%j becomes %j', (notes, expectedNotes) => {
+  expect(extractNotes(notes)).toBe(expectedNotes);
+});
+
+test.each([
+  `We'll be on ${ZOOM}. Please be on time.`,
+  `Breakout A: ${ZOOM}`,
+  `Slides: ${PAGE}`,
+  `Read this first:\n${PAGE}`,
+  'Order ID: 000555000012\nPIN: 4802\n+44 20 7946 0145',
+  'Zoom meeting\nID: 000 555 0001\nPasscode: 4802',
+])('%j is kept whole', notes => {
+  expect(extractNotes(notes)).toBe(notes);
+});
+
+test("a person's text between long separators is kept", () => {
+  const notes = `${FENCE}\nBudget first, then hiring.\nJoin: ${ZOOM}\nBring a pen.\n${FENCE}`;
+
+  expect(extractNotes(notes)).toBe('Budget first, then hiring.\nBring a pen.');
+});
+
+describe('the details on the alert', () => {
+  test('a pasted invitation gives its message and its passcode', () => {
+    const { link, block } = INVITATIONS.zoom;
+
+    expect(getAlertDetails({ link, notes: `Bring a pen\n${block}` })).toEqual({
+      location: null,
+      passcode: '480213',
+      notes: 'Bring a pen',
+    });
+  });
+
+  test('a block that was stored without its links and its end is removed', () => {
+    const notes = `Bring a pen\n${FENCE}\nMicrosoft Teams Need help?\nJoin the meeting now\nMeeting ID: 000 555 000 012\nPasscode: Ex4mP1`;
+
+    expect(getAlertDetails({ link: INVITATIONS.teams.link, notes }).notes).toBe('Bring a pen');
+  });
+
+  test('an address is shown by its host', () => {
+    expect(getAlertDetails({ link: ZOOM, notes: `Slides: ${PAGE}, page 2` }).notes).toBe(
+      'Slides: docs.example.org, page 2',
+    );
+  });
+
+  test('an alarm without a link keeps the ids in its notes', () => {
+    expect(getAlertDetails({ link: null, notes: `${ZOOM}\nID: 000 555 0001` }).notes).toBe(
+      'zoom.us\nID: 000 555 0001',
+    );
+  });
+
+  test('typed markup stays text', () => {
+    const notes = 'Use <b> &amp; <br>';
+
+    expect(getAlertDetails({ link: ZOOM, notes }).notes).toBe(notes);
+  });
+});

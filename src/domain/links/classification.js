@@ -1,0 +1,125 @@
+import {
+  isAuxiliaryAddress,
+  isCancellationUrl,
+  isGeneralPage,
+  isInSignature,
+} from './auxiliaryLinks';
+import { findMeeting, hasPasscode, isNonJoinPage, isServiceHost } from './conferences';
+import { getLinkLabel, isAuxiliaryLabel, isCallLabel, isMaterialLabel } from './labels';
+import { isMapLink } from './maps';
+import { decodePercentEscapes, removeWwwPrefix } from './parsing';
+import { scanLinks } from './scanning';
+import { getHiddenTargetHost, unwrapLink } from './wrappers';
+
+// Copies that differ only in scheme, 'www.', a default port, percent-encoding or a trailing slash
+// open the same page.
+function getPageKey({ host, port, path }) {
+  const pathWithoutSlash = path.endsWith('/') ? path.slice(0, -1) : path.replace('/?', '?');
+  return `${removeWwwPrefix(host)}:${port}${decodePercentEscapes(pathWithoutSlash) ?? pathWithoutSlash}`;
+}
+
+function resolveLink({ link, start, end }) {
+  const target = unwrapLink(link);
+  return { link, target, meeting: findMeeting(target), start, end };
+}
+
+// In `text<target>` the target counts, unless a mail filter has hidden it and the text is intact.
+function chooseAnchorLink(shown, actual, isAbbreviated) {
+  const isShownBetter =
+    shown.meeting &&
+    !isAbbreviated &&
+    (!actual.meeting || (hasPasscode(shown.target.url) && !hasPasscode(actual.target.url)));
+  return { ...(isShownBetter ? shown : actual), start: shown.start, end: actual.end };
+}
+
+function resolveLinks(text) {
+  const links = [];
+  scanLinks(text)
+    .map(resolveLink)
+    .forEach(link => {
+      const previous = links[links.length - 1];
+      const gap =
+        previous && text[link.start] === '<' ? text.slice(previous.end, link.start) : null;
+      if (gap !== null && text[previous.start] !== '<' && /^(?: |\.{3}|…)?$/.test(gap)) {
+        links[links.length - 1] = chooseAnchorLink(previous, link, gap.trim() !== '');
+      } else {
+        links.push(link);
+      }
+    });
+  return links;
+}
+
+/** Returns 'call', 'auxiliary' or 'page' for a link whose address is not a join link. */
+function getRoleOfPage({ link, target, start }, text, getLabel) {
+  if (isAuxiliaryAddress(link, target)) {
+    return 'auxiliary';
+  }
+  const label = getLabel();
+  if (isAuxiliaryLabel(label)) {
+    return 'auxiliary';
+  }
+  if (isCallLabel(label) && !isNonJoinPage(target)) {
+    return 'call';
+  }
+  if (isGeneralPage(target) && isInSignature(text, start)) {
+    return 'auxiliary';
+  }
+  const hiddenHost = getHiddenTargetHost(target);
+  return hiddenHost && isServiceHost(hiddenHost) && !isMaterialLabel(label) ? 'call' : 'page';
+}
+
+function getRole(resolvedLink, text, getLabel) {
+  const { target, meeting, start } = resolvedLink;
+  if (!meeting) {
+    return isMapLink(target) ? 'map' : getRoleOfPage(resolvedLink, text, getLabel);
+  }
+  const isSignature =
+    meeting.isStandingRoom && isInSignature(text, start) && !isCallLabel(getLabel());
+  return isSignature ? 'auxiliary' : 'call';
+}
+
+function createClassifiedLink({ link, target, meeting, start, end }, role, getLabel) {
+  const isCall = role === 'call';
+  return {
+    key: meeting?.id ?? getPageKey(target),
+    // The wrapper stays on other links, because it is the organization's check of an unknown site.
+    url: isCall ? target.url : link.url,
+    role,
+    isStandingRoom: Boolean(meeting?.isStandingRoom),
+    serviceHint: isCall ? (meeting?.serviceHint ?? `${getLabel()} ${target.url}`) : '',
+    start,
+    end,
+  };
+}
+
+/**
+ * Returns the links of the plain `text` in order, with repeats. `role` is 'call', 'map', 'page' or
+ * 'auxiliary', `key` is equal for copies of one link, `serviceHint` is text that names a call's
+ * service, and `start` and `end` are indexes into `text`.
+ */
+export function classifyLinks(text) {
+  return resolveLinks(text).map((link, index, links) => {
+    const getLabel = () =>
+      getLinkLabel(
+        text.slice(links[index - 1]?.end ?? 0, link.start),
+        text.slice(link.end, links[index + 1]?.start),
+      );
+    return createClassifiedLink(link, getRole(link, text, getLabel), getLabel);
+  });
+}
+
+function getFieldRole({ target, meeting }) {
+  if (meeting) {
+    return 'call';
+  }
+  if (isMapLink(target)) {
+    return 'map';
+  }
+  return isCancellationUrl(target.url) ? 'auxiliary' : 'page';
+}
+
+/** Classifies the parsed `link` that fills a field, where a help page or a profile is the subject. */
+export function classifyFieldLink(link) {
+  const resolvedLink = resolveLink({ link, start: 0, end: 0 });
+  return createClassifiedLink(resolvedLink, getFieldRole(resolvedLink));
+}

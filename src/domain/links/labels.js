@@ -1,0 +1,85 @@
+// A link's label is the text that tells the reader what the link opens.
+import {
+  AUXILIARY_WORDS,
+  CALL_WORDS,
+  ENTRY_WORDS,
+  JOIN_WORDS,
+  LINK_WORDS,
+  MATERIAL_WORDS,
+  SERVICE_WORDS,
+  VIDEO_CALL_WORDS,
+} from '../../constants/invitationWords';
+import { createWordPattern } from './patterns';
+
+const MAX_LABEL_LENGTH = 120;
+// "Join here" leads into a call, whereas "Join our running club on Saturdays" does not.
+const MAX_WORDS_WITHOUT_CALL_WORD = 4;
+
+const JOIN = createWordPattern(JOIN_WORDS);
+const ENTRY_OR_LINK = createWordPattern(`${ENTRY_WORDS} ${LINK_WORDS}`);
+const CALL = createWordPattern(`${CALL_WORDS} ${SERVICE_WORDS}`);
+const VIDEO_CALL = createWordPattern(VIDEO_CALL_WORDS);
+const MATERIAL = createWordPattern(MATERIAL_WORDS);
+const AUXILIARY = createWordPattern(AUXILIARY_WORDS);
+const SERVICE = createWordPattern(SERVICE_WORDS, 'g');
+const DEVICE = /\b(?:computer|browser|pc|link|lien|enlace)\b|ссылк|链接|رابط/;
+
+const LETTER = /[a-z\u00c0-\u1fff\u3040-\ud7ff]/i;
+const SENTENCE_BOUNDARY = /[.!?;|]\s|[。！？；]/g;
+const POINTER = /\b(?:here|link|hier|ici|lien|aqu|qui|buraya)|здесь|сюда|هنا|这里|此处/;
+
+function splitSentences(line) {
+  return line.replace(SENTENCE_BOUNDARY, '\n').split('\n');
+}
+
+function getLastSentence(text) {
+  return splitSentences(text).findLast(sentence => LETTER.test(sentence)) ?? '';
+}
+
+/**
+ * Returns the lower-case label of a link between the texts `before` and `after`: the sentence that
+ * leads up to it, on its line or the line above, and the rest of that sentence where it is needed.
+ */
+export function getLinkLabel(before, after) {
+  const lines = before.slice(-MAX_LABEL_LENGTH).toLowerCase().split('\n');
+  const ownLine = lines[lines.length - 1];
+  const leadingText = getLastSentence(lines.findLast(line => LETTER.test(line)) ?? '');
+  if (LETTER.test(ownLine) && !POINTER.test(leadingText)) {
+    return leadingText;
+  }
+  const restOfLine = after.slice(0, MAX_LABEL_LENGTH).toLowerCase().split('\n', 1)[0];
+  return leadingText + splitSentences(restOfLine)[0];
+}
+
+function isJoinLabel(label) {
+  const countWords = () => label.split(' ').filter(word => LETTER.test(word)).length;
+  return JOIN.test(label) && (countWords() <= MAX_WORDS_WITHOUT_CALL_WORD || DEVICE.test(label));
+}
+
+/** True if the lower-case `label` presents its link as the way into a call. */
+export function isCallLabel(label) {
+  const namesCall = CALL.test(label)
+    ? JOIN.test(label) || ENTRY_OR_LINK.test(label)
+    : isJoinLabel(label);
+  return (namesCall || VIDEO_CALL.test(label)) && !isMaterialLabel(label);
+}
+
+/** True if the lower-case `label` names an agenda, a recording, a form or the like. */
+export function isMaterialLabel(label) {
+  return MATERIAL.test(label);
+}
+
+export function isAuxiliaryLabel(label) {
+  return AUXILIARY.test(label);
+}
+
+/** Returns the lower-case names of the call services that `text` mentions. */
+export function findServiceNames(text) {
+  return text.toLowerCase().match(SERVICE) ?? [];
+}
+
+/** True if `text` mentions joining, a call or a call service. */
+export function hasCallWord(text) {
+  const lowerCaseText = text.toLowerCase();
+  return CALL.test(lowerCaseText) || JOIN.test(lowerCaseText);
+}

@@ -1,0 +1,70 @@
+import { extractSourceContent } from '../events/content';
+
+const URL = 'https://talk.example.org/r/7f3k';
+const ROOM_SEARCH = 'https://www.google.com/maps/search/?api=1&query=Room%204';
+
+const getLinkBesideRoom = notes => extractSourceContent({ location: 'Room 4', notes }).link;
+
+test.each([
+  `Join the call: ${URL}`,
+  `Join here\n${URL}`,
+  `Please read the agenda. Meeting link: ${URL}`,
+  `<a href="${URL}">Enter the waiting room</a>`,
+  `Click <a href="${URL}">here</a> to join the webinar.`,
+  `<a href="${URL}"><img alt="Join meeting" src="button.png"></a>`,
+  `[Join the session](${URL})`,
+  `An der Besprechung teilnehmen<${URL}>`,
+  `Zugangslink zur Videosprechstunde: ${URL}`,
+  `Rejoindre la réunion : ${URL}`,
+  `Enlace de la videollamada: ${URL}`,
+  `Partecipa alla riunione: ${URL}`,
+  `Ссылка на встречу: ${URL}`,
+  `Toplantıya katılmak için: ${URL}`,
+  `Görüşə qoşulun: ${URL}`,
+  `للانضمام إلى الاجتماع: ${URL}`,
+  `入会链接：${URL}`,
+])('%j is the call', notes => {
+  expect(getLinkBesideRoom(notes)).toBe(URL);
+});
+
+test.each([
+  `Agenda: ${URL}`,
+  `Recording of the last call: ${URL}`,
+  `Fill in the form before you join the meeting: ${URL}`,
+  `Join our mailing list: ${URL}`,
+  `Trouble joining the call? Get help: ${URL}`,
+  `Link zur Aufzeichnung der Besprechung: ${URL}`,
+  `会议议程链接：${URL}`,
+  'Join the webinar: https://example.zoom.us/webinar/register/WN_1',
+  'See you there.\n\nBest regards,\nMira\nMy room: https://example.zoom.us/my/mira',
+])('%j is no call', notes => {
+  expect(getLinkBesideRoom(notes)).toBe(ROOM_SEARCH);
+});
+
+test.each([
+  `Unsubscribe: ${URL}`,
+  `Termin absagen: ${URL}`,
+  'https://support.example.org/articles/17',
+  'https://zoom.us/download',
+  'https://www.linkedin.com/in/mira',
+  'Kind regards\nMira Okafor\nwww.example.org',
+  'Mira Okafor | Acme | https://example.org',
+  'Mira\nT: +44 20 7946 0145\nhttps://example.org',
+])('%j gives no link', notes => {
+  expect(extractSourceContent({ notes })).toMatchObject({ link: null, links: [] });
+});
+
+test.each([
+  [{ notes: `Help Sam with the slides: ${URL}` }, URL],
+  [{ notes: `Thanks,\nMira\n\n${URL}` }, URL],
+  [{ notes: 'https://support.example.org/tickets/17' }, 'https://support.example.org/tickets/17'],
+  [{ url: 'https://support.example.org/articles/17' }, 'https://support.example.org/articles/17'],
+])('%j keeps its link', (source, expectedLink) => {
+  expect(extractSourceContent(source).link).toBe(expectedLink);
+});
+
+test.each(['url', 'notes'])('a cancellation link in the %s is a choice but no default', origin => {
+  const url = 'https://example.org/bookings/17/cancel?token=a';
+
+  expect(extractSourceContent({ [origin]: url })).toMatchObject({ link: null, links: [{ url }] });
+});
