@@ -7,7 +7,8 @@ import { readStoredRecords } from '../support/renderApp';
 import { pressButton } from '../support/screenSteps';
 
 const MEETING_URL = 'https://example.zoom.us/j/0005550001?pwd=Ex4mpLe.1';
-const NOTES = `Get the app: https://zoom.us/download\nJoin: ${MEETING_URL}`;
+const MESSAGE = 'Bring the sketches: https://example.org/sketches';
+const NOTES = `${MESSAGE}\nGet the app: https://zoom.us/download\nJoin: ${MEETING_URL}`;
 const EVENT = buildEventIn(1, 'Design review', { location: 'Room 4', notes: NOTES });
 
 let app;
@@ -20,7 +21,7 @@ beforeEach(async () => {
 test.each([
   ['Title', 'Design review'],
   ['Link', MEETING_URL],
-  ['Notes', NOTES],
+  ['Notes', MESSAGE],
 ])('the Editor is prefilled with the %s', (label, expectedValue) => {
   expect(screen.getByLabelText(label)).toHaveDisplayValue(expectedValue);
 });
@@ -31,7 +32,7 @@ test('the meeting link is the first choice, before the room and the other link',
   expect(choices.map(choice => choice.props.accessibilityLabel)).toEqual([
     'Use link: Zoom',
     'Use link: Room 4',
-    'Use link: zoom.us',
+    'Use link: example.org',
   ]);
 });
 
