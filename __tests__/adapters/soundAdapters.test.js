@@ -68,6 +68,23 @@ describe('native calls', () => {
     expect(nativeControls.getFileUris()).toEqual([expect.stringContaining(expectedPath)]);
   });
 
+  if (Platform.OS === 'ios') {
+    test.each([
+      [false, 29.9],
+      [true, MP3_FILE.durationSec],
+    ])(
+      'with hasAlarmKit=%s a short sound is stored with %d s',
+      async (hasAlarmKit, expectedSec) => {
+        jest.spyOn(AlarmSystem, 'isAlarmKitAvailable').mockReturnValueOnce(hasAlarmKit);
+        await stagePickedFile(driver, MP3_FILE);
+        const fileName = await driver.soundFiles.storeFile(FILE_KEY);
+
+        const uri = driver.soundFiles.getUri({ kind: 'imported', fileName });
+        expect(await runTimersFor(driver.audioPlayer.readDuration(uri))).toBe(expectedSec);
+      },
+    );
+  }
+
   test('a copy failure with free space is not reported as a full disk', async () => {
     const staging = driver.soundFiles.stageFile({ pickedUri: 'content://gone/1', ...FILE_KEY });
     await expect(staging).rejects.toMatchObject({ code: 'ENOENT' });

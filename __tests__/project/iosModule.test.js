@@ -2,6 +2,7 @@
 // __tests__/adapters/swiftModule.ios.test.js compares it with the adapters.
 import { execFileSync } from 'node:child_process';
 import { AlarmSystem } from '../../modules/alarm-system';
+import { EARLY_DELIVERY_TOLERANCE_MS } from '../../src/constants/limits';
 import { lightPalette } from '../../src/constants/palette';
 import { createFakeIosAlarmSystem } from '../support/native/fakeIosAlarmSystem';
 import { readText } from '../support/projectFiles';
@@ -39,6 +40,21 @@ test('the tint of the system alert is the green of the in-app alert', () => {
     Number(byte).toString(16).padStart(2, '0'),
   );
   expect(`#${hexBytes.join('').toUpperCase()}`).toBe(lightPalette.alertBottom);
+});
+
+test('the Swift stores its state where it is readable before the first unlock', () => {
+  expect(SWIFT_SOURCE).toContain('.noFileProtection');
+  expect(SWIFT_SOURCE).not.toMatch(/UserDefaults[.(]/);
+});
+
+test('AlarmKit is weak-linked', () => {
+  const podspec = readText('modules/alarm-system/ios/AlarmSystem.podspec');
+  expect(podspec).toContain("s.weak_frameworks = 'AlarmKit'");
+});
+
+test('the Swift and the store agree on when a delivery is early', () => {
+  const [literal] = findCaptures(SWIFT_SOURCE, /earlyDeliveryToleranceMs: Double = ([\d_]+)/g);
+  expect(Number(literal.replaceAll('_', ''))).toBe(EARLY_DELIVERY_TOLERANCE_MS);
 });
 
 test('autolinking lists the pod and its module class', () => {

@@ -7,6 +7,7 @@ import appManifest from '../../app.json';
 import packageManifest from '../../package.json';
 import { SYSTEM_SOUNDS } from '../../src/constants/systemSounds';
 import { listFiles, readText } from '../support/projectFiles';
+import { findCaptures } from '../support/swiftSource';
 
 const readPlist = fileName => plist.parse(readText(`ios/OnTheDot/${fileName}`));
 
@@ -80,6 +81,7 @@ describe('Info.plist', () => {
     'NSAlarmKitUsageDescription',
     'NSCalendarsUsageDescription',
     'NSCalendarsFullAccessUsageDescription',
+    'NSMotionUsageDescription',
     'NSRemindersUsageDescription',
     'NSRemindersFullAccessUsageDescription',
   ])('explains %s', key => {
@@ -100,6 +102,10 @@ describe('Info.plist', () => {
       UIBackgroundModes: ['fetch'],
       BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'],
     });
+  });
+
+  test('registers the URL scheme for a new alarm', () => {
+    expect(infoPlist.CFBundleURLTypes).toMatchObject([{ CFBundleURLSchemes: ['onthedot'] }]);
   });
 
   test('includes the alarms in backups', () => {
@@ -132,6 +138,24 @@ test('the privacy manifest declares no tracking and no collected data', () => {
 
 test('the app delegate shows the launch storyboard as the splash', () => {
   expect(appDelegate).toContain(`initWithStoryboard("${infoPlist.UILaunchStoryboardName}"`);
+});
+
+test('the app delegate has a fallback for the dev menu configuration, which is nil in release', () => {
+  expect(appDelegate).toMatch(/RCTDevMenuConfiguration\.default\(\) \?\? /);
+});
+
+test('the Podfile unsets each variable with which the CLI makes React Native skip codegen', () => {
+  const podsScript = readText('node_modules/react-native/scripts/react_native_pods.rb');
+  const [, condition] = podsScript.match(/ENV\['RCT_SKIP_CODEGEN'\] = (.+)/);
+  const cliSource = readText(
+    'node_modules/@react-native-community/cli-config-apple/build/tools/installPods.js',
+  );
+  const variableNames = findCaptures(condition, /ENV\['(\w+)'\]/g).filter(name =>
+    cliSource.includes(`${name}: '1'`),
+  );
+
+  const [podfileHeader] = readText('ios/Podfile').split('use_react_native!');
+  expect(findCaptures(podfileHeader, /^ENV\.delete\('(\w+)'\)/gm)).toEqual(variableNames);
 });
 
 test('the installed notifee builds a one-time trigger with a time zone', () => {

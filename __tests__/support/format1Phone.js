@@ -1,5 +1,6 @@
 // A phone on which the format 1 release was just replaced. The fixtures are what that release wrote
 // to storage and to the native modules when it ran, so never edit them. Import this file first.
+import { isInitialNotification } from './native/fakeNotifeeModule';
 import { createAlarmKitDevice } from '../adapters/createAlarmKitDevice';
 import { createNotifeeDevice } from '../adapters/createNotifeeDevice';
 import { Platform } from 'react-native';
@@ -79,8 +80,9 @@ function restoreNotifications({ requests, displayed, pendingActions }) {
   }
   return {
     getPendingAlerts: () =>
-      notifee.getScheduledRequests().map(({ notification }) => readNotification(notification)),
-    getDeliveredAlerts: () => [...notifee.state.displayed.values()].map(readNotification),
+      notifee.getAlarmRequests().map(({ notification }) => readNotification(notification)),
+    getDeliveredAlerts: () =>
+      [...notifee.state.displayed.values()].filter(isInitialNotification).map(readNotification),
     deliverDueAlerts: notifee.deliverDueTriggers,
     pressAction: notifee.pressAction,
     setProcessState: notifee.setProcessState,

@@ -2,6 +2,14 @@
 
 const lockPhone = page => page.evaluate('preview.setLocked(true)');
 
+/** Removes the system's compact alerts, which cover the top of the list, without stopping them. */
+function hideSystemAlerts(page) {
+  return page.evaluate(`{
+    const { controls } = preview.adapters.alarmScheduler;
+    controls.getAlerts().forEach(({ trigger }) => controls.swipeAway(trigger.id));
+  }`);
+}
+
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function openSettingsRow(page, name) {
@@ -36,6 +44,7 @@ async function openDeleteDialog(page, title) {
 module.exports = {
   callCalendarControls,
   dragRow,
+  hideSystemAlerts,
   lockPhone,
   openDeleteDialog,
   openSettingsRow,

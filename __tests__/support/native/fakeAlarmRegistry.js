@@ -1,9 +1,8 @@
 // AlarmRegistry.swift and AlarmActions.swift, on top of the fake AlarmKit.
 import { randomUUID } from 'node:crypto';
+import { EARLY_DELIVERY_TOLERANCE_MS } from '../../../src/constants/limits';
 import { pickReportedFields } from '../../adapters/buildTrigger';
 import { createFakeAlarmKit } from './fakeAlarmKit';
-
-export const EARLY_DELIVERY_TOLERANCE_MS = 60_000;
 
 export function createFakeAlarmRegistry({ onChange, storeAction }) {
   const requestsById = new Map();

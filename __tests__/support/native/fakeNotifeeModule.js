@@ -10,6 +10,10 @@ const IOS_REQUEST_LIMIT = 64;
 
 NativeModules.NotifeeApiModule = { ANDROID_API_LEVEL: 36, addListener() {}, removeListeners() {} };
 
+/** True for the first notification of an alarm, and false for a follow-up or a notice. */
+export const isInitialNotification = ({ id, data }) =>
+  Boolean(data?.trigger) && JSON.parse(data.trigger).id === id;
+
 function createAndroidMethods(state) {
   function readSettings() {
     // Android reports a permission that was never requested as denied.
@@ -161,11 +165,8 @@ export function installFakeNotifeeModule() {
     state,
     nativeModule,
     getScheduledRequests,
-    /** The first notification of each alarm, without follow-ups and notices. */
     getAlarmRequests: () =>
-      getScheduledRequests().filter(
-        ({ notification: { id, data } }) => data?.trigger && JSON.parse(data.trigger).id === id,
-      ),
+      getScheduledRequests().filter(({ notification }) => isInitialNotification(notification)),
     deliverDueTriggers: () =>
       Promise.all(getDueRequests().map(({ notification }) => deliverNotification(notification))),
     /** Android fires the due alarms at a process in which notifee cannot run. */

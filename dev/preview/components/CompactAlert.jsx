@@ -5,9 +5,11 @@ const DRAG_START_PX = 8;
 const SWIPE_AWAY_PX = 80;
 
 /** The system's heads-up alert. A sideways drag swipes it away, as does its close button. */
-export function CompactAlert({ alert, controls }) {
+export function CompactAlert({ alert, controls, isSwipeReported }) {
   const { id, title } = alert.trigger;
   const [drag, setDrag] = useState(null);
+
+  const swipeAway = () => controls.swipeAway(id, { isReported: isSwipeReported });
 
   function continueDrag(event) {
     if (drag && event.buttons > 0 && Math.abs(event.clientX - drag.startX) > DRAG_START_PX) {
@@ -19,7 +21,7 @@ export function CompactAlert({ alert, controls }) {
 
   function endDrag() {
     if (Math.abs(drag?.offset) > SWIPE_AWAY_PX) {
-      controls.swipeAway(id);
+      swipeAway();
     }
     setDrag(null);
   }
@@ -35,7 +37,7 @@ export function CompactAlert({ alert, controls }) {
     >
       <header>
         On the Dot{alert.isVibrating && ' · vibrating'}
-        <button aria-label="Swipe away" onClick={() => controls.swipeAway(id)}>
+        <button aria-label="Swipe away" onClick={swipeAway}>
           ×
         </button>
       </header>

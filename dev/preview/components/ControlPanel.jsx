@@ -10,7 +10,7 @@ export const CONTROL_PANEL_ID = 'control-panel';
 const SCENARIO_LABELS = Object.fromEntries(Object.keys(SCENARIOS).map(name => [name, name]));
 
 /** Appears beside the phone in a wide window. In a narrow one, the status bar opens it. */
-export function ControlPanel({ device }) {
+export function ControlPanel({ device, children }) {
   const { adapters, platform, scenarioName } = device;
   const panelRef = useRef(null);
   const lastLink = adapters.linkOpener.controls.getOpenedLinks().at(-1);
@@ -32,6 +32,7 @@ export function ControlPanel({ device }) {
       </header>
       <ClockControls device={device} />
       <SystemSettingsControls adapters={adapters} />
+      {children}
       <section>
         <h2>Fixture</h2>
         <SelectControl

@@ -1,6 +1,7 @@
-import { useEffect, useReducer } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { createTimeFormat } from '../../../src/utils/timeFormat';
 import { getDateKey } from '../../../src/utils/zonedTime';
+import { CheckboxControl } from './CheckboxControl';
 import { CompactAlert } from './CompactAlert';
 import { CONTROL_PANEL_ID, ControlPanel } from './ControlPanel';
 
@@ -9,6 +10,7 @@ export function SystemInterface({ device }) {
   const { alarmScheduler, clock, deviceLocale, linkOpener } = device.adapters;
   const { controls } = alarmScheduler;
   const [, rerender] = useReducer(renderCount => renderCount + 1, 0);
+  const [isSwipeReported, setIsSwipeReported] = useState(true);
 
   useEffect(() => {
     const unsubscribers = [clock, controls, linkOpener.controls].map(source =>
@@ -39,11 +41,27 @@ export function SystemInterface({ device }) {
       )}
       <div className="compact-alerts">
         {visibleAlerts.map(alert => (
-          <CompactAlert key={alert.trigger.id} alert={alert} controls={controls} />
+          <CompactAlert
+            key={alert.trigger.id}
+            alert={alert}
+            controls={controls}
+            isSwipeReported={isSwipeReported}
+          />
         ))}
       </div>
       <div className="home-indicator" />
-      <ControlPanel device={device} />
+      <ControlPanel device={device}>
+        {device.platform === 'ios' && (
+          <section>
+            <h2>AlarmKit</h2>
+            <CheckboxControl
+              label="A swipe reports Stop"
+              isChecked={isSwipeReported}
+              onChange={setIsSwipeReported}
+            />
+          </section>
+        )}
+      </ControlPanel>
     </>
   );
 }

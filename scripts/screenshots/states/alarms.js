@@ -1,17 +1,9 @@
-const { dragRow, openDeleteDialog } = require('../pageSteps');
+const { dragRow, hideSystemAlerts, openDeleteDialog } = require('../pageSteps');
 
 const SCROLL_STEP = 350;
 const SCROLL_PAUSE_MS = 300;
 
 const getButton = (page, name) => page.getByRole('button', { name });
-
-/** Swipes the system's compact alerts away, because they cover the top of the list. */
-function hideSystemAlerts(page) {
-  return page.evaluate(`{
-    const { controls } = preview.adapters.alarmScheduler;
-    controls.getAlerts().forEach(({ trigger }) => controls.swipeAway(trigger.id));
-  }`);
-}
 
 async function scrollList(page, distance) {
   await hideSystemAlerts(page);

@@ -1,7 +1,7 @@
-const { lockPhone } = require('../pageSteps');
+const { hideSystemAlerts, lockPhone } = require('../pageSteps');
 
 async function openInAppAlert(page) {
-  await page.getByLabel('Swipe away').click();
+  await hideSystemAlerts(page);
   await page.getByRole('button', { name: 'Show full screen' }).click();
 }
 

@@ -1,4 +1,5 @@
-// Alarms as notifications. The functions that change requests must run one at a time.
+// Alarms as notifications. The functions that change requests must run one at a time. A ledger entry
+// without its request counts as a delivery, so it is written after the request and removed before it.
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import { SECOND_MS } from '../../../constants/time';
 import { isTimedOut } from '../../../domain/alarms/timeout';
@@ -87,6 +88,7 @@ export async function ringNotification(trigger) {
   }
   const request = { id: trigger.id, ringAt: Date.now(), trigger };
   const otherRequests = omitTrigger(requests, trigger.id);
+  await removeLedgerEntry(trigger.id);
   await replaceRequests(requests, [...createFollowUps(request), ...otherRequests]);
   await notifee.displayNotification(buildNotification(request));
   await recordRequest(request);
@@ -95,7 +97,6 @@ export async function ringNotification(trigger) {
 export async function cancelNotification(triggerId) {
   const requests = await readRequests();
   if (isPending(requests, triggerId)) {
-    // Removed first: an entry without its request would later count as a delivery.
     await removeLedgerEntry(triggerId);
     await replaceRequests(requests, omitTrigger(requests, triggerId));
   }
