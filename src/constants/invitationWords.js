@@ -70,7 +70,7 @@ export const MATERIAL_WORDS = String.raw`
   orden_del_día acta\b grabaci presentaci cuestionario encuesta antes\b guía prueba
   ordine_del_giorno verbale modulo iscri prima\b istruzioni
   повестк протокол запис(?:ь|и) материал презентац документ анкет опрос регистрац инструкц провер
-  gündem kay[ıd] sunum belge anket kılavuz
+  gündem kayıt kaydı sunum belge anket kılavuz
   gündəlik qeydiyyat təqdimat sənəd sorğu təlimat
   جدول_(?:ال)?أعمال تسجيل(?!_الدخول) مستند ستبيان محضر دليل
   议程 纪要 录制 录像 回放 资料 材料 文档 问卷 报名 注册 指南`;
@@ -83,7 +83,7 @@ export const AUXILIARY_WORDS = String.raw`
   ayuda\W*$ opciones_de_(?:la_)?reunión cancelar darse_de_baja darte_de_baja privacidad
   aiuto\W*$ opzioni_riunione disdi riprogramm disiscri
   справка нужна_помощь помощь:?\s*$ отмен(?:ить|а) перенести отписа конфиденциальност
-  yardım(?:_mı|:?\s*$) i̇?ptal yeniden_planla abonelik gizlilik
+  yardım(?:_mı|:?\s*$) iptal yeniden_planla abonelik gizlilik
   kömək:?\s*$ ləğv abunə məxfilik
   مساعدة لغاء إعادة_(?:ال)?جدولة خصوصية
   帮助 取消 改期 退订 隐私`;

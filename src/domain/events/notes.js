@@ -5,12 +5,13 @@ import { replaceLinks } from '../links/fields';
 import { findGeneratedBlocks } from '../links/generatedBlocks';
 import { findServiceNames, isCallLabel } from '../links/labels';
 import { findCallLink, isAuxiliaryLine, isSeparatorLine, splitLines } from '../links/lines';
+import { foldCase } from '../links/patterns';
 
 // Mail programs write an image as '[cid:…]' or as its address in square brackets.
 const IMAGE_PLACEHOLDER =
   /\[(?:cid:[^\s[\]]*|https?:\/\/[^\s[\]]*)?\]|<(?:mailto|tel|sip):[^<>\s]*>/g;
 const ONLY_PUNCTUATION = /^[\s.,:;|•*<>()[\]-]*$/;
-const MAX_LINK_LABEL_LENGTH = 50;
+const MAX_LINK_LABEL_LENGTH = 60;
 // A code point takes up to two characters, and no more than the limit is stored.
 const MAX_WRITTEN_LENGTH = 2 * MAX_NOTES_LENGTH;
 
@@ -20,8 +21,8 @@ const getLabel = ({ text, links }) => replaceLinks(text, links, () => '').trim()
 function isJoinLabel(label) {
   return (
     label.length <= MAX_LINK_LABEL_LENGTH &&
-    !/[.!?,] /.test(label) &&
-    (isCallLabel(label.toLowerCase()) ||
+    !/[.!?] |, .*[^:]$/.test(label) &&
+    (isCallLabel(foldCase(label)) ||
       (/^\S+(?: \S+)?[:：]$/.test(label) && findServiceNames(label).length > 0))
   );
 }
@@ -54,9 +55,13 @@ function listWrittenLines(field) {
     isGenerated.fill(true, firstIndex, lastIndex + 1);
   }
   lines.forEach((line, index) => {
-    const count = line.text && !isGenerated[index] && countGeneratedLines(line, lines[index - 1]);
-    if (count) {
-      isGenerated.fill(true, index + 1 - count, index + 1);
+    if (line.text && !isGenerated[index]) {
+      const previousIndex = lines[index - 1]?.text ? index - 1 : index - 2;
+      const count = countGeneratedLines(line, lines[previousIndex]);
+      isGenerated[index] = count > 0;
+      if (count === 2) {
+        isGenerated[previousIndex] = true;
+      }
     }
   });
   return lines.filter((line, index) => !isGenerated[index]);

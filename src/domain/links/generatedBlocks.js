@@ -3,7 +3,7 @@
 import { INVITATION_WORDS } from '../../constants/invitationWords';
 import { findServiceNames, hasCallWord, isCallLabel } from './labels';
 import { findCallLink, isSeparatorLine, isTechnicalLine } from './lines';
-import { createWordPattern } from './patterns';
+import { createWordPattern, foldCase } from './patterns';
 
 // Only Google Calendar, Apple Calendar and Zoom's add-ons write these separators.
 const PROVIDER_FENCE = /^(?:-::~[:~-]+|-{4}\(.*\)-{4}|-{3}={3}-{3}|─{10}|~={10,}~)$/;
@@ -98,7 +98,7 @@ function findInvitationIndex(lines, headerIndexes) {
 
 function isJoinHeading(line) {
   const isTitle = !SENTENCE_END.test(line.text) && namesService(line) && line.text.length <= 40;
-  return isShortText(line) && (isTitle || isCallLabel(line.text.toLowerCase()));
+  return isShortText(line) && (isTitle || isCallLabel(foldCase(line.text)));
 }
 
 function findFirstIndex(lines, index, minIndex) {

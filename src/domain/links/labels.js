@@ -9,7 +9,7 @@ import {
   SERVICE_WORDS,
   VIDEO_CALL_WORDS,
 } from '../../constants/invitationWords';
-import { createWordPattern } from './patterns';
+import { createWordPattern, foldCase } from './patterns';
 
 const MAX_LABEL_LENGTH = 120;
 // "Join here" leads into a call, whereas "Join our running club on Saturdays" does not.
@@ -41,13 +41,13 @@ function getLastSentence(text) {
  * leads up to it, on its line or the line above, and the rest of that sentence where it is needed.
  */
 export function getLinkLabel(before, after) {
-  const lines = before.slice(-MAX_LABEL_LENGTH).toLowerCase().split('\n');
+  const lines = foldCase(before.slice(-MAX_LABEL_LENGTH)).split('\n');
   const ownLine = lines[lines.length - 1];
   const leadingText = getLastSentence(lines.findLast(line => LETTER.test(line)) ?? '');
   if (LETTER.test(ownLine) && !POINTER.test(leadingText)) {
     return leadingText;
   }
-  const restOfLine = after.slice(0, MAX_LABEL_LENGTH).toLowerCase().split('\n', 1)[0];
+  const restOfLine = foldCase(after.slice(0, MAX_LABEL_LENGTH)).split('\n', 1)[0];
   return leadingText + splitSentences(restOfLine)[0];
 }
 
@@ -75,11 +75,11 @@ export function isAuxiliaryLabel(label) {
 
 /** Returns the lower-case names of the call services that `text` mentions. */
 export function findServiceNames(text) {
-  return text.toLowerCase().match(SERVICE) ?? [];
+  return foldCase(text).match(SERVICE) ?? [];
 }
 
 /** True if `text` mentions joining, a call or a call service. */
 export function hasCallWord(text) {
-  const lowerCaseText = text.toLowerCase();
+  const lowerCaseText = foldCase(text);
   return CALL.test(lowerCaseText) || JOIN.test(lowerCaseText);
 }

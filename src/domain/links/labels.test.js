@@ -20,6 +20,8 @@ test.each([
   `Partecipa alla riunione: ${URL}`,
   `Ссылка на встречу: ${URL}`,
   `Toplantıya katılmak için: ${URL}`,
+  `TOPLANTIYA KATIL<${URL}>`,
+  `İclas linki: ${URL}`,
   `Görüşə qoşulun: ${URL}`,
   `للانضمام إلى الاجتماع: ${URL}`,
   `入会链接：${URL}`,

@@ -1,6 +1,7 @@
 // Invitations fill the location field with text such as "Microsoft Teams Meeting", which names
 // no place. A part of the field is such a placeholder when it has a placeholder word and either
 // refers to a link or has only filler words and numbers besides, so "Zoom Café" remains a place.
+import { foldCase } from './patterns';
 
 function createWordSet(words) {
   return new Set(words.split(/\s+/));
@@ -14,13 +15,13 @@ const PLACEHOLDER_WORDS = createWordSet(`zoom zoomgov teams meet hangout hangout
   videollamada visio videochiamata videoconferencia videoconferenza videosprechstunde telefon telefonisch
   telefonat téléphone teléfono telefono distanciel remoto webinaire bigbluebutton bbb nextcloud
   signal zoho calendly telemost телемост онлайн дистанционно видеозвонок видеоконференция телефон
-  çevrimiçi uzaktan onlayn الإنترنت أونلاين افتراضي 在线 线上会议 视频会议 飞书 钉钉 オンライン 线上 線上 腾讯会议 온라인`);
+  çevrimiçi çevrim uzaktan onlayn الإنترنت أونلاين افتراضي 在线 线上会议 视频会议 飞书 钉钉 オンライン 线上 線上 腾讯会议 온라인`);
 const FILLER_WORDS = createWordSet(`microsoft ms google cisco amazon apple meeting meetings
   conference event session class appointment visit room personal only for business via on by over in
   at the a an or and to be will see below above follow sent provided notes id passcode
   password code pin join dial besprechung réunion reunión reunião riunione vergadering möte møde
-  møte talk server waiting attendee konferenz raum per à distance par llamada a da конференция встреча
-  звонок по яндекс toplantı toplantısı görüş عبر اجتماع kokous spotkanie de di do en 会議 会议 會議 모임`);
+  møte talk server waiting attendee konferenz raum per à distance par llamada a da конференция встреча собрание iclası
+  звонок по яндекс içi cal toplantı toplantısı görüş عبر اجتماع kokous spotkanie de di do en 会議 会议 會議 모임`);
 const LINK_REFERENCE_WORDS =
   createWordSet(`link links url details instructions invite invitation lien
   enlace beschreibung ссылка bağlantı رابط`);
@@ -38,7 +39,7 @@ const ADDRESS_OF_OTHER_KIND =
 const NO_LETTER_OR_DIGIT = /^[^a-z\d\u00c0-\u1fff\u2e80-\ud7ff]*$/i;
 
 function isPlaceholder(part) {
-  const words = part.toLowerCase().split(WORD_SEPARATOR);
+  const words = foldCase(part).split(WORD_SEPARATOR);
   const otherWords = words.filter(word => !PLACEHOLDER_WORDS.has(word));
   return (
     otherWords.length < words.length &&

@@ -1,12 +1,19 @@
 // Arabic and Chinese are absent, because their words take prefixes or have no spaces between them.
 const WORD_START = '(?<![a-zß-ɏəа-я])(?=[a-zß-\\uffff])';
 
-/** Returns the pattern source for any entry of `wordList` from constants/invitationWords.js. */
-export function joinWords(wordList) {
-  return `(?:${wordList.trim().split(/\s+/).join('|').replace(/_/g, '[\\s-]')})`;
+/** Returns `text` in lower case and with the same length, which 'İ' would otherwise change. */
+export function foldCase(text) {
+  return text.replaceAll('İ', 'i').toLowerCase();
 }
 
-/** Returns a pattern that finds any entry of `wordList` in lower-case text. */
+/** Returns the pattern source for any entry of `wordList` from constants/invitationWords.js. */
+export function joinWords(wordList) {
+  const entries = wordList.trim().split(/\s+/).join('|');
+  // The upper case of the Turkish 'ı' is 'I', which `foldCase` turns into 'i'.
+  return `(?:${entries.replaceAll('_', '[\\s-]').replaceAll('ı', '[ıi]')})`;
+}
+
+/** Returns a pattern that finds any entry of `wordList` in text from `foldCase`. */
 export function createWordPattern(wordList, flags) {
   return new RegExp(WORD_START + joinWords(wordList), flags);
 }

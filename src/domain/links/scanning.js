@@ -2,6 +2,7 @@ import { MEETING_APP_BY_SCHEME } from '../../constants/conferenceHosts';
 import { parseBareDomainInProse } from './bareDomains';
 import { cutAtPipe, trimSurroundingText } from './boundaries';
 import { parseLink } from './parsing';
+import { foldCase } from './patterns';
 
 // Every link has a period or a colon before two letters or a slash. Matching that character first and
 // then widening to the whole word skips ordinary prose, where most of the time would go.
@@ -61,8 +62,7 @@ function findMatchFrom(text, globalPattern, index) {
 }
 
 function scanWord(word, wordStart, scan) {
-  // 'İ' is the only letter whose lower case is longer, which would shift the indexes.
-  const lowerCaseWord = word.replaceAll('İ', 'ı').toLowerCase();
+  const lowerCaseWord = foldCase(word);
   let match = findMatchFrom(lowerCaseWord, LINK_CANDIDATE, 0);
   while (match && scan.urlCount < MAX_URL_COUNT) {
     const isParsed = match[1] || (match[2] && scan.bareDomainCount < MAX_BARE_DOMAIN_COUNT);
