@@ -16,7 +16,10 @@ export function createFakeNotifier({ persistence, clock }) {
       }
       addNotice(notice);
     },
-    cancelNotice: async id => persistence.write(NOTICES_KEY, getOtherNotices(id)),
+    async cancelNotice(id) {
+      const keptNotices = getNotices().filter(notice => notice.id !== id || !isScheduled(notice));
+      persistence.write(NOTICES_KEY, keptNotices);
+    },
     controls: {
       getShownNotices: () => getNotices().filter(notice => !isScheduled(notice)),
       getScheduledNotices: () => getNotices().filter(isScheduled),

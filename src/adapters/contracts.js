@@ -225,7 +225,7 @@
  * @typedef {object} Notifier Ordinary notifications, which do not ring.
  * @property {(notice: Notice) => Promise<void>} showNotice
  * @property {(notice: Notice & { fireAt: number }) => Promise<void>} scheduleNotice
- * @property {(id: string) => Promise<void>} cancelNotice Removes a scheduled or shown notice.
+ * @property {(id: string) => Promise<void>} cancelNotice Removes a scheduled notice, if any.
  */
 
 /**

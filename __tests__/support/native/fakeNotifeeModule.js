@@ -51,7 +51,7 @@ function createAndroidMethods(state) {
   };
 }
 
-function createIosMethods(state, events) {
+function createIosMethods(state) {
   return {
     readSettings: () => ({
       authorizationStatus: AUTHORIZATION_BY_PERMISSION[state.permission],
@@ -67,12 +67,6 @@ function createIosMethods(state, events) {
     cancelTriggerNotificationsWithIds: async ids => ids.forEach(id => state.requests.delete(id)),
     cancelDisplayedNotification: async id => state.displayed.delete(id),
     cancelDisplayedNotificationsWithIds: async ids => ids.forEach(id => state.displayed.delete(id)),
-    async displayNotification(notification) {
-      if (state.permission === 'granted') {
-        state.displayed.set(notification.id, notification);
-        events.emit(NATIVE_EVENT_TYPES.delivered, { notification });
-      }
-    },
     async setNotificationCategories(categories) {
       state.categories = categories;
     },
@@ -81,7 +75,7 @@ function createIosMethods(state, events) {
 
 function createNativeMethods(state, events) {
   const { readSettings, storeRequest, ...platformMethods } =
-    Platform.OS === 'android' ? createAndroidMethods(state) : createIosMethods(state, events);
+    Platform.OS === 'android' ? createAndroidMethods(state) : createIosMethods(state);
   return {
     ...platformMethods,
     getNotificationSettings: async () => readSettings(),
@@ -93,6 +87,12 @@ function createNativeMethods(state, events) {
     async createTriggerNotification(notification, trigger) {
       storeRequest({ notification, trigger });
       events.emit(NATIVE_EVENT_TYPES.triggerCreated, { notification });
+    },
+    async displayNotification(notification) {
+      if (state.permission === 'granted') {
+        state.displayed.set(notification.id, notification);
+        events.emit(NATIVE_EVENT_TYPES.delivered, { notification });
+      }
     },
     getTriggerNotificationIds: async () => [...state.requests.keys()],
     async getTriggerNotifications() {

@@ -14,12 +14,14 @@ const CHANNEL_ID = 'notices';
 
 /** Android parses the title and the body as HTML. */
 async function prepareAndroidNotification({ id, title, body }) {
-  await notifee.createChannel({
-    id: CHANNEL_ID,
-    name: i18n.t('notification.noticeChannelName'),
-    importance: AndroidImportance.DEFAULT,
-    sound: 'default',
-  });
+  await notifee.createChannels([
+    {
+      id: CHANNEL_ID,
+      name: i18n.t('notification.noticeChannelName'),
+      importance: AndroidImportance.DEFAULT,
+      sound: 'default',
+    },
+  ]);
   return {
     id,
     title: escapeUTF8(title),
@@ -55,6 +57,6 @@ export function createNotifier() {
       const schedule = { type: TriggerType.TIMESTAMP, timestamp: notice.fireAt };
       await notifee.createTriggerNotification(await prepareNotification(notice), schedule);
     },
-    cancelNotice: id => notifee.cancelNotification(id),
+    cancelNotice: id => notifee.cancelTriggerNotification(id),
   };
 }

@@ -22,6 +22,7 @@ import { getEventContext } from '../events/planning';
 import { selectAllEvents } from '../events/selectors';
 import { waitUntilLoaded } from '../storage/records';
 import { readSources } from './reads';
+import { updateRunOutNotice } from './runOutNotice';
 
 function* compareWithStoredEvents(events, read, context) {
   for (const { calendarId, id } of read.deviceEvents.filter(event => event.isUnreadable)) {
@@ -68,6 +69,9 @@ export function* watchSyncRequests() {
     const result = yield putResolve(syncRunRequested());
     yield logEvent('syncFinished', { errorCode: result.error, ...result.counts });
     yield put(syncFinished(result));
+    if (!result.error) {
+      yield call(updateRunOutNotice);
+    }
     requests.forEach(request => request.meta.respond(result));
   }
 }
