@@ -4,7 +4,7 @@ import { PressableSurface } from './PressableSurface';
 
 const HIT_SLOP = { top: 4, bottom: 4 };
 
-/** One choice of a set. With `role="radio"` it reports `isSelected` as checked. */
+/** One choice of a set. As a radio or a checkbox it reports `isSelected` as checked. */
 export function Chip({
   label,
   icon,
@@ -16,9 +16,9 @@ export function Chip({
 }) {
   const color = isSelected ? 'onPrimary' : 'text';
   const selectionProps =
-    role === 'radio'
-      ? { 'aria-checked': isSelected }
-      : { accessibilityState: { selected: isSelected } };
+    role === 'button'
+      ? { accessibilityState: { selected: isSelected } }
+      : { 'aria-checked': isSelected };
   return (
     <PressableSurface
       role={role}

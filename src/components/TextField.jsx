@@ -13,9 +13,10 @@ function getBorderClass({ hasError, isFocused }) {
 
 /**
  * An outlined field or, with `icon`, a borderless row for a card. `label` is its accessibility
- * label. Other props, `ref` included, go to the TextInput.
+ * label. `summary` covers the text of a row until it is focused. Other props, `ref` included,
+ * go to the TextInput.
  */
-export function TextField({ label, icon, error, className = '', ...inputProps }) {
+export function TextField({ label, icon, error, summary, className = '', ...inputProps }) {
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const boxClass = icon
@@ -41,6 +42,14 @@ export function TextField({ label, icon, error, className = '', ...inputProps })
           onBlur={() => setIsFocused(false)}
           {...inputProps}
         />
+        {summary && !isFocused && (
+          <View
+            aria-hidden
+            className="pointer-events-none absolute inset-y-0 end-0 start-12 justify-center bg-card"
+          >
+            {summary}
+          </View>
+        )}
       </View>
       <FieldError message={error} className={icon ? 'pb-3 pl-12' : 'px-4 pt-1.5'} />
     </View>

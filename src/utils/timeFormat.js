@@ -5,6 +5,7 @@ const OPTIONS_BY_DATE_STYLE = {
   day: { weekday: 'short', month: 'long', day: 'numeric' },
   dayWithYear: { weekday: 'short', month: 'long', day: 'numeric', year: 'numeric' },
   fullDay: { weekday: 'long', month: 'long', day: 'numeric' },
+  shortDayWithWeekday: { weekday: 'short', month: 'short', day: 'numeric' },
   shortDay: { month: 'short', day: 'numeric' },
   month: { month: 'long', year: 'numeric' },
   monthName: { month: 'short' },
