@@ -49,6 +49,7 @@ const STORE_FEATURES = [
   'import',
   'alert',
   'soundLibrary',
+  'readiness',
   'diagnostics',
 ];
 

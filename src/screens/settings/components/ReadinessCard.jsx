@@ -2,24 +2,20 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faExclamation } from '@fortawesome/free-solid-svg-icons/faExclamation';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
 import { TEST_ALARM_DELAY_MS } from '../../../constants/limits';
 import { SECOND_MS } from '../../../constants/time';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { testAlarmRequested } from '../../../store/alarms/actions';
-import {
-  alarmPermissionRequested,
-  readinessSettingsRequested,
-} from '../../../store/device/actions';
-import {
-  selectAlarmPermission,
-  selectCapabilities,
-  selectReadinessChecks,
-} from '../../../store/device/selectors';
+import { selectCapabilities, selectIsAlarmPermitted } from '../../../store/device/selectors';
 import { useRequest } from '../../../store/notices/useRequest';
+import { useProblems } from '../../../store/readiness/hooks';
+import { selectIsReadinessKnown } from '../../../store/readiness/selectors';
+import { selectIsStorageReady } from '../../../store/storage/selectors';
 
 const TEST_ALARM_NOTICE = {
   key: 'settings.readiness.testAlarmScheduled',
@@ -64,38 +60,30 @@ function ReadyCard() {
   );
 }
 
-function ProblemCard({ id }) {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const openSettings = () =>
-    dispatch(id === 'permission' ? alarmPermissionRequested() : readinessSettingsRequested(id));
+function ProblemCard({ problem: { icon, tone, title, message, actionLabel, fix } }) {
   return (
-    <View className="rounded-field bg-card p-4">
-      <AppText weight="bold">{t(`settings.problems.${id}.title`)}</AppText>
-      <AppText size="label" color="textSecondary">
-        {t(`settings.problems.${id}.message`)}
-      </AppText>
-      <Button
-        label={t(`settings.problems.${id}.action`)}
-        size="small"
-        className="mt-3 self-start"
-        onPress={openSettings}
-      />
+    <View className="flex-row gap-3 rounded-field bg-card p-3.5">
+      <IconTile icon={icon} tone={tone} />
+      <View className="flex-1">
+        <AppText weight="bold">{title}</AppText>
+        <AppText size="label" color="textSecondary">
+          {message}
+        </AppText>
+        <Button label={actionLabel} size="small" className="mt-3 self-start" onPress={fix} />
+      </View>
     </View>
   );
 }
 
 export function ReadinessCard() {
   const { t } = useTranslation();
-  const permission = useSelector(selectAlarmPermission);
-  const checks = useSelector(selectReadinessChecks);
-  if (permission === null) {
-    return null;
-  }
-  const canRing = permission === 'granted';
-  const problems = [{ id: 'permission', isOk: canRing }, ...checks].filter(({ isOk }) => !isOk);
+  const problems = useProblems();
+  const isKnown = useSelector(selectIsReadinessKnown);
+  const canTest = useSelector(
+    state => selectIsAlarmPermitted(state) && selectIsStorageReady(state),
+  );
   if (problems.length === 0) {
-    return <ReadyCard />;
+    return isKnown ? <ReadyCard /> : null;
   }
   return (
     <View className="gap-1.5 rounded-card bg-warning-tint p-1.5">
@@ -107,10 +95,10 @@ export function ReadinessCard() {
           {t('settings.readiness.problemCount', { count: problems.length })}
         </AppText>
       </View>
-      {problems.map(({ id }) => (
-        <ProblemCard key={id} id={id} />
+      {problems.map(problem => (
+        <ProblemCard key={problem.id} problem={problem} />
       ))}
-      {canRing && <TestAlarmButton variant="plain" size="medium" />}
+      {canTest && <TestAlarmButton variant="plain" size="medium" />}
     </View>
   );
 }

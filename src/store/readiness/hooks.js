@@ -1,0 +1,111 @@
+import { faBatteryQuarter } from '@fortawesome/free-solid-svg-icons/faBatteryQuarter';
+import { faBellSlash } from '@fortawesome/free-solid-svg-icons/faBellSlash';
+import { faCalendarXmark } from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
+import { faCircleUp } from '@fortawesome/free-solid-svg-icons/faCircleUp';
+import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
+import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
+import { faFileCircleExclamation } from '@fortawesome/free-solid-svg-icons/faFileCircleExclamation';
+import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
+import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
+import { faRotate } from '@fortawesome/free-solid-svg-icons/faRotate';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { faVolumeXmark } from '@fortawesome/free-solid-svg-icons/faVolumeXmark';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { ROUTES } from '../../constants/routes';
+import { createTimeFormat } from '../../utils/timeFormat';
+import { getDateKey } from '../../utils/zonedTime';
+import { calendarAccessRequested, syncRequested } from '../calendars/actions';
+import { alarmPermissionRequested, readinessSettingsRequested } from '../device/actions';
+import { selectDeviceLocale } from '../device/selectors';
+import { useRequest } from '../notices/useRequest';
+import { reconcileRequested } from '../scheduler/actions';
+import { loadRetryRequested } from '../storage/actions';
+import { selectProblems } from './selectors';
+
+const ALARMS_TAB = { screen: ROUTES.alarms };
+const CALENDAR_SYNC = {
+  screen: ROUTES.settings,
+  params: { screen: ROUTES.calendarSync, initial: false },
+};
+
+const describeCheck = icon => ({ icon, createAction: readinessSettingsRequested });
+
+// The fix is one of `createAction(id)`, `createRequest()`, whose error is shown, and `destination`.
+const DEFINITIONS_BY_ID = {
+  permission: { icon: faBellSlash, createAction: () => alarmPermissionRequested() },
+  schedulingFailed: {
+    icon: faTriangleExclamation,
+    tone: 'danger',
+    createRequest: reconcileRequested,
+  },
+  fullScreen: describeCheck(faExpand),
+  alarmVolume: describeCheck(faVolumeXmark),
+  batteryRestriction: describeCheck(faBatteryQuarter),
+  hibernation: describeCheck(faHourglassHalf),
+  doNotDisturb: describeCheck(faMoon),
+  xiaomiPermissions: describeCheck(faMobileScreen),
+  notificationSound: describeCheck(faVolumeXmark),
+  storageUnreadable: {
+    icon: faTriangleExclamation,
+    tone: 'danger',
+    createRequest: loadRetryRequested,
+  },
+  damagedRecords: { icon: faFileCircleExclamation, destination: ALARMS_TAB },
+  newerRecords: { icon: faCircleUp, destination: ALARMS_TAB },
+  calendarAccess: { icon: faLock, createRequest: calendarAccessRequested },
+  syncFailed: { icon: faRotate, createRequest: syncRequested },
+  calendarHidden: { icon: faEyeSlash, destination: CALENDAR_SYNC },
+  calendarGone: { icon: faCalendarXmark, destination: CALENDAR_SYNC },
+};
+
+function formatSyncDate(lastSyncAt, locale) {
+  const dateKey = getDateKey(Date.parse(lastSyncAt), locale.timeZone);
+  return createTimeFormat(locale).formatDateKey(dateKey);
+}
+
+/**
+ * Returns each Problem as `{ id, scope, icon, tone, title, noticeTitle, message, actionLabel, fix }`.
+ * `noticeTitle` is the title for a place that shows no action button.
+ */
+export function useProblems() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { sendRequest } = useRequest();
+  const locale = useSelector(selectDeviceLocale);
+
+  function fixProblem(id) {
+    const { createAction, createRequest, destination } = DEFINITIONS_BY_ID[id];
+    if (createAction) {
+      dispatch(createAction(id));
+    } else if (createRequest) {
+      sendRequest(createRequest());
+    } else {
+      navigation.navigate(ROUTES.tabs, destination, { pop: true });
+    }
+  }
+
+  return useSelector(selectProblems).map(({ id, scope, count, name, lastSyncAt }) => {
+    const { icon, tone = 'warning' } = DEFINITIONS_BY_ID[id];
+    const key = `settings.problems.${id}`;
+    const values = { count, name: name || t('sync.calendar.untitled') };
+    const title = t(`${key}.title`, values);
+    return {
+      id,
+      scope,
+      icon,
+      tone,
+      title,
+      noticeTitle: id === 'permission' ? t(`${key}.notice`) : title,
+      message: lastSyncAt
+        ? t(`${key}.staleMessage`, { date: formatSyncDate(lastSyncAt, locale) })
+        : t(`${key}.message`, values),
+      actionLabel: t(`${key}.action`),
+      fix: () => fixProblem(id),
+    };
+  });
+}
