@@ -23,7 +23,7 @@ function animateOffsetToZero(offset) {
   return animation.stop;
 }
 
-function SheetPanel({ title, onClose, isScrollable, isTall, children }) {
+function SheetPanel({ title, onClose, isScrollable, isTall, footer, children }) {
   const { t } = useTranslation();
   const isMotionReduced = useIsMotionReduced();
   const paddingBottom = useBottomPadding();
@@ -71,6 +71,7 @@ function SheetPanel({ title, onClose, isScrollable, isTall, children }) {
         ) : (
           <View className="shrink grow px-6">{children}</View>
         )}
+        {footer && <View className="gap-2 px-6 pt-2">{footer}</View>}
       </View>
     </Animated.View>
   );
@@ -78,7 +79,8 @@ function SheetPanel({ title, onClose, isScrollable, isTall, children }) {
 
 /**
  * Children mount only while visible. Pass `isScrollable={false}` for a child that is itself a list,
- * and `isTall` to keep the maximum height while that list is filtered.
+ * and `isTall` to keep the maximum height while that list is filtered. `footer` stays in view while the
+ * children scroll.
  */
 export function BottomSheet({ isVisible, isScrollable = true, isTall = false, ...panelProps }) {
   const { title, onClose } = panelProps;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GridChip } from './GridChip';
+import { GridChip } from '../../../components/GridChip';
 
 const LEAD_TIME_OFFSETS = [0, -5, -15, -60, -1440];
 

@@ -4,7 +4,7 @@ import { useClockValue } from '../../../context/ClockContext';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { DELAY_PRESET_MINUTES, setDayOffset, setDelay } from '../../../domain/editor/formTime';
 import { addDaysToDateKey, getDateKey } from '../../../utils/zonedTime';
-import { GridChip } from './GridChip';
+import { GridChip } from '../../../components/GridChip';
 
 const DAY_LABEL_KEYS = ['common.today', 'common.tomorrow'];
 

@@ -13,7 +13,7 @@ import { PressableSurface } from '../../../components/PressableSurface';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { setTimeZone, setWallClock } from '../../../domain/editor/formTime';
 import { getTimeZoneCity } from '../../../domain/timeZones/search';
-import { DatePicker } from './DatePicker';
+import { DatePicker } from '../../../components/datePicker/DatePicker';
 import { RingStatus } from './RingStatus';
 import { TimeNotes } from './TimeNotes';
 import { TimeWheel } from './TimeWheel';
@@ -89,7 +89,11 @@ export const TimeCard = memo(function MemoizedTimeCard({
         title={t('editor.date.sheetTitle')}
         onClose={closeSheet}
       >
-        <DatePicker time={time} onSelect={selectDate} />
+        <DatePicker
+          selectedDateKey={time.wallClock.dateKey}
+          timeZone={time.timeZone}
+          onSelect={selectDate}
+        />
       </BottomSheet>
       <BottomSheet
         isTall

@@ -2,12 +2,12 @@ import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
-import { AppText } from '../../../components/AppText';
-import { PressableSurface } from '../../../components/PressableSurface';
-import { LIMITED_FONT_SCALE } from '../../../constants/designTokens';
-import { useTimeFormat } from '../../../context/TimeFormatContext';
-import { addDaysToDateKey } from '../../../utils/zonedTime';
-import { getFirstWeekday } from '../calendarMonths';
+import { AppText } from '../AppText';
+import { PressableSurface } from '../PressableSurface';
+import { LIMITED_FONT_SCALE } from '../../constants/designTokens';
+import { useTimeFormat } from '../../context/TimeFormatContext';
+import { addDaysToDateKey } from '../../utils/zonedTime';
+import { getFirstWeekday } from './calendarMonths';
 
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
@@ -50,10 +50,10 @@ function getDayAppearance({ isSelected, isToday }) {
 function DayCell({ date: { dateString: dateKey, day } }) {
   const { t } = useTranslation();
   const { formatDateKey } = useTimeFormat();
-  const { selectedDateKey, todayKey, maxDateKey, onSelect } = useContext(DayContext);
+  const { selectedDateKey, todayKey, minDateKey, maxDateKey, onSelect } = useContext(DayContext);
   const isSelected = dateKey === selectedDateKey;
   const isToday = dateKey === todayKey;
-  const isDisabled = dateKey < todayKey || dateKey > maxDateKey;
+  const isDisabled = dateKey < minDateKey || dateKey > maxDateKey;
   const { background, color, weight } = getDayAppearance({ isSelected, isToday });
   const date = formatDateKey(dateKey, 'fullDay');
 
@@ -74,7 +74,7 @@ function DayCell({ date: { dateString: dateKey, day } }) {
   );
 }
 
-/** The days of `month`. Those from `todayKey` to `maxDateKey` can be selected. */
+/** The days of `month`. Those from `minDateKey` to `maxDateKey` can be selected. */
 export function MonthGrid({ month, ...dayState }) {
   const { languageTag } = useTimeFormat();
   return (

@@ -1,5 +1,5 @@
-import { Chip } from '../../../components/Chip';
-import { SPACING } from '../../../constants/designTokens';
+import { Chip } from './Chip';
+import { SPACING } from '../constants/designTokens';
 
 /** A chip that grows in a wrapping row of at most `columnCount` chips. */
 export function GridChip({ columnCount, disabled, ...chipProps }) {

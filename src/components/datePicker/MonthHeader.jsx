@@ -4,11 +4,11 @@ import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight
 import { faChevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
-import { PressableSurface } from '../../../components/PressableSurface';
-import { useTimeFormat } from '../../../context/TimeFormatContext';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { PressableSurface } from '../PressableSurface';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 
 export function MonthHeader({ month, minMonth, maxMonth, isExpanded, onToggle, onStep }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 import { PanResponder, View } from 'react-native';
-import { SPACING } from '../../../constants/designTokens';
-import { useClock } from '../../../context/ClockContext';
-import { getLatestFireTime } from '../../../domain/alarms/validation';
-import { getDateKey } from '../../../utils/zonedTime';
-import { addMonths, clampMonth, getMonth } from '../calendarMonths';
+import { SPACING } from '../../constants/designTokens';
+import { useClock } from '../../context/ClockContext';
+import { getLatestFireTime } from '../../domain/alarms/validation';
+import { getDateKey } from '../../utils/zonedTime';
+import { addMonths, clampMonth, getMonth } from './calendarMonths';
 import { MonthChooser } from './MonthChooser';
 import { MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
@@ -13,13 +13,15 @@ import { MonthHeader } from './MonthHeader';
 const BODY_STYLE = { minHeight: SPACING[6] + 6 * SPACING[12] };
 const SWIPE_DISTANCE = SPACING[8];
 
-export function DatePicker({ time, onSelect }) {
+/** Offers the days from `minDateKey`, by default today in `timeZone`, to the furthest alarm time. */
+export function DatePicker({ selectedDateKey, minDateKey, timeZone, onSelect }) {
   const now = useClock().getTime();
-  const todayKey = getDateKey(now, time.timeZone);
-  const maxDateKey = getDateKey(getLatestFireTime(now), time.timeZone);
+  const todayKey = getDateKey(now, timeZone);
+  const maxDateKey = getDateKey(getLatestFireTime(now), timeZone);
   const range = { minMonth: getMonth(todayKey), maxMonth: getMonth(maxDateKey) };
-  const selectedDateKey = time.wallClock.dateKey;
-  const [requestedMonth, setRequestedMonth] = useState(getMonth(selectedDateKey));
+  const [requestedMonth, setRequestedMonth] = useState(
+    getMonth(selectedDateKey ?? minDateKey ?? todayKey),
+  );
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
   const month = clampMonth(requestedMonth, range.minMonth, range.maxMonth);
 
@@ -60,6 +62,7 @@ export function DatePicker({ time, onSelect }) {
             month={month}
             selectedDateKey={selectedDateKey}
             todayKey={todayKey}
+            minDateKey={minDateKey ?? todayKey}
             maxDateKey={maxDateKey}
             onSelect={onSelect}
           />

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { useTimeFormat } from '../../../context/TimeFormatContext';
-import { addMonths, getYearsInRange, setYear } from '../calendarMonths';
-import { GridChip } from './GridChip';
+import { SectionHeading } from '../SectionHeading';
+import { useTimeFormat } from '../../context/TimeFormatContext';
+import { addMonths, getYearsInRange, setYear } from './calendarMonths';
+import { GridChip } from '../GridChip';
 
 const MONTH_INDEXES = Array.from({ length: 12 }, (_, index) => index);
 
