@@ -1,16 +1,27 @@
 import { ALARM_STATES, applyTransition } from './transitions';
 
-const EVENTS = ['fire', 'timeout', 'stop', 'open', 'snooze', 'dismiss', 'reschedule', 'cancel'];
+const EVENTS = [
+  'fire',
+  'timeout',
+  'stop',
+  'open',
+  'snooze',
+  'dismiss',
+  'reschedule',
+  'cancel',
+  'mute',
+];
 
 // One column per event. A dash means that the event does not apply.
 const EXPECTED_STATES = {
-  scheduled: 'alerting missed -       -      -       -      scheduled cancelled',
-  alerting: ' -        missed stopped opened snoozed -      scheduled cancelled',
-  missed: '   -        -      stopped opened snoozed missed scheduled cancelled',
-  snoozed: '  -        -      -       -      -       -      scheduled cancelled',
-  stopped: '  -        -      -       -      -       -      scheduled cancelled',
-  opened: '   -        -      -       -      -       -      scheduled cancelled',
-  cancelled: '-        -      -       -      -       -      -         -',
+  scheduled: 'alerting missed -       -      -       -      scheduled cancelled muted',
+  muted: '    -        -      -       -      -       -      scheduled cancelled -',
+  alerting: ' -        missed stopped opened snoozed -      scheduled cancelled -',
+  missed: '   -        -      stopped opened snoozed missed scheduled cancelled -',
+  snoozed: '  -        -      -       -      -       -      scheduled cancelled -',
+  stopped: '  -        -      -       -      -       -      scheduled cancelled -',
+  opened: '   -        -      -       -      -       -      scheduled cancelled -',
+  cancelled: '-        -      -       -      -       -      -         -         -',
 };
 
 test.each(ALARM_STATES)('every event leads from %s to its expected state', state => {

@@ -4,10 +4,13 @@ import { createImportRows } from './rows';
 function listRows(startDates, timeZone) {
   const now = Date.parse('2027-01-10T10:00:00.000Z');
   const events = startDates.map(startDate => ({ id: startDate, calendarId: '1', startDate }));
-  const items = createEventItems({ events, calendars: [], range: { startAt: now }, now, timeZone });
-  return createImportRows({ items, now, timeZone }).map(
-    row => row.item?.sourceId ?? `# ${row.group}`,
-  );
+  const steps = createEventItems({ events, calendars: [], range: { startAt: now }, now, timeZone });
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  const items = step.value;
+  return createImportRows({ items, now, timeZone }).map(row => row.item?.id ?? `# ${row.group}`);
 }
 
 test.each([
