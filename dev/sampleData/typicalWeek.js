@@ -1,7 +1,10 @@
 // The alarms, events and reminders of a typical week.
+import { getAlarmContent } from '../../src/domain/alarms/content';
+import { extractSourceContent } from '../../src/domain/events/content';
 import { toIsoString } from '../../src/utils/zonedTime';
 import { buildCalendarRecord } from './buildCalendarEvent';
 import { buildSound } from './buildSound';
+import { INVITATIONS } from './invitations';
 import { createScenarioTimes } from './scenarioTimes';
 import { seedAlarms } from './seedAlarms';
 import { seedStorage } from './seedStorage';
@@ -22,7 +25,7 @@ function listEvents({ getDateInDays, getTimeInDays, getTimeInMinutes }) {
       ...work,
       title: 'Interview with the design team',
       startDate: getTimeInMinutes(165),
-      notes: 'Join: https://us02web.zoom.us/j/81234567890?pwd=c2FtcGxl',
+      notes: `Three portfolio pieces, then questions.\n\n${INVITATIONS.zoomWithPasscodeInLink.block}`,
       alarms: [{ relativeOffset: 0 }],
     },
     {
@@ -30,7 +33,7 @@ function listEvents({ getDateInDays, getTimeInDays, getTimeInMinutes }) {
       title: 'Budget planning',
       startDate: getTimeInMinutes(300),
       location: 'Room 12',
-      notes: 'https://meet.google.com/abc-defg-hij\nFigures: https://example.org/budget',
+      notes: `Figures: https://example.org/budget\n\n${INVITATIONS.meet.block}`,
     },
     {
       ...personal,
@@ -54,7 +57,7 @@ function listEvents({ getDateInDays, getTimeInDays, getTimeInMinutes }) {
       ...work,
       title: 'Customer demo',
       startDate: getTimeInDays(3, 9, 30),
-      url: 'https://example.webex.com/meet/sam',
+      notes: INVITATIONS.webex.block,
     },
     { ...work, title: 'Team lunch', startDate: getTimeInDays(3, 13), location: 'Canteen' },
     { ...personal, title: 'Eye test', startDate: getTimeInDays(200, 11) },
@@ -94,12 +97,21 @@ function listAlarms({ getTimeInDays }, reminder) {
   ];
 }
 
-export function buildQuarterlyReviewFields({ getTimeInMinutes }, elapsedMinutes) {
+export function buildQuarterlyReviewFields(
+  { getTimeInMinutes },
+  elapsedMinutes,
+  joinText = INVITATIONS.zoom.block,
+) {
+  const content = getAlarmContent(
+    extractSourceContent({
+      title: 'Quarterly review',
+      location: 'Room 4, second floor',
+      notes: `Bring the Q4 figures. Finance presents first, then open questions.\n\n${joinText}`,
+    }),
+  );
   return {
-    title: 'Quarterly review',
+    ...content,
     fireAt: getTimeInMinutes(-elapsedMinutes),
-    link: 'https://teams.microsoft.com/l/meetup-join/19%3ameeting_sample%40thread.v2/0',
-    notes: 'Bring the Q4 figures. Finance presents first, then open questions.',
     source: 'calendar',
     sourceId: 'quarterly-review',
     sourceCalendarId: 'work',

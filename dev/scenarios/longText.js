@@ -13,6 +13,9 @@ const LONG_FIELDS = {
     'Read the appendix and bring the signed forms from every regional office. ',
     MAX_NOTES_LENGTH,
   ),
+  location:
+    'Royal Infirmary, Outpatient Building, Level 4, Donaudampfschifffahrtsgesellschaftssaal',
+  passcode: 'Qx7pL2mN4Qx7pL2mN4Qx7pL2mN4Qx7pL',
   link: 'https://conference-registration.faculty-of-engineering.example.org/sessions/opening?seat=14',
 };
 

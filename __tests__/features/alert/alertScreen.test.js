@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated, Dimensions } from 'react-native';
-import { MINUTE_MS } from '../../../src/constants/time';
+import { INVITATIONS } from '../../../dev/sampleData/invitations';
+import { DAY_MS, MINUTE_MS } from '../../../src/constants/time';
 import { toIsoString } from '../../../src/utils/zonedTime';
 import {
   holdStop,
@@ -69,6 +70,63 @@ test('a touch in the first half second is ignored', async () => {
   expect(isSounding(app)).toBe(true);
 });
 
+test('a hold that begins in the first half second stops the alarm', async () => {
+  const app = await renderRingingAlarms();
+  await pressButton('Show full screen');
+
+  await holdStop(1000);
+
+  expect(isSounding(app)).toBe(false);
+});
+
+test("it shows the event's location and passcode", async () => {
+  await renderAlert([{ link: LINK, location: 'Room 4', passcode: '480213' }]);
+
+  expect(screen.getByText('Room 4')).toBeOnTheScreen();
+  expect(screen.getByText('480 213')).toBeOnTheScreen();
+});
+
+test('it shows only the message of a stored invitation', async () => {
+  const { link, block } = INVITATIONS.zoom;
+  await renderAlert([{ link, notes: `Bring the figures\n\n${block}` }]);
+
+  expect(screen.getByText('Bring the figures')).toBeOnTheScreen();
+});
+
+test('the other call of an event opens from the alert', async () => {
+  const { zoom, meet } = INVITATIONS;
+  const app = await renderAlert([{ link: zoom.link, alternativeLink: meet.link }]);
+
+  await pressButton('Open the other call: Meet');
+
+  expect(app.adapters.linkOpener.controls.getOpenedLinks()).toEqual([meet.link]);
+});
+
+test('Ring at start rings again when the event starts', async () => {
+  const startTime = START_TIME + 17 * MINUTE_MS;
+  const app = await renderAlert([buildEventFields(toIsoString(startTime))]);
+
+  await pressButton('Ring at start');
+
+  expect(app.adapters.alarmScheduler.controls.getPendingTriggers()).toMatchObject([
+    { fireAt: startTime },
+  ]);
+});
+
+test('Ring at start disappears when the event starts', async () => {
+  const app = await renderAlert([buildEventFields(toIsoString(START_TIME + 5 * MINUTE_MS))]);
+
+  await app.advanceClock(3 * MINUTE_MS);
+
+  expect(queryButton('Ring at start')).toBeNull();
+});
+
+test('an event on a later day is announced with its date', async () => {
+  await renderAlert([buildEventFields(toIsoString(START_TIME + DAY_MS))]);
+
+  expect(screen.getByText(/^Starts \w{3}.* at \d/)).toBeOnTheScreen();
+});
+
 test('leaving the in-app alert keeps the alarm ringing', async () => {
   const app = await renderAlert();
 
@@ -81,7 +139,7 @@ test('leaving the in-app alert keeps the alarm ringing', async () => {
 test('an alarm ahead of its event says when the event starts', async () => {
   await renderAlert([buildEventFields(toIsoString(START_TIME + 17 * MINUTE_MS))]);
 
-  expect(screen.getByText('Starts in 15 min')).toBeOnTheScreen();
+  expect(screen.getByText(/^Starts at \d+:17.*, in 15 min$/)).toBeOnTheScreen();
 });
 
 test('an event that has begun says how long ago', async () => {

@@ -1,4 +1,5 @@
 import { buildAlarm } from '../../../dev/sampleData/buildAlarm';
+import { INVITATIONS } from '../../../dev/sampleData/invitations';
 import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { alarmDeleteRequested, testAlarmRequested } from '../../../src/store/alarms/actions';
 import {
@@ -63,6 +64,13 @@ test('a trigger tells how long before its event it fires', async () => {
   const app = await startApp();
   await app.createAlarm('exam', { fireAt: getHour(1), timings: [-15], notes: 'Hall B' });
   expect(app.system.getPendingTriggers()[0].body).toBe('Starts in 15 min\nHall B');
+});
+
+test('a trigger shows the location, the passcode and the message of an invitation', async () => {
+  const { link, block } = INVITATIONS.zoom;
+  const fields = { fireAt: getHour(1), link, location: 'Room 4', notes: `Bring a pen\n\n${block}` };
+  const app = await startApp({ alarms: [buildAlarm(fields)] });
+  expect(app.system.getPendingTriggers()[0].body).toBe('Room 4\nPasscode 480213\nBring a pen');
 });
 
 test('deleting a ringing alarm silences it', async () => {

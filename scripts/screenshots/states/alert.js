@@ -8,6 +8,7 @@ async function openInAppAlert(page) {
 module.exports = [
   { name: 'alert-lock-screen', scenario: 'alerting', prepare: lockPhone },
   { name: 'alert-two-alarms', scenario: 'twoAlarms', platform: 'android', prepare: lockPhone },
+  { name: 'alert-two-calls', scenario: 'twoCalls', prepare: openInAppAlert },
   {
     name: 'alert-long-text',
     scenario: 'longText',

@@ -2,11 +2,10 @@ import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../constants/limits';
 import { truncateText } from '../../utils/textTruncation';
 import { normalizeNotes, normalizeTitle } from '../alarms/validation';
 import { isCancellationUrl } from '../links/auxiliaryLinks';
-import { hasPasscode } from '../links/conferences';
 import { rankLinks, toDetectedLink } from '../links/detection';
-import { parseFields, parsePlainText, readField } from '../links/fields';
+import { parseFields, readField } from '../links/fields';
 import { findCallPasscode } from '../links/passcodes';
-import { extractWrittenText, shortenLinks } from './notes';
+import { extractWrittenText } from './notes';
 
 // A newsletter pasted into an event can hold hundreds of links, and nobody chooses among those.
 const MAX_LINK_CHOICES = 20;
@@ -22,10 +21,6 @@ export function extractSourceTitle(title) {
 
 function extractNotes(field) {
   return fitText(normalizeNotes(extractWrittenText(field)), MAX_NOTES_LENGTH);
-}
-
-function extractPasscode(call, fields) {
-  return call && !hasPasscode(call.url) ? findCallPasscode(call.key, fields) : null;
 }
 
 /**
@@ -46,21 +41,7 @@ export function extractSourceContent(source) {
     link: links.find(({ role }) => role !== 'auxiliary')?.url ?? null,
     links: links.slice(0, MAX_LINK_CHOICES).map(toDetectedLink),
     location: extractSourceTitle(fields.location.query),
-    passcode: extractPasscode(call, [fields.location, fields.notes]),
+    passcode: call ? findCallPasscode(call, [fields.location, fields.notes]) : null,
     alternativeLink: alternativeCall?.url ?? null,
   };
-}
-
-/**
- * Returns the `{ location, passcode, notes }` that the alert and the notification show for `alarm`.
- * Stored notes can hold a whole invitation, which the user pasted or an earlier version copied.
- */
-export function getAlertDetails({ link, notes, location, passcode }) {
-  const field = parsePlainText(notes ?? '');
-  const [call] = parsePlainText(link ?? '').links;
-  // Without a link to open, the ids and numbers in the notes are the only way into the call.
-  const shownField = link ? parsePlainText(extractWrittenText(field)) : field;
-  const shownNotes = normalizeNotes(shortenLinks(shownField));
-  const notesPasscode = call?.role === 'call' ? extractPasscode(call, [field]) : null;
-  return { location: location ?? null, passcode: passcode ?? notesPasscode, notes: shownNotes };
 }

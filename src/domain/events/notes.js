@@ -1,6 +1,5 @@
 // Reduces an invitation to the text that a person wrote. A line of uncertain origin is kept.
 import { MAX_NOTES_LENGTH } from '../../constants/limits';
-import { describeLink } from '../links/description';
 import { replaceLinks } from '../links/fields';
 import { findGeneratedBlocks } from '../links/generatedBlocks';
 import { findServiceNames, isCallLabel } from '../links/labels';
@@ -68,29 +67,23 @@ function listWrittenLines(field) {
 }
 
 // An anchor, 'text<target>', is reduced to its text.
-function formatLine({ text, links }) {
-  return links.length === 0
-    ? text
-    : replaceLinks(text, links, ({ start, end }) => {
-        const linkText = text.slice(start, end);
-        const isAfterText = /[^\s:：]/.test(text[start - 1] ?? '');
-        return isAfterText && linkText[0] === '<' ? '' : linkText.replace(/^<|>$| ?<.*/g, '');
-      });
+function formatLine({ text, links }, formatLink) {
+  return replaceLinks(text, links, (link, linkText) => {
+    const isAnchorTarget = linkText[0] === '<' && /[^\s:：]/.test(text[link.start - 1] ?? '');
+    return isAnchorTarget ? '' : formatLink(link, linkText);
+  });
 }
 
-/** Returns the text of the parsed `field` that a person wrote. */
-export function extractWrittenText(field) {
+const removeAngleBrackets = (link, linkText) => linkText.replace(/^<|>$| ?<.*/g, '');
+
+/** Returns the text of the parsed `field` that a person wrote. `formatLink` writes each link in it. */
+export function extractWrittenText(field, formatLink = removeAngleBrackets) {
   return listWrittenLines(field)
-    .map(formatLine)
+    .map(line => (line.links.length > 0 ? formatLine(line, formatLink) : line.text))
     .join('\n')
     .trimStart()
     .slice(0, MAX_WRITTEN_LENGTH)
     .replace(IMAGE_PLACEHOLDER, '')
     .replace(/[ \u00a0]{2,}|\u00a0/g, ' ')
     .replace(/\n{3,}/g, '\n\n');
-}
-
-/** Returns the text of the parsed `field` with the host of each link in place of its address. */
-export function shortenLinks({ text, links }) {
-  return replaceLinks(text, links, ({ url }) => describeLink(url).host);
 }

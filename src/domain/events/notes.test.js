@@ -1,5 +1,7 @@
 import { INVITATIONS } from '../../../dev/sampleData/invitations';
-import { extractSourceContent, getAlertDetails } from './content';
+import { EMPTY_CONTENT } from '../alarms/content';
+import { getAlertDetails } from './alertDetails';
+import { extractSourceContent } from './content';
 
 const ZOOM = 'https://zoom.us/j/0005550001';
 const PAGE = 'https://docs.example.org/d/17';
@@ -45,10 +47,12 @@ test("a person's text between long separators is kept", () => {
 });
 
 describe('the details on the alert', () => {
+  const getDetails = content => getAlertDetails({ ...EMPTY_CONTENT, ...content });
+
   test('a pasted invitation gives its message and its passcode', () => {
     const { link, block } = INVITATIONS.zoom;
 
-    expect(getAlertDetails({ link, notes: `Bring a pen\n${block}` })).toEqual({
+    expect(getDetails({ link, notes: `Bring a pen\n${block}` })).toEqual({
       location: null,
       passcode: '480213',
       notes: 'Bring a pen',
@@ -58,17 +62,17 @@ describe('the details on the alert', () => {
   test('a block that was stored without its links and its end is removed', () => {
     const notes = `Bring a pen\n${FENCE}\nMicrosoft Teams Need help?\nJoin the meeting now\nMeeting ID: 000 555 000 012\nPasscode: Ex4mP1`;
 
-    expect(getAlertDetails({ link: INVITATIONS.teams.link, notes }).notes).toBe('Bring a pen');
+    expect(getDetails({ link: INVITATIONS.teams.link, notes }).notes).toBe('Bring a pen');
   });
 
   test('an address is shown by its host', () => {
-    expect(getAlertDetails({ link: ZOOM, notes: `Slides: ${PAGE}, page 2` }).notes).toBe(
+    expect(getDetails({ link: ZOOM, notes: `Slides: ${PAGE}, page 2` }).notes).toBe(
       'Slides: docs.example.org, page 2',
     );
   });
 
   test('an alarm without a link keeps the ids in its notes', () => {
-    expect(getAlertDetails({ link: null, notes: `${ZOOM}\nID: 000 555 0001` }).notes).toBe(
+    expect(getDetails({ link: null, notes: `${ZOOM}\nID: 000 555 0001` }).notes).toBe(
       'zoom.us\nID: 000 555 0001',
     );
   });
@@ -76,6 +80,6 @@ describe('the details on the alert', () => {
   test('typed markup stays text', () => {
     const notes = 'Use <b> &amp; <br>';
 
-    expect(getAlertDetails({ link: ZOOM, notes }).notes).toBe(notes);
+    expect(getDetails({ link: ZOOM, notes }).notes).toBe(notes);
   });
 });

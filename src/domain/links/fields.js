@@ -68,10 +68,12 @@ function parseLocationField(value) {
   return { text, links: [...mapLinks, ...links], query: query || null };
 }
 
-/** Returns `text` with `getReplacement(link)` in place of each of `links`, which are in order. */
+/** Returns `text` with `getReplacement(link, linkText)` in place of each of `links`, which are in order. */
 export function replaceLinks(text, links, getReplacement) {
   const parts = links.map(
-    (link, index) => text.slice(links[index - 1]?.end ?? 0, link.start) + getReplacement(link),
+    (link, index) =>
+      text.slice(links[index - 1]?.end ?? 0, link.start) +
+      getReplacement(link, text.slice(link.start, link.end)),
   );
   return parts.join('') + text.slice(links.at(-1)?.end ?? 0);
 }

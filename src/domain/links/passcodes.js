@@ -1,4 +1,5 @@
 import { OTHER_PASSCODE_WORDS, PASSCODE_WORDS } from '../../constants/invitationWords';
+import { hasPasscode } from './conferences';
 import { createWordPattern } from './patterns';
 
 // "Meeting password (guests): 480 213". A value that ends in '#' is keyed in on a phone.
@@ -47,9 +48,11 @@ function getTextOfCall(key, { text, links }) {
   return `${followingText.slice(0, MAX_DISTANCE_AFTER_LINK)}\n${precedingText}`;
 }
 
-/** Returns the attendees' passcode or PIN for the call `key` in the parsed `fields`, or null. */
-export function findCallPasscode(key, fields) {
-  return findPasscode(fields.map(field => getTextOfCall(key, field)).join('\n'));
+/** Returns the attendees' passcode or PIN in the parsed `fields` if the call's `url` lacks it, or null. */
+export function findCallPasscode({ key, url }, fields) {
+  return hasPasscode(url)
+    ? null
+    : findPasscode(fields.map(field => getTextOfCall(key, field)).join('\n'));
 }
 
 /** True if the line `text` is a label and a passcode, without a sentence around them. */

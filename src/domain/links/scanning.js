@@ -7,7 +7,7 @@ import { foldCase } from './patterns';
 // Every link has a period or a colon before two letters or a slash. Matching that character first and
 // then widening to the whole word skips ordinary prose, where most of the time would go.
 const WORD_WITH_LINK_HINT = /[.:](?=[a-zA-Z]{2}|\/)(?<=(\S*))(\S*)/g;
-const WORD_WITH_SCHEME = /:(?=\/)(?<=(\S*))(\S*)/g;
+const WORD_WITH_SLASH = /\/(?<=(\S*))(\S*)/g;
 const SEPARATOR_BEFORE_LINK = /[,;(|\u2e80-\ud7ff](?=https?:\/\/)/g;
 
 // Letters of other scripts. Typographic and CJK punctuation, symbols and emoji end a link.
@@ -34,10 +34,9 @@ const LINK_CANDIDATE = new RegExp(
   'g',
 );
 
-// Parsing is the costly step. Domains without a scheme have their own limit, so that text full of
-// them cannot hide a later join link.
-const MAX_URL_COUNT = 300;
-const MAX_BARE_DOMAIN_COUNT = 20;
+// Parsing is the costly step. Each form has its own limit, so that text full of file names or
+// domains cannot hide a later join link.
+const MAX_COUNT_BY_FORM = { url: 300, domainWithPath: 20, domain: 10 };
 
 function parseCandidate({ 0: matchedText, 1: absoluteUrl, index }, word, wordStart) {
   const candidate = cutAtPipe(word.slice(index, index + matchedText.length));
@@ -61,17 +60,22 @@ function findMatchFrom(text, globalPattern, index) {
   return index < text.length ? globalPattern.exec(text) : null;
 }
 
-function scanWord(word, wordStart, scan) {
+function getForm({ 1: absoluteUrl, 2: bareDomain }) {
+  if (bareDomain) {
+    return bareDomain.includes('/') ? 'domainWithPath' : 'domain';
+  }
+  return absoluteUrl ? 'url' : null;
+}
+
+function scanWord(word, wordStart, { occurrences, remainingCounts }) {
   const lowerCaseWord = foldCase(word);
   let match = findMatchFrom(lowerCaseWord, LINK_CANDIDATE, 0);
-  while (match && scan.urlCount < MAX_URL_COUNT) {
-    const isParsed = match[1] || (match[2] && scan.bareDomainCount < MAX_BARE_DOMAIN_COUNT);
-    const occurrence = isParsed && parseCandidate(match, word, wordStart);
-    if (occurrence) {
-      scan.occurrences.push(occurrence);
+  while (match) {
+    const form = getForm(match);
+    if (form && remainingCounts[form] > 0) {
+      remainingCounts[form] -= 1;
+      occurrences.push(parseCandidate(match, word, wordStart));
     }
-    scan.urlCount += match[1] ? 1 : 0;
-    scan.bareDomainCount += match[2] ? 1 : 0;
     match = findMatchFrom(lowerCaseWord, LINK_CANDIDATE, match.index + match[0].length);
   }
 }
@@ -81,18 +85,17 @@ function scanWord(word, wordStart, scan) {
  * the indexes include its angle brackets.
  */
 export function scanLinks(text) {
-  const scan = { occurrences: [], urlCount: 0, bareDomainCount: 0 };
+  const scan = { occurrences: [], remainingCounts: { ...MAX_COUNT_BY_FORM } };
   let match = findMatchFrom(text, WORD_WITH_LINK_HINT, 0);
-  while (match && scan.urlCount < MAX_URL_COUNT) {
+  while (match && scan.remainingCounts.url > 0) {
     const word = match[1] + match[2];
     const wordStart = match.index + 1 - match[1].length;
     const isEmailAddress = word.includes('@') && !word.includes('/');
     if (!isEmailAddress) {
       scanWord(separateUrls(word), wordStart, scan);
     }
-    const acceptsBareDomains = scan.bareDomainCount < MAX_BARE_DOMAIN_COUNT;
-    const nextWord = acceptsBareDomains ? WORD_WITH_LINK_HINT : WORD_WITH_SCHEME;
+    const nextWord = scan.remainingCounts.domain > 0 ? WORD_WITH_LINK_HINT : WORD_WITH_SLASH;
     match = findMatchFrom(text, nextWord, wordStart + word.length);
   }
-  return scan.occurrences;
+  return scan.occurrences.filter(Boolean);
 }

@@ -29,7 +29,7 @@ export function AlertScreen({ initialAlarmId, onMinimize }) {
       {alarm && (
         // The key restarts the touch delay, so a double tap cannot respond to two alarms.
         <Fragment key={alarm.id}>
-          <AlertDetails alarm={alarm} />
+          <AlertDetails alarm={alarm} isInApp={Boolean(onMinimize)} />
           <AlertActions alarm={alarm} />
         </Fragment>
       )}

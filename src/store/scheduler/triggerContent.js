@@ -1,5 +1,6 @@
 // The text and sound that the system scheduler shows and plays for an alarm.
 import { getAlarmContent } from '../../domain/alarms/content';
+import { getAlertDetails } from '../../domain/events/alertDetails';
 import { convertAlarmToTrigger } from '../../domain/triggers/payload';
 import { i18n } from '../../localization/i18n';
 import { formatTimeSpan } from '../../utils/timeSpanFormat';
@@ -13,8 +14,14 @@ function formatStartsIn({ sourceStartAt, fireAt }) {
   return i18n.t('notification.startsIn', { timeSpan });
 }
 
+function formatBody(alarm) {
+  const { location, passcode, notes } = getAlertDetails(alarm);
+  const passcodeLine = passcode && i18n.t('notification.passcode', { passcode });
+  return [formatStartsIn(alarm), location, passcodeLine, notes].filter(Boolean).join('\n') || null;
+}
+
 export function createTrigger(alarm, sound, previousFireAt) {
-  const body = [formatStartsIn(alarm), alarm.notes].filter(Boolean).join('\n') || null;
+  const body = formatBody(alarm);
   return { ...convertAlarmToTrigger(alarm), previousFireAt, body, sound };
 }
 

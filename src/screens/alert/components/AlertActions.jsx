@@ -1,28 +1,53 @@
+import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { TouchDelay } from '../../../components/TouchDelay';
 import { SNOOZE_MINUTES } from '../../../constants/limits';
+import { useClockValue } from '../../../context/ClockContext';
+import { canRingAtStart } from '../../../domain/alarms/responses';
 import { alarmActionRequested } from '../../../store/alert/actions';
 import { HoldToStopButton } from './HoldToStopButton';
 import { OpenLinkButton } from './OpenLinkButton';
 
+const POSTPONE_BUTTON_PROPS = {
+  variant: 'plainOnDark',
+  size: 'medium',
+  className: 'max-w-full grow',
+};
+
 export function AlertActions({ alarm }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const isEventAhead = useClockValue(now => canRingAtStart(alarm, now));
   const requestAction = kind => dispatch(alarmActionRequested({ kind, alarm }));
   return (
-    <TouchDelay className="gap-3 px-5 pt-2">
-      {alarm.link && <OpenLinkButton url={alarm.link} onPress={() => requestAction('open')} />}
+    <View className="gap-3 px-5 pt-2">
+      {alarm.link && (
+        <TouchDelay>
+          <OpenLinkButton url={alarm.link} onPress={() => requestAction('open')} />
+        </TouchDelay>
+      )}
+      {/* A hold outlasts the touch delay, so it counts from the first moment. */}
       <HoldToStopButton onStop={() => requestAction('stop')} />
-      <Button
-        label={t('alert.snooze', { count: SNOOZE_MINUTES })}
-        icon={faClock}
-        variant="plainOnDark"
-        size="medium"
-        onPress={() => requestAction('snooze')}
-      />
-    </TouchDelay>
+      <TouchDelay className="flex-row flex-wrap">
+        <Button
+          label={t('alert.snooze', { count: SNOOZE_MINUTES })}
+          icon={faClock}
+          onPress={() => requestAction('snooze')}
+          {...POSTPONE_BUTTON_PROPS}
+        />
+        {isEventAhead && (
+          <Button
+            label={t('alert.ringAtStart')}
+            icon={faBell}
+            onPress={() => requestAction('ringAtStart')}
+            {...POSTPONE_BUTTON_PROPS}
+          />
+        )}
+      </TouchDelay>
+    </View>
   );
 }

@@ -3,7 +3,10 @@ import { AppText } from '../../../components/AppText';
 import { ClockTime } from '../../../components/ClockTime';
 import { SPACING } from '../../../constants/designTokens';
 import { getFireTime } from '../../../domain/alarms/record';
+import { getAlertDetails } from '../../../domain/events/alertDetails';
 import { isDateKey } from '../../../utils/zonedTime';
+import { AlternativeCallButton } from './AlternativeCallButton';
+import { EventDetailsCard } from './EventDetailsCard';
 import { EventStartLabel } from './EventStartLabel';
 import { PulsingBell } from './PulsingBell';
 
@@ -11,12 +14,17 @@ const MIN_HEIGHT_FOR_BELL = 660;
 const MIN_HEIGHT_FOR_LARGE_BELL = 800;
 const MAX_SHORT_TITLE_LENGTH = 36;
 
-export function AlertDetails({ alarm }) {
+export function AlertDetails({ alarm, isInApp }) {
   const { height, fontScale } = useWindowDimensions();
-  const { title, notes, sourceStartAt } = alarm;
+  const { title, link, alternativeLink, sourceStartAt } = alarm;
+  const details = getAlertDetails(alarm);
+  const hasDetails = Object.values(details).some(Boolean);
+  // The user may have made the other call the alarm's link.
+  const hasAlternativeCall = isInApp && alternativeLink !== null && alternativeLink !== link;
   const hasLongTitle = title.length > MAX_SHORT_TITLE_LENGTH;
   const isBellVisible = height / fontScale >= MIN_HEIGHT_FOR_BELL;
-  const isBellLarge = height / fontScale >= MIN_HEIGHT_FOR_LARGE_BELL && !hasLongTitle;
+  const isBellLarge =
+    height / fontScale >= MIN_HEIGHT_FOR_LARGE_BELL && !hasLongTitle && !hasDetails;
   // An all-day event has a plain date and no start time.
   const hasStartTime =
     !isDateKey(sourceStartAt) && (alarm.source !== 'manual' || alarm.timing !== 0);
@@ -24,26 +32,23 @@ export function AlertDetails({ alarm }) {
   return (
     <ScrollView
       indicatorStyle="white"
-      contentContainerClassName="grow items-center justify-center px-8 pb-6"
+      contentContainerClassName="grow items-center justify-center px-5 pb-6"
     >
       {isBellVisible && <PulsingBell diameter={isBellLarge ? SPACING[48] : SPACING[28]} />}
       <ClockTime timestamp={getFireTime(alarm)} size="clock" color="white" />
-      <View className="items-center gap-3">
+      <View className="items-center gap-3 self-stretch">
         <AppText
           role="heading"
           size={hasLongTitle ? 'title' : 'display'}
           weight="bold"
           color="white"
-          className="text-center"
+          className="max-w-full text-center"
         >
           {title}
         </AppText>
         {hasStartTime && <EventStartLabel startTime={Date.parse(sourceStartAt)} />}
-        {notes ? (
-          <AppText color="alertTextSecondary" className="text-center">
-            {notes}
-          </AppText>
-        ) : null}
+        {hasDetails && <EventDetailsCard {...details} />}
+        {hasAlternativeCall && <AlternativeCallButton alarm={alarm} />}
       </View>
     </ScrollView>
   );

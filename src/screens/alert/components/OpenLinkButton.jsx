@@ -9,7 +9,7 @@ import { describeLink } from '../../../domain/links/description';
 
 export function OpenLinkButton({ url, onPress }) {
   const { t } = useTranslation();
-  const { kind, host } = describeLink(url);
+  const { kind, label, host } = describeLink(url);
   const textProps = {
     color: 'alertMiddle',
     numberOfLines: 1,
@@ -29,7 +29,7 @@ export function OpenLinkButton({ url, onPress }) {
         </AppText>
         {/* A long `host` is truncated at its start, to keep its domain visible. */}
         <AppText size="label" weight="medium" ellipsizeMode="head" {...textProps}>
-          {host}
+          {label === host ? host : t('alert.labelAndHost', { label, host })}
         </AppText>
       </View>
     </PressableSurface>
