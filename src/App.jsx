@@ -4,7 +4,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider, useDispatch, useSelector } from 'react-redux';
 import { AppProviders } from './AppProviders';
 import { IdGeneratorContext } from './context/IdGeneratorContext';
-import { ToastHost } from './stacks/components/ToastHost';
 import { RootStack } from './stacks/RootStack';
 import { selectRingingAlerts } from './store/alert/selectors';
 import { appLaunched, firstScreenRendered } from './store/device/actions';
@@ -47,7 +46,6 @@ export function App({ store, clock, idGenerator }) {
         <IdGeneratorContext value={idGenerator}>
           <AppProviders clock={clock}>
             <RootStack />
-            <ToastHost />
           </AppProviders>
         </IdGeneratorContext>
       </GestureHandlerRootView>

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAlarm } from '../../dev/sampleData/buildAlarm';
 import { MINUTE_MS } from '../../src/constants/time';
 import { actOnDevice, renderApp, START_TIME } from './renderApp';
-import { advanceTimers, getButton } from './screenSteps';
+import { advanceTimers, getButton, pressElement } from './screenSteps';
 
 export const LINK = 'https://example.org/call';
 
@@ -32,10 +32,9 @@ export function isSounding(app) {
   return getSystemAlerts(app).some(alert => alert.isSounding);
 }
 
-/** Opens the in-app alert on its first alarm, the last card, and waits until it accepts touches. */
+/** Opens the in-app alert on its first alarm and waits until it accepts touches. */
 export async function openFullScreenAlert() {
-  const button = screen.getAllByRole('button', { name: 'Show full screen' }).at(-1);
-  await actOnDevice(() => fireEvent.press(button));
+  await pressElement(screen.getAllByRole('button', { name: 'Show full screen' })[0]);
   await advanceTimers(500);
 }
 

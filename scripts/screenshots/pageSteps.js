@@ -29,6 +29,7 @@ function callCalendarControls(page, controlCalls) {
 async function dragRow(page, title) {
   const { x, y, width } = await page
     .getByRole('button', { name: new RegExp(`^${title}`) })
+    .first()
     .boundingBox();
   await page.mouse.move(x + width / 2, y + 40);
   await page.mouse.down();

@@ -8,6 +8,7 @@ import { TONES } from './tones';
 const VARIANTS = {
   primary: TONES.solid,
   secondary: TONES.primary,
+  warning: TONES.warning,
   neutral: { background: 'bg-card-secondary', color: 'text' },
   danger: { background: 'bg-danger', color: 'white' },
   plain: { background: '', color: 'primary' },
@@ -23,10 +24,11 @@ const VARIANTS = {
 const SIZES = {
   large: { box: 'min-h-14 px-6 py-2', textSize: 'body', iconSize: 16 },
   medium: { box: 'min-h-12 px-4 py-2', textSize: 'body', iconSize: 15 },
+  compact: { box: 'min-h-10.5 px-4 py-1', textSize: 'label', iconSize: 14, hitSlop: 3 },
   small: { box: 'min-h-9 px-3.5 py-1', textSize: 'label', iconSize: 13, hitSlop: 6 },
 };
 
-/** Sizes: `large` on a screen, `medium` inside a card, `small` at the end of a row. */
+/** Sizes: `large` on a screen, `medium` or `compact` inside a card, `small` at the end of a row. */
 export function Button({
   label,
   icon,
@@ -35,6 +37,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   accessibilityLabel = label,
+  maxFontScale = 2,
   className = '',
   ...pressableProps
 }) {
@@ -52,7 +55,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={palette[color]} />}
       {icon && !isLoading && <Icon icon={icon} size={iconSize} color={color} />}
-      <AppText size={textSize} weight="bold" color={color} className="shrink text-center">
+      <AppText
+        size={textSize}
+        weight="bold"
+        color={color}
+        maxFontSizeMultiplier={maxFontScale}
+        className="shrink text-center"
+      >
         {label}
       </AppText>
     </PressableSurface>

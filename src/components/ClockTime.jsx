@@ -3,13 +3,13 @@ import { LIMITED_FONT_SCALE } from '../constants/designTokens';
 import { useTimeFormat } from '../context/TimeFormatContext';
 import { AppText } from './AppText';
 
-const PERIOD_SIZE_BY_SIZE = { time: 'caption', clock: 'time' };
+const PERIOD_SIZE_BY_SIZE = { headline: 'caption', hero: 'body', clock: 'time' };
 
 /** A time of day with a smaller AM or PM. */
 export function ClockTime({ timestamp, size, color = 'text', periodColor = color }) {
   const { digits, period } = useTimeFormat().formatClockParts(timestamp);
   return (
-    <View className="flex-row items-baseline gap-1">
+    <View className={`flex-row items-baseline ${size === 'headline' ? 'gap-0.5' : 'gap-1'}`}>
       <AppText size={size} weight="bold" color={color} className="tracking-display">
         {digits}
       </AppText>

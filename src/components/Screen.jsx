@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { Platform, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TopBarContext } from '../context/TopBarContext';
 import { GradientFill } from './GradientFill';
 
 const BACKGROUND_COLORS = ['backgroundTop', 'backgroundBottom'];
@@ -7,7 +9,8 @@ const BACKGROUND_COLORS = ['backgroundTop', 'backgroundBottom'];
 const MIN_IOS_VERSION_WITHOUT_BACKDROP = 26;
 
 /** The background and the top and side safe areas. Children add their own padding (`px-5`). */
-export function Screen({ isModal = false, children }) {
+export function Screen({ isModal = false, hasTopBar = true, children }) {
+  const topBar = useContext(TopBarContext);
   const insets = useSafeAreaInsets();
   // An iOS modal is a sheet that starts below the status bar.
   const isSheet = isModal && Platform.OS === 'ios';
@@ -21,6 +24,7 @@ export function Screen({ isModal = false, children }) {
         className="flex-1"
         style={{ paddingTop, paddingLeft: insets.left, paddingRight: insets.right }}
       >
+        {hasTopBar && topBar}
         {children}
       </View>
     </View>

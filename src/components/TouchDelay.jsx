@@ -8,7 +8,7 @@ const TOUCH_DELAY_MS = 500;
  * Ignores touches on `children` for TOUCH_DELAY_MS after `changeCount` changes, and after mounting
  * unless `changeCount` is 0.
  */
-export function TouchDelay({ changeCount = 1, className, children }) {
+export function TouchDelay({ changeCount = 1, children, ...viewProps }) {
   const [delayedChangeCount, setDelayedChangeCount] = useState(0);
   const isTouchEnabled = delayedChangeCount === changeCount;
 
@@ -20,8 +20,8 @@ export function TouchDelay({ changeCount = 1, className, children }) {
   return (
     <View
       collapsable={false}
-      className={className}
       style={isTouchEnabled ? undefined : styles.touchDisabled}
+      {...viewProps}
     >
       {children}
     </View>

@@ -7,6 +7,8 @@ const fixedColors = {
   onAccent: '#1F1A05',
   danger: '#DC2626',
   dangerDeep: '#B01E1E',
+  forest: '#2F6F3F',
+  toastAction: '#86E09B',
   alertTop: '#0B1F14',
   alertMiddle: '#14472A',
   alertBottom: '#20893A',
@@ -35,6 +37,7 @@ export const lightPalette = {
   warningText: '#92400E',
   warningTint: '#FEF3C7',
   border: '#E5E7EB',
+  inactive: '#CBD2DC',
   brandDot: '#F59E0B',
   toast: '#111827',
 };
@@ -58,6 +61,7 @@ export const darkPalette = {
   warningText: '#FCD34D',
   warningTint: '#3A2A08',
   border: '#334155',
+  inactive: '#566579',
   brandDot: '#FCD34D',
   toast: '#334155',
 };

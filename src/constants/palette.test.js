@@ -8,7 +8,9 @@ const BACKGROUNDS_BY_TEXT_COLOR = {
   onPrimary: ['primary'],
   dangerText: ['backgroundBottom', 'card', 'dangerTint', 'dangerInset'],
   warningText: ['card', 'warningTint'],
-  white: ['danger', 'dangerDeep', 'toast', 'alertMiddle'],
+  white: ['danger', 'dangerDeep', 'toast', 'alertMiddle', 'forest'],
+  alertTextSecondary: ['alertMiddle', 'forest'],
+  toastAction: ['toast'],
   onAccent: ['accent'],
 };
 

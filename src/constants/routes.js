@@ -12,3 +12,10 @@ export const ROUTES = {
   calendarSync: 'CalendarSync',
   about: 'About',
 };
+
+export const ROUTES_WITH_TAB_BAR = [
+  ROUTES.alarms,
+  ROUTES.import,
+  ROUTES.settings,
+  ROUTES.settingsHome,
+];

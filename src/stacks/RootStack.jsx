@@ -14,9 +14,13 @@ import { usePalette } from '../hooks/usePalette';
 import { selectIsAlertPresented } from '../store/alert/selectors';
 import { selectIsOnboardingDone } from '../store/settings/selectors';
 import { selectStorageStatus } from '../store/storage/selectors';
+import { ScreenLayout } from './components/ScreenLayout';
+import { ToastHost } from './components/ToastHost';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator();
+
+const renderLayout = ({ children }) => <ScreenLayout>{children}</ScreenLayout>;
 
 function useNavigationTheme() {
   const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -57,7 +61,7 @@ export function RootStack() {
               options={{ animation: 'none' }}
             />
           ) : (
-            <>
+            <Stack.Group screenLayout={renderLayout}>
               <Stack.Screen
                 name={ROUTES.tabs}
                 component={MainTabs}
@@ -68,7 +72,7 @@ export function RootStack() {
                 getComponent={() => require('../screens/editor/EditorScreen').EditorScreen}
                 options={{ presentation: 'modal', animation: 'slide_from_bottom' }}
               />
-            </>
+            </Stack.Group>
           )}
           {isAlertPresented && (
             <Stack.Screen
@@ -83,6 +87,7 @@ export function RootStack() {
           )}
         </Stack.Navigator>
       </AlertPresentedContext>
+      <ToastHost containerRef={containerRef} />
     </NavigationContainer>
   );
 }

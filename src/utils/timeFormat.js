@@ -6,6 +6,7 @@ const OPTIONS_BY_DATE_STYLE = {
   dayWithYear: { weekday: 'short', month: 'long', day: 'numeric', year: 'numeric' },
   fullDay: { weekday: 'long', month: 'long', day: 'numeric' },
   shortDayWithWeekday: { weekday: 'short', month: 'short', day: 'numeric' },
+  monthDay: { month: 'long', day: 'numeric' },
   shortDay: { month: 'short', day: 'numeric' },
   month: { month: 'long', year: 'numeric' },
   monthName: { month: 'short' },
@@ -31,7 +32,7 @@ export function createTimeFormat({ timeZone, uses24HourClock, languageTag }) {
   }
 
   /** Returns 'Today', 'Tomorrow', 'Yesterday' or the date, with its year outside the current one. */
-  function formatRelativeDay(dateKey, todayKey) {
+  function formatRelativeDay(dateKey, todayKey, dateStyle = 'day') {
     switch (dateKey) {
       case todayKey:
         return i18n.t('common.today');
@@ -42,7 +43,7 @@ export function createTimeFormat({ timeZone, uses24HourClock, languageTag }) {
       default:
         return formatDateKey(
           dateKey,
-          dateKey.slice(0, 4) === todayKey.slice(0, 4) ? 'day' : 'dayWithYear',
+          dateKey.slice(0, 4) === todayKey.slice(0, 4) ? dateStyle : 'dayWithYear',
         );
     }
   }

@@ -1,7 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../constants/time';
 import { i18n } from '../localization/i18n';
+import { padTwoDigits } from './timeFormat';
 
 const MONTH_MS = (365 * DAY_MS) / 12;
+const MAX_SHORT_SPAN_WITH_MINUTES_MS = 10 * HOUR_MS;
 const MAX_DAYS_WITH_HOURS = 2;
 const MAX_DAYS_WITHOUT_MONTHS = 60;
 
@@ -37,8 +39,46 @@ export function formatTimeSpan(durationMs) {
   return formatUnits({ years: Math.floor(months / 12), months: months % 12 });
 }
 
-/** Formats an elapsed time in whole minutes, or whole days after the first. Null under a minute. */
+/** Formats an elapsed time in whole minutes. Null under a minute. */
 export function formatElapsedTime(durationMs) {
-  const unitMs = durationMs < DAY_MS ? MINUTE_MS : DAY_MS;
-  return durationMs < MINUTE_MS ? null : formatTimeSpan(durationMs - (durationMs % unitMs));
+  return durationMs < MINUTE_MS ? null : formatTimeSpan(durationMs - (durationMs % MINUTE_MS));
+}
+
+/** Formats less than a day for a narrow column: '24 min', '1 h 54' or '21 h'. */
+function formatShortTimeSpan(durationMs) {
+  const minuteCount = Math.ceil(durationMs / MINUTE_MS);
+  const hours = Math.floor(minuteCount / 60);
+  const minutes = minuteCount % 60;
+  if (hours === 0 || minutes === 0) {
+    return formatTimeSpan(durationMs);
+  }
+  return durationMs < MAX_SHORT_SPAN_WITH_MINUTES_MS
+    ? i18n.t('common.span.hoursAndMinutes', { hours, minutes: padTwoDigits(minutes) })
+    : formatUnits({ hours });
+}
+
+function formatDayCount(days, isShort) {
+  if (days <= MAX_DAYS_WITHOUT_MONTHS) {
+    return formatUnits({ days });
+  }
+  const years = Math.round(days / 365);
+  return isShort && days >= 365 ? formatUnits({ years }) : formatTimeSpan(days * DAY_MS);
+}
+
+/**
+ * Formats a time that is `offsetMs` and `dayCount` calendar days from now as 'in 24 min' or
+ * '3 days ago'. From 24 hours on it counts calendar days, as people do.
+ */
+export function formatRelativeTime(offsetMs, { dayCount, isShort = false }) {
+  const key = offsetMs > 0 ? 'common.relativeTime.future' : 'common.relativeTime.past';
+  const durationMs = Math.abs(offsetMs);
+  // A day on which daylight saving ends has 25 hours.
+  if (durationMs >= DAY_MS && dayCount !== 0) {
+    return i18n.t(key, { span: formatDayCount(Math.abs(dayCount), isShort) });
+  }
+  if (offsetMs > 0) {
+    return i18n.t(key, { span: (isShort ? formatShortTimeSpan : formatTimeSpan)(durationMs) });
+  }
+  const span = formatElapsedTime(durationMs - (durationMs < HOUR_MS ? 0 : durationMs % HOUR_MS));
+  return span ? i18n.t(key, { span }) : i18n.t('common.relativeTime.justNow');
 }

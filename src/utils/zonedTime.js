@@ -33,6 +33,10 @@ export function addDaysToDateKey(dateKey, dayCount) {
   return toIsoString(Date.parse(dateKey) + dayCount * DAY_MS).slice(0, 10);
 }
 
+export function countDaysBetween(fromDateKey, toDateKey) {
+  return (Date.parse(toDateKey) - Date.parse(fromDateKey)) / DAY_MS;
+}
+
 /** Returns `{ dateKey, hour, minute }` as a clock in `timeZone` shows `timestamp`. */
 export function getWallClock(timestamp, timeZone) {
   const text = getFormatter(timeZone).format(timestamp);

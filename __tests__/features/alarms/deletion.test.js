@@ -15,7 +15,7 @@ test('a confirmed swipe deletes the alarm and its trigger', async () => {
 
   expect(queryButton(/^Review/)).toBeNull();
   expect(adapters.alarmScheduler.controls.getPendingTriggers()).toEqual([]);
-  expect(screen.getByText('Alarm deleted')).toBeOnTheScreen();
+  expect(screen.getByText('“Review” won’t ring')).toBeOnTheScreen();
 });
 
 test('Cancel keeps the alarm', async () => {
@@ -32,5 +32,15 @@ test('a failed delete says so and keeps the row', async () => {
   await pressButton('Delete');
 
   expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
+  expect(getButton(/^Review/)).toBeOnTheScreen();
+});
+
+test('a trigger that cannot be cancelled is reported as that, and keeps the row', async () => {
+  jest.spyOn(adapters.alarmScheduler, 'cancelTrigger').mockRejectedValue(new Error('Refused'));
+
+  await pressButton('Delete');
+
+  expect(screen.getByText(/couldn't cancel this alarm/)).toBeOnTheScreen();
+  expect(queryButton('Undo')).toBeNull();
   expect(getButton(/^Review/)).toBeOnTheScreen();
 });

@@ -56,5 +56,7 @@ test('delete needs no swipe, and its result is announced', async () => {
   await pressButton('Delete');
 
   expect(queryButton(/^Review/)).toBeNull();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Alarm deleted');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '“Review” won’t ring',
+  );
 });

@@ -64,7 +64,9 @@ describe('a failure', () => {
   test('to cancel the trigger refuses the deletion', async () => {
     const app = await startWithAlarm();
     failScheduler(app, 'cancelTrigger');
-    expect(await app.dispatch(alarmDeleteRequested('exam'))).toEqual({ error: 'schedulingFailed' });
+    expect(await app.dispatch(alarmDeleteRequested('exam'))).toEqual({
+      error: 'cancellationFailed',
+    });
     expect(readStoredRecords(app.adapters).alarms).toHaveLength(1);
   });
 });

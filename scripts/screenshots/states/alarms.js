@@ -1,4 +1,4 @@
-const { dragRow, hideSystemAlerts, openDeleteDialog } = require('../pageSteps');
+const { dragRow, hideSystemAlerts, openDeleteDialog, openTab } = require('../pageSteps');
 
 const SCROLL_STEP = 350;
 const SCROLL_PAUSE_MS = 300;
@@ -7,7 +7,7 @@ const getButton = (page, name) => page.getByRole('button', { name });
 
 async function scrollList(page, distance) {
   await hideSystemAlerts(page);
-  await page.getByRole('heading', { name: 'Upcoming' }).hover();
+  await page.mouse.move(100, 300);
   // The list grows as it renders more rows.
   for (let offset = 0; offset < distance; offset += SCROLL_STEP) {
     await page.mouse.wheel(0, SCROLL_STEP);
@@ -15,11 +15,95 @@ async function scrollList(page, distance) {
   }
 }
 
+/** Lets the remote worker's first alarm ring, a minute before the stand-up. */
+async function ringStandUp(page) {
+  await getButton(page, /^Team stand-up/)
+    .first()
+    .waitFor();
+  await page.evaluate('preview.adapters.clock.controls.advance(24 * 60 * 1000)');
+  await getButton(page, 'Stop Team stand-up').first().waitFor();
+  await hideSystemAlerts(page);
+}
+
+const afterRinging = step => async page => {
+  await ringStandUp(page);
+  await step(page);
+};
+
+async function deleteRow(page, title) {
+  await openDeleteDialog(page, title);
+  await getButton(page, /^Delete$/).click();
+  await getButton(page, 'Undo').waitFor();
+}
+
+const createBusyState = (name, prepare) => ({ name, scenario: 'remoteWorker', prepare });
+
 module.exports = [
   { name: 'onboarding', scenario: 'firstRun' },
   { name: 'onboarding-notifications-only', scenario: 'firstRun', platform: 'iosLegacy' },
   { name: 'alarms-default', scenario: 'default' },
-  { name: 'alarms-busy', scenario: 'remoteWorker' },
+  createBusyState('alarms-busy'),
+  createBusyState('alarms-sticky-heading', page => scrollList(page, 700)),
+  createBusyState('alarms-past', page => getButton(page, 'Show past alarms').click()),
+  createBusyState(
+    'alarms-starting',
+    afterRinging(page => getButton(page, 'Stop Team stand-up').click()),
+  ),
+  createBusyState(
+    'alarms-snoozed',
+    afterRinging(page => getButton(page, /^Snooze/).click()),
+  ),
+  createBusyState(
+    'alarms-bar-import',
+    afterRinging(page => openTab(page, 'Import')),
+  ),
+  createBusyState(
+    'alarms-bar-editor',
+    afterRinging(page =>
+      getButton(page, /^Team stand-up/)
+        .first()
+        .click(),
+    ),
+  ),
+  createBusyState(
+    'alarms-link-failed',
+    afterRinging(async page => {
+      await page.evaluate(
+        "preview.adapters.linkOpener.openLink = () => Promise.reject(new Error('No handler'))",
+      );
+      await getButton(page, 'Open the link of Team stand-up').first().click();
+    }),
+  ),
+  createBusyState('alarms-undo-series', page => deleteRow(page, 'Team stand-up')),
+  createBusyState('alarms-series-skipped', async page => {
+    await deleteRow(page, 'Team stand-up');
+    await getButton(page, 'Skip series').click();
+  }),
+  { name: 'alarms-row-states', scenario: 'rowStates' },
+  {
+    name: 'alarms-row-states-later',
+    scenario: 'rowStates',
+    prepare: page => scrollList(page, 350),
+  },
+  { name: 'alarms-paused', scenario: 'pausedCalendars' },
+  { name: 'alarms-missed-folded', scenario: 'manyMissed' },
+  {
+    name: 'alarms-missed-unfolded',
+    scenario: 'manyMissed',
+    prepare: page => getButton(page, 'Show all').click(),
+  },
+  createBusyState('alarms-set-until', async page => {
+    await getButton(page, /^Team stand-up/)
+      .first()
+      .waitFor();
+    const row = page.getByText(/^Alarms are set until/);
+    await page.mouse.move(100, 300);
+    while ((await row.count()) === 0) {
+      await page.mouse.wheel(0, SCROLL_STEP);
+      await page.waitForTimeout(SCROLL_PAUSE_MS / 3);
+    }
+    await row.evaluate(element => element.scrollIntoView({ block: 'center' }));
+  }),
   { name: 'alarms-empty', scenario: 'empty' },
   { name: 'alarms-loading', scenario: 'slowLoad' },
   { name: 'alarms-failed-load', scenario: 'failedLoad' },
@@ -36,17 +120,11 @@ module.exports = [
     prepare: page => getButton(page, /damaged/).click(),
   },
   { name: 'alarms-pinned-bar', scenario: 'alerting', prepare: page => scrollList(page, 700) },
-  { name: 'alarms-past', scenario: 'default', prepare: page => scrollList(page, 2100) },
   {
-    name: 'alarms-snoozed',
-    scenario: 'alerting',
-    async prepare(page) {
-      await hideSystemAlerts(page);
-      await getButton(page, 'Show full screen').click();
-      await getButton(page, 'Snooze 5 min').click();
-    },
+    name: 'alarms-swipe',
+    scenario: 'remoteWorker',
+    prepare: page => dragRow(page, '1:1 with Priya'),
   },
-  { name: 'alarms-swipe', scenario: 'default', prepare: page => dragRow(page, 'Interview') },
   {
     name: 'alarms-delete-dialog',
     scenario: 'default',
@@ -55,9 +133,6 @@ module.exports = [
   {
     name: 'alarms-deleted-toast',
     scenario: 'default',
-    async prepare(page) {
-      await openDeleteDialog(page, 'Interview');
-      await getButton(page, /^Delete$/).click();
-    },
+    prepare: page => deleteRow(page, 'Interview'),
   },
 ];

@@ -51,6 +51,10 @@ export function isCancelled(alarm) {
   return alarm.state === 'cancelled';
 }
 
+export function isSnoozed(alarm) {
+  return alarm.state === 'scheduled' && alarm.snoozeCount > 0;
+}
+
 export function isUnfired(alarm) {
   return alarm.state === 'scheduled' && alarm.snoozeCount === 0;
 }

@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { View } from 'react-native';
 import { DeleteAlarmDialog } from '../../components/DeleteAlarmDialog';
 import { Screen } from '../../components/Screen';
 import { useDialogState } from '../../hooks/useDialogState';
@@ -18,19 +17,12 @@ export function AlarmsScreen({ navigation }) {
 
   function deleteAlarm() {
     closeDialog();
-    sendRequest(alarmDeleteRequested(alarmToDelete.id), { key: 'common.alarmDeleted' });
+    sendRequest(alarmDeleteRequested(alarmToDelete.id));
   }
 
   return (
-    <Screen>
-      <View className="flex-1">
-        <AlarmList
-          onCreate={() => navigation.navigate(ROUTES.editor, {})}
-          onImport={() => navigation.navigate(ROUTES.import)}
-          onEdit={editAlarm}
-          onDelete={openDialog}
-        />
-      </View>
+    <Screen hasTopBar={false}>
+      <AlarmList onEdit={editAlarm} onDelete={openDialog} />
       {alarmToDelete && (
         <DeleteAlarmDialog
           alarm={alarmToDelete}

@@ -26,7 +26,9 @@ export function useEditorRequests({ payload, isTimeChanged }, onInvalid) {
     setProgress({ status: 'pending' });
     const { error, fieldErrors, nextFireAt } = await dispatch(request);
     if (!error) {
-      dispatch(noticePosted({ tone: 'success', ...getNotice(nextFireAt) }));
+      if (getNotice) {
+        dispatch(noticePosted({ tone: 'success', ...getNotice(nextFireAt) }));
+      }
       setProgress({ status: 'finished' });
       return;
     }
@@ -53,7 +55,7 @@ export function useEditorRequests({ payload, isTimeChanged }, onInvalid) {
   }
 
   function deleteAlarm() {
-    sendRequest(alarmDeleteRequested(payload.id), () => ({ key: 'common.alarmDeleted' }));
+    sendRequest(alarmDeleteRequested(payload.id));
   }
 
   return { status, errorCode, saveAlarm, deleteAlarm };

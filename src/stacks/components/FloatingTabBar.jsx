@@ -9,8 +9,8 @@ import { AppText } from '../../components/AppText';
 import { GradientFill } from '../../components/GradientFill';
 import { Icon } from '../../components/Icon';
 import { PressableSurface } from '../../components/PressableSurface';
-import { LIMITED_FONT_SCALE, SHADOW, SPACING } from '../../constants/designTokens';
-import { ROUTES } from '../../constants/routes';
+import { LIMITED_FONT_SCALE, SHADOW } from '../../constants/designTokens';
+import { ROUTES, ROUTES_WITH_TAB_BAR } from '../../constants/routes';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 
 const TAB_BY_ROUTE = {
@@ -59,46 +59,44 @@ export function FloatingTabBar({ state, navigation }) {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
   const nestedRouteName = getFocusedRouteNameFromRoute(state.routes[state.index]);
-  if (nestedRouteName && nestedRouteName !== ROUTES.settingsHome) {
+  if (nestedRouteName && !ROUTES_WITH_TAB_BAR.includes(nestedRouteName)) {
     return null;
   }
   return (
     <View style={[styles.container, { paddingBottom }]}>
       <GradientFill colors={FADE_COLORS} opacities={FADE_OPACITIES} />
       <View
-        role="tablist"
-        className="mx-4 h-17 flex-row rounded-full border border-border bg-card p-1.5 pr-20"
+        className="mx-4 h-17 flex-row items-center gap-2 rounded-full border border-border bg-card px-1.5"
         style={SHADOW.floating}
       >
-        {state.routes.map((route, index) => (
-          <TabButton
-            key={route.key}
-            route={route}
-            isSelected={index === state.index}
-            navigation={navigation}
-          />
-        ))}
+        <View role="tablist" className="h-14 flex-1 flex-row">
+          {state.routes.map((route, index) => (
+            <TabButton
+              key={route.key}
+              route={route}
+              isSelected={index === state.index}
+              navigation={navigation}
+            />
+          ))}
+        </View>
+        <PressableSurface
+          accessibilityLabel={t('alarms.add')}
+          onPress={() => navigation.navigate(ROUTES.editor, {})}
+          className="h-14 w-14 items-center justify-center rounded-full bg-primary"
+        >
+          <Icon icon={faPlus} size={22} color="onPrimary" />
+        </PressableSurface>
       </View>
-      <PressableSurface
-        accessibilityLabel={t('alarms.add')}
-        onPress={() => navigation.navigate(ROUTES.editor, {})}
-        className="absolute right-6 top-3 h-16 w-16 items-center justify-center rounded-full border-4 border-card bg-primary"
-        style={SHADOW.floating}
-      >
-        <Icon icon={faPlus} size={22} color="onPrimary" />
-      </PressableSurface>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The top padding contains the raised button, because Android ignores touches outside a parent.
   container: {
     position: 'absolute',
-    right: 0,
+    end: 0,
     bottom: 0,
-    left: 0,
-    paddingTop: SPACING[6],
+    start: 0,
     pointerEvents: 'box-none',
   },
 });

@@ -22,6 +22,7 @@ import {
   seriesSkipRequested,
   testAlarmRequested,
 } from '../alarms/actions';
+import { selectUpcomingAlarms } from '../alarms/selectors';
 import { syncRequested } from '../calendars/actions';
 import { getPlanContext } from '../core/adapters';
 import { RequestError } from '../core/requests';
@@ -31,6 +32,7 @@ import { selectLastDeletion } from '../events/selectors';
 import { lastDeletionChanged } from '../events/slice';
 import { saveSeries, writePlanOrRollBack } from '../events/writes';
 import { settingsUpdateRequested } from '../settings/actions';
+import { createDeletionNotice } from './deletionNotice';
 
 function* commitPlan(plan) {
   if (plan.skippedAlarms.some(alarm => alarm.isCustomized)) {
@@ -73,6 +75,7 @@ function* deleteAlarm(alarmId) {
   if (result) {
     yield call(writePlanOrRollBack, result.plan);
     yield put(lastDeletionChanged(result.deletion));
+    yield put(createDeletionNotice(result.deletion, yield select(selectUpcomingAlarms)));
   }
 }
 

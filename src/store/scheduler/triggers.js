@@ -157,8 +157,8 @@ function* executeWithinLimit(options) {
 
 /**
  * Makes the system's triggers match `alarmsById`. `triggers` is the system's list, if the caller
- * has just read it. A failure that concerns one of `requiredAlarmIds` throws 'schedulingFailed';
- * any other failure shows a notice and is retried.
+ * has just read it. A failure that concerns one of `requiredAlarmIds` throws 'schedulingFailed', or
+ * 'cancellationFailed' if none of them is to ring; any other failure shows a notice and is retried.
  */
 export function* updateTriggers(alarmsById, { triggers, requiredAlarmIds = [] } = {}) {
   try {
@@ -169,7 +169,10 @@ export function* updateTriggers(alarmsById, { triggers, requiredAlarmIds = [] } 
     });
   } catch (error) {
     if (requiredAlarmIds.length > 0) {
-      throw new RequestError('schedulingFailed', { cause: error });
+      const isScheduling = requiredAlarmIds.some(id => alarmsById[id]?.state === 'scheduled');
+      throw new RequestError(isScheduling ? 'schedulingFailed' : 'cancellationFailed', {
+        cause: error,
+      });
     }
     yield put(triggersUpdated({ hasSchedulingFailure: true }));
   }

@@ -3,62 +3,60 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { ICON_BY_LINK_KIND } from '../../../constants/iconMaps';
+import { SNOOZE_MINUTES } from '../../../constants/limits';
 import { describeLink } from '../../../domain/links/description';
-import { alarmDismissRequested } from '../../../store/alarms/actions';
 import { alarmActionRequested } from '../../../store/alert/actions';
-import { linkOpenRequested } from '../../../store/links/actions';
 import { useRequest } from '../../../store/notices/useRequest';
 
-/** Opens `alarm.link`. For an alerting or missed `alarm`, it also records the 'open' response. */
-export function OpenButton({ alarm, size = 'medium', ...buttonProps }) {
+/** `name` is a key of `alarms.actions`. The accessibility label also names the alarm. */
+function AlarmButton({ name, alarm, ...buttonProps }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  if (!alarm.link) {
-    return null;
-  }
-  const openLink = () =>
-    dispatch(
-      alarm.state === 'scheduled'
-        ? linkOpenRequested(alarm.link)
-        : alarmActionRequested({ kind: 'open', alarm }),
-    );
+  const values = { title: alarm.title, minutes: SNOOZE_MINUTES };
   return (
     <Button
-      label={t('alarms.actions.open')}
-      accessibilityLabel={t('alarms.actions.openLabel', { title: alarm.title })}
-      icon={size === 'small' ? undefined : ICON_BY_LINK_KIND[describeLink(alarm.link).kind]}
-      size={size}
-      onPress={openLink}
+      label={t(`alarms.actions.${name}`, values)}
+      accessibilityLabel={t(`alarms.actions.${name}Label`, values)}
+      size="medium"
       {...buttonProps}
     />
   );
 }
 
-export function StopButton({ alarm, size = 'medium', ...buttonProps }) {
-  const { t } = useTranslation();
+/** `kind` is 'open', 'stop', 'snooze' or 'ringAtStart'. */
+export function ResponseButton({ kind, alarm, ...buttonProps }) {
   const dispatch = useDispatch();
-  return (
-    <Button
-      label={t('alarms.actions.stop')}
-      accessibilityLabel={t('alarms.actions.stopLabel', { title: alarm.title })}
-      icon={size === 'small' ? undefined : faStop}
-      variant={alarm.link ? 'deepOnDanger' : 'whiteOnDanger'}
-      size={size}
-      onPress={() => dispatch(alarmActionRequested({ kind: 'stop', alarm }))}
-      {...buttonProps}
-    />
-  );
+  const respond = () => dispatch(alarmActionRequested({ kind, alarm }));
+  return <AlarmButton name={kind} alarm={alarm} onPress={respond} {...buttonProps} />;
 }
 
-export function DismissButton({ alarm, ...buttonProps }) {
-  const { t } = useTranslation();
+/** Dispatches `request(alarm.id)`, and shows a failure in a toast. */
+export function RequestButton({ request, alarm, ...buttonProps }) {
   const { sendRequest } = useRequest();
   return (
-    <Button
-      label={t('alarms.actions.dismiss')}
-      accessibilityLabel={t('alarms.actions.dismissLabel', { title: alarm.title })}
-      size="medium"
-      onPress={() => sendRequest(alarmDismissRequested(alarm.id))}
+    <AlarmButton alarm={alarm} onPress={() => sendRequest(request(alarm.id))} {...buttonProps} />
+  );
+}
+
+/** Renders nothing without `alarm.link`. */
+export function OpenButton({ alarm, ...buttonProps }) {
+  return alarm.link ? (
+    <ResponseButton
+      kind="open"
+      alarm={alarm}
+      icon={ICON_BY_LINK_KIND[describeLink(alarm.link).kind]}
+      {...buttonProps}
+    />
+  ) : null;
+}
+
+/** Stop on a red surface. It is the main button unless Open is beside it. */
+export function StopButton({ alarm, ...buttonProps }) {
+  return (
+    <ResponseButton
+      kind="stop"
+      alarm={alarm}
+      icon={faStop}
+      variant={alarm.link ? 'deepOnDanger' : 'whiteOnDanger'}
       {...buttonProps}
     />
   );

@@ -1,80 +1,99 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { TouchDelay } from '../../../components/TouchDelay';
-import { SPACING } from '../../../constants/designTokens';
 import { useTimeFormat, useTodayKey } from '../../../context/TimeFormatContext';
 import { useTabBarPadding } from '../../../hooks/useBottomPadding';
-import {
-  selectAlertingAlarms,
-  selectPastAlarms,
-  selectUpcomingAlarms,
-} from '../../../store/alarms/selectors';
+import { useChangeCount } from '../../../hooks/useChangeCount';
 import { selectRingingAlerts } from '../../../store/alert/selectors';
-import { buildListItems } from '../listItems';
-import { useDecreaseCount } from '../useDecreaseCount';
+import { buildListItems, getResponseRowsKey } from '../listItems';
+import { selectListSections } from '../selectors';
+import { useClockSelector } from '../useClockSelector';
+import { useExpandedSections } from '../useExpandedSections';
 import { AlarmListHeader } from './AlarmListHeader';
 import { AlarmListItem } from './AlarmListItem';
+import { StickyDayHeading } from './ListHeadings';
 import { ListPlaceholder } from './ListPlaceholder';
 import { RingingBar } from './RingingBar';
 
 // Beyond this scroll offset in dp, the buttons of the first ringing card are off screen.
 const RINGING_BAR_MIN_OFFSET = 220;
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1 };
 
-export function AlarmList({ onCreate, onImport, onEdit, onDelete }) {
-  const alerting = useSelector(selectAlertingAlarms);
-  const upcoming = useSelector(selectUpcomingAlarms);
-  const past = useSelector(selectPastAlarms);
+export function AlarmList({ onEdit, onDelete }) {
+  const sections = useClockSelector(selectListSections);
   const [firstRingingAlarm] = useSelector(selectRingingAlerts);
-  // A response moves the next row to the touch position, where a double tap would press it.
-  const responseCount = useDecreaseCount(alerting.length);
+  // Such a change moves another control to the position at which the user is about to tap.
+  const layoutChangeCount = useChangeCount(useMemo(() => getResponseRowsKey(sections), [sections]));
   const { timeZone } = useTimeFormat();
   const todayKey = useTodayKey();
   const paddingBottom = useTabBarPadding();
-  const [isPastExpanded, setIsPastExpanded] = useState(true);
+  const { isMissedExpanded, isUpcomingExpanded, isPastExpanded, toggles } =
+    useExpandedSections(sections);
   const [isScrolledDown, setIsScrolledDown] = useState(false);
+  const [topDateKey, setTopDateKey] = useState();
+  const trackTopItem = useCallback(
+    ({ viewableItems }) => setTopDateKey(viewableItems[0]?.item.dateKey),
+    [],
+  );
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
   const items = useMemo(
-    () => buildListItems({ alerting, upcoming, past, isPastExpanded, timeZone }),
-    [alerting, upcoming, past, isPastExpanded, timeZone],
+    () =>
+      buildListItems(sections, {
+        isMissedExpanded,
+        isUpcomingExpanded,
+        isPastExpanded,
+        timeZone,
+        todayKey,
+      }),
+    [sections, isMissedExpanded, isUpcomingExpanded, isPastExpanded, timeZone, todayKey],
   );
-  const contentStyle = { flexGrow: 1, paddingHorizontal: SPACING[5], paddingBottom };
+
+  const contentStyle = { flexGrow: 1, paddingBottom };
 
   return (
-    <TouchDelay changeCount={responseCount} className="flex-1">
+    <TouchDelay changeCount={layoutChangeCount} className="flex-1">
       <Animated.FlatList
         ref={listRef}
         testID="alarm-list"
         data={items}
-        renderItem={({ item }) => (
+        renderItem={({ item: { key, ...item } }) => (
           <AlarmListItem
-            item={item}
+            {...item}
             todayKey={todayKey}
-            onCreate={onCreate}
+            toggles={toggles}
             onEdit={onEdit}
             onDelete={onDelete}
-            onTogglePast={() => setIsPastExpanded(!isPastExpanded)}
           />
         )}
         ListHeaderComponent={
-          <AlarmListHeader todayKey={todayKey} showsNotices={alerting.length === 0} />
+          <AlarmListHeader
+            todayKey={todayKey}
+            showsNotices={sections.ringing.length === 0}
+            hasPast={sections.past.length > 0}
+            isShowingPast={!isUpcomingExpanded}
+            onTogglePast={toggles.toggleUpcoming}
+          />
         }
-        ListEmptyComponent={<ListPlaceholder onCreate={onCreate} onImport={onImport} />}
-        initialNumToRender={11}
-        maxToRenderPerBatch={6}
+        ListEmptyComponent={<ListPlaceholder />}
+        initialNumToRender={14}
+        maxToRenderPerBatch={8}
         windowSize={3}
         // Android's default detaches rows natively while Reanimated still animates them.
         removeClippedSubviews={false}
         itemLayoutAnimation={LinearTransition}
         skipEnteringExitingAnimations
         contentContainerStyle={contentStyle}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={trackTopItem}
         onScroll={({ nativeEvent }) =>
           setIsScrolledDown(nativeEvent.contentOffset.y > RINGING_BAR_MIN_OFFSET)
         }
       />
+      {topDateKey && <StickyDayHeading dateKey={topDateKey} todayKey={todayKey} />}
       {firstRingingAlarm && isScrolledDown && (
         <RingingBar alarm={firstRingingAlarm} className="absolute inset-x-3 top-0" />
       )}

@@ -1,40 +1,66 @@
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
-import { SectionHeading } from '../../../components/SectionHeading';
+import { memo } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { AlarmNotices } from './AlarmNotices';
 import { AlarmRow } from './AlarmRow';
-import { DayHeading, PastHeading, UpcomingHeading } from './ListHeadings';
+import { CapacityRow } from './CapacityNotice';
+import { DayHeading, ListHeading, SectionToggle } from './ListHeadings';
+import { NothingUpcomingRow } from './ListPlaceholder';
+import { MissedCard } from './MissedCard';
+import { MissedGroupCard } from './MissedGroupCard';
+import { NextAlarmCard } from './NextAlarmCard';
+import { PauseRow } from './PauseRow';
+import { RingingCard } from './RingingCard';
+import { SwipeToDelete } from './SwipeToDelete';
 
-/** Renders one item of `buildListItems`. */
-export function AlarmListItem({ item, onCreate, onTogglePast, ...rowProps }) {
-  const { t } = useTranslation();
-  switch (item.type) {
-    case 'alertingHeading':
-      return <SectionHeading title={t('alarms.sections.alerting')} color="dangerText" isFirst />;
+const CARD_BY_TYPE = { ringing: RingingCard, missed: MissedCard, next: NextAlarmCard };
+
+function AlarmCard({ type, ...cardProps }) {
+  const Card = CARD_BY_TYPE[type];
+  return (
+    <View className="px-5 pb-4">
+      <SwipeToDelete onDelete={() => cardProps.onDelete(cardProps.alarm)}>
+        <Card {...cardProps} />
+      </SwipeToDelete>
+    </View>
+  );
+}
+
+function OtherItem({ type, toggles, ...props }) {
+  switch (type) {
+    case 'heading':
+      return <ListHeading section={props.section} />;
+    case 'dayHeading':
+      return <DayHeading dateKey={props.dateKey} todayKey={props.todayKey} />;
+    case 'upcomingToggle':
+      return <SectionToggle {...props} section="upcoming" onToggle={toggles.toggleUpcoming} />;
+    case 'pastToggle':
+      return <SectionToggle {...props} section="past" onToggle={toggles.togglePast} />;
+    case 'missedGroup':
+      return <MissedGroupCard {...props} onToggle={toggles.toggleMissed} />;
     case 'notices':
       return <AlarmNotices />;
-    case 'upcomingHeading':
-      return <UpcomingHeading count={item.count} />;
-    case 'dayHeading':
-      return <DayHeading dateKey={item.dateKey} todayKey={rowProps.todayKey} />;
-    case 'noUpcoming':
-      return (
-        <RowGroup className="mb-2.5">
-          <ListRow
-            icon={faPlus}
-            title={t('alarms.nothingUpcoming')}
-            subtitle={t('alarms.nothingUpcomingHint')}
-            onPress={onCreate}
-          />
-        </RowGroup>
-      );
-    case 'pastHeading':
-      return (
-        <PastHeading count={item.count} isExpanded={item.isExpanded} onToggle={onTogglePast} />
-      );
+    case 'pause':
+      return <PauseRow />;
+    case 'capacity':
+      return <CapacityRow />;
     default:
-      return <AlarmRow type={item.type} alarm={item.alarm} {...rowProps} />;
+      return <NothingUpcomingRow />;
   }
 }
+
+/** Renders one item of `buildListItems`. The items that have a `status` are alarms. */
+export const AlarmListItem = memo(function AlarmListItem(props) {
+  if (!props.status) {
+    return (
+      <View className="px-5">
+        <OtherItem {...props} />
+      </View>
+    );
+  }
+  return (
+    <Animated.View entering={FadeIn} exiting={FadeOut}>
+      {props.type in CARD_BY_TYPE ? <AlarmCard {...props} /> : <AlarmRow {...props} />}
+    </Animated.View>
+  );
+});

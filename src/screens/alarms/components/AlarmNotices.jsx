@@ -1,34 +1,35 @@
 import { faBellSlash } from '@fortawesome/free-solid-svg-icons/faBellSlash';
 import { faCircleUp } from '@fortawesome/free-solid-svg-icons/faCircleUp';
-import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner';
-import { SyncCapacityBanner } from '../../../components/SyncCapacityBanner';
-import {
-  selectHasSchedulingFailure,
-  selectUnregisteredCount,
-} from '../../../store/scheduler/selectors';
+import { selectResponseFailure } from '../../../store/alert/selectors';
+import { selectHasSchedulingFailure } from '../../../store/scheduler/selectors';
 import { calendarAccessRequested } from '../../../store/calendars/actions';
-import { selectIsSyncPaused, selectSetUntil } from '../../../store/calendars/selectors';
+import { selectIsSyncPaused } from '../../../store/calendars/selectors';
 import { alarmPermissionRequested } from '../../../store/device/actions';
 import { selectIsAlarmPermitted } from '../../../store/device/selectors';
 import { selectDamagedRecordCount, selectNewerRecordCount } from '../../../store/storage/selectors';
+import { selectIsCapacityEndNear } from '../selectors';
+import { useClockSelector } from '../useClockSelector';
+import { CapacityBanner } from './CapacityNotice';
 import { DamagedRecordsNotice } from './DamagedRecordsNotice';
+import { LinkFailureNotice } from './LinkFailureNotice';
 
 export function AlarmNotices() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const canRing = useSelector(selectIsAlarmPermitted);
   const isSyncPaused = useSelector(selectIsSyncPaused);
-  const setUntil = useSelector(selectSetUntil);
+  const isCapacityEndNear = useClockSelector(selectIsCapacityEndNear);
   const hasSchedulingFailure = useSelector(selectHasSchedulingFailure);
-  const unregisteredCount = useSelector(selectUnregisteredCount);
+  const responseFailure = useSelector(selectResponseFailure);
   const damagedCount = useSelector(selectDamagedRecordCount);
   const newerCount = useSelector(selectNewerRecordCount);
 
   return (
     <>
+      {responseFailure?.kind === 'open' && <LinkFailureNotice failure={responseFailure} />}
       {!canRing && (
         <Banner
           icon={faBellSlash}
@@ -62,15 +63,7 @@ export function AlarmNotices() {
           onPress={() => dispatch(calendarAccessRequested())}
         />
       )}
-      <SyncCapacityBanner setUntil={setUntil} className="mb-3" />
-      {unregisteredCount > 0 && (
-        <Banner
-          icon={faHourglassHalf}
-          title={t('alarms.notices.systemLimit', { count: unregisteredCount })}
-          message={t('alarms.notices.systemLimitMessage')}
-          className="mb-3"
-        />
-      )}
+      {isCapacityEndNear && <CapacityBanner />}
     </>
   );
 }

@@ -7,7 +7,7 @@ import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 export function AlertingHeadline({ icon, title, color, children }) {
   const isCompact = useIsCompactLayout();
   return (
-    <View className="flex-row items-center gap-3 pr-10">
+    <View className="flex-row items-center gap-3 pe-10">
       {!isCompact && (
         <View className="h-11 w-11 items-center justify-center rounded-full bg-white">
           <Icon icon={icon} size={20} color="danger" />

@@ -7,11 +7,13 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { LIMITED_FONT_SCALE } from '../../../constants/designTokens';
 
-function DeleteBackdrop() {
+function DeleteBackdrop({ isInCard }) {
   const { t } = useTranslation();
   return (
-    <View aria-hidden className="w-24 pl-2">
-      <View className="flex-1 items-center justify-center gap-1.5 rounded-card bg-danger">
+    <View aria-hidden className={isInCard ? 'w-20' : 'w-24 ps-2'}>
+      <View
+        className={`flex-1 items-center justify-center gap-1 bg-danger ${isInCard ? '' : 'rounded-card'}`}
+      >
         <Icon icon={faTrash} size={18} color="white" />
         <AppText
           size="caption"
@@ -26,9 +28,7 @@ function DeleteBackdrop() {
   );
 }
 
-const renderDeleteBackdrop = () => <DeleteBackdrop />;
-
-export function SwipeToDelete({ onDelete, children }) {
+export function SwipeToDelete({ isInCard = false, onDelete, children }) {
   const swipeableRef = useRef(null);
 
   function requestDeletion() {
@@ -41,7 +41,7 @@ export function SwipeToDelete({ onDelete, children }) {
       ref={swipeableRef}
       containerStyle={styles.container}
       overshootFriction={6}
-      renderRightActions={renderDeleteBackdrop}
+      renderRightActions={() => <DeleteBackdrop isInCard={isInCard} />}
       onSwipeableWillOpen={requestDeletion}
     >
       {children}
