@@ -56,8 +56,8 @@ test('access that is granted in the settings shows on return', async () => {
 
 test('the Alarms list says that revoked access has paused the sync, and restores it', async () => {
   const app = await renderSyncApp(withPermission('denied'));
-  await pressButton(/^Calendar sync is paused/);
-  expect(screen.queryByText('Calendar sync is paused')).toBeNull();
+  await pressButton(/^Calendar access is off/);
+  expect(screen.queryByText('Calendar access is off')).toBeNull();
   expect(app.getTriggerTimes()).toHaveLength(1);
 });
 

@@ -113,6 +113,7 @@ module.exports = [
   { name: 'alarms-missed', scenario: 'missed' },
   { name: 'alarms-long-text', scenario: 'longText', prepare: hideSystemAlerts },
   { name: 'alarms-system-limit', scenario: 'manyAlarms', platform: 'iosLegacy' },
+  { name: 'alarms-problems', scenario: 'readinessProblems' },
   { name: 'alarms-damaged', scenario: 'damagedRecords' },
   {
     name: 'alarms-discard-dialog',

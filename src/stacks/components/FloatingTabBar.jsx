@@ -5,6 +5,7 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { GradientFill } from '../../components/GradientFill';
 import { Icon } from '../../components/Icon';
@@ -12,6 +13,7 @@ import { PressableSurface } from '../../components/PressableSurface';
 import { LIMITED_FONT_SCALE, SHADOW } from '../../constants/designTokens';
 import { ROUTES, ROUTES_WITH_TAB_BAR } from '../../constants/routes';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { selectProblemCount } from '../../store/readiness/selectors';
 
 const TAB_BY_ROUTE = {
   [ROUTES.alarms]: { icon: faBell, labelKey: 'common.tabs.alarms' },
@@ -23,10 +25,24 @@ const TAB_BY_ROUTE = {
 const FADE_COLORS = ['backgroundBottom', 'backgroundBottom', 'backgroundBottom'];
 const FADE_OPACITIES = [0, 1, 1];
 
+function ProblemBadge({ count }) {
+  return (
+    <View className="absolute -end-3 -top-1.5 h-5 min-w-5 items-center justify-center rounded-full border-2 border-card bg-accent px-0.5">
+      <AppText size="caption" weight="bold" color="onAccent" maxFontSizeMultiplier={1}>
+        {count}
+      </AppText>
+    </View>
+  );
+}
+
 function TabButton({ route, isSelected, navigation }) {
   const { t } = useTranslation();
   const { icon, labelKey } = TAB_BY_ROUTE[route.name];
   const color = isSelected ? 'primary' : 'textMuted';
+  const count = useSelector(state =>
+    route.name === ROUTES.settings ? selectProblemCount(state) : 0,
+  );
+  const tab = t(labelKey);
 
   function selectTab() {
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -36,12 +52,15 @@ function TabButton({ route, isSelected, navigation }) {
   return (
     <PressableSurface
       role="tab"
-      accessibilityLabel={t(labelKey)}
+      accessibilityLabel={count > 0 ? t('common.tabs.withProblems', { tab, count }) : tab}
       aria-selected={isSelected}
       onPress={selectTab}
       className={`flex-1 items-center justify-center gap-0.5 overflow-hidden rounded-full ${isSelected ? 'bg-primary-tint' : ''}`}
     >
-      <Icon icon={icon} size={20} color={color} />
+      <View>
+        <Icon icon={icon} size={20} color={color} />
+        {count > 0 && <ProblemBadge count={count} />}
+      </View>
       <AppText
         size="caption"
         weight={isSelected ? 'bold' : 'medium'}
@@ -49,7 +68,7 @@ function TabButton({ route, isSelected, navigation }) {
         numberOfLines={1}
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       >
-        {t(labelKey)}
+        {tab}
       </AppText>
     </PressableSurface>
   );
