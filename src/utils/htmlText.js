@@ -9,6 +9,8 @@ const TAG_NAME = /^(?:\/?[a-z][a-z\d-]*(?::[a-z]+)?(?=\s|\/?$)|[!?])/i;
 const COMMENT = /<!--[^]*?(?:-->|$)/g;
 const HREF = /\s(?:href|HREF)\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]+))/;
 const ALT = /\salt="([^"]*)"/i;
+// It repeats the break that the tag before it has made.
+const LEADING_LINE_BREAK = /^\r?\n/;
 const INVISIBLE_TEXT = /^(?:[\s\u200b]|&nbsp;)*$/;
 
 export function isHtml(text) {
@@ -24,7 +26,7 @@ function writeText(output, text) {
   } else if (output.hasOpenLine) {
     output.text += visibleText;
   } else if (visibleText.trim() !== '') {
-    output.text += output.bullet + visibleText;
+    output.text += output.bullet + visibleText.replace(LEADING_LINE_BREAK, '');
     output.bullet = '';
     output.hasOpenLine = true;
   }

@@ -46,6 +46,7 @@ test.each([
   ['<a href="https://example.org">Agenda</a>\nID: 12', 'Agenda\nID: 12'],
   ['<b>One</b><br>Two\nThree\n\nFour', 'One\nTwo\nThree\n\nFour'],
   ['<div>One<br></div><div><br></div><div>Two</div>', 'One\n\nTwo'],
+  ['One<br>\nTwo', 'One\nTwo'],
   ['<pre>One\nTwo</pre>', 'One\nTwo'],
   [`Hi <img src="data:image/png;base64,${'QUJD'.repeat(20)}">`, 'Hi'],
   ['<style>p{margin:0}</style><!-- a --><p>Hi<o:p></o:p></p>', 'Hi'],

@@ -8,20 +8,21 @@ import { TouchDelay } from '../../../components/TouchDelay';
 import { SNOOZE_MINUTES } from '../../../constants/limits';
 import { useClockValue } from '../../../context/ClockContext';
 import { canRingAtStart } from '../../../domain/alarms/responses';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { alarmActionRequested } from '../../../store/alert/actions';
 import { HoldToStopButton } from './HoldToStopButton';
 import { OpenLinkButton } from './OpenLinkButton';
-
-const POSTPONE_BUTTON_PROPS = {
-  variant: 'plainOnDark',
-  size: 'medium',
-  className: 'max-w-full grow',
-};
 
 export function AlertActions({ alarm }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isEventAhead = useClockValue(now => canRingAtStart(alarm, now));
+  const isCompact = useIsCompactLayout();
+  const postponeButtonProps = {
+    variant: 'plainOnDark',
+    size: isCompact ? 'small' : 'medium',
+    className: 'max-w-full grow',
+  };
   const requestAction = kind => dispatch(alarmActionRequested({ kind, alarm }));
   return (
     <View className="gap-3 px-5 pt-2">
@@ -32,19 +33,19 @@ export function AlertActions({ alarm }) {
       )}
       {/* A hold outlasts the touch delay, so it counts from the first moment. */}
       <HoldToStopButton onStop={() => requestAction('stop')} />
-      <TouchDelay className="flex-row flex-wrap">
+      <TouchDelay className={`flex-row flex-wrap ${isCompact ? 'gap-y-3 py-1.5' : ''}`}>
         <Button
           label={t('alert.snooze', { count: SNOOZE_MINUTES })}
           icon={faClock}
           onPress={() => requestAction('snooze')}
-          {...POSTPONE_BUTTON_PROPS}
+          {...postponeButtonProps}
         />
         {isEventAhead && (
           <Button
             label={t('alert.ringAtStart')}
             icon={faBell}
             onPress={() => requestAction('ringAtStart')}
-            {...POSTPONE_BUTTON_PROPS}
+            {...postponeButtonProps}
           />
         )}
       </TouchDelay>

@@ -35,7 +35,11 @@ export function AlertDetails({ alarm, isInApp }) {
       contentContainerClassName="grow items-center justify-center px-5 pb-6"
     >
       {isBellVisible && <PulsingBell diameter={isBellLarge ? SPACING[48] : SPACING[28]} />}
-      <ClockTime timestamp={getFireTime(alarm)} size="clock" color="white" />
+      <ClockTime
+        timestamp={getFireTime(alarm)}
+        size={isBellVisible || !hasDetails ? 'clock' : 'hero'}
+        color="white"
+      />
       <View className="items-center gap-3 self-stretch">
         <AppText
           role="heading"

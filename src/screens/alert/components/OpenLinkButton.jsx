@@ -6,10 +6,12 @@ import { PressableSurface } from '../../../components/PressableSurface';
 import { LIMITED_FONT_SCALE, SHADOW } from '../../../constants/designTokens';
 import { ICON_BY_LINK_KIND } from '../../../constants/iconMaps';
 import { describeLink } from '../../../domain/links/description';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 
 export function OpenLinkButton({ url, onPress }) {
   const { t } = useTranslation();
   const { kind, label, host } = describeLink(url);
+  const isCompact = useIsCompactLayout();
   const textProps = {
     color: 'alertMiddle',
     numberOfLines: 1,
@@ -29,7 +31,7 @@ export function OpenLinkButton({ url, onPress }) {
         </AppText>
         {/* A long `host` is truncated at its start, to keep its domain visible. */}
         <AppText size="label" weight="medium" ellipsizeMode="head" {...textProps}>
-          {label === host ? host : t('alert.labelAndHost', { label, host })}
+          {label === host || isCompact ? host : t('alert.labelAndHost', { label, host })}
         </AppText>
       </View>
     </PressableSurface>
