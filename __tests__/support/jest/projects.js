@@ -17,6 +17,11 @@ const UNCOMPILED_PACKAGES = [
   'whatwg-url-minimum',
 ];
 
+// Jest 29 misreads the "./*/*" pattern in chrono-node's exports, which Node and Metro skip.
+const CHRONO_MODULES = {
+  '^chrono-node/(.+)$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1/index.js',
+};
+
 function createBaseProject(displayName, platform) {
   return {
     displayName,
@@ -28,6 +33,7 @@ function createBaseProject(displayName, platform) {
       ],
       '\\.(png|ttf|wav)$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer'),
     },
+    moduleNameMapper: CHRONO_MODULES,
     transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
     setupFilesAfterEnv: [require.resolve('./failOnConsoleError')],
   };
@@ -45,6 +51,7 @@ function createPlatformProject(platform) {
     resolver: require.resolve('./resolver'),
     moduleNameMapper: {
       ...reactNativePreset.moduleNameMapper,
+      ...CHRONO_MODULES,
       '\\.css$': require.resolve('./emptyModule'),
       // Metro resolves the package to its source, which has the platform-specific files.
       '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',

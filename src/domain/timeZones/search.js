@@ -1,100 +1,90 @@
+import { toSearchKey } from '../../utils/textFolding';
 import { isSupportedTimeZone } from '../../utils/zonedTime';
+import { getTimeZoneCity } from './cityName';
+import { listAbbreviationZones, ZONE_BY_LONG_NAME } from './commonNames';
+import { findOffsetZone } from './offsets';
+import { findPlaces, listZones } from './placeIndex';
 
-// The zone list has places only.
-const UTC_ZONE = {
-  name: 'UTC',
-  group: ['Etc/UTC'],
-  countryName: 'Coordinated Universal Time',
-  mainCities: [],
-  abbreviation: 'GMT',
-};
-// Country names in common use that the zone list lacks.
-const COUNTRY_ALIASES = {
-  AE: ['UAE'],
-  GB: ['UK', 'Britain', 'England', 'Scotland', 'Wales'],
-  NL: ['Holland'],
-  US: ['USA'],
-};
-// Unicode normalization does not decompose these letters.
-const LETTER_REPLACEMENTS = { æ: 'ae', ð: 'd', ħ: 'h', ı: 'i', ł: 'l', ø: 'o', ß: 'ss' };
+export { getTimeZoneCity };
 
-let cachedZones;
+const UTC_OFFSET = /^(?:utc|gmt)? ?([+−-]) ?(\d{1,2})(?:[:.]?(\d\d))?$/i;
+const MAX_QUERY_LENGTH = 80;
 
-function toSearchText(text) {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'‘’.]/g, '')
-    .replace(/[æðħıłøß]/g, letter => LETTER_REPLACEMENTS[letter])
-    .replace(/[\s_/,()-]+/g, ' ')
-    .trim();
+/** Returns the result for the IANA `name`, which may be a former name or missing from the index. */
+function describeZone(name) {
+  const zone = listZones().find(({ names }) => names.includes(name));
+  const names = [...new Set([name, ...(zone?.name === name ? zone.names : [])])];
+  return { name, names, placeName: getTimeZoneCity(name), countryName: zone?.countryName ?? '' };
 }
 
-export function getTimeZoneCity(timeZone) {
-  return timeZone.split('/').pop().replace(/_/g, ' ');
+function listAllZones() {
+  return listZones()
+    .map(zone => ({ ...zone, placeName: getTimeZoneCity(zone.name) }))
+    .sort((first, second) => (first.placeName < second.placeName ? -1 : 1))
+    .concat(describeZone('UTC'));
 }
 
-function createZone({ name, group = [], countryName = '', mainCities = [], ...details }) {
-  const names = [name, ...group];
-  const city = getTimeZoneCity(name);
-  const keywords = [
-    city,
-    countryName,
-    ...mainCities,
-    ...names.map(getTimeZoneCity),
-    ...(COUNTRY_ALIASES[details.countryCode] ?? []),
-    details.countryCode,
-    details.abbreviation,
-    details.dstAbbreviation,
-    details.alternativeName,
-    name,
-  ]
-    .filter(Boolean)
-    .map(toSearchText);
-  const [cityKeyword] = keywords;
-  const otherCities = mainCities.filter(other => !toSearchText(other).startsWith(cityKeyword));
-  return { name, names, city, countryName, otherCities, cityKeyword, keywords };
+function listOffsetZones(query) {
+  const [, sign, hours, minutes = 0] = query.match(UTC_OFFSET) ?? [];
+  const zone = sign && findOffsetZone((sign === '+' ? 1 : -1) * (hours * 60 + Number(minutes)));
+  return zone ? [zone] : [];
 }
 
-function getZones() {
-  // The list is evaluated on first use, which keeps it out of the app's start-up.
-  cachedZones ??= [UTC_ZONE, ...require('@vvo/tzdb/raw-time-zones.json')]
-    .map(createZone)
-    .map(zone => ({ ...zone, searchText: ` ${zone.keywords.join(' ')}` }))
-    .sort((first, second) => (first.cityKeyword < second.cityKeyword ? -1 : 1));
-  return cachedZones;
+/** Returns the zones for an offset, an abbreviation, a name such as 'Eastern' or an IANA name. */
+function listNamedZones(query) {
+  const key = toSearchKey(query);
+  const longNameZones = Object.entries(ZONE_BY_LONG_NAME)
+    .filter(([source]) =>
+      [key, `${key} time`].some(text => new RegExp(`^(?:${source})$`).test(text)),
+    )
+    .map(([, name]) => name);
+  const lowerCaseName = query.toLowerCase().replace(/ /g, '_');
+  const ianaZones = query.includes('/')
+    ? listZones().filter(({ names }) =>
+        names.some(name => name.toLowerCase().startsWith(lowerCaseName)),
+      )
+    : [];
+  const abbreviationZones = listAbbreviationZones(key);
+  return [
+    ...listOffsetZones(query),
+    ...abbreviationZones,
+    ...longNameZones,
+    ...ianaZones.map(({ name }) => name),
+  ].map(describeZone);
 }
 
-/** Returns the entry for `name`, which may be an alias or missing from the zone list. */
-function getZone(name) {
-  const zone = getZones().find(({ names }) => names.includes(name)) ?? createZone({ name });
-  return { ...zone, name, names: [name], city: getTimeZoneCity(name) };
+/** Reads the end of `query` as the region or country of its start, as in 'Portland, Maine'. */
+function listQualifiedPlaces(query) {
+  const words = toSearchKey(query).split(' ');
+  return words.slice(1).flatMap((_, index) => {
+    const qualifier = words.slice(index + 1).join(' ');
+    const places = findPlaces(words.slice(0, index + 1).join(' ')).filter(({ isExact }) => isExact);
+    const zoneNames = findPlaces(qualifier).map(({ zone }) => zone.name);
+    return places.filter(({ zone }) => qualifier === 'time' || zoneNames.includes(zone.name));
+  });
 }
 
-function getRank(zone, queryText) {
-  if (zone.cityKeyword === queryText) {
-    return 0;
-  }
-  if (zone.keywords.includes(queryText)) {
-    return 1;
-  }
-  return zone.cityKeyword.startsWith(queryText) ? 2 : 3;
+function keepFirstOfEachZone(zones) {
+  const seenNames = new Set();
+  return zones
+    .filter(({ name }) => !seenNames.has(name) && seenNames.add(name))
+    .map(zone => ({ ...zone, city: zone.placeName, otherCities: [] }));
 }
 
 /**
- * Returns the zones in which every word of `query` starts a city, country, zone name or
- * abbreviation, best first. An empty query returns all zones, led by `pinnedNames`.
+ * Returns `{ name, names, placeName, countryName }` for each zone that `query` can mean, best first.
+ * `placeName` is the place that matched. An empty query returns all zones, led by `pinnedNames`.
  */
 export function searchTimeZones(query, pinnedNames = []) {
-  const queryText = toSearchText(query);
-  if (!queryText) {
-    const otherZones = getZones().filter(({ name }) => !pinnedNames.includes(name));
-    return [...Array.from(new Set(pinnedNames), getZone), ...otherZones];
+  const text = query.trim().slice(0, MAX_QUERY_LENGTH);
+  if (!text) {
+    return keepFirstOfEachZone([...pinnedNames.map(describeZone), ...listAllZones()]);
   }
-  const wordStarts = queryText.split(' ').map(word => ` ${word}`);
-  return getZones()
-    .filter(zone => wordStarts.every(wordStart => zone.searchText.includes(wordStart)))
-    .sort((first, second) => getRank(first, queryText) - getRank(second, queryText));
+  const places = findPlaces(text);
+  const placeZones = (places.length > 0 ? places : listQualifiedPlaces(text)).map(
+    ({ zone }) => zone,
+  );
+  return keepFirstOfEachZone([...listNamedZones(text), ...placeZones]);
 }
 
 /** Returns the first name of `zone` that this phone knows, such as Europe/Kiev for Europe/Kyiv. */

@@ -1,5 +1,5 @@
 import { getFireTime } from '../../domain/alarms/record';
-import { getTimeZoneCity } from '../../domain/timeZones/search';
+import { getTimeZoneCity } from '../../domain/timeZones/cityName';
 import { i18n } from '../../localization/i18n';
 import { getDateKey, isSupportedTimeZone } from '../../utils/zonedTime';
 

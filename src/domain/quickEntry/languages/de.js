@@ -1,0 +1,93 @@
+import { strict } from 'chrono-node/de';
+
+const WEEKDAYS = [
+  'sonntag',
+  'montag',
+  'dienstag',
+  'mittwoch',
+  'donnerstag',
+  'freitag',
+  'samstag|sonnabend',
+];
+const AFTER_WEEKDAY = '(?<=tag ?|mittwoch ?)';
+const PERIOD_ENDING = '(?=morgen|früh|vormittag|mittag|nachmittag|abend|nacht)';
+
+export const vocabulary = {
+  chrono: strict,
+  has24HourNotation: true,
+  numbers:
+    'eins|zwei|drei|vier|fünf|sechs|sieben|acht|neun|zehn|elf|zwölf|dreizehn|vierzehn|fünfzehn',
+  otherNumbers: { 'ein(?= uhr)': 1, zwanzig: 20, 'drei(?:ß|ss)ig': 30, vierzig: 40, fünfzig: 50 },
+  amounts: {
+    'einer halben|ner halben': 0.5,
+    'einer viertel': 0.25,
+    'einer dreiviertel': 0.75,
+    'anderthalb|eineinhalb': 1.5,
+    zweieinhalb: 2.5,
+    'eine[rm]': 1,
+  },
+  units: {
+    second: 'sekunden?|sek',
+    minute: 'minuten?',
+    hour: 'stunden?|std',
+    day: 'tag(?:en)?',
+    week: 'wochen?',
+    month: 'monat(?:en)?',
+    year: 'jahr(?:en)?',
+  },
+  delayPrefix: 'in(?: etwa| ca\\.?)?',
+  and: 'und',
+  weakClockPrefix: 'um|gegen|ab|bis|von|zwischen',
+  clockSuffix: 'uhr',
+  notMeridiem: String.raw` am [a-z\d\0]`,
+  minutesBeforeHour: {
+    'fünf vor halb': -35,
+    'fünf nach halb': -25,
+    halb: -30,
+    'viertel nach': 15,
+    'viertel vor|dreiviertel': -15,
+    'fünf nach': 5,
+    'zehn nach': 10,
+    'zwanzig nach': 20,
+    'fünf vor': -5,
+    'zehn vor': -10,
+    'zwanzig vor': -20,
+  },
+  noon: '(?<=heute |morgen |tag |mittwoch )mittag(?! um)',
+  midnight: 'mitternacht',
+  days: { 0: 'heute', 1: 'morgen', 2: 'übermorgen|uebermorgen' },
+  periods: {
+    morning: `morgens|früh|in der früh|vormittags?|am morgen|${AFTER_WEEKDAY}morgen`,
+    afternoon: '(?:nach)?mittags?',
+    evening: 'abends?',
+    night: 'nachts?',
+  },
+  todayPeriods: { morning: 'heute morgen' },
+  periodHints: { morning: 'frühstück|aufstehen|wecker|wecken', evening: 'abendessen|kino|konzert' },
+  weekdays: WEEKDAYS.map(name => `(?:${name})(?:${PERIOD_ENDING}[a-z]+)?`),
+  weekdayAbbreviations: ['so', 'mo', 'di', 'mi', 'do', 'fr', 'sa'],
+  nextWeek: '(?:nächste|kommende)r? woche',
+  afterToday: 'nächste[nr]|kommende[nr]',
+  unresolvedDates:
+    '(?:vor)?gestern|letzte[nr]? [a-z]+|nächste[ns] (?:monat|jahr)|wochenende|übernächste[nr]?',
+  dayOfMonth: String.raw`(?<=am |den )\d{1,2}\.(?!\d)`,
+  fillers: 'am|den|dem|der|diesen|um|vom|jeden|für',
+  rangeSeparator: 'bis|und',
+  wordsAfterHour:
+    'mit|im|am|beim?|zu[mr]?|wegen|und|oder|an|auf|nach|vor|[a-z]{2,}(?:hol|ruf|geh|nehm|mach|bring|kauf|steh|fahr)en|anrufen|treffen',
+  zonePhrases: ['PLACE(?:er|e|r)? (?:orts)?zeit'],
+  labels: 'raum|zimmer|gleis|flug|kapitel|seite|nr\\.?|linie|platz|wagen',
+  colonLabels: 'maßstab|ergebnis',
+  quantities: 'prozent|grad|personen|liter',
+  ignored: 'guten (?:morgen|abend)|gute nacht|so(?= um| gegen)',
+  changeWords: 'verschoben|verlegt|geändert|verschiebt',
+  supersededPrefix: '(?:an)?statt|nicht|ursprünglich',
+  replacementPrefix: 'auf|jetzt|neuer termin|neu',
+  cancellationWords: 'abgesagt|storniert|entfällt|fällt aus',
+  secondaryCues:
+    'einlass|ankunft|absagen?|stornierung|öffnungszeiten|sprechzeiten|erreichbar|geöffnet|ende|bis',
+  headerLines: 'gesendet|von|an',
+  subjectLabel: 'betreff|thema|erinnerung|aw|wg',
+  greetings: 'hallo|liebe[rs]?|sehr geehrter?|guten (?:tag|morgen|abend)',
+  commandPrefix: 'erinnere? mich(?: an| daran)?',
+};

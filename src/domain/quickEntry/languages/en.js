@@ -1,0 +1,109 @@
+import { strict } from 'chrono-node/en';
+
+const NIGHT_NOUNS = 'evening|night';
+
+export const vocabulary = {
+  chrono: strict,
+  numbers:
+    'one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|thirteen|fourteen|fifteen',
+  otherNumbers: {
+    'twenty[ -]five': 25,
+    'forty[ -]five': 45,
+    twenty: 20,
+    thirty: 30,
+    forty: 40,
+    fifty: 50,
+    sixty: 60,
+    ninety: 90,
+  },
+  amounts: {
+    'a couple(?: of)?': 2,
+    'half an?|a half': 0.5,
+    '(?:a )?quarter of an': 0.25,
+    'an?': 1,
+  },
+  units: {
+    second: 'seconds?|secs?|s',
+    minute: 'minutes?|mins?|m',
+    hour: 'hours?|hrs?|h',
+    day: 'days?|d',
+    week: 'weeks?|wks?',
+    month: 'months?',
+    year: 'years?',
+  },
+  delayPrefix: '(?:in|after)(?: about| around| exactly| like)?|timer(?: for)?',
+  delaySuffix: "from (?:now|today)|later|'? ?time|timer",
+  andHalf: 'and a half',
+  and: 'and',
+  weakClockPrefix:
+    '(?:at|by|before|until|till)(?: about| around)?|around|@|from|between|(?<=alarm )for',
+  clockSuffix: "o'? ?clock",
+  weakClockSuffix: 'hrs|h|ish|-ish|sharp',
+  minutesBeforeHour: {
+    'half past|half': 30,
+    '(?:a )?quarter (?:past|after)': 15,
+    '(?:a )?quarter (?:to|till?)': -15,
+    'twenty[ -]five past|25 past': 25,
+    'twenty[ -]five to': -25,
+    '(?:five|5) past': 5,
+    '(?:ten|10) past': 10,
+    '(?:twenty|20) past': 20,
+    'five to': -5,
+    'ten to': -10,
+    'twenty to': -20,
+  },
+  minutesAfterHour: { fifteen: 15, thirty: 30, 'forty[ -]five': 45 },
+  noon: '(?:12 ?)?(?:noon|midday)',
+  midnight: '(?:12 ?)?midnight',
+  days: { 0: 'today|tdy', 1: 'tomm?orr?ow|tmrw?|tmw|tomo|2moro', 2: '(?:the )?day after tomorrow' },
+  periods: {
+    morning: 'in the morning|morning',
+    afternoon: 'in the afternoon|afternoon|arvo',
+    evening: `in the evening|${NIGHT_NOUNS}|eve`,
+    night: 'at night',
+  },
+  todayPeriods: {
+    morning: 'this morning',
+    afternoon: 'this (?:afternoon|arvo)',
+    evening: 'tonight|tonite|this evening',
+  },
+  periodNouns: `morning|afternoon|eve|${NIGHT_NOUNS}`,
+  periodHints: {
+    morning: 'breakfast|wake|get up',
+    evening: 'dinner|supper|drinks|party|pub|concert|movie|cinema',
+  },
+  weekdays: ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'],
+  weekdayAbbreviations: ['sun', 'mon', 'tues?', 'weds?', 'thu(?:rs?)?', 'fri', 'sat'],
+  nextWeek: 'next week|next(?= (?:mon|tue|wed|thu|fri|sat|sun))',
+  unresolvedDates:
+    'yesterday|last (?:night|week|month|year|(?:mon|tues|wednes|thurs|fri|satur|sun)day)|ago|' +
+    '(?:next|(?:end|start) of(?: the)?) (?:month|year)|(?:this|next|the) weekend|' +
+    '(?:in|next) (?:january|february|march|april|may|june|july|august|september|october|november|december)',
+  dayOfMonth: String.raw`(?:the )?\d{1,2}(?:st|nd|rd|th)(?= ?(?:[^a-z ]|$|at |by |from ))`,
+  fillers: 'on|the|this|coming|of|at|for|by|from|every|starting|due',
+  rangeSeparator: 'to|until|till?|and|through',
+  wordsAfterHour:
+    'with|w|about|re|to|for|in|on|at|and|or|then|if|so|but|please|pls|ok|instead|not|near|outside|is|works',
+  zonePhrases: ['PLACE time'],
+  labels:
+    'room|rm|gate|flight|platform|seat|table|bus|route|floor|level|suite|apt|unit|chapter|page|verse|version|v|ios|' +
+    'android|python|ref|code|pin|id|no\\.|episode|season|pay|owe|costs?|price|total',
+  colonLabels:
+    'score|won|lost|ratio|scale|pace|odds|verse|psalms?|genesis|romans|corinthians|proverbs|isaiah|(?:read|study) (?:john|luke|mark|matthew|james|acts)',
+  quantities:
+    'percent|dollars?|euros?|pounds?|bucks|quid|usd|eur|gbp|kg|mg|ml|km|lbs?|miles?|mph|cups?|tsp|tbsp|inch(?:es)?|' +
+    'degrees|people|guests|(?:[a-z]+ ){0,2}(?:street|road|rd|avenue|ave|lane|blvd)',
+  ignored: String.raw`good (?:morning|afternoon|evening|night)|the sun|black friday|cyber monday|usa today|24/7|(?:mon|tues|wednes|thurs|fri|satur|sun|to)day's (?=report|notes|paper|homework)|(?:ct|pt|mt) (?:scan|session|appt|appointment)|1[:-]1|1[ -]on[ -]1`,
+  changeWords: 'moved?|rescheduled?|postponed|changed|pushed|delayed|brought forward',
+  supersededPrefix:
+    'instead of|rather than|not|was|originally(?: scheduled)?|previously|(?:old|previous|original) (?:time|date)',
+  replacementPrefix: 'to|until|now|new (?:time|date|appointment|departure)',
+  cancellationWords: '(?:been|is|was) cancell?ed|called off',
+  secondaryCues:
+    'arrive|arrives|arrival|cancel|reply|rsvp|confirm by|doors|gates? (?:opens?|closes?)|boarding|check-?in (?:opens|closes)|' +
+    'bag drop|check-?out|open|opening|hours|closes?|ends?|until|lands?|before|call us|sent|ordered|booked on|placed',
+  headerLines: 'sent|from|to|cc|received',
+  subjectLabel: 'subject|topic|title|event|what|re|fwd?|reminder|invitation',
+  greetings: 'hi|hello|hey|dear|good (?:morning|afternoon|evening)',
+  commandPrefix: '(?:please )?(?:remind me|set (?:an? )?(?:alarm|reminder))(?: to| about| for)?',
+};

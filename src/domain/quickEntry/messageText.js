@@ -1,0 +1,58 @@
+import { MAX_TITLE_LENGTH } from '../../constants/limits';
+import { findMentions } from './mentions';
+import { createMessageTitle } from './titles';
+
+export const MAX_MESSAGE_LENGTH = 20000;
+const MAX_EXCERPT_LENGTH = 2500;
+const OPENING_LENGTH = 500;
+const CONTEXT_SENTENCE_COUNT = 2;
+const SENTENCE = /[^\n.。]*(?:\.(?! )[^\n.。]*)*(?:\. |[\n。]\s*|$)/g;
+const CLOCK_HINT =
+  /[\d٠-٩](?:[:.][\d٠-٩]{2}(?![\d.])| ?(?:[ap]\.?m|h|uhr)\b|h\d)|点|\b(?:at|um|las|alle) \d|noon/i;
+
+/** Tells a pasted or shared message from a typed line. */
+export function isMessage(text) {
+  const trimmedText = text.trim();
+  return (
+    trimmedText.length > MAX_TITLE_LENGTH ||
+    trimmedText.includes('\n') ||
+    /https?:\/\//i.test(trimmedText)
+  );
+}
+
+/** Bounds the work on a long `text`: keeps its opening and the sentences around its clock times. */
+function createExcerpt(text) {
+  if (text.length <= MAX_EXCERPT_LENGTH) {
+    return text;
+  }
+  const sentences = text.match(SENTENCE);
+  const hasHint = sentences.map(sentence => CLOCK_HINT.test(sentence));
+  let excerpt = '';
+  let offset = 0;
+  sentences.forEach((sentence, index) => {
+    const neighbours = hasHint.slice(
+      Math.max(0, index - CONTEXT_SENTENCE_COUNT),
+      index + CONTEXT_SENTENCE_COUNT + 1,
+    );
+    const isRelevant = offset < OPENING_LENGTH || neighbours.includes(true);
+    if (isRelevant && excerpt.length + sentence.length <= MAX_EXCERPT_LENGTH) {
+      excerpt += sentence;
+    }
+    offset += sentence.length;
+  });
+  return excerpt || text.slice(0, OPENING_LENGTH).replace(/\S*$/, '');
+}
+
+/** Returns the short `title` of the message `text` and its `mentions` that are still ahead. */
+export function readMessage(text, grammar, { now, timeZone }) {
+  const excerpt = createExcerpt(
+    text
+      .replace(/https?:\/\/\S+/g, 'https://_')
+      .replace(/[ \t\u00a0]+/g, ' ')
+      .replace(/\r/g, ''),
+  );
+  const mentions = findMentions(excerpt, grammar, { now, timeZone }).filter(
+    ({ startAt }) => startAt === null || startAt > now,
+  );
+  return { title: createMessageTitle(excerpt, mentions[0]?.phrases ?? [], grammar), mentions };
+}

@@ -1,0 +1,99 @@
+// A phrase is a run of tokens with only punctuation and filler words between them, such as
+// 'on Friday, 18 Jan at 3-4pm ET'. It has at most one clock time or delay, its `anchor`.
+import { WORD_END } from './lexicon';
+
+const MAX_GAP_LENGTH = 24;
+const DATE_FIELDS = ['day', 'weekday', 'dayOffset'];
+
+function compilePatterns({ getWords }) {
+  return {
+    filler: new RegExp(String.raw`^(?:[ ,.()[\]|·•⋅@-]|${getWords('fillers')}${WORD_END})*$`),
+    range: new RegExp(`^ ?(?:[-~]|${getWords('rangeSeparator')})? ?$`),
+    change: new RegExp(`${getWords('changeWords')}${WORD_END}`),
+  };
+}
+
+const isAnchor = ({ type }) => type === 'clock' || type === 'delay';
+
+function repeatsDateField(phrase, token) {
+  const hasField = (other, field) => other[field] !== undefined;
+  return DATE_FIELDS.some(
+    field => hasField(token, field) && phrase.tokens.some(other => hasField(other, field)),
+  );
+}
+
+/** In '11-1pm' and '2-4pm', the end's period also tells the start's. */
+function inheritPeriod(start, end) {
+  if (start.period || !['am', 'pm'].includes(end.period)) {
+    return start;
+  }
+  const crossesNoon = start.hour % 12 > end.hour % 12;
+  const otherPeriod = end.period === 'am' ? 'pm' : 'am';
+  return { ...start, period: crossesNoon ? otherPeriod : end.period };
+}
+
+/** The 18 of 'Monday 18 at 3pm' is a day, and the 4 of 'Level 4 tomorrow at 3' is no time at all. */
+function resolveBareNumbers(tokens) {
+  const isBare = token =>
+    token.type === 'clock' && !token.isCertain && !token.hasMarker && !token.isDigital;
+  return tokens.flatMap((token, index) => {
+    const [previous, next, afterNext] = [tokens[index - 1], tokens[index + 1], tokens[index + 2]];
+    if (!isBare(token) || token.startsRange) {
+      return token;
+    }
+    const isNear = (first, second) => first && second && second.start - first.end <= 2;
+    if (
+      previous?.weekday !== undefined &&
+      isNear(previous, token) &&
+      next?.type === 'clock' &&
+      next.start - token.end <= MAX_GAP_LENGTH
+    ) {
+      return { type: 'date', day: token.hour, start: token.start, end: token.end };
+    }
+    const hasOtherClock = [tokens[index - 2], previous, next, afterNext].some(
+      other => other && isAnchor(other) && !isBare(other),
+    );
+    const followsDay = isNear(previous, token) && previous.type !== 'zone';
+    const precedesPeriod =
+      isNear(token, next) && (next.type === 'zone' || (next.period && !next.isNoun));
+    return !hasOtherClock && (followsDay || precedesPeriod) ? token : [];
+  });
+}
+
+/** Returns the phrases of `tokens`, each `{ start, end, tokens, anchor }`. */
+export function groupPhrases({ tokens, foldedText }, grammar) {
+  const { filler, range, change } = grammar.compile(compilePatterns);
+  // In 'moved from 3pm to 4pm', the second time replaces the first.
+  const hasRanges = !change.test(foldedText);
+  const phrases = [];
+  for (const token of resolveBareNumbers(tokens)) {
+    const phrase = phrases[phrases.length - 1];
+    const gap =
+      phrase && token.start - phrase.end <= MAX_GAP_LENGTH
+        ? foldedText.slice(phrase.end, token.start)
+        : '\n';
+    const endsRange =
+      phrase?.anchor?.type === 'clock' &&
+      token.type === 'clock' &&
+      range.test(gap) &&
+      (hasRanges || gap.includes('-'));
+    const isAdjacent =
+      filler.test(gap) && !(isAnchor(token) && phrase.anchor) && !repeatsDateField(phrase, token);
+    if (endsRange) {
+      Object.assign(phrase, { end: token.end, anchor: inheritPeriod(phrase.anchor, token) });
+    } else if (token.needsClockBefore && !(isAdjacent && phrase.anchor)) {
+      continue;
+    } else if (isAdjacent) {
+      phrase.tokens.push(token);
+      Object.assign(phrase, { end: token.end, anchor: isAnchor(token) ? token : phrase.anchor });
+    } else {
+      phrases.push({
+        start: token.start,
+        end: token.end,
+        tokens: [token],
+        anchor: isAnchor(token) ? token : null,
+      });
+    }
+  }
+  return phrases;
+}

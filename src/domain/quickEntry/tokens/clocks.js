@@ -1,0 +1,163 @@
+import { LETTER, WORD_END, WORD_START } from '../lexicon';
+import { listNumberEntries } from './entries';
+import { getContext } from './scanner';
+
+const PERIOD_BY_MERIDIEM = { a: 'am', p: 'pm' };
+const NEXT_TO_TOKEN = { before: /\0[ ,.]{0,2}$/, after: /^ ?\0/ };
+const AT_SENTENCE_START = /(?:^|[\n.!?]) ?$/;
+
+function compilePatterns({ getWords, getLexicon }) {
+  const numbers = getLexicon(listNumberEntries);
+  const minutesBefore = getLexicon(vocabulary =>
+    Object.entries(vocabulary.minutesBeforeHour ?? {}),
+  );
+  const minutesAfter = getLexicon(vocabulary => Object.entries(vocabulary.minutesAfterHour ?? {}));
+  const prefix = `(?:(?:(?<prefix>${getWords('clockPrefix')})|(?<weakPrefix>${getWords('weakClockPrefix')})) ?)?`;
+  const digits = String.raw`(?<!\d|\d[.,:/])(?<digits>\d{1,2})(?:(?<separator>[:.h]?)(?<minute>[0-5]\d)(?<seconds>:[0-5]\d(?:\.\d+)?)?)?(?!\d|[.:/]\d)`;
+  const named = `(?<noon>${getWords('noon')})|(?<midnight>${getWords('midnight')})`;
+  const lateMinute = String.raw`(?:(?:(?<lateMinute>[0-5]?\d| [0-5][05])(?![\d.:/])|零?${numbers.capture('minuteWord')})${getWords('minuteSuffix')}?)`;
+  const suffix = `(?: ?(?<suffix>${getWords('clockSuffix')})${WORD_END}${lateMinute}?| ?(?<weakSuffix>${getWords('weakClockSuffix')})${WORD_END})?`;
+  const meridiem = String.raw`(?:(?!${getWords('notMeridiem')}) ?(?<meridiem>[ap])(?:\. ?m\.?|m)|(?<shortMeridiem>[ap]))?`;
+  const hour = `(?:${named}|${digits}|${numbers.capture('hourWord')})`;
+  return {
+    numbers,
+    minutesBefore,
+    minutesAfter,
+    clock: new RegExp(
+      `${WORD_START}${prefix}(?:${minutesBefore.capture('before')} ?)?${hour}${suffix}` +
+        `(?: ?${minutesAfter.capture('after')})?${meridiem}(?:${WORD_END}|(?<=:\\d\\d)(?=z))`,
+      'g',
+    ),
+    phraseEnd: new RegExp(
+      `^(?: ?(?:$|[\\n\\0,;!?()]|[.:-](?!\\d))| ${getWords('wordsAfterHour')}${WORD_END})`,
+    ),
+    rangeStart: new RegExp(`^ ?(?:[-~]|${getWords('rangeSeparator')}) ?\\0`),
+    bareRange: new RegExp(`^ ?(?:-|${getWords('rangeSeparator')}) ?\\d{1,2}(?!\\d| ?${LETTER})`),
+  };
+}
+
+function readClock(match, { numbers, minutesBefore, minutesAfter }) {
+  const {
+    digits,
+    separator,
+    minute,
+    lateMinute,
+    suffix,
+    noon,
+    midnight,
+    meridiem,
+    shortMeridiem,
+    seconds,
+  } = match.groups;
+  const hour = noon || midnight ? 12 : Number(digits ?? numbers.read('hourWord', match));
+  const minuteOffset =
+    (minutesBefore.read('before', match) ?? 0) + (minutesAfter.read('after', match) ?? 0);
+  const period = noon ? 'pm' : midnight ? 'evening' : PERIOD_BY_MERIDIEM[meridiem ?? shortMeridiem];
+  return {
+    type: 'clock',
+    hour,
+    minute: Number(minute ?? lateMinute ?? numbers.read('minuteWord', match) ?? 0) + minuteOffset,
+    period,
+    isLiteral:
+      hour === 0 ||
+      hour > 12 ||
+      Boolean(digits?.startsWith('0') && !period) ||
+      Boolean(seconds && !period) ||
+      (separator === '' && digits.length === 2 && !period),
+    isDigital: Boolean(minute) || suffix === 'h',
+  };
+}
+
+/** A certain clock time cannot be another kind of number. */
+function isCertain({ groups }) {
+  const {
+    prefix,
+    weakPrefix,
+    separator,
+    suffix,
+    weakSuffix,
+    meridiem,
+    shortMeridiem,
+    noon,
+    midnight,
+  } = groups;
+  const hasMarker = prefix || suffix || meridiem || noon || midnight;
+  const weakMarkers = [
+    weakPrefix,
+    weakSuffix,
+    separator,
+    shortMeridiem,
+    groups.before,
+    groups.after,
+  ];
+  return Boolean(
+    hasMarker || separator === ':' || separator === 'h' || weakMarkers.filter(Boolean).length > 1,
+  );
+}
+
+/** Decides by its surroundings whether a number such as '3', '9.30' or '0930' is a clock time. */
+function isProbable(match, { phraseEnd, rangeStart, bareRange }) {
+  const {
+    weakPrefix,
+    weakSuffix,
+    separator,
+    digits,
+    minute,
+    before: spokenMinutes,
+    shortMeridiem,
+  } = match.groups;
+  const { before, after } = getContext(match);
+  const followsToken = NEXT_TO_TOKEN.before.test(before);
+  const precedesToken = NEXT_TO_TOKEN.after.test(after);
+  const endsPhrase = phraseEnd.test(after);
+  if (separator === '') {
+    const hasLeadingZero = digits.length === 2 && digits.startsWith('0');
+    const isYear = /^20[2-9]/.test(digits + minute) && minute !== '30' && minute !== '45';
+    const isRound = minute % 5 === 0 && !isYear;
+    return endsPhrase && (weakPrefix || followsToken) && (hasLeadingZero || isRound);
+  }
+  if (weakPrefix) {
+    const isInFixedPosition = followsToken || AT_SENTENCE_START.test(before);
+    return endsPhrase || isInFixedPosition || rangeStart.test(after) || bareRange.test(after);
+  }
+  if (spokenMinutes || (separator && minute % 15 === 0) || shortMeridiem === 'p') {
+    return endsPhrase || followsToken || AT_SENTENCE_START.test(before);
+  }
+  const hasTimeForm = separator || weakSuffix || match.groups.after;
+  return (
+    rangeStart.test(after) ||
+    (followsToken && (endsPhrase || hasTimeForm || bareRange.test(after))) ||
+    (precedesToken && digits)
+  );
+}
+
+function scanClocks(scanner, grammar, isClock) {
+  const patterns = grammar.compile(compilePatterns);
+  scanner.scan(patterns.clock, match => {
+    const clock = isClock(match, patterns) && readClock(match, patterns);
+    return (
+      clock &&
+      clock.hour <= 24 && {
+        ...clock,
+        isCertain: isClock === isCertain,
+        hasMarker: Boolean(
+          match.groups.weakPrefix ||
+          match.groups.weakSuffix ||
+          match.groups.before ||
+          match.groups.shortMeridiem,
+        ),
+        startsRange: patterns.rangeStart.test(getContext(match).after),
+      }
+    );
+  });
+}
+
+/** Reads '3pm', '15:30', 'a las 3' and 'noon'. */
+export function scanCertainClocks(scanner, grammar) {
+  scanClocks(scanner, grammar, isCertain);
+}
+
+/** Reads 'at 3' and the number of 'tomorrow 7'. The dates must have been scanned. */
+export function scanProbableClocks(scanner, grammar) {
+  scanClocks(scanner, grammar, isProbable);
+}

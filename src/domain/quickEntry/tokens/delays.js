@@ -1,0 +1,82 @@
+import { LETTER, WORD_END, WORD_START } from '../lexicon';
+import { listKeyedEntries, listNumberEntries } from './entries';
+import { findMatches } from './scanner';
+
+const DAY_MINUTES = 1440;
+const MINUTES_BY_UNIT = {
+  second: 1 / 60,
+  minute: 1,
+  hour: 60,
+  day: DAY_MINUTES,
+  week: 7 * DAY_MINUTES,
+};
+const MONTHS_BY_UNIT = { month: 1, year: 12 };
+const DECIMAL = String.raw`\d{1,4}(?:[.,]\d{1,2})?`;
+
+function compilePatterns({ getWords, getLexicon }) {
+  const amounts = getLexicon(vocabulary => [
+    ...Object.entries(vocabulary.amounts),
+    ...listNumberEntries(vocabulary),
+  ]);
+  const units = getLexicon(vocabulary => listKeyedEntries(vocabulary.units));
+  const durations = getLexicon(vocabulary => Object.entries(vocabulary.durations ?? {}));
+  const half = `(?: ?${getWords('andHalf')})`;
+  // A one-letter unit needs digits, because 'in a m…' and 'in as' are words.
+  const createPart = (amount, unit, duration) =>
+    `(?:(?:${DECIMAL}|${amount}(?! ?[smhd]${WORD_END}))${half}? ?${unit}|${duration})${WORD_END}${half}?`;
+  const part = createPart(amounts.source, units.source, durations.source);
+  const parts = String.raw`${part}(?:,? ?(?:${getWords('and')} ?)?${part}){0,2}(?<minutes>(?<=h)[0-5]\d| [0-5]\d(?![\d:.]| ?${LETTER}))?`;
+  return {
+    amounts,
+    units,
+    durations,
+    part: new RegExp(
+      createPart(amounts.capture('amount'), units.capture('unit'), durations.capture('duration')),
+      'g',
+    ),
+    half: new RegExp(half),
+    delay: new RegExp(
+      String.raw`${WORD_START}(?<prefix>${getWords('delayPrefix')} ?|\+)?(?<![\d.,:])${parts}(?<suffix> ?${getWords('delaySuffix')}${WORD_END})?`,
+      'g',
+    ),
+  };
+}
+
+function readPart(match, { amounts, units, durations, half }) {
+  const halfAmount = half.test(match[0]) ? 0.5 : 0;
+  if (match.groups.duration) {
+    return { unit: 'minute', amount: durations.read('duration', match) + halfAmount * 60 };
+  }
+  const amount = amounts.read('amount', match) ?? parseFloat(match[0].replace(',', '.'));
+  return { unit: units.read('unit', match), amount: amount + halfAmount };
+}
+
+function readDelay(match, patterns) {
+  const { prefix, suffix, minutes: trailingMinutes = 0 } = match.groups;
+  if (!prefix && !suffix) {
+    return null;
+  }
+  const parts = findMatches(match[0], patterns.part).map(part => readPart(part, patterns));
+  const sumParts = factorByUnit =>
+    parts.reduce((sum, { unit, amount }) => sum + amount * (factorByUnit[unit] ?? 0), 0);
+  const minutes = sumParts(MINUTES_BY_UNIT) + Number(trailingMinutes);
+  const monthOffset = sumParts(MONTHS_BY_UNIT);
+  // Days count on the calendar, and hours on the clock, which differs at a daylight-saving change.
+  if (minutes % DAY_MINUTES > 0 || parts.some(({ unit }) => unit === 'hour')) {
+    return { type: 'delay', minutes, isUnresolved: monthOffset > 0 };
+  }
+  const isUnresolved = !Number.isInteger(monthOffset) || minutes + monthOffset === 0;
+  return {
+    type: 'date',
+    dayOffset: minutes / DAY_MINUTES,
+    monthOffset,
+    isDayDelay: true,
+    isUnresolved,
+  };
+}
+
+/** Reads 'in 20 minutes', '1h30 from now' and 'in 3 days'. */
+export function scanDelays(scanner, grammar) {
+  const patterns = grammar.compile(compilePatterns);
+  scanner.scan(patterns.delay, match => readDelay(match, patterns));
+}
