@@ -1,4 +1,4 @@
-import { ENTRY_OPTIONS, formatLondonTime, readEntry } from '../../../__tests__/support/quickEntry';
+import { ENTRY_OPTIONS, formatLondonTime, readEntry } from '../../../dev/quickEntry/readEntry';
 import { isMessage, parseMessage } from './parseMessage';
 
 const ZOOM_INVITATION = `Priya is inviting you to a scheduled Zoom meeting.
