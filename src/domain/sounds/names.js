@@ -7,12 +7,18 @@ export function normalizeSoundName(text) {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
-export function getSoundNameError(name) {
+const isNameUsed = (name, usedNames) =>
+  usedNames.some(usedName => usedName.toLowerCase() === name.toLowerCase());
+
+export function getSoundNameError(name, otherNames) {
   const length = Array.from(name).length;
   if (length === 0) {
     return 'nameRequired';
   }
-  return length > MAX_SOUND_NAME_LENGTH ? 'nameTooLong' : null;
+  if (length > MAX_SOUND_NAME_LENGTH) {
+    return 'nameTooLong';
+  }
+  return isNameUsed(name, otherNames) ? 'nameUsed' : null;
 }
 
 function appendSuffix(name, suffix) {
@@ -24,10 +30,9 @@ export function createSoundName({ fileName, fallbackName, existingNames }) {
   const format = getFormatFromFileName(fileName);
   const stem = format ? fileName.slice(0, -format.length - 1) : fileName;
   const baseName = normalizeSoundName(stem ?? '') || fallbackName;
-  const usedNames = new Set(existingNames);
 
   let name = appendSuffix(baseName, '');
-  for (let copyNumber = 2; usedNames.has(name); copyNumber += 1) {
+  for (let copyNumber = 2; isNameUsed(name, existingNames); copyNumber += 1) {
     name = appendSuffix(baseName, ` (${copyNumber})`);
   }
   return name;

@@ -1,12 +1,10 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../../components/Banner';
 import { LoadingState } from '../../components/LoadingState';
-import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { SubScreenHeader } from '../../components/SubScreenHeader';
-import { SyncCapacityBanner } from '../../components/SyncCapacityBanner';
 import { calendarSyncOpened } from '../../store/calendars/actions';
 import {
   selectCalendarAvailability,
@@ -16,6 +14,10 @@ import {
 } from '../../store/calendars/selectors';
 import { CalendarSections } from './components/CalendarSections';
 import { CalendarUnavailableState } from './components/CalendarUnavailableState';
+import { PauseRow } from './components/PauseRow';
+import { RingForSheet } from './components/RingForSheet';
+import { SettingsSubScreen } from './components/SettingsSubScreen';
+import { SkippedSeries } from './components/SkippedSeries';
 import { SyncGuide } from './components/SyncGuide';
 import { SyncStatusCard } from './components/SyncStatusCard';
 
@@ -23,6 +25,7 @@ function AvailableContent() {
   const { t } = useTranslation();
   const { accounts, unlistedCalendars } = useSelector(selectCalendarGroups);
   const setUntil = useSelector(selectSetUntil);
+  const [editedCalendar, setEditedCalendar] = useState(null);
   const sections = [
     ...accounts.map(({ name, calendars }) => ({
       heading: name ?? t('sync.calendar.localAccount'),
@@ -32,9 +35,18 @@ function AvailableContent() {
   ];
   return (
     <>
-      <SyncStatusCard />
-      <SyncCapacityBanner setUntil={setUntil} className="mt-3" />
-      <CalendarSections sections={sections} />
+      <SyncStatusCard onEditRingFor={setEditedCalendar} />
+      {setUntil && (
+        <Banner
+          title={t('sync.capacity.title')}
+          message={t('sync.capacity.message')}
+          className="mt-3"
+        />
+      )}
+      <CalendarSections sections={sections} onEditRingFor={setEditedCalendar} />
+      {editedCalendar && (
+        <RingForSheet calendar={editedCalendar} onClose={() => setEditedCalendar(null)} />
+      )}
     </>
   );
 }
@@ -46,7 +58,7 @@ function UnavailableContent({ reason }) {
   return (
     <>
       <CalendarUnavailableState reason={reason} />
-      <CalendarSections sections={[{ heading: t('sync.calendar.pausedHeading'), calendars }]} />
+      <CalendarSections sections={[{ heading: t('sync.calendar.unsyncedHeading'), calendars }]} />
     </>
   );
 }
@@ -64,12 +76,14 @@ function CalendarSyncContent() {
       ) : (
         <UnavailableContent reason={availability} />
       )}
+      <PauseRow />
+      <SkippedSeries />
       <SyncGuide />
     </>
   );
 }
 
-export function CalendarSyncScreen({ navigation }) {
+export function CalendarSyncScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   useEffect(() => {
@@ -77,13 +91,12 @@ export function CalendarSyncScreen({ navigation }) {
   }, [dispatch]);
 
   return (
-    <Screen>
-      <SubScreenHeader title={t('sync.title')} onBack={navigation.goBack} />
+    <SettingsSubScreen title={t('sync.title')}>
       <ScreenScrollView>
         <View className="pt-2">
           <CalendarSyncContent />
         </View>
       </ScreenScrollView>
-    </Screen>
+    </SettingsSubScreen>
   );
 }

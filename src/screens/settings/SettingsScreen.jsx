@@ -12,16 +12,36 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { TabHeader } from '../../components/TabHeader';
 import appInfo from '../../constants/appInfo.json';
 import { ROUTES } from '../../constants/routes';
-import { selectEnabledCalendarCount } from '../../store/calendars/selectors';
+import {
+  selectCalendarsWithoutAlerts,
+  selectEnabledCalendarCount,
+} from '../../store/calendars/selectors';
 import { selectDefaultSoundName, selectImportedSoundCount } from '../../store/sounds/selectors';
+import { selectIsStorageReady } from '../../store/storage/selectors';
 import { PermissionRows } from './components/PermissionRows';
 import { ReadinessCard } from './components/ReadinessCard';
+import { useResumeDateKey } from './useResumeDateKey';
+
+function useCalendarSyncValue() {
+  const { t } = useTranslation();
+  const count = useSelector(selectEnabledCalendarCount);
+  const withoutAlertsCount = useSelector(selectCalendarsWithoutAlerts).length;
+  const isPaused = useResumeDateKey() !== null;
+  if (count > 0 && isPaused) {
+    return t('settings.calendarsPaused');
+  }
+  return count > 0 && withoutAlertsCount === count
+    ? t('settings.calendarsWithoutAlerts')
+    : t('settings.calendarCount', { count });
+}
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const defaultSoundName = useSelector(selectDefaultSoundName);
   const soundCount = useSelector(selectImportedSoundCount);
-  const calendarCount = useSelector(selectEnabledCalendarCount);
+  const calendarSyncValue = useCalendarSyncValue();
+  // Before a successful load, these values are the store's defaults.
+  const isLoaded = useSelector(selectIsStorageReady);
 
   return (
     <Screen>
@@ -33,19 +53,19 @@ export function SettingsScreen({ navigation }) {
           <ListRow
             icon={faBell}
             title={t('settings.defaultSound')}
-            value={defaultSoundName}
+            value={isLoaded && defaultSoundName}
             onPress={() => navigation.navigate(ROUTES.defaultSound)}
           />
           <ListRow
             icon={faMusic}
             title={t('settings.soundLibrary')}
-            value={t('settings.fileCount', { count: soundCount })}
+            value={isLoaded && t('settings.fileCount', { count: soundCount })}
             onPress={() => navigation.navigate(ROUTES.soundLibrary)}
           />
           <ListRow
             icon={faArrowsRotate}
             title={t('settings.calendarSync')}
-            value={t('settings.calendarCount', { count: calendarCount })}
+            value={isLoaded && calendarSyncValue}
             onPress={() => navigation.navigate(ROUTES.calendarSync)}
           />
         </RowGroup>

@@ -8,17 +8,16 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SoundImportError } from '../../components/sounds/SoundImportError';
-import { SubScreenHeader } from '../../components/SubScreenHeader';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { noticePosted } from '../../store/notices/slice';
 import { useSoundImport } from '../../store/soundLibrary/hooks';
 import { selectImportedSounds } from '../../store/sounds/selectors';
+import { SettingsSubScreen } from './components/SettingsSubScreen';
 import { SoundCardList } from './components/SoundCardList';
 
-export function SoundLibraryScreen({ navigation }) {
+export function SoundLibraryScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const paddingBottom = useBottomPadding();
@@ -31,8 +30,7 @@ export function SoundLibraryScreen({ navigation }) {
   });
 
   return (
-    <Screen>
-      <SubScreenHeader title={t('sounds.library.title')} onBack={() => navigation.goBack()} />
+    <SettingsSubScreen title={t('sounds.library.title')}>
       {sounds.length > 0 ? (
         <SoundCardList sounds={sounds} listRef={listRef} />
       ) : (
@@ -61,6 +59,6 @@ export function SoundLibraryScreen({ navigation }) {
           onPress={startImport}
         />
       </View>
-    </Screen>
+    </SettingsSubScreen>
   );
 }

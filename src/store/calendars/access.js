@@ -61,18 +61,24 @@ export function* readCalendars() {
   return calendars;
 }
 
-/** Reads the permission, and the list once it is in use. */
-export function* refreshCalendarList() {
-  const permission = yield call(readCalendarPermission);
-  const isAccessMissing = permission !== undefined && permission !== 'granted';
-  if (isAccessMissing || (yield select(selectCalendarListStatus)) === 'unused') {
+/** Reads the list once it is in use. `permission` is undefined after a failed permission check. */
+function* readListInUse(permission) {
+  if ((yield select(selectCalendarListStatus)) === 'unused') {
     return;
   }
-  try {
-    yield call(readCalendars);
-  } catch {
+  if (permission === undefined) {
     yield put(calendarListFailed());
+  } else if (permission === 'granted') {
+    try {
+      yield call(readCalendars);
+    } catch {
+      yield put(calendarListFailed());
+    }
   }
+}
+
+export function* refreshCalendarList() {
+  yield call(readListInUse, yield call(readCalendarPermission));
 }
 
 export function* requestCalendarAccess() {
@@ -86,6 +92,8 @@ export function* requestCalendarAccess() {
 
 /** Opening the screen is the first use of sync, and the only time that it prompts unasked. */
 export function* prepareSyncScreen() {
-  const isFirstUse = (yield call(readCalendarPermission)) === 'undetermined';
-  yield call(isFirstUse ? requestCalendarAccess : refreshCalendarList);
+  const permission = yield call(readCalendarPermission);
+  yield permission === 'undetermined'
+    ? call(requestCalendarAccess)
+    : call(readListInUse, permission);
 }

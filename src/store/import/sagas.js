@@ -2,7 +2,7 @@ import { call, put, putResolve, select, takeEvery, takeLatest } from 'redux-saga
 import { attemptAdapterCall } from '../core/adapters';
 import { readCalendarPermission, readReminderPermission } from '../calendars/access';
 import { calendarAccessRequested, syncRequested } from '../calendars/actions';
-import { appForegrounded, appSettingsRequested } from '../device/actions';
+import { appForegrounded, appLaunched, appSettingsRequested } from '../device/actions';
 import { noticePosted } from '../notices/slice';
 import { importAccessRequested, importReadRequested } from './actions';
 import { readEvents, readLaterEvents, readReminders } from './reads';
@@ -15,13 +15,24 @@ import {
   importRefreshRequested,
   laterEventsFailed,
   laterEventsRequested,
+  reminderPermissionRead,
 } from './slice';
 
+/** A failed read keeps the last known permission in the store. */
+function* refreshReminderPermission() {
+  const permission = yield call(readReminderPermission);
+  if (permission) {
+    yield put(reminderPermissionRead(permission));
+  }
+  return permission;
+}
+
 function* requestReminderAccess() {
-  if ((yield call(readReminderPermission)) === 'blocked') {
+  if ((yield call(refreshReminderPermission)) === 'blocked') {
     yield put(appSettingsRequested());
   } else {
     yield attemptAdapterCall(({ reminderSource }) => reminderSource.requestPermission());
+    yield call(refreshReminderPermission);
   }
 }
 
@@ -37,7 +48,7 @@ const SAGAS_BY_SOURCE = {
     readItems: readEvents,
   },
   reminder: {
-    readPermission: readReminderPermission,
+    readPermission: refreshReminderPermission,
     requestAccess: requestReminderAccess,
     readItems: readReminders,
   },
@@ -92,6 +103,7 @@ const READ_TRIGGERS = [
 ].map(actionCreator => actionCreator.type);
 
 export function* watchImport() {
+  yield takeEvery([appLaunched.type, appForegrounded.type], refreshReminderPermission);
   yield takeEvery(importListShown.type, promptAtFirstUse);
   yield takeEvery(importAccessRequested.type, requestAccess);
   // Imported alarms follow what a refreshed list shows.

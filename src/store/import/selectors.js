@@ -2,10 +2,15 @@ import { createSelector } from '@reduxjs/toolkit';
 import { mapItemKeysToAlarmIds } from '../../domain/import/items';
 import { createImportRows } from '../../domain/import/rows';
 import { selectAllAlarms } from '../alarms/selectors';
+import { selectEnabledCalendarCount } from '../calendars/selectors';
 import { selectTimeZone } from '../device/selectors';
+import { selectIsStorageReady } from '../storage/selectors';
 
 /** 'calendar' or 'reminder', or null while the Import tab is not on screen. */
 export const selectVisibleSource = state => state.import.visibleSource;
+
+/** Null until the first read, and 'unavailable' on a device without reminders. */
+export const selectReminderPermission = state => state.import.reminderPermission;
 
 export const selectIsImportRefreshing = state => state.import.isRefreshing;
 export const selectIsReadingLater = state => state.import.isReadingLater;
@@ -18,7 +23,19 @@ export const selectImportRows = createSelector(
   (items, now, timeZone) => createImportRows({ items, now, timeZone }),
 );
 
-const selectAlarmIdByItemKey = createSelector(selectAllAlarms, mapItemKeysToAlarmIds);
+export const selectShouldSuggestSync = (state, source) =>
+  source === 'calendar' &&
+  selectImportList(state, source).status === 'ready' &&
+  selectIsStorageReady(state) &&
+  selectEnabledCalendarCount(state) === 0;
+
+// Without alarm permission, an alarm stays scheduled after its time.
+const selectAlarmIdByItemKey = createSelector(
+  selectAllAlarms,
+  (state, source) => selectImportList(state, source).readAt,
+  (alarms, now) => mapItemKeysToAlarmIds(alarms.filter(({ fireAt }) => Date.parse(fireAt) > now)),
+);
 
 /** The id of the next imported or synced alarm that will ring for `item`, or undefined. */
-export const selectItemAlarmId = (state, item) => selectAlarmIdByItemKey(state).get(item.key);
+export const selectItemAlarmId = (state, item) =>
+  selectAlarmIdByItemKey(state, item.source).get(item.key);

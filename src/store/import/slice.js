@@ -14,11 +14,15 @@ const slice = createSlice({
   name: 'import',
   initialState: {
     visibleSource: null,
+    reminderPermission: null,
     isRefreshing: false,
     isReadingLater: false,
     lists: { calendar: EMPTY_LIST, reminder: EMPTY_LIST },
   },
   reducers: {
+    reminderPermissionRead(state, { payload }) {
+      state.reminderPermission = payload;
+    },
     importListShown(state, { payload: source }) {
       state.visibleSource = source;
       endActivity(state);
@@ -56,6 +60,7 @@ const slice = createSlice({
 
 export const importReducer = slice.reducer;
 export const {
+  reminderPermissionRead,
   importListShown,
   importListHidden,
   importRefreshRequested,

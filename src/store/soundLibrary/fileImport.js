@@ -13,7 +13,7 @@ import { attemptAdapterCall, callAdapter, getPlanContext } from '../core/adapter
 import { RequestError } from '../core/requests';
 import { waitUntilLoaded } from '../storage/records';
 import { previewStopRequested, soundSaveRequested } from './actions';
-import { selectSoundRecords } from '../sounds/selectors';
+import { selectOtherSoundNames } from '../sounds/selectors';
 import { importStatusChanged } from '../sounds/slice';
 
 function throwOnError(errorCode) {
@@ -65,7 +65,7 @@ function* addSound(pickedFile) {
   const name = createSoundName({
     fileName: pickedFile.name,
     fallbackName: i18n.t('sounds.untitled'),
-    existingNames: (yield select(selectSoundRecords)).map(sound => sound.name),
+    existingNames: yield select(selectOtherSoundNames, id),
   });
   const createdAt = toIsoString(now);
   const sound = createRecord('sound', { id, name, ...storedFile, createdAt });

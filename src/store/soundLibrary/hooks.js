@@ -5,9 +5,11 @@ import { previewRequested, previewStopRequested, soundImportRequested } from './
 import {
   selectImportedSounds,
   selectPreview,
+  selectSoundChoiceCount,
   selectSoundImportStatus,
   selectSystemSounds,
 } from '../sounds/selectors';
+import { soundChosen } from '../sounds/slice';
 
 /** A sound id of null is the default sound. The preview ends when the component unmounts. */
 export function useSoundPreview() {
@@ -30,18 +32,19 @@ export function useSoundPreview() {
   return { isPlaying: soundId => preview?.soundId === soundId, stopPreview, togglePreview };
 }
 
-/** `onImported` receives the id of the new sound. */
+/** Calls `onImported(soundId, isSuperseded)`. A sound chosen during the import supersedes it. */
 export function useSoundImport(onImported) {
-  const dispatch = useDispatch();
+  const store = useStore();
   const status = useSelector(selectSoundImportStatus);
   const [errorCode, setErrorCode] = useState(null);
 
   async function startImport() {
     setErrorCode(null);
-    const { error, soundId } = await dispatch(soundImportRequested());
+    const choiceCount = selectSoundChoiceCount(store.getState());
+    const { error, soundId } = await store.dispatch(soundImportRequested());
     setErrorCode(error);
     if (soundId) {
-      onImported(soundId);
+      onImported(soundId, selectSoundChoiceCount(store.getState()) !== choiceCount);
     }
   }
 
@@ -54,13 +57,21 @@ export function useSoundImport(onImported) {
   };
 }
 
-/** Returns the props of a SoundPicker. An imported file is selected at once. */
+/** Returns the props of a SoundPicker. An imported file is selected, unless a later choice was made. */
 export function useSoundPicker(onSelect) {
+  const dispatch = useDispatch();
   return {
     systemSounds: useSelector(selectSystemSounds),
     importedSounds: useSelector(selectImportedSounds),
     preview: useSoundPreview(),
-    soundImport: useSoundImport(onSelect),
-    onSelect,
+    soundImport: useSoundImport((soundId, isSuperseded) => {
+      if (!isSuperseded) {
+        onSelect(soundId);
+      }
+    }),
+    onSelect(soundId) {
+      dispatch(soundChosen());
+      onSelect(soundId);
+    },
   };
 }

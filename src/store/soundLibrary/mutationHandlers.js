@@ -17,8 +17,12 @@ import {
   soundRenameRequested,
   soundSaveRequested,
 } from './actions';
-import { selectPlayableSound, selectSoundRecordById } from '../sounds/selectors';
-import { missingSoundsChanged, soundRemoved, soundSaved } from '../sounds/slice';
+import {
+  selectOtherSoundNames,
+  selectPlayableSound,
+  selectSoundRecordById,
+} from '../sounds/selectors';
+import { missingSoundsChanged, soundChosen, soundRemoved, soundSaved } from '../sounds/slice';
 
 function* saveSound(sound) {
   yield call(writeRecord, 'sound', sound);
@@ -28,7 +32,8 @@ function* saveSound(sound) {
 function* renameSound({ id, name: text }) {
   const sound = yield select(selectSoundRecordById, id);
   const name = normalizeSoundName(text);
-  const errorCode = sound ? getSoundNameError(name) : 'unexpected';
+  const otherNames = yield select(selectOtherSoundNames, id);
+  const errorCode = sound ? getSoundNameError(name, otherNames) : 'unexpected';
   if (errorCode) {
     throw new RequestError(errorCode);
   }
@@ -39,6 +44,7 @@ function* changeDefaultSound(defaultSoundId) {
   if (!(yield select(selectPlayableSound, defaultSoundId))) {
     throw new RequestError('unexpected');
   }
+  yield put(soundChosen());
   yield call(updateSettings, { defaultSoundId });
   yield call(refreshTriggers);
 }

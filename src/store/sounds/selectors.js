@@ -14,6 +14,7 @@ export const {
 
 export const selectMissingSoundIds = state => state.sounds.missingIds;
 export const selectSoundImportStatus = state => state.sounds.importStatus;
+export const selectSoundChoiceCount = state => state.sounds.choiceCount;
 export const selectPreview = state => state.sounds.preview;
 
 export const selectSystemSounds = createSelector([() => i18n.language], () =>
@@ -30,6 +31,12 @@ export const selectImportedSounds = createSelector(
     );
   },
 );
+
+/** The names of the system tones and the imported sounds, except that of `excludedId`. */
+export const selectOtherSoundNames = (state, excludedId) =>
+  [...selectSystemSounds(state), ...selectSoundRecords(state)]
+    .filter(sound => sound.id !== excludedId)
+    .map(sound => sound.name);
 
 const selectPlayableSoundsById = createSelector(
   [selectSystemSounds, selectImportedSounds],

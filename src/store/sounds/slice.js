@@ -11,10 +11,16 @@ const soundsSlice = createSlice({
     missingIds: [],
     // 'idle', 'picking' or 'copying'.
     importStatus: 'idle',
+    // Tells a slow import that the user has chosen another sound since it started.
+    choiceCount: 0,
+
     // `{ soundId }` while a preview plays.
     preview: null,
   }),
   reducers: {
+    soundChosen(state) {
+      state.choiceCount += 1;
+    },
     soundSaved: soundEntities.setOne,
     soundRemoved: soundEntities.removeOne,
     missingSoundsChanged(state, { payload: missingIds }) {
@@ -38,6 +44,7 @@ const soundsSlice = createSlice({
 });
 
 export const {
+  soundChosen,
   importStatusChanged,
   missingSoundsChanged,
   previewEnded,

@@ -1,20 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { Banner } from '../../../components/Banner';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { TabHeader } from '../../../components/TabHeader';
 import { CALENDAR_WINDOW_DAYS } from '../../../constants/limits';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { getLastDayOffset } from '../../../domain/import/items';
-import { importRefreshRequested } from '../../../store/import/slice';
 import { addDaysToDateKey } from '../../../utils/zonedTime';
+import { ImportNotices } from './ImportNotices';
 
 const SOURCES = ['calendar', 'reminder'];
 
 export function ImportHeader({ source, onSourceChange, pageCount, todayKey, isStale }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const { formatDateKey } = useTimeFormat();
 
   function formatSubtitle() {
@@ -33,14 +30,7 @@ export function ImportHeader({ source, onSourceChange, pageCount, todayKey, isSt
         value={source}
         onChange={onSourceChange}
       />
-      {isStale && (
-        <Banner
-          className="mt-3"
-          title={t('import.stale.title')}
-          message={t('import.stale.message')}
-          onPress={() => dispatch(importRefreshRequested())}
-        />
-      )}
+      <ImportNotices source={source} isStale={isStale} />
     </View>
   );
 }

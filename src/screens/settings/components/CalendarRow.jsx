@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { ListRow } from '../../../components/ListRow';
 import { usePalette } from '../../../hooks/usePalette';
 import { selectCalendarAlarmCount } from '../../../store/calendars/selectors';
+import { formatCalendarTitle } from '../calendarFormat';
 import { SwitchIndicator } from './SwitchIndicator';
 
 // The alpha channel that turns a calendar's six-digit colour into its tint.
@@ -26,7 +27,7 @@ export function CalendarRow({ calendar, onToggle }) {
   const { t } = useTranslation();
   const { calendarId, color, enabled, isHidden } = calendar;
   const alarmCount = useSelector(state => selectCalendarAlarmCount(state, calendarId));
-  const title = calendar.title || t('sync.calendar.untitled');
+  const title = formatCalendarTitle(calendar);
 
   function getSubtitle() {
     if (isHidden) {

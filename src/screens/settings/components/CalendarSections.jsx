@@ -8,9 +8,13 @@ import { useDialogState } from '../../../hooks/useDialogState';
 import { calendarToggleRequested } from '../../../store/calendars/actions';
 import { useRequest } from '../../../store/notices/useRequest';
 import { CalendarRow } from './CalendarRow';
+import { RingForRow } from './RingForRow';
 
-/** `sections` is `[{ heading, calendars }]`. A section without calendars is omitted. */
-export function CalendarSections({ sections }) {
+/**
+ * `sections` is `[{ heading, calendars }]`. A section without calendars is omitted. With
+ * `onEditRingFor(calendar)`, each enabled calendar has a "Ring for" row.
+ */
+export function CalendarSections({ sections, onEditRingFor }) {
   const { t } = useTranslation();
   const { sendRequest } = useRequest();
   const { subject, isVisible, openDialog, closeDialog } = useDialogState({ alarmCount: 0 });
@@ -38,13 +42,20 @@ export function CalendarSections({ sections }) {
           <View key={calendars[0].calendarId}>
             <SectionHeading title={heading} />
             <RowGroup>
-              {calendars.map(calendar => (
+              {calendars.flatMap(calendar => [
                 <CalendarRow
                   key={calendar.calendarId}
                   calendar={calendar}
                   onToggle={requestToggle}
-                />
-              ))}
+                />,
+                calendar.enabled && onEditRingFor && (
+                  <RingForRow
+                    key={`${calendar.calendarId}/ringFor`}
+                    calendar={calendar}
+                    onPress={() => onEditRingFor(calendar)}
+                  />
+                ),
+              ])}
             </RowGroup>
           </View>
         ))}

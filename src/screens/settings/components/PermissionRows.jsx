@@ -2,6 +2,7 @@ import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
+import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -15,6 +16,8 @@ import {
   readinessSettingsRequested,
 } from '../../../store/device/actions';
 import { selectAlarmPermission, selectReadinessChecks } from '../../../store/device/selectors';
+import { importAccessRequested } from '../../../store/import/actions';
+import { selectReminderPermission } from '../../../store/import/selectors';
 
 function PermissionRow({ permission, onRequest, ...rowProps }) {
   const { t } = useTranslation();
@@ -55,6 +58,7 @@ export function PermissionRows() {
   const dispatch = useDispatch();
   const alarmPermission = useSelector(selectAlarmPermission);
   const calendarPermission = useSelector(selectCalendarPermission);
+  const reminderPermission = useSelector(selectReminderPermission);
   const checks = useSelector(selectReadinessChecks);
   const fullScreenCheck = checks.find(({ id }) => id === 'fullScreen');
   const xiaomiCheck = checks.find(({ id }) => id === 'xiaomiPermissions');
@@ -89,6 +93,14 @@ export function PermissionRows() {
         permission={calendarPermission}
         onRequest={() => dispatch(calendarAccessRequested())}
       />
+      {reminderPermission && reminderPermission !== 'unavailable' && (
+        <PermissionRow
+          icon={faListCheck}
+          title={t('settings.permissions.reminders')}
+          permission={reminderPermission}
+          onRequest={() => dispatch(importAccessRequested('reminder'))}
+        />
+      )}
     </RowGroup>
   );
 }

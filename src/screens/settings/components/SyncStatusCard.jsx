@@ -1,5 +1,7 @@
+import { faBellSlash } from '@fortawesome/free-solid-svg-icons/faBellSlash';
 import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
 import { faRotate } from '@fortawesome/free-solid-svg-icons/faRotate';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useState } from 'react';
@@ -15,28 +17,54 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTimeFormat, useTodayKey } from '../../../context/TimeFormatContext';
 import { syncRequested } from '../../../store/calendars/actions';
 import {
+  selectCalendarsWithoutAlerts,
   selectLastSyncAt,
   selectSyncCounts,
   selectSyncError,
   selectSyncStatus,
   selectUnsyncedCalendarCount,
 } from '../../../store/calendars/selectors';
+import { formatCalendarTitle } from '../calendarFormat';
+import { useResumeDateKey } from '../useResumeDateKey';
 
 const APPEARANCE_BY_STATUS = {
   off: { icon: faCalendarDays, tone: 'primary', titleKey: 'sync.status.offTitle' },
   running: { icon: faRotate, tone: 'primary', titleKey: 'sync.status.runningTitle' },
   done: { icon: faCheck, tone: 'solid', titleKey: 'sync.status.doneTitle' },
+  noAlerts: { icon: faBellSlash, tone: 'warning', titleKey: 'sync.status.noAlertsTitle' },
+  paused: { icon: faPause, tone: 'warning', titleKey: 'sync.status.pausedTitle' },
   partial: { icon: faTriangleExclamation, tone: 'warning', titleKey: 'sync.status.partialTitle' },
   failed: { icon: faTriangleExclamation, tone: 'danger', titleKey: 'sync.status.failedTitle' },
 };
 
+/** A successful sync is 'done' only if its calendars can ring. */
+function useStatus(calendarsWithoutAlerts) {
+  const syncStatus = useSelector(selectSyncStatus);
+  const isPaused = useResumeDateKey() !== null;
+  if (syncStatus !== 'done') {
+    return syncStatus;
+  }
+  if (calendarsWithoutAlerts.length > 0) {
+    return 'noAlerts';
+  }
+  return isPaused ? 'paused' : 'done';
+}
+
 /** Returns the outcome of the latest sync as text, or null while there is none to show. */
-function useOutcomeText(status) {
+function useOutcomeText(status, calendarsWithoutAlerts) {
   const { t } = useTranslation();
+  const { formatDateKey } = useTimeFormat();
+  const resumeDateKey = useResumeDateKey();
   const error = useSelector(selectSyncError);
   const counts = useSelector(selectSyncCounts);
   if (status === 'failed') {
     return error === 'readFailed' ? t('sync.status.readFailed') : t(`common.errors.${error}`);
+  }
+  if (status === 'noAlerts') {
+    return t('sync.status.noAlertsMessage', { count: calendarsWithoutAlerts.length });
+  }
+  if (status === 'paused') {
+    return t('sync.pause.until', { date: formatDateKey(resumeDateKey) });
   }
   if (status === 'off' || status === 'running') {
     return null;
@@ -58,12 +86,13 @@ function useLastSyncText() {
     : t('sync.status.neverSynced');
 }
 
-export function SyncStatusCard() {
+export function SyncStatusCard({ onEditRingFor }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const status = useSelector(selectSyncStatus);
+  const calendarsWithoutAlerts = useSelector(selectCalendarsWithoutAlerts);
+  const status = useStatus(calendarsWithoutAlerts);
   const unsyncedCount = useSelector(selectUnsyncedCalendarCount);
-  const outcomeText = useOutcomeText(status);
+  const outcomeText = useOutcomeText(status, calendarsWithoutAlerts);
   const lastSyncText = useLastSyncText();
   // Only the outcome of a sync that the user requested is announced.
   const [shouldAnnounceOutcome, setShouldAnnounceOutcome] = useState(false);
@@ -71,6 +100,13 @@ export function SyncStatusCard() {
 
   const { icon, tone, titleKey } = APPEARANCE_BY_STATUS[status];
   const { background, color } = TONES[tone];
+  const titleValues =
+    status === 'noAlerts'
+      ? {
+          count: calendarsWithoutAlerts.length,
+          title: formatCalendarTitle(calendarsWithoutAlerts[0]),
+        }
+      : { count: unsyncedCount };
 
   function handleSyncNow() {
     dispatch(syncRequested());
@@ -85,7 +121,7 @@ export function SyncStatusCard() {
         </View>
         <View className="flex-1">
           <AppText size="headline" weight="bold">
-            {t(titleKey, { count: unsyncedCount })}
+            {t(titleKey, titleValues)}
           </AppText>
           {status !== 'off' && (
             <AppText size="label" weight="medium" color={status === 'done' ? 'primary' : color}>
@@ -97,15 +133,24 @@ export function SyncStatusCard() {
           </AppText>
         </View>
       </View>
-      <Button
-        label={t('sync.syncNow')}
-        icon={faRotate}
-        size="medium"
-        variant={status === 'failed' ? 'primary' : 'secondary'}
-        isLoading={status === 'running'}
-        isDisabled={status === 'off'}
-        onPress={handleSyncNow}
-      />
+      <View className="gap-2">
+        {status === 'noAlerts' && (
+          <Button
+            label={t('sync.status.noAlertsAction')}
+            size="medium"
+            onPress={() => onEditRingFor(calendarsWithoutAlerts[0])}
+          />
+        )}
+        <Button
+          label={t(status === 'failed' ? 'common.retry' : 'sync.syncNow')}
+          icon={faRotate}
+          size="medium"
+          variant={status === 'failed' ? 'primary' : 'secondary'}
+          isLoading={status === 'running'}
+          isDisabled={status === 'off'}
+          onPress={handleSyncNow}
+        />
+      </View>
     </Card>
   );
 }
