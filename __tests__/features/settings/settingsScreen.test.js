@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { version } from '../../../package.json';
 import { SECOND_MS } from '../../../src/constants/time';
 import { isSounding } from '../../support/alertSteps';
-import { renderApp } from '../../support/renderApp';
+import { actOnDevice, renderApp, START_TIME } from '../../support/renderApp';
 import { getButton, openTab, pressButton, queryButton } from '../../support/screenSteps';
 
 async function renderSettings(options) {
@@ -86,6 +86,32 @@ test('Test alarm rings in 10 seconds', async () => {
   await app.advanceClock(10 * SECOND_MS);
 
   expect(isSounding(app)).toBe(true);
+});
+
+test('Test alarm replaces a snoozed test alarm', async () => {
+  const app = await renderSettings();
+  const { controls } = app.adapters.alarmScheduler;
+  await pressButton('Test alarm');
+  await app.advanceClock(10 * SECOND_MS);
+  await actOnDevice(() => controls.pressAction(controls.getAlerts()[0].trigger.id, 'snooze'));
+  expect(controls.getPendingTriggers()).toHaveLength(1);
+
+  await pressButton('Test alarm');
+
+  expect(controls.getPendingTriggers()).toMatchObject([{ fireAt: START_TIME + 20 * SECOND_MS }]);
+});
+
+test('the Reminders row asks for access and shows the result', async () => {
+  await renderSettings({ platform: 'ios' });
+  await pressButton('Reminders, Not asked yet');
+
+  expect(screen.getByLabelText('Reminders, Allowed')).toBeOnTheScreen();
+});
+
+test('Android has no Reminders row', async () => {
+  await renderSettings({ platform: 'android' });
+
+  expect(screen.queryByText('Reminders')).toBeNull();
 });
 
 test('the Calendar row asks for access and shows the result', async () => {

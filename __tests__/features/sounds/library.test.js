@@ -42,6 +42,20 @@ test.each([
   expect(readStoredRecords(adapters).sounds).toEqual([bell]);
 });
 
+test.each(['Gong', ' gong ', 'Chime'])('the name %j of another sound is refused', async name => {
+  await renderSoundLibrary({ sounds: [bell, buildSound({ name: 'Gong' })] });
+  await renameBell(name);
+
+  expect(screen.getByText('Another sound has this name')).toBeVisible();
+});
+
+test('a sound can change the case of its own name', async () => {
+  await renderSoundLibrary({ sounds: [bell] });
+  await renameBell('BELL');
+
+  expect(screen.getByText('BELL')).toBeVisible();
+});
+
 test('a failed rename keeps the typed name', async () => {
   const { adapters } = await renderSoundLibrary({ sounds: [bell] });
   adapters.keyValueStorage.controls.setFailure('write');

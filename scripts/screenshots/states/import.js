@@ -21,6 +21,7 @@ const openReminders = page => openImport(page, 'Reminders');
 module.exports = [
   { name: 'import-calendar', scenario: 'default', prepare: openImport },
   { name: 'import-unusual', scenario: 'importUnusual', prepare: openImport },
+  { name: 'import-storage-unreadable', scenario: 'failedLoad', prepare: openImport },
   { name: 'import-busy', scenario: 'importBusy', prepare: openImport },
   {
     name: 'import-later',

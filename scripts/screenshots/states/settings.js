@@ -1,4 +1,4 @@
-const { openSettingsRow, openTab } = require('../pageSteps');
+const { callCalendarControls, openSettingsRow, openTab } = require('../pageSteps');
 
 const openSettings = page => openTab(page, 'Settings');
 const openAbout = page => openSettingsRow(page, /^On the Dot/);
@@ -22,6 +22,38 @@ module.exports = [
     },
   },
   { name: 'settings-problems', scenario: 'readinessProblems', prepare: openSettings },
+  {
+    name: 'settings-calendar-problems',
+    scenario: 'remoteWorker',
+    async prepare(page) {
+      await openSettingsRow(page, /^Calendar sync/);
+      const syncNowButton = page.getByRole('button', { name: 'Sync now' });
+      await callCalendarControls(page, {
+        setCalendars: [{ id: '1', title: 'Work', isVisible: false }],
+      });
+      await syncNowButton.click();
+      await page.getByText("2 calendars can't sync").waitFor();
+      await callCalendarControls(page, { setReadMode: 'fail' });
+      await syncNowButton.click();
+      await page.getByRole('button', { name: 'Back' }).click();
+    },
+  },
+  { name: 'settings-storage-damaged', scenario: 'damagedRecords', prepare: openSettings },
+  { name: 'settings-storage-unreadable', scenario: 'failedLoad', prepare: openSettings },
+  {
+    name: 'settings-storage-sound-library',
+    scenario: 'failedLoad',
+    prepare: page => openSettingsRow(page, /^Sound library/),
+  },
+  {
+    name: 'settings-reminders',
+    scenario: 'empty',
+    platform: 'ios',
+    async prepare(page) {
+      await openSettings(page);
+      await page.getByRole('button', { name: /^On the Dot/ }).scrollIntoViewIfNeeded();
+    },
+  },
   {
     name: 'settings-test-alarm-toast',
     scenario: 'empty',

@@ -18,6 +18,14 @@ const syncNow = page => page.getByRole('button', { name: 'Sync now' }).click();
 const toggleWork = page => page.getByRole('switch', { name: /^Work/ }).click();
 const scrollToEnd = page => page.getByText('Updates by itself').scrollIntoViewIfNeeded();
 
+const press = name => page => page.getByRole('button', { name }).first().click();
+const choose = name => page => page.getByRole('radio', { name }).click();
+const openRingFor = press(/^Ring for .* in Work$/);
+const openPause = press(/^Pause calendar alarms/);
+const pauseForWeek = [openScreen, openPause, press(/^Pause$/)];
+const scrollToSeries = page =>
+  page.getByRole('button', { name: 'Restore Regional all-hands' }).scrollIntoViewIfNeeded();
+
 function createState(name, scenario, steps) {
   return {
     name: `sync-${name}`,
@@ -34,6 +42,25 @@ const grantAccess = controlCalls => setControls({ setPermission: 'granted', ...c
 
 module.exports = [
   createState('on', 'sync', [openScreen]),
+  createState('no-alerts', 'syncWithoutAlerts', [openScreen]),
+  createState('ring-for-alerts', 'syncWithoutAlerts', [openScreen, openRingFor]),
+  createState('ring-for-calls', 'syncWithoutAlerts', [openScreen, openRingFor, choose(/^Calls/)]),
+  createState('ring-for-saved', 'syncWithoutAlerts', [
+    openScreen,
+    openRingFor,
+    choose(/^All events/),
+    choose('15 min'),
+    press('Done'),
+  ]),
+  createState('ring-for-failed', 'remoteWorker', [
+    openScreen,
+    setControls({ setReadMode: 'fail' }),
+    openRingFor,
+  ]),
+  createState('pause-sheet', 'remoteWorker', [openScreen, openPause]),
+  createState('pause-on', 'remoteWorker', pauseForWeek),
+  createState('pause-resume', 'remoteWorker', [...pauseForWeek, openPause]),
+  createState('skipped-series', 'syncSkippedSeries', [openScreen, scrollToSeries]),
   createState('guide', 'sync', [openScreen, scrollToEnd]),
   createState('off', 'acceptance', [openScreen]),
   createState('running', 'sync', [openScreen, setControls({ setReadMode: 'hang' }), syncNow]),

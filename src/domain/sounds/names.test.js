@@ -30,5 +30,9 @@ test.each([
   [60, null],
   [61, 'nameTooLong'],
 ])('a name of %i code points gives %s', (length, expectedError) => {
-  expect(getSoundNameError('🔔'.repeat(length))).toBe(expectedError);
+  expect(getSoundNameError('🔔'.repeat(length), [])).toBe(expectedError);
+});
+
+test('an imported name is numbered when only its case differs from a used one', () => {
+  expect(createName('chime.mp3', ['Chime'])).toBe('chime (2)');
 });

@@ -13,7 +13,6 @@ const soundsSlice = createSlice({
     importStatus: 'idle',
     // Tells a slow import that the user has chosen another sound since it started.
     choiceCount: 0,
-
     // `{ soundId }` while a preview plays.
     preview: null,
   }),

@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+import { SECOND_MS } from '../../../src/constants/time';
+import {
+  getCalendarSwitch,
+  openSyncScreen,
+  pressSyncNow,
+  renderSyncApp,
+  renderSyncScreen,
+} from '../../support/calendarSyncSteps';
+import { advanceTimers, pressButton } from '../../support/screenSteps';
+
+const HANGING_CALLS = [
+  ['getPermission', 10 * SECOND_MS],
+  ['getCalendars', 30 * SECOND_MS],
+];
+
+function mockHangingCall({ adapters }, methodName) {
+  return jest.spyOn(adapters.calendarSource, methodName).mockReturnValue(new Promise(() => {}));
+}
+
+test.each(HANGING_CALLS)('the list offers Retry when %s hangs', async (methodName, timeoutMs) => {
+  const hangingCall = mockHangingCall(await renderSyncApp({ calendars: [] }), methodName);
+  await openSyncScreen();
+  await advanceTimers(timeoutMs);
+  expect(screen.getByText("Couldn't read your calendars")).toBeOnTheScreen();
+
+  hangingCall.mockRestore();
+  await pressButton('Retry');
+  expect(getCalendarSwitch('Work')).toBeOnTheScreen();
+});
+
+test.each(HANGING_CALLS)('a sync offers Retry when %s hangs', async (methodName, timeoutMs) => {
+  const hangingCall = mockHangingCall(await renderSyncScreen(), methodName);
+  await pressSyncNow();
+  await advanceTimers(timeoutMs);
+  expect(screen.getByText("Couldn't sync")).toBeOnTheScreen();
+
+  hangingCall.mockRestore();
+  await pressButton('Retry');
+  expect(screen.getByText('Up to date')).toBeOnTheScreen();
+});
