@@ -57,7 +57,9 @@ test('a scheduling failure can be retried', async () => {
   await renderApp({
     alarms: [buildAlarmIn(60)],
     setUpDevice({ alarmScheduler }) {
-      failingCall = jest.spyOn(alarmScheduler, 'schedule').mockRejectedValue(new Error('Rejected'));
+      failingCall = jest
+        .spyOn(alarmScheduler, 'registerTrigger')
+        .mockRejectedValue(new Error('Rejected'));
     },
   });
   await openTab('Settings');

@@ -74,7 +74,7 @@ test('only an enabled calendar has the row, which starts at Event alerts', async
 
 test('each option counts its events of this week', async () => {
   await renderSheet([CALL, LUNCH, HOLIDAY, LATER_CALL]);
-  expect(screen.getAllByRole('radio').map(option => option.props['aria-label'])).toEqual([
+  expect(screen.getAllByRole('radio').map(option => option.props.accessibilityLabel)).toEqual([
     'Event alerts, As set in your calendar · none this week',
     'Calls, Events with a join link · 1 this week',
     'All events, Except all-day events · 2 this week',

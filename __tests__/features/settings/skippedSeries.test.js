@@ -24,9 +24,9 @@ test('Restore makes every occurrence ring again', async () => {
   expect(screen.queryByRole('heading', { name: 'Skipped series' })).toBeNull();
 });
 
-test('a failed write is shown and the series stays listed', async () => {
+test('a failed removal is shown and the series stays listed', async () => {
   const { adapters } = await renderSkippedLunch();
-  adapters.keyValueStorage.controls.setFailure('write');
+  jest.spyOn(adapters.keyValueStorage, 'removeItem').mockRejectedValue(new Error('EIO'));
   await pressButton('Restore Lunch');
   expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
   expect(getButton('Restore Lunch')).toBeEnabled();
