@@ -44,6 +44,15 @@ describe('Undo', () => {
     expect(app.getTriggerTimes()).toEqual([LATER_START]);
   });
 
+  test('rings a ringing alarm again', async () => {
+    const app = await startSyncedApp({ calendars: [] });
+    await app.createAlarm('exam', { fireAt: EVENT_START });
+    await app.advanceClockTo(EVENT_START + MINUTE_MS);
+    await app.dispatch(alarmDeleteRequested('exam'));
+    await undoDeletion(app);
+    expect(app.getSoundingTitles()).toEqual(['Exam']);
+  });
+
   test('restores a past row', async () => {
     const alarms = [buildAlarm({ id: 'exam', fireAt: START_TIME - HOUR_MS, state: 'stopped' })];
     const app = await startSyncedApp({ calendars: [], alarms });

@@ -1,5 +1,5 @@
 // Ring for, the pause and skipped series.
-import { WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
+import { PERSONAL_CALENDAR, WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { DAY_MS, HOUR_MS } from '../../../src/constants/time';
 import { summarizeRingChoice } from '../../../src/domain/sync/ringChoices';
 import { seriesSkipRequested } from '../../../src/store/alarms/actions';
@@ -124,6 +124,13 @@ describe('a pause until Thursday', () => {
     expect(app.getTriggerTimes()).toEqual([subtractMinutes(getDayStart(3), 1)]);
   });
 
+  test('leaves a time that the user sets within it', async () => {
+    const app = await startPaused();
+    await app.editRow({ fireAt: getDayStart(1) });
+    await app.sync();
+    expect(app.getTriggerTimes()).toEqual([getDayStart(1)]);
+  });
+
   test('is undone by Resume', async () => {
     const app = await startPaused();
     await app.dispatch(pauseChangeRequested(null));
@@ -160,6 +167,17 @@ describe('Skip series', () => {
   test('holds when the series is split and moved', async () => {
     const app = await skipLunch();
     await app.syncEvents(...buildSeries('lunch', [0]), ...buildSeries('rest', [7, 14], 1));
+    expect(app.getTriggerTimes()).toEqual([]);
+  });
+
+  test('holds for a copy of the series that appears in another calendar', async () => {
+    const app = await skipLunch();
+    const copies = buildSeries('copy', [0, 7]).map(event => ({
+      ...event,
+      calendarId: PERSONAL_CALENDAR.id,
+    }));
+    await app.toggleCalendar(PERSONAL_CALENDAR, true);
+    await app.syncEvents(...buildSeries('lunch', [0, 7]), ...copies);
     expect(app.getTriggerTimes()).toEqual([]);
   });
 

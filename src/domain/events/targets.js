@@ -23,7 +23,8 @@ function findTarget(event, timing, alarms, context) {
     return null;
   }
   const pendingAlarms = ownAlarms.filter(isPending);
-  const earliestTime = getEarliestTime(event, context);
+  // The user set a fixed time to ring then, so the pause does not apply to it.
+  const earliestTime = isFixedTiming(timing) ? context.now : getEarliestTime(event, context);
   const fireAt = context.resolveTiming(event, timing);
   if (fireAt > earliestTime) {
     const isWindowed = event.chosenTimings === null && pendingAlarms.length === 0;

@@ -6,6 +6,8 @@ import { createEvent, getChoices, hasChoices, isImported } from '../events/recor
 import { getSkippedSeriesKeys } from '../events/ringRules';
 import { followSource } from '../events/source';
 
+const getEventCopyKey = ({ startAt, content }) => getCopyKey(startAt, content);
+
 function followComparison(event, { sourcesByEventId, missingIds }, context) {
   if (sourcesByEventId.has(event.id)) {
     return followSource(event, sourcesByEventId.get(event.id), context);
@@ -15,10 +17,9 @@ function followComparison(event, { sourcesByEventId, missingIds }, context) {
 
 /** A further copy of a meeting starts with the choices that the user made for the first. */
 function createSyncedEvents(sources, events, { createId, timeZone }) {
-  const getKey = ({ startAt, content }) => getCopyKey(startAt, content);
   const sourcedEvents = events.filter(event => event.sourceId && !event.isMissing);
   const choicesByCopyKey = new Map(
-    sourcedEvents.filter(hasChoices).map(event => [getKey(event), getChoices(event)]),
+    sourcedEvents.filter(hasChoices).map(event => [getEventCopyKey(event), getChoices(event)]),
   );
   // The user can import an event while it is being read.
   const rowKeys = new Set(sourcedEvents.map(getRowKey));
@@ -27,7 +28,7 @@ function createSyncedEvents(sources, events, { createId, timeZone }) {
     .map(source =>
       createEvent({
         ...source,
-        ...choicesByCopyKey.get(getKey(source)),
+        ...choicesByCopyKey.get(getEventCopyKey(source)),
         id: createId(),
         source: 'calendarSync',
         timeZone,
@@ -35,12 +36,17 @@ function createSyncedEvents(sources, events, { createId, timeZone }) {
     );
 }
 
-/** Returns `record` with the keys that its occurrences have after a split or a re-insertion. */
-function followSeries(record, events, { sourcesByEventId }) {
+/** Adds the keys that the series has after a split or a re-insertion, or in another calendar. */
+function followSeries(record, events, { sourcesByEventId, newSources }) {
   const isMember = event => getSeriesKeys(event).some(key => record.seriesKeys.includes(key));
-  const currentKeys = events
-    .filter(event => sourcesByEventId.has(event.id) && isMember(event))
-    .flatMap(event => getSeriesKeys(sourcesByEventId.get(event.id)));
+  const copyKeys = new Set(
+    events
+      .filter(event => sourcesByEventId.has(event.id) && isMember(event))
+      .map(event => getEventCopyKey(sourcesByEventId.get(event.id))),
+  );
+  const currentKeys = [...sourcesByEventId.values(), ...newSources]
+    .filter(source => copyKeys.has(getEventCopyKey(source)))
+    .flatMap(getSeriesKeys);
   const seriesKeys = [...new Set([...record.seriesKeys, ...currentKeys])];
   return seriesKeys.length > record.seriesKeys.length ? { ...record, seriesKeys } : record;
 }

@@ -31,6 +31,7 @@ import { applyRingRules } from '../events/ringRules';
 import { selectLastDeletion } from '../events/selectors';
 import { lastDeletionChanged } from '../events/slice';
 import { saveSeries, writePlanOrRollBack } from '../events/writes';
+import { reconcileRequested } from '../scheduler/actions';
 import { settingsUpdateRequested } from '../settings/actions';
 import { createDeletionNotice } from './deletionNotice';
 
@@ -90,6 +91,8 @@ function* undoDeletion(alarmId) {
   if (deletion) {
     yield call(commitEdit, (records, context) => planUndo(records, deletion, context));
     yield put(lastDeletionChanged(null));
+    // The deletion silenced a ringing alarm, and a reconcile rings it again.
+    yield put(reconcileRequested());
   }
 }
 
