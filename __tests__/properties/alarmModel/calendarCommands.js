@@ -1,112 +1,253 @@
-// Edits of the device's calendars, and syncs.
+// What organisers and calendar providers do.
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
-import { buildCalendarEvent } from '../../../dev/sampleData/buildCalendarEvent';
-import { calendarToggleRequested, syncRequested } from '../../../src/store/calendars/actions';
-import { toIsoString } from '../../../src/utils/zonedTime';
+import { DAY_MS, MINUTE_MS } from '../../../src/constants/time';
+import { getDateKey, toIsoString } from '../../../src/utils/zonedTime';
+import { getFireTime, getRowKey, isScheduled } from './alarmStates';
+import { getAlignedTime, indexArbitrary, pickItem, rareFlagArbitrary } from './arbitraries';
+import { isAtCapacity } from './invariants';
 import {
-  assertAlarmsMatchEvents,
-  assertSyncPreservedAlarms,
-  getDeviceSnapshot,
-} from './invariants';
-import { CALENDARS } from './simulation';
-import { getAlignedTime, linkArbitrary, titleArbitrary } from './editCommands';
+  CALL_LINK,
+  createMeeting,
+  isAllDay,
+  isInReadRange,
+  listSeriesMeetings,
+  publishRows,
+  updateChoices,
+} from './meetings';
+import { CALENDARS, TIME_ZONES } from './simulation';
+import { calendarArbitrary, syncNow } from './syncCommands';
 
-const eventIdArbitrary = fc.constantFrom('a', 'b', 'c', 'd');
-const calendarArbitrary = fc.constantFrom(...CALENDARS);
+const MAX_CURRENT_MEETINGS = 5;
+const ALERT_SHIFT_MINUTES = 7;
 
-function replaceEvent({ device }, id, events) {
-  const { getEvents, setEvents } = device.calendarSource.controls;
-  setEvents([...getEvents().filter(event => event.id !== id), ...events]);
+const listCurrentMeetings = ({ model }) => model.meetings.slice(-MAX_CURRENT_MEETINGS);
+
+function formatStart(simulation, minutes, isDate) {
+  return toIsoString(getAlignedTime(simulation, minutes)).slice(0, isDate ? 10 : undefined);
 }
 
-function putEvent(simulation, { minutes, isAllDay, id, ...fields }) {
-  const startTime = getAlignedTime(simulation, minutes);
-  const start = isAllDay ? toIsoString(startTime).slice(0, 10) : startTime;
-  const calendarId = CALENDARS[id < 'c' ? 0 : 1].id;
-  replaceEvent(simulation, id, [buildCalendarEvent({ id, calendarId, start, ...fields })]);
+/**
+ * Applies `getChanges(meeting)` to all of `meetings`, or to none. Without a stable id in a listed
+ * row, a new row with a new title or start is another meeting, so that change is left out.
+ */
+function changeMeetings(simulation, meetings, kind, getChanges) {
+  const isIdentifiable = meeting => {
+    const kinds = [kind, ...meeting.unsyncedChanges];
+    const nextMeeting = { ...meeting, ...getChanges(meeting) };
+    const isListed = meeting.hasStableId && isInReadRange(nextMeeting, simulation.getTime());
+    const hasNewIdentity = kinds.includes('identity') && (!isListed || kinds.includes('split'));
+    return !(hasNewIdentity && (kinds.includes('row') || kinds.includes('split')));
+  };
+  for (const meeting of meetings.every(isIdentifiable) ? meetings : []) {
+    Object.assign(meeting, getChanges(meeting));
+    meeting.unsyncedChanges.add(kind);
+    meeting.earliestStartTime = Math.min(meeting.earliestStartTime, Date.parse(meeting.start));
+  }
 }
 
-function setCalendarAccess({ device }, { access }) {
+function addMeetings(simulation, { minutes, isDate, occurrenceCount, calendar, ...fields }) {
+  const { meetings } = simulation.model;
+  const seriesTitle = `Series ${meetings.length}.`;
+  for (let index = 0; index < occurrenceCount; index += 1) {
+    const start = formatStart(simulation, minutes + (index * DAY_MS) / MINUTE_MS, isDate);
+    const seriesFields = {
+      uid: seriesTitle,
+      seriesTitle,
+      title: seriesTitle,
+      originalStart: start,
+    };
+    meetings.push(
+      createMeeting(`m${meetings.length}`, {
+        ...fields,
+        ...(occurrenceCount > 1 && seriesFields),
+        start,
+        calendarIds: [calendar.id],
+      }),
+    );
+  }
+  changeMeetings(simulation, meetings.slice(0, -MAX_CURRENT_MEETINGS), 'details', () => ({
+    status: 'deleted',
+  }));
+}
+
+export function moveMeeting(simulation, meeting, { minutes }) {
+  const start = formatStart(simulation, minutes, isAllDay(meeting));
+  const isTaken = simulation.model.meetings.some(
+    other =>
+      other.seriesTitle && other.seriesTitle === meeting.seriesTitle && other.start === start,
+  );
+  changeMeetings(simulation, isTaken ? [] : [meeting], 'identity', () => ({ start }));
+}
+
+function renameMeeting(simulation, meeting) {
+  changeMeetings(simulation, [meeting], 'identity', ({ title }) => ({ title: `${title} again` }));
+}
+
+function changeDetails(simulation, meeting, { details }) {
+  changeMeetings(simulation, [meeting], 'details', () => details);
+  // Nothing tells which of the new alerts stands for a deleted one.
+  meeting.isIndeterminate ||= 'offsets' in details && meeting.choices.deletedOffsets.length > 0;
+}
+
+function shiftAlerts(simulation, meeting) {
+  const shift = offsets => offsets.map(offset => offset - ALERT_SHIFT_MINUTES);
+  changeMeetings(simulation, [meeting], 'details', ({ offsets }) => ({ offsets: shift(offsets) }));
+  updateChoices(meeting, { deletedOffsets: shift(meeting.choices.deletedOffsets) });
+}
+
+function reinsertRows(simulation, meeting) {
+  changeMeetings(simulation, listSeriesMeetings(simulation, meeting), 'row', ({ rowVersion }) => ({
+    rowVersion: rowVersion + 1,
+  }));
+}
+
+/** Moves the meeting to another calendar, or gives it a copy in a second one. */
+function changeCalendars(simulation, meeting, { calendarIds }) {
+  const meetings = listSeriesMeetings(simulation, meeting);
+  // An import is not followed into a calendar that is off.
+  const losesImportedRow = other =>
+    other.choices.isImported && other.calendarIds.some(id => !calendarIds.includes(id));
+  if (!meetings.some(losesImportedRow)) {
+    changeMeetings(simulation, meetings, 'row', () => ({ calendarIds }));
+  }
+}
+
+/** "This and following events": a new series, with new ids, at another time of the same days. */
+function splitSeries(simulation, meeting, { shiftMinutes }) {
+  const series = listSeriesMeetings(simulation, meeting);
+  const meetings = series.slice(series.indexOf(meeting));
+  const shiftStart = ({ start }) => toIsoString(Date.parse(start) + shiftMinutes * MINUTE_MS);
+  const keepsDays = other =>
+    !isAllDay(other) &&
+    other.start === other.originalStart &&
+    TIME_ZONES.every(
+      zone =>
+        getDateKey(Date.parse(other.start), zone) ===
+        getDateKey(Date.parse(shiftStart(other)), zone),
+    );
+  if (series.every(keepsDays)) {
+    const uid = `${meeting.uid}/${meeting.key}`;
+    changeMeetings(simulation, meetings, 'split', other => ({
+      uid,
+      start: shiftStart(other),
+      originalStart: shiftStart(other),
+    }));
+  }
+}
+
+function setCalendarAccess({ device, model }, { access }) {
   const { setPermission, setReadMode, setCalendars } = device.calendarSource.controls;
   setPermission(access === 'revoked' ? 'denied' : 'granted');
   setReadMode(access === 'failing' ? 'fail' : 'succeed');
   setCalendars(CALENDARS.map(calendar => ({ ...calendar, isVisible: access !== 'hidden' })));
-  device.calendarAccess = access;
+  model.calendarAccess = access;
 }
 
-async function syncNow(simulation) {
-  if (!simulation.model.isReconciled) {
-    await simulation.sendRequest(syncRequested());
+// Each returns the rows of one read, after which the provider lists the meetings again.
+const DISRUPTIONS = {
+  emptyRead: () => [],
+  unparseableRows: rows => rows.map(row => ({ ...row, startDate: 'unparseable' })),
+  newRowIds: rows => rows.map(row => ({ ...row, id: `new-${row.id}` })),
+};
+
+async function disruptOneRead(simulation, { disruption }) {
+  simulation.disarmFault();
+  if (!(await syncNow(simulation))) {
     return;
   }
-  const alarmsBefore = simulation.getStoredAlarms();
-  const isConfirmed = await simulation.sendRequest(syncRequested());
-  const snapshot = getDeviceSnapshot(simulation);
-  assertSyncPreservedAlarms(alarmsBefore, snapshot.alarms);
-  if ((simulation.device.calendarAccess ?? 'normal') !== 'normal') {
-    assert.deepEqual(snapshot.alarms, alarmsBefore, 'A failed or hidden read changed alarms');
-  } else if (isConfirmed && !simulation.hasFaulted) {
-    assertAlarmsMatchEvents(
-      simulation,
-      CALENDARS.map(({ id }) => id),
+  const listFutureAlarms = () =>
+    simulation
+      .getStoredAlarms()
+      .filter(alarm => isScheduled(alarm) && getFireTime(alarm) > simulation.getTime());
+  const alarmsBefore = listFutureAlarms();
+  const { getEvents, setEvents } = simulation.device.calendarSource.controls;
+  setEvents(DISRUPTIONS[disruption](getEvents()));
+  simulation.model.calendarAccess = disruption === 'unparseableRows' ? 'failing' : 'disrupted';
+  await syncNow(simulation);
+  simulation.model.calendarAccess = 'normal';
+  publishRows(simulation);
+  await syncNow(simulation);
+  // At capacity, alarms with equal times may change places. An alarm that a move took beyond the
+  // window comes back when the window reaches it.
+  const describeAlarms = alarms =>
+    new Set(
+      alarms
+        .filter(alarm => getFireTime(alarm) <= simulation.getTime() + 60 * DAY_MS)
+        .map(alarm => `${getRowKey(alarm)} ${alarm.soundId}`),
     );
-    simulation.setFault(null);
-    await simulation.sendRequest(syncRequested());
-    assert.deepEqual(getDeviceSnapshot(simulation), snapshot, 'A repeated sync had an effect');
+  if (!isAtCapacity(alarmsBefore) && !isAtCapacity(simulation.getStoredAlarms())) {
+    const message = `${disruption} changed the alarms`;
+    assert.deepEqual(describeAlarms(listFutureAlarms()), describeAlarms(alarmsBefore), message);
   }
 }
 
-function toggleCalendar(simulation, { calendar: { id, title, color }, enabled }) {
-  return simulation.sendRequest(calendarToggleRequested({ calendarId: id, title, color, enabled }));
+function createProviderCommand(weight, parameters, applyChange) {
+  function run(simulation, change) {
+    applyChange(simulation, change);
+    publishRows(simulation);
+  }
+  return { weight, parameters, runsWithoutProcess: true, run };
 }
 
-/**
- * With `isSyncedImmediately`, `syncNow` and its assertions follow `applyChange`. Otherwise a launch
- * often syncs the change first, without those assertions.
- */
-function createChangeCommand(weight, parameters, applyChange) {
-  return {
-    weight,
-    parameters: { ...parameters, isSyncedImmediately: fc.boolean() },
-    runsWithoutProcess: true,
-    async run(simulation, { isSyncedImmediately, ...change }) {
-      applyChange(simulation, change);
-      if (isSyncedImmediately && simulation.isRunning()) {
-        await syncNow(simulation);
-      }
-    },
-  };
+function createMeetingCommand(weight, parameters, applyChange) {
+  const allParameters = { index: indexArbitrary, ...parameters };
+  return createProviderCommand(weight, allParameters, (simulation, { index, ...change }) => {
+    const meeting = pickItem(listCurrentMeetings(simulation), index);
+    return meeting && applyChange(simulation, meeting, change);
+  });
 }
 
-const falseBiasedArbitrary = fc.constantFrom(false, false, false, false, true);
+// A start that is nearer than the first alert makes a late event.
+export const startArbitrary = fc.constantFrom(
+  ...[-10, 1, 8, 10, 20, 20, 60, 60, 1020, 1440, 3000, 80000, 100000, 200000],
+);
+const offsetsArbitrary = fc.constantFrom([], [0], [-15], [-15], [0, -15], [-15, -1440]);
+const linkArbitrary = fc.constantFrom(null, CALL_LINK, 'https://example.org/agenda');
+const detailsArbitrary = fc.oneof(
+  fc.record({ offsets: offsetsArbitrary }),
+  fc.record({ link: linkArbitrary }),
+  fc.record({ isUnanswered: fc.boolean() }),
+  fc.record({ status: fc.constantFrom('confirmed', 'deleted', 'declined', 'cancelledByTitle') }),
+);
+const [WORK_ID, PERSONAL_ID] = CALENDARS.map(({ id }) => id);
 
 export const CALENDAR_COMMANDS = {
-  putEvent: createChangeCommand(
-    12,
+  addMeetings: createProviderCommand(
+    8,
     {
-      id: eventIdArbitrary,
-      minutes: fc.constantFrom(-10, 5, 10, 20, 60, 1440, 3000, 80000, 100000, 200000),
-      offsets: fc.constantFrom([], [0], [0, -15], [0, -15], [0, -15, -1440]),
-      title: titleArbitrary,
-      url: linkArbitrary,
-      isAllDay: falseBiasedArbitrary,
-      isDeclined: falseBiasedArbitrary,
+      minutes: startArbitrary,
+      isDate: rareFlagArbitrary,
+      occurrenceCount: fc.constantFrom(1, 1, 3),
+      calendar: calendarArbitrary,
+      offsets: offsetsArbitrary,
+      link: linkArbitrary,
+      hasStableId: fc.boolean(),
+      isUnanswered: rareFlagArbitrary,
     },
-    putEvent,
+    addMeetings,
   ),
-  deleteEvent: createChangeCommand(1, { id: eventIdArbitrary }, (simulation, { id }) =>
-    replaceEvent(simulation, id, []),
+  moveMeeting: createMeetingCommand(8, { minutes: startArbitrary }, moveMeeting),
+  renameMeeting: createMeetingCommand(1, {}, renameMeeting),
+  changeDetails: createMeetingCommand(5, { details: detailsArbitrary }, changeDetails),
+  shiftAlerts: createMeetingCommand(2, {}, shiftAlerts),
+  reinsertRows: createMeetingCommand(3, {}, reinsertRows),
+  changeCalendars: createMeetingCommand(
+    3,
+    { calendarIds: fc.constantFrom([WORK_ID, PERSONAL_ID], [WORK_ID], [PERSONAL_ID]) },
+    changeCalendars,
   ),
-  setCalendarAccess: createChangeCommand(
-    2,
-    { access: fc.constantFrom('normal', 'normal', 'normal', 'revoked', 'failing', 'hidden') },
+  splitSeries: createMeetingCommand(3, { shiftMinutes: fc.constantFrom(0, 30) }, splitSeries),
+  setCalendarAccess: createProviderCommand(
+    3,
+    {
+      access: fc.constantFrom(...Array(10).fill('normal'), 'revoked', 'failing', 'hidden', 'empty'),
+    },
     setCalendarAccess,
   ),
-  toggleCalendar: {
-    weight: 1,
-    parameters: { calendar: calendarArbitrary, enabled: fc.boolean() },
-    run: toggleCalendar,
+  disruptOneRead: {
+    weight: 2,
+    parameters: { disruption: fc.constantFrom(...Object.keys(DISRUPTIONS)) },
+    run: disruptOneRead,
   },
-  syncNow: { weight: 3, parameters: {}, run: syncNow },
 };

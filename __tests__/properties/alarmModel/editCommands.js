@@ -1,100 +1,204 @@
-// The user's edits.
+// What the user does in the Editor.
+import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { MINUTE_MS } from '../../../src/constants/time';
-import { MANUAL_SOURCE_FIELDS } from '../../../src/domain/alarms/record';
-import { alarmDeleteRequested, alarmSaveRequested } from '../../../src/store/alarms/actions';
+import { createSavePayload, setFormTime, toggleTiming } from '../../../src/domain/editor/form';
+import { createFormTime } from '../../../src/domain/editor/formTime';
+import { createImportDraft } from '../../../src/domain/import/items';
+import { alarmSaveRequested } from '../../../src/store/alarms/actions';
+import { selectAlarmEvent, selectEditorForm } from '../../../src/store/events/selectors';
 import { defaultSoundChangeRequested } from '../../../src/store/soundLibrary/actions';
-import { toIsoString } from '../../../src/utils/zonedTime';
-import { getFiringKey, pickItem } from './simulation';
+import { getFireTime, getFiringKey, isPending, isScheduled } from './alarmStates';
+import { getAlignedTime, indexArbitrary, pickItem } from './arbitraries';
+import { moveMeeting, startArbitrary } from './calendarCommands';
+import { createRows, findMeeting, NO_CHOICES, publishRows, updateChoices } from './meetings';
+import { getRingTime } from './ringTimes';
+import { allowFiringAt, confirmManualAlarms, describeRow, sendRowEdit } from './rows';
+import { syncNow } from './syncCommands';
 
-// Few distinct values make duplicates and simultaneous alarms frequent.
-export const titleArbitrary = fc.constantFrom('Exam', 'Call');
-export const linkArbitrary = fc.constantFrom(null, 'https://example.org/call');
-const minutesArbitrary = fc.constantFrom(5, 10, 15, 30, 60, 1440, 100000);
-const soundArbitrary = fc.constantFrom('harp', 'pulse');
-export const indexArbitrary = fc.nat(20);
+const EDITED_LINK = 'https://example.org/mine';
 
-export function getAlignedTime(simulation, minutesAhead) {
-  const intervalMs = 5 * MINUTE_MS;
-  return Math.ceil(simulation.getTime() / intervalMs) * intervalMs + minutesAhead * MINUTE_MS;
+function openForm(simulation, options) {
+  const newId = simulation.device.idGenerator.createId();
+  return simulation.select(selectEditorForm, { ...options, newId, now: simulation.getTime() });
 }
 
-function deleteConfirmedField(model, id, field) {
-  delete model.confirmedFieldsById.get(id)?.[field];
+function pickTime(simulation, form, minutes) {
+  return setFormTime(form, createFormTime(getAlignedTime(simulation, minutes), form.time.timeZone));
 }
 
-async function createAlarm(simulation, { minutes, title, link }) {
-  const id = simulation.device.idGenerator.createId();
-  const fields = { title, link, fireAt: toIsoString(getAlignedTime(simulation, minutes)) };
-  const values = { ...fields, ...MANUAL_SOURCE_FIELDS, timeZone: 'UTC' };
-  if (await simulation.sendRequest(alarmSaveRequested({ id, values, changedFields: [] }))) {
-    simulation.model.confirmedFieldsById.set(id, fields);
+/** Converts the form's timings, in which a fixed time is an ISO instant, to the model's. */
+function convertTimings({ startAt, timings }, timeZone, previousTimings) {
+  return timings.map(timing => {
+    if (typeof timing === 'number') {
+      return timing;
+    }
+    const fireAt = Date.parse(timing);
+    const offset = (fireAt - getRingTime(startAt, 0, timeZone)) / MINUTE_MS;
+    return { ...previousTimings?.find(other => other.fireAt === fireAt), fireAt, offset };
+  });
+}
+
+function listRingTimes(simulation, values) {
+  const timeZone = simulation.getTimeZone();
+  return convertTimings(values, timeZone)
+    .map(timing => getRingTime(values.startAt, timing, timeZone))
+    .filter(time => time > simulation.getTime());
+}
+
+async function createAlarm(simulation, { minutes, timings, ...fields }) {
+  const initialForm = openForm(simulation, {});
+  const form = { ...pickTime(simulation, initialForm, minutes), ...fields, timings };
+  const payload = createSavePayload(initialForm, form);
+  const ringTimes = listRingTimes(simulation, payload.values);
+  ringTimes.forEach(time => allowFiringAt(simulation, time));
+  if ((await simulation.sendRequest(alarmSaveRequested(payload))) === 'confirmed') {
+    const alarms = simulation.getStoredAlarms().filter(({ eventId }) => eventId === form.eventId);
+    assert.deepEqual(new Set(alarms.map(getFireTime)), new Set(ringTimes), 'Wrong saved times');
+    confirmManualAlarms(simulation, { eventIds: [form.eventId] });
   }
 }
 
-async function editAlarm(simulation, { index, edit: { minutes, isDetached, ...changes } }) {
-  const { model } = simulation;
-  const alarm = pickItem(simulation.getVisibleAlarms(), index);
-  if (!alarm) {
+function applyEdit(simulation, form, meeting, { minutes, timing, ...fields }) {
+  if (minutes) {
+    return pickTime(simulation, form, minutes);
+  }
+  if (timing !== undefined) {
+    return toggleTiming(form, timing);
+  }
+  // The key keeps the alarms of different meetings from becoming duplicates.
+  const title = fields.title && [fields.title, meeting?.key].join(' ').trim();
+  return { ...form, ...fields, ...(title && { title }) };
+}
+
+function recordEdit(simulation, meeting, alarm, { values, changedFields, isDetached }) {
+  const { editedFields, timings, isNightAllowed } = meeting.choices;
+  const entries = ['title', 'link', 'soundId']
+    .filter(field => changedFields.includes(field))
+    .map(field => [field, values[field]]);
+  updateChoices(meeting, { editedFields: { ...editedFields, ...Object.fromEntries(entries) } });
+  if (changedFields.includes('timings')) {
+    updateChoices(meeting, {
+      timings: convertTimings(values, simulation.getTimeZone(), timings),
+      isNightAllowed: isNightAllowed || alarm.state === 'muted',
+    });
+    meeting.rungStarts.clear();
+  }
+  if (isDetached) {
+    updateChoices(meeting, { timings: [] });
+  }
+}
+
+/** With `moveMinutes`, the meeting moves and is synced while the Editor is open. */
+async function editAlarm(simulation, { index, edit, moveMinutes }) {
+  const openedAlarm = pickItem(simulation.getVisibleAlarms(), index);
+  const meeting = openedAlarm && findMeeting(simulation, openedAlarm);
+  if (!openedAlarm || (edit.isDetached && !meeting)) {
     return;
   }
-  const { id } = alarm;
-  if (minutes) {
-    changes.fireAt = toIsoString(getAlignedTime(simulation, minutes));
+  const initialForm = openForm(simulation, { alarmId: openedAlarm.id });
+  if (meeting && moveMinutes !== null) {
+    moveMeeting(simulation, meeting, { minutes: moveMinutes });
+    publishRows(simulation);
+    await syncNow(simulation);
   }
-  const isTimeChanged = minutes && changes.fireAt !== alarm.fireAt;
+  const alarm =
+    simulation.isRunning() && simulation.getVisibleAlarms().find(({ id }) => id === openedAlarm.id);
+  if (alarm) {
+    const form = applyEdit(simulation, initialForm, meeting, edit);
+    await saveEdit(simulation, alarm, createSavePayload(initialForm, form));
+  }
+}
+
+async function saveEdit(simulation, alarm, payload) {
+  const row = describeRow(simulation, alarm);
+  const startAt = payload.source
+    ? simulation.select(selectAlarmEvent, alarm.id).startAt
+    : payload.values.startAt;
+  const values = { ...payload.values, startAt };
+  const ringTimes = listRingTimes(simulation, values);
+  const isTimeChanged = ['startAt', 'timings'].some(field => payload.changedFields.includes(field));
   if (isTimeChanged) {
-    // The new `fireAt` may equal one that has fired or was cancelled.
-    model.cancelledKeys.delete(getFiringKey(id, changes.fireAt));
-    model.firedKeys.delete(getFiringKey(id, changes.fireAt));
+    ringTimes.forEach(time => allowFiringAt(simulation, time));
   }
-  const changedFields = Object.keys(changes);
-  // An unconfirmed edit may or may not be stored.
-  changedFields.forEach(field => deleteConfirmedField(model, id, field));
-  const values = { ...alarm, ...changes };
-  if (await simulation.sendRequest(alarmSaveRequested({ id, values, changedFields, isDetached }))) {
-    if (alarm.source === 'manual' && alarm.state === 'scheduled') {
-      model.confirmedFieldsById.set(id, { ...model.confirmedFieldsById.get(id), ...changes });
-    }
-    if (isTimeChanged) {
-      model.cancelledKeys.add(getFiringKey(id, alarm.fireAt));
+  if (await sendRowEdit(simulation, row, alarmSaveRequested(payload))) {
+    row.meetings.forEach(meeting => recordEdit(simulation, meeting, alarm, { ...payload, values }));
+    confirmManualAlarms(simulation, row);
+    const isMoved = isTimeChanged && isPending(alarm) && !ringTimes.includes(getFireTime(alarm));
+    if (isMoved && alarm.source === 'manual') {
+      simulation.model.cancelledKeys.add(getFiringKey(alarm.id, alarm.fireAt));
     }
   }
 }
 
-async function deleteAlarm(simulation, { index }) {
+/** Import offers the meetings that are ahead and have no alarm that will ring. */
+async function importMeeting(simulation, { index, timings }) {
   const { model } = simulation;
-  const alarm = pickItem(simulation.getVisibleAlarms(), index);
-  const knownIds = simulation.getStoredAlarms().map(({ id }) => id);
-  model.confirmedFieldsById.delete(alarm?.id);
-  if (alarm && (await simulation.sendRequest(alarmDeleteRequested(alarm.id)))) {
-    model.deletedIds.add(alarm.id);
-    if (alarm.source === 'calendarSync') {
-      model.deletedAlerts.push({ alarm, knownIds });
-    }
-    model.cancelledKeys.add(getFiringKey(alarm.id, alarm.fireAt));
+  const alarms = simulation.getVisibleAlarms().filter(isScheduled);
+  const meetings = model.meetings.filter(
+    meeting =>
+      meeting.status === 'confirmed' &&
+      !meeting.unsyncedChanges.has('row') &&
+      !meeting.unsyncedChanges.has('split') &&
+      !alarms.some(alarm => findMeeting(simulation, alarm) === meeting),
+  );
+  const meeting = model.calendarAccess === 'normal' && pickItem(meetings, index);
+  if (!meeting) {
+    return;
+  }
+  const [deviceEvent] = createRows(meeting);
+  const draft = createImportDraft({ ...deviceEvent, source: 'calendar' }, 'Untitled event');
+  const form = openForm(simulation, { draft });
+  const payload = createSavePayload(form, { ...form, timings });
+  listRingTimes(simulation, payload.values).forEach(time => allowFiringAt(simulation, time));
+  const alarm = { sourceCalendarId: deviceEvent.calendarId };
+  const row = { alarms: [alarm], meetings: [meeting], eventIds: [] };
+  if (await sendRowEdit(simulation, row, alarmSaveRequested(payload))) {
+    const { isNightAllowed } = meeting.choices;
+    meeting.choices = { ...NO_CHOICES, isNightAllowed, timings, isImported: true };
+    meeting.rungStarts.clear();
   }
 }
 
+// Few distinct values make duplicates frequent.
+const titleArbitrary = fc.constantFrom('Exam', 'Call');
+const minutesArbitrary = fc.constantFrom(5, 10, 15, 30, 60, 1440, 100000);
+const soundArbitrary = fc.constantFrom('harp', 'pulse');
+const timingsArbitrary = fc.constantFrom([0], [0], [-5], [0, -15], [-5, -1440]);
 const editArbitrary = fc.oneof(
   fc.record({ minutes: minutesArbitrary }),
+  fc.record({ timing: fc.constantFrom(0, -5, -15) }),
   fc.record({ title: titleArbitrary }),
+  fc.record({ link: fc.constant(EDITED_LINK) }),
   fc.record({ soundId: soundArbitrary }),
   fc.record({ isDetached: fc.constant(true) }),
 );
 
 export const EDIT_COMMANDS = {
   createAlarm: {
-    weight: 6,
-    parameters: { minutes: minutesArbitrary, title: titleArbitrary, link: linkArbitrary },
+    weight: 4,
+    parameters: {
+      minutes: minutesArbitrary,
+      title: titleArbitrary,
+      link: fc.constantFrom('', EDITED_LINK),
+      timings: timingsArbitrary,
+    },
     run: createAlarm,
   },
   editAlarm: {
-    weight: 8,
-    parameters: { index: indexArbitrary, edit: editArbitrary },
+    weight: 10,
+    parameters: {
+      index: indexArbitrary,
+      edit: editArbitrary,
+      moveMinutes: fc.oneof({ weight: 4, arbitrary: fc.constant(null) }, startArbitrary),
+    },
     run: editAlarm,
   },
-  deleteAlarm: { weight: 2, parameters: { index: indexArbitrary }, run: deleteAlarm },
+  importMeeting: {
+    weight: 3,
+    parameters: { index: indexArbitrary, timings: timingsArbitrary },
+    run: importMeeting,
+  },
   changeDefaultSound: {
     weight: 1,
     parameters: { soundId: soundArbitrary },

@@ -8,7 +8,9 @@ const FAULT_INJECTED_METHODS_BY_ADAPTER = {
     'listTriggers',
     'registerTrigger',
     'cancelTrigger',
+    'ringNow',
     'silenceAlert',
+    'storeAction',
     'getPendingActions',
     'acknowledgeActions',
   ],
@@ -17,14 +19,14 @@ const FAULT_INJECTED_METHODS_BY_ADAPTER = {
 const createPendingPromise = () => new Promise(() => {});
 
 /**
- * Starts the real store on `device`. `consumeFault()` runs before each device call and returns null,
+ * Starts the real store on `device`. `consumeFault(methodName)` runs before each device call and returns null,
  * 'failure', 'deathBefore' or 'deathAfter'. No call of a dead process reaches the device.
  */
 export function startFaultyProcess(device, consumeFault) {
   const appProcess = { isDead: false };
 
   async function callWithFault(adapter, methodName, parameters) {
-    const fault = appProcess.isDead ? 'deathBefore' : consumeFault();
+    const fault = appProcess.isDead ? 'deathBefore' : consumeFault(methodName);
     if (fault === 'failure') {
       throw new Error(`Injected failure of ${methodName}`);
     }

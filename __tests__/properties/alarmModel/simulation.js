@@ -5,23 +5,31 @@ import {
   PERSONAL_CALENDAR,
   WORK_CALENDAR,
 } from '../../../dev/sampleData/buildCalendarEvent';
+import { decodeEntry } from '../../../src/domain/storage/encoding';
 import { selectAllAlarms } from '../../../src/store/alarms/selectors';
-import { createTestDevice, readStoredRecords } from '../../support/startTestProcess';
+import { getOrCreateEntry } from '../../../src/utils/mapEntries';
+import { createTestDevice } from '../../support/startTestProcess';
 import { startFaultyProcess } from './faultyProcess';
 
 export const CALENDARS = [WORK_CALENDAR, PERSONAL_CALENDAR];
-
-export const getFiringKey = (alarmId, fireAt) => `${alarmId} ${new Date(fireAt).toISOString()}`;
+export const TIME_ZONES = [
+  'Europe/London',
+  'America/New_York',
+  'Asia/Kolkata',
+  'Pacific/Kiritimati',
+];
 
 function createModel() {
   return {
-    // The fields of each successful Save, by alarm id.
+    meetings: [],
+    meetingsByAlarmId: new Map(),
+    calendarAccess: 'normal',
+    // The fields that the user saw after a successful Save or Snooze, by alarm id.
     confirmedFieldsById: new Map(),
     deletedIds: new Set(),
-    // Each deleted synced alarm, with the ids that were stored at that time.
-    deletedAlerts: [],
-    // Firing keys that have fired, and those that a Stop, Delete or time edit has cancelled.
-    firedKeys: new Set(),
+    // The row key of each firing, by firing key.
+    firedRowKeys: new Map(),
+    // The firing keys that a Stop, Delete or time edit has cancelled.
     cancelledKeys: new Set(),
     // Presses on the system alert that the app has handled, for replay as duplicates.
     handledActions: [],
@@ -33,6 +41,7 @@ function createModel() {
 export async function createSimulation({ platform, systemLimit }) {
   const calendars = CALENDARS.map(calendar => buildCalendarRecord(calendar));
   const device = await createTestDevice({ platform, calendars });
+  device.logger = { log() {} };
   const system = device.alarmScheduler.controls;
   system.setSystemLimit(systemLimit);
   device.calendarSource.controls.setPermission('granted');
@@ -41,6 +50,7 @@ export async function createSimulation({ platform, systemLimit }) {
   let appProcess = null;
   let fault = null;
   const recordedTriggers = new WeakSet();
+  const decodedEntriesByValue = new Map();
 
   const simulation = {
     device,
@@ -49,20 +59,35 @@ export async function createSimulation({ platform, systemLimit }) {
     model: createModel(),
     firings: [],
     hasFaulted: false,
+    // True while a sync that the step started runs beside its command.
+    overlapsSync: false,
+    // When the app last compared the system's triggers with its alarms.
+    triggersListedAt: null,
     getTime: () => device.clock.getTime(),
+    getTimeZone: () => device.deviceLocale.read().timeZone,
     isRunning: () => appProcess !== null,
-    select: selector => selector(appProcess.store.getState()),
+    select: (selector, ...parameters) => selector(appProcess.store.getState(), ...parameters),
     getVisibleAlarms: () =>
       simulation.select(selectAllAlarms).filter(alarm => alarm.state !== 'cancelled'),
-    getStoredAlarms: () => readStoredRecords(device).alarms,
+    getStoredRecords: kind =>
+      device.keyValueStorage.controls
+        .getEntries()
+        .filter(([key]) => key.startsWith(`${kind}:`))
+        .map(entry => getOrCreateEntry(decodedEntriesByValue, entry[1], () => decodeEntry(entry)))
+        .map(({ record }) => record),
+    getStoredAlarms: () => simulation.getStoredRecords('alarm'),
 
     /** Injects a fault of `type` into device call number `callIndex`, counted from 0 at this call. */
     setFault(nextFault) {
       fault = nextFault && { ...nextFault };
       simulation.hasFaulted = false;
     },
+    /** Keeps a fault that has not occurred yet from occurring. */
+    disarmFault() {
+      fault = null;
+    },
     launch() {
-      appProcess = startFaultyProcess(device, consumeFault);
+      appProcess = startFaultyProcess(device, handleDeviceCall);
     },
     kill() {
       appProcess?.stop();
@@ -75,18 +100,21 @@ export async function createSimulation({ platform, systemLimit }) {
       }
     },
     dispatch: action => appProcess.store.dispatch(action),
-    /** Resolves to true if `request` resolved without an error before the process became idle or died. */
+    /** Resolves to 'confirmed', 'rejected' or, if the process dies before it responds, 'interrupted'. */
     async sendRequest(request) {
-      let isConfirmed = false;
-      simulation.dispatch(request).then(({ error }) => {
-        isConfirmed = !error;
+      let outcome = 'interrupted';
+      appProcess?.store.dispatch(request).then(({ error }) => {
+        outcome = error ? 'rejected' : 'confirmed';
       });
       await simulation.waitUntilIdle();
-      return isConfirmed;
+      return outcome;
     },
   };
 
-  function consumeFault() {
+  function handleDeviceCall(methodName) {
+    if (methodName === 'listTriggers') {
+      simulation.triggersListedAt = simulation.getTime();
+    }
     if (fault === null || fault.callIndex-- !== 0) {
       return null;
     }
@@ -104,9 +132,4 @@ export async function createSimulation({ platform, systemLimit }) {
     }
   });
   return simulation;
-}
-
-/** Returns the item at `index` modulo the length of `items`, or undefined when `items` is empty. */
-export function pickItem(items, index) {
-  return items[index % items.length];
 }
