@@ -92,6 +92,12 @@ describe.each([
       expect(await source.getEvents({ ...QUERY, calendarIds })).toEqual([]);
     });
 
+    test('returns all of 1,001 events, in order', async () => {
+      const events = Array.from({ length: 1001 }, (_, index) => buildEvent({ id: `${index}` }));
+      source.controls.setEvents(events);
+      expect(await source.getEvents(QUERY)).toEqual(events);
+    });
+
     test('rejects a failed read', async () => {
       source.controls.setReadMode('fail');
       await expect(source.getEvents(QUERY)).rejects.toThrow('readMode');

@@ -9,6 +9,7 @@ import { convertEventPayloads } from './deviceEvents';
 import { iosPayloadReader } from './iosPayloads';
 
 const IS_READ_ONLY = true;
+const BATCH_SIZE = 500;
 const HEX_COLOR = /^#[0-9a-f]{6}$/i;
 
 // Android numbers its calendars, so after a restore on another phone a stored number can name a
@@ -25,6 +26,16 @@ function convertCalendarPayload({ id, ownerAccount, title, color, source, visibl
     accountName: source || null,
     isVisible: visible !== '0',
   };
+}
+
+/** The event loop runs between batches, so that a large calendar delays no tap. */
+async function convertInBatches(payloads, convertBatch) {
+  const events = convertBatch(payloads.slice(0, BATCH_SIZE));
+  for (let index = BATCH_SIZE; index < payloads.length; index += BATCH_SIZE) {
+    await new Promise(resolve => setTimeout(resolve, 0));
+    events.push(...convertBatch(payloads.slice(index, index + BATCH_SIZE)));
+  }
+  return events;
 }
 
 /** @returns {import('../contracts').CalendarSource} */
@@ -67,9 +78,10 @@ export function createCalendarSource() {
         calendarIds.map(getNativeId),
       );
       const isInRange = createEventRangeFilter({ startAt, endAt, timeZone });
-      return convertEvents(payloads, calendarIds, timeZone).filter(
-        event => event.isUnreadable || isInRange(event),
+      const events = await convertInBatches(payloads, batch =>
+        convertEvents(batch, calendarIds, timeZone),
       );
+      return events.filter(event => event.isUnreadable || isInRange(event));
     },
 
     async getEventById({ id, calendarId, timeZone }) {
