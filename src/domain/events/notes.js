@@ -2,7 +2,7 @@
 import { MAX_NOTES_LENGTH } from '../../constants/limits';
 import { replaceLinks } from '../links/fields';
 import { findGeneratedBlocks } from '../links/generatedBlocks';
-import { findServiceNames, isCallLabel } from '../links/labels';
+import { findServiceNames, isAuxiliaryLabel, isCallLabel } from '../links/labels';
 import { findCallLink, isAuxiliaryLine, isSeparatorLine, splitLines } from '../links/lines';
 import { foldCase } from '../links/patterns';
 
@@ -10,6 +10,7 @@ import { foldCase } from '../links/patterns';
 const IMAGE_PLACEHOLDER =
   /\[(?:cid:[^\s[\]]*|https?:\/\/[^\s[\]]*)?\]|<(?:mailto|tel|sip):[^<>\s]*>/g;
 const ONLY_PUNCTUATION = /^[\s.,:;|•*<>()[\]-]*$/;
+const MAX_HELP_LABEL_LENGTH = 24;
 const MAX_LINK_LABEL_LENGTH = 60;
 // A code point takes up to two characters, and no more than the limit is stored.
 const MAX_WRITTEN_LENGTH = 2 * MAX_NOTES_LENGTH;
@@ -26,8 +27,12 @@ function isJoinLabel(label) {
   );
 }
 
-function isHelpLine(line) {
-  return isAuxiliaryLine(line) && !/[.!] /.test(getLabel(line));
+// A longer label can be a person's request, such as "Accept the terms by Friday:".
+function isHelpLabel(label) {
+  return (
+    label.length <= MAX_HELP_LABEL_LENGTH ||
+    (isAuxiliaryLabel(foldCase(label)) && !/[.!] /.test(label))
+  );
 }
 
 /** Returns how many lines are generated, counting back from `line`: 0, 1, or 2 with its heading. */
@@ -38,7 +43,7 @@ function countGeneratedLines(line, previousLine) {
   const heading = previousLine?.links.length === 0 ? previousLine.text : '';
   const label = getLabel(line);
   const isBareLink = ONLY_PUNCTUATION.test(label);
-  if (isHelpLine(line)) {
+  if (isAuxiliaryLine(line) && isHelpLabel(label)) {
     return /[?？:：]$/.test(heading) ? 2 : 1;
   }
   if (findCallLink(line)) {

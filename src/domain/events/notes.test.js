@@ -33,6 +33,7 @@ test.each([
   `We'll be on ${ZOOM}. Please be on time.`,
   `Breakout A: ${ZOOM}`,
   `Slides: ${PAGE}`,
+  'Accept the terms by Friday: https://example.org/terms',
   `Read this first:\n${PAGE}`,
   'Order ID: 000555000012\nPIN: 4802\n+44 20 7946 0145',
   'Zoom meeting\nID: 000 555 0001\nPasscode: 4802',
