@@ -4,7 +4,7 @@ import { selectAlarmById } from '../../src/store/alarms/selectors';
 import { alarmActionRequested } from '../../src/store/alert/actions';
 import { selectRingingAlerts } from '../../src/store/alert/selectors';
 import { selectEditorForm } from '../../src/store/events/selectors';
-import { createSaveRequest } from './saveRequest';
+import { createSaveRequest } from '../../dev/sampleData/saveRequest';
 import { createTestDevice, startTestProcess, waitUntilIdle } from './startTestProcess';
 
 export async function launchProcess(adapters) {

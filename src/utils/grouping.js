@@ -1,13 +1,10 @@
+import { getOrCreateEntry } from './mapEntries';
+
 /** Returns a Map from each `getKey(item)` to its items, in their order. Hermes lacks Map.groupBy. */
 export function groupBy(items, getKey) {
   const itemsByKey = new Map();
   for (const item of items) {
-    const key = getKey(item);
-    if (itemsByKey.has(key)) {
-      itemsByKey.get(key).push(item);
-    } else {
-      itemsByKey.set(key, [item]);
-    }
+    getOrCreateEntry(itemsByKey, getKey(item), () => []).push(item);
   }
   return itemsByKey;
 }

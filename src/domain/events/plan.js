@@ -1,11 +1,9 @@
 // Turns changed events into the records to write.
 import isEqual from 'fast-deep-equal';
 import { RETENTION_MS } from '../../constants/limits';
-import { groupBy } from '../../utils/grouping';
 import { findExcessAlarms } from '../alarms/capacity';
 import { isCancelled, isPending } from '../alarms/record';
 import { deriveAlarms } from './derivation';
-import { getCopyKey } from './identity';
 import { hasChoices, isManual } from './record';
 import { isInSkippedSeries } from './ringRules';
 
@@ -28,16 +26,20 @@ function needsRecord(event, alarms, context) {
   return alarms.length > 0 || (isChosen && isRetained);
 }
 
+/** Returns `alarms` as a Map from the id of each of `events` to its alarms, and the `otherAlarms`. */
+function partitionAlarms(alarms, events) {
+  const alarmsByEventId = new Map(events.map(event => [event.id, []]));
+  const otherAlarms = [];
+  alarms.forEach(alarm => (alarmsByEventId.get(alarm.eventId) ?? otherAlarms).push(alarm));
+  return { alarmsByEventId, otherAlarms };
+}
+
 function deriveAllAlarms(events, alarms, context) {
-  const firedAlarms = alarms.filter(alarm => !isPending(alarm));
-  const firedCopyKeys = new Set(firedAlarms.map(alarm => getCopyKey(alarm.sourceStartAt, alarm)));
-  const derivationContext = { ...context, firedCopyKeys };
-  const alarmsByEventId = groupBy(alarms, alarm => alarm.eventId);
-  for (const event of events) {
-    const eventAlarms = alarmsByEventId.get(event.id) ?? [];
-    alarmsByEventId.set(event.id, deriveAlarms(event, eventAlarms, derivationContext));
-  }
-  return [...alarmsByEventId.values()].flat();
+  const { alarmsByEventId, otherAlarms } = partitionAlarms(alarms, events);
+  const derivationContext = { ...context, allAlarms: alarms };
+  return otherAlarms.concat(
+    events.flatMap(event => deriveAlarms(event, alarmsByEventId.get(event.id), derivationContext)),
+  );
 }
 
 /** A snooze that finds no free slot stays muted. Any other excess alarm is left out. */
@@ -65,10 +67,10 @@ export function planEvents(records, { events, alarms = records.alarms }, context
   const skippedAlarms = findExcessAlarms(derivedAlarms, alarmsById);
   const fittingAlarms = removeExcessAlarms(derivedAlarms, skippedAlarms, alarmsById);
 
-  const alarmsByEventId = groupBy(fittingAlarms, alarm => alarm.eventId);
+  const { alarmsByEventId } = partitionAlarms(fittingAlarms, events);
   const unneededIds = new Set(
     events
-      .filter(event => !needsRecord(event, alarmsByEventId.get(event.id) ?? [], context))
+      .filter(event => !needsRecord(event, alarmsByEventId.get(event.id), context))
       .map(event => event.id),
   );
   const nextAlarms = fittingAlarms.filter(alarm => !unneededIds.has(alarm.eventId));
@@ -82,7 +84,7 @@ export function planEvents(records, { events, alarms = records.alarms }, context
     },
     alarmChanges: {
       upserts: nextAlarms.filter(alarm => alarm !== alarmsById[alarm.id]),
-      removedIds: Object.keys(alarmsById).filter(id => !nextAlarmIds.has(id)),
+      removedIds: records.alarms.map(alarm => alarm.id).filter(id => !nextAlarmIds.has(id)),
     },
     skippedAlarms,
   };

@@ -40,11 +40,14 @@ function findTarget(event, timing, alarms, context) {
   return lateAlarm ? { timing, fireAt: getFireTime(lateAlarm) } : null;
 }
 
-/** An alarm for an earlier start does not count, so a postponed event rings again. */
-function hasRung(event, alarms, { firedCopyKeys }) {
+/** An alarm of a copy counts. One for an earlier start does not, so a postponed event rings again. */
+function hasRung(event, alarms, { allAlarms }) {
+  const copyKey = getCopyKey(event.startAt, getEventContent(event));
+  const isOfCopy = alarm =>
+    alarm.sourceStartAt === event.startAt && getCopyKey(alarm.sourceStartAt, alarm) === copyKey;
   return (
     alarms.some(alarm => !isPending(alarm) && alarm.sourceStartAt >= event.startAt) ||
-    firedCopyKeys.has(getCopyKey(event.startAt, getEventContent(event)))
+    allAlarms.some(alarm => !isPending(alarm) && isOfCopy(alarm))
   );
 }
 
@@ -70,7 +73,7 @@ function findLateTarget(event, timings, alarms, context) {
   return { timing, fireAt: [startTime - MINUTE_MS, startTime].find(time => time > earliestTime) };
 }
 
-/** `context` also holds `firedCopyKeys`, the copy keys of all alarms that have fired. */
+/** `alarms` are those of `event`, and `context.allAlarms` those of all events. */
 export function listTargets(event, alarms, context) {
   const timings = isSilenced(event, context) ? [] : getTimings(event, context);
   const targets = timings.map(timing => findTarget(event, timing, alarms, context)).filter(Boolean);

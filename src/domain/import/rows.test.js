@@ -1,16 +1,23 @@
 import { createEventItems } from './items';
 import { createImportRows } from './rows';
 
-function listRows(startDates, timeZone) {
-  const now = Date.parse('2027-01-10T10:00:00.000Z');
-  const events = startDates.map(startDate => ({ id: startDate, calendarId: '1', startDate }));
-  const steps = createEventItems({ events, calendars: [], range: { startAt: now }, now, timeZone });
+function runToEnd(steps) {
   let step = steps.next();
   while (!step.done) {
     step = steps.next();
   }
-  const items = step.value;
-  return createImportRows({ items, now, timeZone }).map(row => row.item?.id ?? `# ${row.group}`);
+  return step.value;
+}
+
+function listRows(startDates, timeZone) {
+  const now = Date.parse('2027-01-10T10:00:00.000Z');
+  const events = startDates.map(startDate => ({ id: startDate, calendarId: '1', startDate }));
+  const items = runToEnd(
+    createEventItems({ events, calendars: [], range: { startAt: now }, now, timeZone }),
+  );
+  return runToEnd(createImportRows({ items, now, timeZone })).map(
+    row => row.item?.id ?? `# ${row.group}`,
+  );
 }
 
 test.each([

@@ -2,6 +2,7 @@
 import { call, put, select } from 'redux-saga/effects';
 import { SECOND_MS } from '../../constants/time';
 import { callAdapter } from '../core/adapters';
+import { pauseIfSlow } from '../core/slices';
 import { readWithTimeout } from '../core/timeout';
 import { appSettingsRequested } from '../device/actions';
 import { syncRequested } from './actions';
@@ -50,8 +51,10 @@ export function readReminderPermission() {
 }
 
 export function readEventsInRange(calendarIds, range, timeZone) {
-  return readWithTimeout(({ calendarSource }) =>
-    calendarSource.getEvents({ calendarIds, ...range, timeZone }),
+  return pauseIfSlow(
+    readWithTimeout(({ calendarSource }) =>
+      calendarSource.getEvents({ calendarIds, ...range, timeZone }),
+    ),
   );
 }
 

@@ -1,5 +1,5 @@
 import { call, delay } from 'redux-saga/effects';
-import { callAdapter } from './adapters';
+import { callAdapter, getTime } from './adapters';
 
 const SLICE_MS = 10;
 
@@ -13,18 +13,32 @@ function runSlice(steps, clock) {
   return step;
 }
 
+/** Results in the value of `effect`, and lets the event loop run if that took SLICE_MS or more. */
+export function pauseIfSlow(effect) {
+  return call(function* runAndPause() {
+    const startTime = yield getTime();
+    const value = yield effect;
+    if ((yield getTime()) - startTime >= SLICE_MS) {
+      yield delay(0);
+    }
+    return value;
+  });
+}
+
 /**
  * Results in the return value of the generator `steps`, which yields wherever it may be paused.
  * The event loop runs between slices, so that a long computation delays no tap.
  */
 export function runInSlices(steps) {
-  return call(function* runSlices() {
-    while (true) {
-      const { done, value } = yield callAdapter(({ clock }) => runSlice(steps, clock));
-      if (done) {
-        return value;
+  return pauseIfSlow(
+    call(function* runSlices() {
+      while (true) {
+        const { done, value } = yield callAdapter(({ clock }) => runSlice(steps, clock));
+        if (done) {
+          return value;
+        }
+        yield delay(0);
       }
-      yield delay(0);
-    }
-  });
+    }),
+  );
 }

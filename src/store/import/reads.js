@@ -7,6 +7,7 @@ import {
   getPageRange,
   MAX_PAGE_COUNT,
 } from '../../domain/import/items';
+import { createImportRows } from '../../domain/import/rows';
 import { readEventsInRange } from '../calendars/access';
 import { getTime } from '../core/adapters';
 import { runInSlices } from '../core/slices';
@@ -37,11 +38,19 @@ function readPage(context, pageIndex) {
   return readRange(context, getPageRange({ ...context, pageIndex }));
 }
 
+function* showItems(list) {
+  const timeZone = yield select(selectTimeZone);
+  const rows = yield runInSlices(
+    createImportRows({ items: list.items, now: list.readAt, timeZone }),
+  );
+  yield put(importItemsRead({ ...list, rows }));
+}
+
 /** A busy calendar fills the screen from its nearest days, so those render before the full read. */
 function* showNearestEvents(context) {
   const items = yield call(readRange, context, getDayRange({ ...context, ...NEAREST_DAYS }));
   if (items.length >= SCREENFUL_ITEM_COUNT) {
-    yield put(importItemsRead({ source: 'calendar', items, readAt: context.now }));
+    yield call(showItems, { source: 'calendar', items, readAt: context.now });
     yield delay(0);
   }
 }
@@ -57,7 +66,7 @@ export function* readEvents() {
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     items = items.concat(yield call(readPage, context, pageIndex));
   }
-  yield put(importItemsRead({ source: 'calendar', items, readAt: context.now, pageCount }));
+  yield call(showItems, { source: 'calendar', items, readAt: context.now, pageCount });
 }
 
 /** Appends the next page that has events, so that no press ends with an unchanged list. */
@@ -73,11 +82,11 @@ export function* readLaterEvents() {
     pageCount += 1;
   }
   const items = list.items.concat(laterItems);
-  yield put(importItemsRead({ source: 'calendar', items, readAt: list.readAt, pageCount }));
+  yield call(showItems, { source: 'calendar', items, readAt: list.readAt, pageCount });
 }
 
 export function* readReminders() {
   const reminders = yield readWithTimeout(({ reminderSource }) => reminderSource.getReminders());
   const readAt = yield getTime();
-  yield put(importItemsRead({ source: 'reminder', items: createReminderItems(reminders), readAt }));
+  yield call(showItems, { source: 'reminder', items: createReminderItems(reminders), readAt });
 }

@@ -1,9 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { mapItemKeysToAlarmIds } from '../../domain/import/items';
-import { createImportRows } from '../../domain/import/rows';
 import { selectAllAlarms } from '../alarms/selectors';
 import { selectEnabledCalendarCount } from '../calendars/selectors';
-import { selectTimeZone } from '../device/selectors';
 import { selectIsStorageReady } from '../storage/selectors';
 
 /** 'calendar' or 'reminder', or null while the Import tab is not on screen. */
@@ -16,12 +14,7 @@ export const selectIsImportRefreshing = state => state.import.isRefreshing;
 export const selectIsReadingLater = state => state.import.isReadingLater;
 export const selectImportList = (state, source) => state.import.lists[source];
 
-export const selectImportRows = createSelector(
-  (state, source) => selectImportList(state, source).items,
-  (state, source) => selectImportList(state, source).readAt,
-  selectTimeZone,
-  (items, now, timeZone) => createImportRows({ items, now, timeZone }),
-);
+export const selectImportRows = (state, source) => selectImportList(state, source).rows;
 
 export const selectShouldSuggestSync = (state, source) =>
   source === 'calendar' &&

@@ -1,8 +1,8 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, freeze } from '@reduxjs/toolkit';
 
 // `status` is 'loading', 'ready', 'failed', 'denied', 'blocked' or 'unavailable'. `pageCount` is
 // the number of calendar pages that `items` holds in full.
-const EMPTY_LIST = { status: 'loading', items: [], readAt: 0, pageCount: 0 };
+const EMPTY_LIST = { status: 'loading', items: [], rows: [], readAt: 0, pageCount: 0 };
 
 function endActivity(state) {
   state.isRefreshing = false;
@@ -41,8 +41,15 @@ const slice = createSlice({
         state.lists[source].status = 'loading';
       }
     },
-    importItemsRead(state, { payload: { source, items, readAt, pageCount = 0 } }) {
-      state.lists[source] = { status: 'ready', items, readAt, pageCount };
+    importItemsRead(state, { payload: { source, items, rows, readAt, pageCount = 0 } }) {
+      // Immer does not visit the elements of a frozen array, of which there can be thousands.
+      state.lists[source] = {
+        status: 'ready',
+        items: freeze(items),
+        rows: freeze(rows),
+        readAt,
+        pageCount,
+      };
       endActivity(state);
     },
     // The items of an earlier read stay, because they are probably still correct.
