@@ -9,21 +9,23 @@ const READ_MODE_KEY = 'calendarSource.readMode';
 
 const isReported = event => !event.isCancelled && !event.isDeclined;
 
-function toDeviceEvent({ isCancelled, isDeclined, ...event }) {
+function toDeviceEvent(event) {
   if (Number.isNaN(Date.parse(event.startDate))) {
     return { id: event.id, calendarId: event.calendarId, isUnreadable: true };
   }
   return {
-    stableId: null,
-    title: null,
-    endDate: event.startDate,
-    isAllDay: isDateKey(event.startDate),
-    url: null,
-    location: null,
-    notes: null,
-    isUnanswered: false,
-    alarms: [],
-    ...event,
+    id: event.id,
+    stableId: event.stableId ?? null,
+    calendarId: event.calendarId,
+    title: event.title ?? null,
+    startDate: event.startDate,
+    endDate: event.endDate ?? event.startDate,
+    isAllDay: event.isAllDay ?? isDateKey(event.startDate),
+    url: event.url ?? null,
+    location: event.location ?? null,
+    notes: event.notes ?? null,
+    isUnanswered: event.isUnanswered ?? false,
+    alarms: event.alarms ?? [],
   };
 }
 

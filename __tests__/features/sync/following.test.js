@@ -1,7 +1,9 @@
 // What follows the event, and what the user's edits hold in place.
+import { WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { alarmDeleteRequested, alarmUpdateRequested } from '../../../src/store/alarms/actions';
 import { selectPastAlarms } from '../../../src/store/alarms/selectors';
+import { pauseChangeRequested } from '../../../src/store/calendars/actions';
 import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
 import { startSyncedApp, subtractMinutes } from '../../support/eventSteps';
 import { readStoredRecords } from '../../support/startTestProcess';
@@ -78,6 +80,20 @@ describe('deleting a stopped alarm from Past', () => {
     await app.sync();
     expect(app.getTriggerTimes()).toEqual([]);
   });
+});
+
+test.each([
+  ['whose event was deleted', app => app.syncEvents()],
+  ['whose calendar is off', app => app.toggleCalendar(WORK_CALENDAR, false)],
+  ['during a pause', app => app.dispatch(pauseChangeRequested('2027-01-20'))],
+])('a new time on a past alarm %s rings', async (_description, silenceEvent) => {
+  const app = await startSyncedApp();
+  const [{ id }] = app.getRows();
+  await stopAlarmAt(app, EVENT_START);
+  await silenceEvent(app);
+  await app.editAlarm(id, { fireAt: EVENT_START + HOUR_MS });
+  await app.sync();
+  expect(app.getTriggerTimes()).toEqual([EVENT_START + HOUR_MS]);
 });
 
 test('the alarm of a postponement goes when the event moves back', async () => {

@@ -5,7 +5,7 @@ import { getSeriesKeys } from '../events/identity';
 import { planEvents } from '../events/plan';
 import { getTimings } from '../events/ringRules';
 import { chooseTimings } from '../events/timings';
-import { findEventsOf, findRowAlarms, replaceAlarms } from './rows';
+import { findEventsOf, findRowAlarms } from './rows';
 
 /**
  * @typedef {object} Deletion
@@ -17,12 +17,12 @@ import { findEventsOf, findRowAlarms, replaceAlarms } from './rows';
  */
 
 /** Without another alarm, ahead or fired, the whole event is silenced, whatever alerts it gets. */
-function deleteTimings(event, deletedTimings, otherAlarms, context) {
+function deleteTimings(event, deletedTimings, eventAlarms, context) {
   const timings = getTimings(event, context).filter(timing => !deletedTimings.includes(timing));
   const hasOtherAlarm = timings.some(
     timing =>
       context.resolveTiming(event, timing) > context.now ||
-      otherAlarms.some(alarm => alarm.timing === timing && alarm.sourceStartAt === event.startAt),
+      eventAlarms.some(alarm => alarm.timing === timing && alarm.sourceStartAt === event.startAt),
   );
   if (hasOtherAlarm && event.chosenTimings === null) {
     return { ...event, deletedOffsets: [...event.deletedOffsets, ...deletedTimings] };
@@ -39,16 +39,14 @@ function hideAlarm(alarm, now) {
 function removeRow(records, rowAlarms, context) {
   const events = findEventsOf(records, rowAlarms);
   if (!isPending(rowAlarms[0])) {
-    const hiddenAlarms = rowAlarms.map(alarm => hideAlarm(alarm, context.now));
-    return { events, alarms: replaceAlarms(records.alarms, hiddenAlarms) };
+    return { events, editedAlarms: rowAlarms.map(alarm => hideAlarm(alarm, context.now)) };
   }
-  const alarms = records.alarms.filter(alarm => !rowAlarms.includes(alarm));
   return {
-    alarms,
+    deletedAlarms: rowAlarms,
     events: events.map(event => {
       const isOwn = alarm => alarm.eventId === event.id;
       const deletedTimings = rowAlarms.filter(isOwn).map(alarm => alarm.timing);
-      return deleteTimings(event, deletedTimings, alarms.filter(isOwn), context);
+      return deleteTimings(event, deletedTimings, records.alarms.filter(isOwn), context);
     }),
   };
 }
@@ -77,8 +75,11 @@ export function planUndo(records, deletion, context) {
     return { ...currentEvent, chosenTimings, deletedOffsets, fixedForStartAt };
   });
   // Registering a trigger id that was just cancelled is a race in the system's scheduler.
-  const alarms = deletion.alarms.map(alarm => ({ ...alarm, systemAlarmId: context.createId() }));
-  return planEvents(records, { events, alarms: replaceAlarms(records.alarms, alarms) }, context);
+  const editedAlarms = deletion.alarms.map(alarm => ({
+    ...alarm,
+    systemAlarmId: context.createId(),
+  }));
+  return planEvents(records, { events, editedAlarms }, context);
 }
 
 /** Returns the record that silences the series of the occurrence in `deletion`. */

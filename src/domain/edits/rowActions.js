@@ -4,7 +4,7 @@ import { isAwaitingResponse } from '../alarms/record';
 import { applyTransition } from '../alarms/transitions';
 import { planEvents } from '../events/plan';
 import { releaseFixedTimings } from '../events/timings';
-import { findEventsOf, findRowAlarms, replaceAlarms } from './rows';
+import { findEventsOf, findRowAlarms } from './rows';
 
 function planRowEvents(records, alarmId, changeEvent, context) {
   const events = findEventsOf(records, findRowAlarms(records, alarmId)).map(changeEvent);
@@ -27,8 +27,7 @@ function planDismissals(records, alarms, context) {
   const dismissedAlarms = alarms
     .filter(isAwaitingResponse)
     .map(alarm => applyTransition(alarm, 'dismiss', now, { dismissedAt: toIsoString(now) }));
-  const next = { events: [], alarms: replaceAlarms(records.alarms, dismissedAlarms) };
-  return planEvents(records, next, context);
+  return planEvents(records, { events: [], editedAlarms: dismissedAlarms }, context);
 }
 
 export function planDismissal(records, alarmId, context) {

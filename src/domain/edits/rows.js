@@ -17,9 +17,3 @@ export function findRowAlarms({ alarms, alarmsById }, alarmId) {
 export function findEventsOf({ eventsById }, alarms) {
   return [...new Set(alarms.map(alarm => eventsById[alarm.eventId]))].filter(Boolean);
 }
-
-/** Returns `alarms` with each of `replacements` in place of the alarm with its id, or added. */
-export function replaceAlarms(alarms, replacements) {
-  const replacedIds = new Set(replacements.map(alarm => alarm.id));
-  return [...replacements, ...alarms.filter(alarm => !replacedIds.has(alarm.id))];
-}

@@ -1,10 +1,10 @@
 // The Editor's Save. The payload is the result of `createSavePayload`.
+import { indexById } from '../../utils/grouping';
 import { toIsoString } from '../../utils/zonedTime';
 import { EDITABLE_FIELDS, EMPTY_CONTENT } from '../alarms/content';
 import {
   createAlarm,
   getFireTime,
-  isCancelled,
   isFinished,
   isMuted,
   isPending,
@@ -14,16 +14,26 @@ import {
 import { isTimeChanged, validateForm } from '../editor/form';
 import { getRowKey } from '../events/identity';
 import { planEvents } from '../events/plan';
-import { createEvent, editContent, getEventContent, isAllDay, isManual } from '../events/record';
-import { getTimings } from '../events/ringRules';
+import { createEvent, editContent, isManual } from '../events/record';
+import { isSilenced } from '../events/ringRules';
 import { followSource } from '../events/source';
-import { chooseTimings, getOffsetMinutes, isFixedTiming } from '../events/timings';
-import { findEventsOf, findRowAlarms, replaceAlarms } from './rows';
+import { chooseTimings } from '../events/timings';
+import { detachEvents } from './detach';
+import { findEventsOf, findRowAlarms } from './rows';
 
-/**
- * The event of a Save whose alarm is new, or was removed while the Editor was open. The user asks
- * for this alarm, so a synced event becomes an imported one, which stays whatever its calendar does.
- */
+/** An imported event rings whatever its calendar and the sync settings say. */
+const convertToImported = event => (isSynced(event) ? { ...event, source: 'calendar' } : event);
+
+/** True if its calendar, a skipped series or the pause would keep an alarm of `event` silent. */
+function isSuppressed(event, context) {
+  const isPaused = fireAt => fireAt > context.now && fireAt <= context.syncedAfter;
+  return (
+    isSilenced(event, context) ||
+    event.chosenTimings.some(timing => isPaused(context.resolveTiming(event, timing)))
+  );
+}
+
+/** The event of a Save whose alarm is new, or was removed while the Editor was open. */
 function findOrCreateEvent({ events, eventsById }, { eventId, source, values, isNew }, context) {
   const { startAt, timeZone } = values;
   if (!source) {
@@ -36,7 +46,7 @@ function findOrCreateEvent({ events, eventsById }, { eventId, source, values, is
   if (storedEvent && isNew) {
     event = followSource(storedEvent, source, context);
   }
-  return isSynced(event) ? { ...event, source: 'calendar' } : event;
+  return convertToImported(event);
 }
 
 function pickFields(values, fields) {
@@ -44,7 +54,7 @@ function pickFields(values, fields) {
 }
 
 /** Sync can change the event while the Editor is open, so only the changed fields are applied. */
-function applyValues(event, payload, alarm) {
+function applyValues(event, payload, alarm, context) {
   const { values, isNew } = payload;
   const getChanges = fields =>
     pickFields(
@@ -59,7 +69,7 @@ function applyValues(event, payload, alarm) {
   if (alarm && !isTimeChanged(payload)) {
     return editedEvent;
   }
-  return chooseTimings(
+  const retimedEvent = chooseTimings(
     {
       ...editedEvent,
       startAt: isManual(event) ? values.startAt : event.startAt,
@@ -67,6 +77,8 @@ function applyValues(event, payload, alarm) {
     },
     values.timings,
   );
+  // A time that the user has just set must ring.
+  return isSuppressed(retimedEvent, context) ? convertToImported(retimedEvent) : retimedEvent;
 }
 
 /**
@@ -96,43 +108,10 @@ function createSpareAlarm(id, event, { now }) {
   return createAlarm({ id, eventId: event.id, timing: null, fireAt: toIsoString(now), now });
 }
 
-/** A manual event has a timed start and relative timings, so others count from the last alarm. */
-function createManualCopy(event, context) {
-  const timings = getTimings(event, context);
-  const fields = {
-    id: context.createId(),
-    startAt: event.startAt,
-    timeZone: event.timeZone,
-    content: getEventContent(event),
-    chosenTimings: timings,
-    soundId: event.soundId,
-  };
-  if (!isAllDay(event) && !timings.some(isFixedTiming)) {
-    return createEvent(fields);
-  }
-  const fireTimes = timings.map(timing => context.resolveTiming(event, timing));
-  const startTime = fireTimes.length > 0 ? Math.max(...fireTimes) : context.resolveTiming(event, 0);
-  const offsets = fireTimes.map(fireAt => getOffsetMinutes(fireAt, startTime));
-  return chooseTimings(createEvent({ ...fields, startAt: toIsoString(startTime) }), offsets);
-}
-
-/** The alarms go to a manual copy, and the silenced originals keep sync from adding them again. */
-function detachEvents({ events, alarms }, context) {
-  const copy = createManualCopy(events[0], context);
-  return {
-    events: [copy, ...events.map(event => chooseTimings(event, []))],
-    alarms: alarms.map(alarm =>
-      alarm.eventId === events[0].id && !isCancelled(alarm)
-        ? { ...alarm, eventId: copy.id }
-        : alarm,
-    ),
-  };
-}
-
-function getNextFireTime({ alarms }, { alarmChanges }, eventId) {
-  const fireTimes = replaceAlarms(alarms, alarmChanges.upserts)
-    .filter(alarm => alarm.eventId === eventId && alarm.state === 'scheduled')
-    .filter(alarm => !alarmChanges.removedIds.includes(alarm.id))
+function getNextFireTime({ alarms }, { alarmChanges: { upserts, removedIds } }, eventId) {
+  const isOwn = alarm => alarm.eventId === eventId;
+  const fireTimes = Object.values(indexById([...alarms.filter(isOwn), ...upserts.filter(isOwn)]))
+    .filter(alarm => alarm.state === 'scheduled' && !removedIds.includes(alarm.id))
     .map(getFireTime);
   return fireTimes.length > 0 ? Math.min(...fireTimes) : null;
 }
@@ -150,7 +129,7 @@ export function planSave(records, payload, context) {
   const previousEvents = alarm
     ? findEventsOf(records, rowAlarms)
     : [findOrCreateEvent(records, payload, context)];
-  const events = previousEvents.map(event => applyValues(event, payload, alarm));
+  const events = previousEvents.map(event => applyValues(event, payload, alarm, context));
 
   const hasNewTime = !alarm || isTimeChanged(payload);
   const values = { ...payload.values, startAt: events[0].startAt };
@@ -159,12 +138,12 @@ export function planSave(records, payload, context) {
     return { error: 'invalidFields', fieldErrors };
   }
 
-  const spareAlarms = [
+  const editedAlarms = [
     ...(alarm ? [] : [createSpareAlarm(payload.id, events[0], context)]),
     ...(hasNewTime ? reopenReplacedAlarms(records, rowAlarms, events, context) : []),
   ];
-  const edited = { events, alarms: replaceAlarms(records.alarms, spareAlarms) };
-  const next = payload.isDetached ? detachEvents(edited, context) : edited;
+  const edited = { events, editedAlarms };
+  const next = payload.isDetached ? detachEvents(records, edited, context) : edited;
   const plan = planEvents(records, next, context);
   return { plan, nextFireAt: getNextFireTime(records, plan, next.events[0].id) };
 }

@@ -1,6 +1,7 @@
 // Turns changed events into the records to write.
 import isEqual from 'fast-deep-equal';
 import { RETENTION_MS } from '../../constants/limits';
+import { groupBy } from '../../utils/grouping';
 import { findExcessAlarms } from '../alarms/capacity';
 import { isCancelled, isPending } from '../alarms/record';
 import { deriveAlarms } from './derivation';
@@ -26,20 +27,15 @@ function needsRecord(event, alarms, context) {
   return alarms.length > 0 || (isChosen && isRetained);
 }
 
-/** Returns `alarms` as a Map from the id of each of `events` to its alarms, and the `otherAlarms`. */
-function partitionAlarms(alarms, events) {
-  const alarmsByEventId = new Map(events.map(event => [event.id, []]));
-  const otherAlarms = [];
-  alarms.forEach(alarm => (alarmsByEventId.get(alarm.eventId) ?? otherAlarms).push(alarm));
-  return { alarmsByEventId, otherAlarms };
-}
+const groupByEvent = alarms => groupBy(alarms, alarm => alarm.eventId);
 
 function deriveAllAlarms(events, alarms, context) {
-  const { alarmsByEventId, otherAlarms } = partitionAlarms(alarms, events);
-  const derivationContext = { ...context, allAlarms: alarms };
-  return otherAlarms.concat(
-    events.flatMap(event => deriveAlarms(event, alarmsByEventId.get(event.id), derivationContext)),
-  );
+  const alarmsByEventId = groupByEvent(alarms);
+  for (const event of events) {
+    const eventAlarms = alarmsByEventId.get(event.id) ?? [];
+    alarmsByEventId.set(event.id, deriveAlarms(event, eventAlarms, context));
+  }
+  return [...alarmsByEventId.values()].flat();
 }
 
 /** A snooze that finds no free slot stays muted. Any other excess alarm is left out. */
@@ -55,22 +51,33 @@ function removeExcessAlarms(alarms, excessAlarms, previousAlarmsById) {
 
 /**
  * Derives the alarms of `events`, which are new or replace those of `records`, within the capacity.
- * `alarms` is every alarm, after any change that the caller makes itself.
+ * The caller's own changes, `editedAlarms` and `deletedAlarms`, apply first.
  * Returns `{ upserts, removedIds }` as `eventChanges` and `alarmChanges`, and the `skippedAlarms`
  * that did not fit.
  * @param {Records} records
  * @param {import('./ringRules').EventContext} context
  */
-export function planEvents(records, { events, alarms = records.alarms }, context) {
+export function planEvents(records, { events, editedAlarms = [], deletedAlarms = [] }, context) {
   const { alarmsById, storedEventsById } = records;
-  const derivedAlarms = deriveAllAlarms(events, alarms, context);
+  const eventIds = new Set(events.map(event => event.id));
+  const replacedIds = new Set([...editedAlarms, ...deletedAlarms].map(alarm => alarm.id));
+  // The other scheduled alarms take part because they share the capacity.
+  const previousAlarms = records.alarms.filter(
+    alarm =>
+      alarm.state === 'scheduled' || eventIds.has(alarm.eventId) || replacedIds.has(alarm.id),
+  );
+  const derivedAlarms = deriveAllAlarms(
+    events,
+    [...editedAlarms, ...previousAlarms.filter(alarm => !replacedIds.has(alarm.id))],
+    { ...context, allAlarms: records.alarms },
+  );
   const skippedAlarms = findExcessAlarms(derivedAlarms, alarmsById);
   const fittingAlarms = removeExcessAlarms(derivedAlarms, skippedAlarms, alarmsById);
 
-  const { alarmsByEventId } = partitionAlarms(fittingAlarms, events);
+  const alarmsByEventId = groupByEvent(fittingAlarms);
   const unneededIds = new Set(
     events
-      .filter(event => !needsRecord(event, alarmsByEventId.get(event.id), context))
+      .filter(event => !needsRecord(event, alarmsByEventId.get(event.id) ?? [], context))
       .map(event => event.id),
   );
   const nextAlarms = fittingAlarms.filter(alarm => !unneededIds.has(alarm.eventId));
@@ -84,7 +91,7 @@ export function planEvents(records, { events, alarms = records.alarms }, context
     },
     alarmChanges: {
       upserts: nextAlarms.filter(alarm => alarm !== alarmsById[alarm.id]),
-      removedIds: records.alarms.map(alarm => alarm.id).filter(id => !nextAlarmIds.has(id)),
+      removedIds: previousAlarms.map(alarm => alarm.id).filter(id => !nextAlarmIds.has(id)),
     },
     skippedAlarms,
   };
