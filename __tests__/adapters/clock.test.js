@@ -16,3 +16,11 @@ test('the timer ends with the last subscription', () => {
   unsubscribe();
   expect(jest.getTimerCount()).toBe(0);
 });
+
+test('yielding needs no timer, because Android suspends timers in the background', async () => {
+  const idleCallbacks = [];
+  globalThis.requestIdleCallback = callback => idleCallbacks.push(callback);
+  const yielded = createClock().yieldToEventLoop();
+  idleCallbacks.forEach(callback => callback({ didTimeout: false }));
+  await expect(yielded).resolves.toBeUndefined();
+});

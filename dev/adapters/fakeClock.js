@@ -10,6 +10,7 @@ export function createFakeClock({ persistence }) {
 
   return {
     getTime: () => Date.now() + offset,
+    yieldToEventLoop: () => new Promise(resolve => setTimeout(resolve)),
     subscribe: ticks.subscribe,
     controls: {
       /** Moves the clock, backward if `durationMs` is negative, and ticks once. */

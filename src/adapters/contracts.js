@@ -191,6 +191,7 @@
  *
  * @typedef {object} Clock
  * @property {() => number} getTime
+ * @property {() => Promise<void>} yieldToEventLoop Lets waiting work run, also in the background.
  * @property {(listener: () => unknown) => Unsubscribe} subscribe Calls `listener` every second.
  *
  * @typedef {object} DeviceLocale

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '../../constants/time';
+import { yieldToEventLoop } from './eventLoop';
 
 /** @returns {import('../contracts').Clock} */
 export function createClock() {
@@ -18,6 +19,7 @@ export function createClock() {
 
   return {
     getTime: () => Date.now(),
+    yieldToEventLoop,
     subscribe(listener) {
       if (listeners.size === 0) {
         scheduleTick();

@@ -1,7 +1,9 @@
-import { call, delay } from 'redux-saga/effects';
+import { call } from 'redux-saga/effects';
 import { callAdapter, getTime } from './adapters';
 
 const SLICE_MS = 10;
+
+export const yieldToEventLoop = () => callAdapter(({ clock }) => clock.yieldToEventLoop());
 
 /** Advances `steps` until it ends or SLICE_MS have passed. */
 function runSlice(steps, clock) {
@@ -19,7 +21,7 @@ export function pauseIfSlow(effect) {
     const startTime = yield getTime();
     const value = yield effect;
     if ((yield getTime()) - startTime >= SLICE_MS) {
-      yield delay(0);
+      yield yieldToEventLoop();
     }
     return value;
   });
@@ -37,7 +39,7 @@ export function runInSlices(steps) {
         if (done) {
           return value;
         }
-        yield delay(0);
+        yield yieldToEventLoop();
       }
     }),
   );

@@ -1,5 +1,5 @@
 // Each saga here needs access to its source and throws when a read fails.
-import { call, delay, put, select } from 'redux-saga/effects';
+import { call, put, select } from 'redux-saga/effects';
 import {
   createEventItems,
   createReminderItems,
@@ -10,7 +10,7 @@ import {
 import { createImportRows } from '../../domain/import/rows';
 import { readEventsInRange } from '../calendars/access';
 import { getTime } from '../core/adapters';
-import { runInSlices } from '../core/slices';
+import { runInSlices, yieldToEventLoop } from '../core/slices';
 import { selectTimeZone } from '../device/selectors';
 import { readWithTimeout } from '../core/timeout';
 import { selectImportList } from './selectors';
@@ -51,7 +51,7 @@ function* showNearestEvents(context) {
   const items = yield call(readRange, context, getDayRange({ ...context, ...NEAREST_DAYS }));
   if (items.length >= SCREENFUL_ITEM_COUNT) {
     yield call(showItems, { source: 'calendar', items, readAt: context.now });
-    yield delay(0);
+    yield yieldToEventLoop();
   }
 }
 
