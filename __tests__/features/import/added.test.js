@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildCalendarRecord, WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
+import { HOUR_MS } from '../../../src/constants/time';
 import { buildAlarmIn } from '../../support/alertSteps';
 import { pressSave } from '../../support/editorSteps';
 import { buildEventIn, pressAddAlarm, renderImport } from '../../support/importSteps';
@@ -51,6 +52,16 @@ test.each([
   ['is for the same id in another calendar', { sourceCalendarId: '2' }],
 ])('an event whose alarm %s can be added', async (name, fields) => {
   await renderWithAlarm(fields);
+
+  expect(queryButton('Add alarm for Flight')).toBeOnTheScreen();
+});
+
+test('an event whose alarm passed without permission to ring can be added', async () => {
+  const app = await renderWithAlarm();
+  app.adapters.alarmScheduler.controls.setPermission('denied');
+  await app.moveToForeground();
+  await app.advanceClock(2 * HOUR_MS);
+  await app.moveToForeground();
 
   expect(queryButton('Add alarm for Flight')).toBeOnTheScreen();
 });

@@ -89,6 +89,13 @@ test('the next alarm follows the lead time before anything is scheduled', async 
   expect(app.getTriggerTimes()).toEqual([]);
 });
 
+test('an unanswered invitation at night is not the next alarm', async () => {
+  const start = EVENT_START - 11 * HOUR_MS;
+  await renderSheet([CALL, buildEvent({ id: 'night', start, isUnanswered: true })]);
+  await chooseOption(/^All events/);
+  expect(screen.getByText(/^Next: Stand-up/)).toBeOnTheScreen();
+});
+
 test('All events at the start rings for each timed event', async () => {
   const app = await renderSheet();
   await chooseOption(/^All events/);

@@ -24,6 +24,12 @@ test('Restore makes every occurrence ring again', async () => {
   expect(screen.queryByRole('heading', { name: 'Skipped series' })).toBeNull();
 });
 
+test('Ring for does not count a skipped series', async () => {
+  await renderSkippedLunch();
+  await pressButton(/^Ring for/);
+  expect(screen.getByText('Nothing will ring this week')).toBeOnTheScreen();
+});
+
 test('a failed removal is shown and the series stays listed', async () => {
   const { adapters } = await renderSkippedLunch();
   jest.spyOn(adapters.keyValueStorage, 'removeItem').mockRejectedValue(new Error('EIO'));

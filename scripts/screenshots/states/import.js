@@ -22,6 +22,7 @@ module.exports = [
   { name: 'import-calendar', scenario: 'default', prepare: openImport },
   { name: 'import-unusual', scenario: 'importUnusual', prepare: openImport },
   { name: 'import-storage-unreadable', scenario: 'failedLoad', prepare: openImport },
+  { name: 'import-sync-suggestion', scenario: 'acceptance', prepare: openImport },
   { name: 'import-busy', scenario: 'importBusy', prepare: openImport },
   {
     name: 'import-later',

@@ -1,5 +1,7 @@
 // What each "Ring for" choice of a calendar would do this week.
 import { DAY_MS } from '../../constants/time';
+import { getWallClock } from '../../utils/zonedTime';
+import { isNightHour } from '../events/alertTime';
 import { hasCancellationPrefix } from '../events/cancellation';
 import { getCalendarOffsets } from '../events/ringRules';
 import { createListing, createSource } from '../events/source';
@@ -29,12 +31,14 @@ export function* readWeekEvents(deviceEvents, { untitledTitle, scanText }) {
  */
 export function summarizeRingChoice(events, choice, { now, timeZone }) {
   const resolveTiming = createTimingResolver(timeZone);
+  const isMuted = (event, fireAt) =>
+    event.isUnanswered && isNightHour(getWallClock(fireAt, timeZone).hour);
   const firstAlarms = events
     .map(event => ({
       title: event.content.title,
       fireAt: getCalendarOffsets(event, choice)
         .map(offset => resolveTiming(event, offset))
-        .find(fireAt => fireAt > now),
+        .find(fireAt => fireAt > now && !isMuted(event, fireAt)),
     }))
     .filter(({ fireAt }) => fireAt !== undefined)
     .sort((first, second) => first.fireAt - second.fireAt);

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Banner } from '../../components/Banner';
 import { LoadingState } from '../../components/LoadingState';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { calendarSyncOpened } from '../../store/calendars/actions';
@@ -10,10 +9,10 @@ import {
   selectCalendarAvailability,
   selectCalendarGroups,
   selectEnabledCalendars,
-  selectSetUntil,
 } from '../../store/calendars/selectors';
 import { CalendarSections } from './components/CalendarSections';
 import { CalendarUnavailableState } from './components/CalendarUnavailableState';
+import { CapacityNote } from './components/CapacityNote';
 import { PauseRow } from './components/PauseRow';
 import { RingForSheet } from './components/RingForSheet';
 import { SettingsSubScreen } from './components/SettingsSubScreen';
@@ -24,7 +23,6 @@ import { SyncStatusCard } from './components/SyncStatusCard';
 function AvailableContent() {
   const { t } = useTranslation();
   const { accounts, unlistedCalendars } = useSelector(selectCalendarGroups);
-  const setUntil = useSelector(selectSetUntil);
   const [editedCalendar, setEditedCalendar] = useState(null);
   const sections = [
     ...accounts.map(({ name, calendars }) => ({
@@ -36,13 +34,7 @@ function AvailableContent() {
   return (
     <>
       <SyncStatusCard onEditRingFor={setEditedCalendar} />
-      {setUntil && (
-        <Banner
-          title={t('sync.capacity.title')}
-          message={t('sync.capacity.message')}
-          className="mt-3"
-        />
-      )}
+      <CapacityNote />
       <CalendarSections sections={sections} onEditRingFor={setEditedCalendar} />
       {editedCalendar && (
         <RingForSheet calendar={editedCalendar} onClose={() => setEditedCalendar(null)} />

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { isMuted } from '../../domain/alarms/record';
 import { groupCalendars } from '../../domain/sync/calendarGroups';
 import { findCalendarAlarms } from '../../domain/sync/scope';
 import { selectAllAlarms } from '../alarms/selectors';
@@ -107,5 +108,6 @@ export const selectCalendarGroups = createSelector(
 export const selectCalendarAlarmCount = createSelector(
   selectAllAlarms,
   (state, calendarId) => calendarId,
-  (alarms, calendarId) => findCalendarAlarms(alarms, calendarId).length,
+  (alarms, calendarId) =>
+    findCalendarAlarms(alarms, calendarId).filter(alarm => !isMuted(alarm)).length,
 );

@@ -1,4 +1,5 @@
 import { getContext, select } from 'redux-saga/effects';
+import { isInSkippedSeries } from '../../domain/events/ringRules';
 import { createTextScanner } from '../../domain/events/source';
 import { getWeekRange, readWeekEvents } from '../../domain/sync/ringChoices';
 import { i18n } from '../../localization/i18n';
@@ -7,6 +8,7 @@ import { getTime } from '../core/adapters';
 import { RequestError } from '../core/requests';
 import { runInSlices } from '../core/slices';
 import { selectTimeZone } from '../device/selectors';
+import { getEventContext } from '../events/planning';
 
 function* readDeviceEvents(calendarId) {
   const range = getWeekRange(yield getTime());
@@ -17,11 +19,12 @@ function* readDeviceEvents(calendarId) {
   }
 }
 
-/** Returns the `events` of the next seven days, for `summarizeRingChoice`. */
+/** Returns the `events` of the next seven days, without skipped series, for `summarizeRingChoice`. */
 export function* listWeekEvents(calendarId) {
   const deviceEvents = yield* readDeviceEvents(calendarId);
   const { scanText } = createTextScanner((yield getContext('scanCache')).results);
   const untitledTitle = i18n.t('common.untitledEvent');
   const events = yield runInSlices(readWeekEvents(deviceEvents, { untitledTitle, scanText }));
-  return { error: null, events };
+  const context = yield* getEventContext();
+  return { error: null, events: events.filter(event => !isInSkippedSeries(event, context)) };
 }

@@ -12,7 +12,7 @@ export function ItemLinks({ links, label }) {
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon icon={ICON_BY_LINK_KIND[firstLink.kind]} size={ICON_SIZE} color="textMuted" />
-      <AppText size="caption" color="textMuted" numberOfLines={1} className="shrink pr-1">
+      <AppText size="caption" color="textMuted" numberOfLines={1} className="shrink pe-1">
         {label}
       </AppText>
       {otherKinds.map(kind => (

@@ -1,11 +1,12 @@
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { RADIUS, SPACING } from '../../../constants/designTokens';
 import { useIsMotionReduced } from '../../../context/ReducedMotionContext';
 import { usePalette } from '../../../hooks/usePalette';
 
 const THUMB_STYLE = { width: SPACING[5], height: SPACING[5], borderRadius: RADIUS.full };
-const THUMB_ON_OFFSET = SPACING[5];
+// A transform is not mirrored in a right-to-left layout.
+const THUMB_ON_OFFSET = I18nManager.isRTL ? -SPACING[5] : SPACING[5];
 const SLIDE_DURATION_MS = 160;
 
 /** A non-interactive switch. The enclosing row handles the press. */
