@@ -25,12 +25,11 @@ export const SCHEDULERS = Platform.select({
 /** `dayAndTime` is such as '11T14:00', in January 2027 and UTC, which is the phone's local time. */
 export const parseTime = dayAndTime => Date.parse(`2027-01-${dayAndTime}:00.000Z`);
 
-/** `mergeActions(storedActions, currentResult)` returns the result in the native module's shape. */
-function addPendingActions(nativeModule, actions, mergeActions) {
+function addPendingActions(nativeModule, actions) {
   const { getPendingActions, acknowledgeActions } = nativeModule;
   let storedActions = actions;
   nativeModule.getPendingActions = async () =>
-    mergeActions(storedActions, await getPendingActions());
+    JSON.stringify([...storedActions, ...JSON.parse(await getPendingActions())]);
   nativeModule.acknowledgeActions = actionIds => {
     storedActions = storedActions.filter(({ actionId }) => !actionIds.includes(actionId));
     return acknowledgeActions(actionIds);
@@ -42,9 +41,7 @@ async function restoreAlarmKit() {
   for (const { request } of alarmKitState.alarms) {
     await nativeModule.scheduleSystemAlarm(JSON.stringify(request));
   }
-  addPendingActions(nativeModule, alarmKitState.pendingActions, (actions, json) =>
-    JSON.stringify([...actions, ...JSON.parse(json)]),
-  );
+  addPendingActions(nativeModule, alarmKitState.pendingActions);
   const getRequests = isAlerting =>
     alarmKit
       .getAlarms()
@@ -59,25 +56,15 @@ async function restoreAlarmKit() {
   };
 }
 
-function readNotification({ id, title, data, ios }) {
-  const { fireAt, link } = JSON.parse(data.trigger);
-  return { id, title, fireAt, link, soundFileName: data.soundFileName ?? ios.sound };
+function readNotification({ data, ios }) {
+  return { soundFileName: data.soundFileName ?? ios?.sound, ...JSON.parse(data.trigger) };
 }
 
-function restoreNotifications({ requests, displayed, pendingActions }) {
-  const { notifee } = createNotifeeDevice();
+function restoreNotifications(notifee, { requests, displayed }) {
   for (const request of requests) {
     notifee.state.requests.set(request.notification.id, { ...request, isScheduled: true });
   }
   displayed.forEach(notification => notifee.state.displayed.set(notification.id, notification));
-  if (pendingActions) {
-    const { AlarmSystem } = require('../../modules/alarm-system');
-    const actions = pendingActions.map(json => JSON.parse(json));
-    addPendingActions(AlarmSystem, actions, (storedActions, jsonList) => [
-      ...storedActions.map(action => JSON.stringify(action)),
-      ...jsonList,
-    ]);
-  }
   return {
     getPendingAlerts: () =>
       notifee.getAlarmRequests().map(({ notification }) => readNotification(notification)),
@@ -89,9 +76,23 @@ function restoreNotifications({ requests, displayed, pendingActions }) {
   };
 }
 
+function restoreAndroid() {
+  const { notifee, alarmSystem } = createNotifeeDevice();
+  for (const json of androidState.pendingActions) {
+    alarmSystem.state.storedActionsById.set(JSON.parse(json).actionId, json);
+  }
+  // Kotlin replaces each notification that notifee delivers.
+  return {
+    ...restoreNotifications(notifee, androidState),
+    getDeliveredAlerts: alarmSystem.getNotifications,
+    deliverDueAlerts: alarmSystem.deliverDueTriggers,
+    pressAction: alarmSystem.pressAction,
+  };
+}
+
 const RESTORE_BY_SCHEDULER = {
-  android: () => restoreNotifications(androidState),
-  iosNotifications: () => restoreNotifications(iosNotificationState),
+  android: restoreAndroid,
+  iosNotifications: () => restoreNotifications(createNotifeeDevice().notifee, iosNotificationState),
   alarmKit: restoreAlarmKit,
 };
 

@@ -1,14 +1,10 @@
 // The store and the real adapters on the fake native modules of an Android phone, without a screen.
 import { seedStorage } from '../../dev/sampleData/seedStorage';
 import { parseEntries } from '../../src/domain/storage/entries';
+import { launchProcess } from './alarmRequests';
 import { START_TIME, waitUntilIdle } from './startTestProcess';
 
-let stopProcess;
-
-afterEach(() => {
-  stopProcess?.();
-  jest.clearAllTimers();
-});
+afterEach(() => jest.clearAllTimers());
 
 /** Stores `records` and returns the phone, on which no process has run yet. */
 export function createAndroidPhone(records) {
@@ -20,6 +16,7 @@ export function createAndroidPhone(records) {
   const addEntries = entries => entries.forEach(entry => valuesByKey.set(...entry));
   seedStorage({ keyValueStorage: { controls: { addEntries } } }, records);
   setProcessState('terminated');
+  let app;
 
   async function runUntilIdle(operation) {
     await Promise.all([operation(), waitUntilIdle()]);
@@ -27,23 +24,26 @@ export function createAndroidPhone(records) {
   }
 
   function killProcess() {
-    stopProcess?.();
+    app?.kill();
     setProcessState('terminated');
   }
 
-  function startProcess(processState) {
+  /** Returns the steps of `launchProcess`. */
+  async function startProcess(processState) {
     const { createDeviceAdapters } = require('../../src/adapters/createDeviceAdapters');
-    const { createAppStore } = require('../../src/store/createAppStore');
     killProcess();
     setProcessState(processState);
-    stopProcess = createAppStore(createDeviceAdapters()).stop;
-    return waitUntilIdle();
+    app = await launchProcess(createDeviceAdapters());
+    return app;
   }
 
   return {
     system,
     notifee,
     calendar,
+    nativeModules: require('react-native').NativeModules,
+    linking: require('react-native').Linking,
+    setProcessState,
     startProcess,
     killProcess,
     runUntilIdle,

@@ -63,6 +63,8 @@ function* executeOperation({ type, alarm, triggerId }, triggersById) {
     const previousFireAt = triggersById.get(alarm.systemAlarmId)?.previousFireAt ?? null;
     yield call(registerAlarm, alarm, previousFireAt);
   } else if (type === 'cancel') {
+    // A failed cancellation can remove part of a trigger, which a rollback must register again.
+    (yield getContext('triggerSignatures')).delete(triggerId);
     yield callAdapter(({ alarmScheduler }) => alarmScheduler.cancelTrigger(triggerId));
     yield logEvent('triggerCancelled', { triggerId });
   } else {

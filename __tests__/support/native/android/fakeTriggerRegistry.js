@@ -73,11 +73,11 @@ export function createFakeTriggerRegistry({ canAlert, onChange }) {
         recordsById.delete(id);
       }
     },
-    /** Returns the ids that were due. */
+    /** Returns the ids that were delivered. */
     deliverDue() {
       const dueRecords = getRecords().filter(record => getFallbackTime(record) <= Date.now());
       dueRecords.forEach(start);
-      return dueRecords.map(record => record.id);
+      return canAlert() ? dueRecords.map(record => record.id) : [];
     },
     ringNow(id) {
       const record = recordsById.get(id);
