@@ -21,11 +21,10 @@ const DEVICE_INSTALLERS = {
   android() {
     const { notifee, alarmSystem } = createNotifeeDevice();
     return () => {
+      const [{ isSoundImported }] = alarmSystem.getFallbackTriggers();
+      const directory = isSoundImported ? '/files/sounds' : '/assets';
       notifee.deliverDueTriggers();
-      const importedSounds = alarmSystem
-        .getRingingSounds()
-        .filter(({ kind }) => kind === 'imported');
-      return importedSounds.map(({ fileName }) => `/files/sounds/${fileName}`);
+      return alarmSystem.getRingingSounds().map(fileName => `${directory}/${fileName}`);
     };
   },
   ios() {
