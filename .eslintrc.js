@@ -44,6 +44,8 @@ const STORE_FEATURES = [
   'scheduler',
   'calendars',
   'events',
+  'recents',
+  'sharedText',
   'edits',
   'sync',
   'import',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
 import { openFullScreenAlert } from '../support/alertSteps';
-import { pressSave } from '../support/editorSteps';
+import { pressSave, toggleRingTime } from '../support/editorSteps';
 import { buildEventIn, pressAddAlarm, renderImport } from '../support/importSteps';
 import { readStoredRecords } from '../support/renderApp';
 import { pressButton } from '../support/screenSteps';
@@ -52,8 +52,10 @@ test('the room can be chosen in place of the meeting link', async () => {
 });
 
 test('with a lead time, the alert says when the event starts', async () => {
-  await pressButton('15 min before', 'radio');
+  await pressButton('More times to ring');
+  await toggleRingTime('15 min before');
   await pressSave();
+  await pressButton('Alarms', 'tab');
   await app.advanceClock(DAY_MS - 15 * MINUTE_MS);
   await openFullScreenAlert();
 

@@ -1,5 +1,6 @@
 // Steps that operate the Editor by role, label and accessibility action, as a screen reader does.
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { readStoredRecords, renderApp } from './renderApp';
 import { pressButton } from './screenSteps';
 
 export function openNewAlarm() {
@@ -74,4 +75,34 @@ export async function createAlarmInEditor({ title, link, day = 'Today', hour, mi
     enterText('Link', link);
   }
   await pressSave();
+}
+
+/** `name` is the accessible name of a chip under "Ring", such as '1 hour before'. */
+export function toggleRingTime(name) {
+  return pressButton(name, 'checkbox');
+}
+
+export function getCheckedRingTimes() {
+  return screen
+    .getAllByRole('checkbox', { checked: true })
+    .map(chip => chip.props.accessibilityLabel);
+}
+
+/** Returns the instants at which the phone will ring, as ascending ISO strings. */
+export function getTriggerTimes({ adapters }) {
+  return adapters.alarmScheduler.controls
+    .getPendingTriggers()
+    .map(({ fireAt }) => new Date(fireAt).toISOString())
+    .sort();
+}
+
+/** Opens the Editor on a British phone with a 24-hour clock. `options` are those of `renderApp`. */
+export async function renderNewAlarm({ locale, ...options } = {}) {
+  const app = await renderApp({
+    ...options,
+    setUpDevice: ({ deviceLocale }) =>
+      deviceLocale.controls.set({ languageTag: 'en-GB', uses24HourClock: true, ...locale }),
+  });
+  await openNewAlarm();
+  return { ...app, readAlarms: () => readStoredRecords(app.adapters).alarms };
 }

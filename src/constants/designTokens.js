@@ -36,6 +36,7 @@ export const TYPE_SCALE = {
   // No line height, which moves the text of an iOS TextInput off centre.
   input: [15],
   'input-large': [18],
+  'input-time': [24],
 };
 
 export const FONT_FAMILY = {

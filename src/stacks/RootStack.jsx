@@ -17,6 +17,7 @@ import { selectStorageStatus } from '../store/storage/selectors';
 import { ScreenLayout } from './components/ScreenLayout';
 import { ToastHost } from './components/ToastHost';
 import { MainTabs } from './MainTabs';
+import { useSharedTextEditors } from './useSharedTextEditors';
 
 const Stack = createNativeStackNavigator();
 
@@ -40,6 +41,9 @@ export function RootStack() {
   const isFirstRun = useSelector(
     state => selectStorageStatus(state) === 'ready' && !selectIsOnboardingDone(state),
   );
+
+  const isLoading = useSelector(state => selectStorageStatus(state) === 'loading');
+  useSharedTextEditors(containerRef, isReady && !isLoading && !isFirstRun && !isAlertPresented);
 
   // The alert route exists only while the alert is presented, so the navigator closes it by itself.
   useEffect(() => {

@@ -8,6 +8,7 @@ import { importReducer } from './import/slice';
 import { noticesReducer } from './notices/slice';
 import { schedulerReducer } from './scheduler/slice';
 import { settingsReducer } from './settings/slice';
+import { sharedTextReducer } from './sharedText/slice';
 import { soundsReducer } from './sounds/slice';
 import { storageReducer } from './storage/slice';
 
@@ -21,6 +22,7 @@ export const rootReducer = combineReducers({
   notices: noticesReducer,
   scheduler: schedulerReducer,
   settings: settingsReducer,
+  sharedText: sharedTextReducer,
   sounds: soundsReducer,
   storage: storageReducer,
 });

@@ -10,6 +10,7 @@ import { watchLinks } from './links/sagas';
 import { schedulerMutationHandlers } from './scheduler/mutationHandlers';
 import { watchAlarmPermission } from './scheduler/permission';
 import { settingsMutationHandlers, watchSettings } from './settings/sagas';
+import { watchSharedText } from './sharedText/sagas';
 import { soundMutationHandlers } from './soundLibrary/mutationHandlers';
 import { watchSounds } from './soundLibrary/sagas';
 import { requireLoadedStorage } from './storage/loadGuard';
@@ -44,5 +45,6 @@ export const rootSagas = [
   watchCalendars,
   watchCalendarChanges,
   watchImport,
+  watchSharedText,
   watchSounds,
 ];

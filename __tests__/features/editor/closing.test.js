@@ -1,8 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { enterText, isEditorOpen, openNewAlarm, stepWheel } from '../../support/editorSteps';
+import {
+  enterText,
+  isEditorOpen,
+  openNewAlarm,
+  pressSave,
+  stepWheel,
+} from '../../support/editorSteps';
 import { actOnDevice, readStoredRecords, renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
+import { pressButton, queryButton } from '../../support/screenSteps';
 
 function pressAndroidBack() {
   return actOnDevice(() => DeviceEventEmitter.emit('hardwareBackPress'));
@@ -50,6 +56,26 @@ describe.each([
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Link')).toHaveDisplayValue('not a link yet');
+  });
+
+  test('offers no "Discard" during a slow Save, which then completes', async () => {
+    const { adapters } = await openEditor();
+    const { setItem } = adapters.keyValueStorage;
+    let finishWrite;
+    jest.spyOn(adapters.keyValueStorage, 'setItem').mockImplementationOnce(async (...entry) => {
+      await new Promise(resolve => (finishWrite = resolve));
+      return setItem(...entry);
+    });
+    enterText('Title', 'Exam');
+    await pressSave();
+
+    await leaveEditor();
+    expect(queryButton('Discard')).toBeNull();
+    expect(isEditorOpen()).toBe(true);
+    await actOnDevice(finishWrite);
+
+    expect(isEditorOpen()).toBe(false);
+    expect(readStoredRecords(adapters).alarms).toMatchObject([{ title: 'Exam' }]);
   });
 
   test('saves nothing after "Discard"', async () => {

@@ -75,6 +75,29 @@ test.each([
   expect(readAlarms()).toMatchObject([{ fireAt }]);
 });
 
+test('repeated taps on the delay chips add up', async () => {
+  const { readAlarms } = await startNewAlarm();
+
+  for (const name of ['In 15 min', 'In 15 min', 'In 1 hour']) {
+    await pressButton(name);
+  }
+  await pressSave();
+
+  expect(readAlarms()).toMatchObject([{ fireAt: '2027-01-10T11:30:00.000Z' }]);
+});
+
+test.each([
+  [23, 30, '2027-01-10T23:30:00.000Z'],
+  [7, 0, '2027-01-11T07:00:00.000Z'],
+])('at 22:55, the wheel alone sets the next %i:%i', async (hour, minute, fireAt) => {
+  const { readAlarms } = await startNewAlarm({ now: Date.parse('2027-01-10T22:55Z') });
+
+  setTime(hour, minute);
+  await pressSave();
+
+  expect(readAlarms()).toMatchObject([{ fireAt }]);
+});
+
 test('the countdown follows the wheel and the clock', async () => {
   const app = await startNewAlarm();
 
@@ -106,6 +129,14 @@ test('without alarm permission, Save stores the alarm and warns that it will not
 
   expect(readAlarms()).toMatchObject([{ state: 'scheduled' }]);
   expect(screen.getByText("Saved, but it can't ring until you allow alarms")).toBeOnTheScreen();
+});
+
+test('a phone setting that keeps alarms from ringing is named beside the countdown', async () => {
+  await startNewAlarm({
+    setUpDevice: adapters => adapters.alarmScheduler.controls.setPermission('denied'),
+  });
+
+  expect(screen.getByRole('button', { name: /^Alarms can't ring/ })).toBeOnTheScreen();
 });
 
 test('two taps on Save write once', async () => {

@@ -85,6 +85,16 @@ test('Save keeps a snooze that happened while the Editor was open', async () => 
   ]);
 });
 
+test('a snoozed alarm counts down to its snooze', async () => {
+  const app = await editAlarm({ fireAt: START_TIME + MINUTE_MS });
+  await app.advanceClock(MINUTE_MS);
+  const { controls } = app.adapters.alarmScheduler;
+
+  await actOnDevice(() => controls.pressAction(app.alarm.systemAlarmId, 'snooze'));
+
+  expect(screen.getByText('Rings in 5 min')).toBeOnTheScreen();
+});
+
 test('a failed time edit keeps the previous alarm and its trigger', async () => {
   const { adapters, alarm, readAlarms } = await editAlarm();
   jest.spyOn(adapters.alarmScheduler, 'registerTrigger').mockRejectedValueOnce(new Error('Busy'));

@@ -5,13 +5,21 @@ import { MAX_SCHEDULED_ALARMS } from '../../../src/constants/limits';
 import { HOUR_MS, SECOND_MS } from '../../../src/constants/time';
 import { chooseDate, enterText, openNewAlarm, pressSave, setTime } from '../../support/editorSteps';
 import { readStoredRecords, renderApp, START_TIME } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 
 async function fillValidForm(options) {
   const app = await renderApp(options);
   await openNewAlarm();
   enterText('Title', 'Exam');
   enterText('Notes', 'Hall B');
+  await pressButton('Today');
   return app;
+}
+
+function typeOverLongTitle() {
+  for (let length = 11; length <= 121; length += 10) {
+    enterText('Title', 'a'.repeat(length));
+  }
 }
 
 function failSchedulingOnce({ adapters }) {
@@ -34,7 +42,7 @@ test.each([
     'Choose a time within the next 5 years',
   ],
   ['an invalid link', () => enterText('Link', 'foo bar'), 'Enter a valid link'],
-  ['an over-long title', () => enterText('Title', 'a'.repeat(121)), /title by 1 character$/],
+  ['an over-long title', typeOverLongTitle, /title by 1 character$/],
   [
     'a failed write',
     ({ adapters }) => adapters.keyValueStorage.controls.setFailure('write'),

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildCalendarRecord, WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { HOUR_MS } from '../../../src/constants/time';
 import { buildAlarmIn } from '../../support/alertSteps';
-import { pressSave } from '../../support/editorSteps';
+import { pressSave, toggleRingTime } from '../../support/editorSteps';
 import { buildEventIn, pressAddAlarm, renderImport } from '../../support/importSteps';
 import { openTab, pressButton, queryButton } from '../../support/screenSteps';
 
@@ -23,7 +23,7 @@ function renderWithAlarm(fields) {
 test('only the imported event shows Added', async () => {
   await renderImport({ events: [EVENT, buildEventIn(2, 'Dentist')] });
   await pressAddAlarm('Flight');
-  await pressButton('1 hour before', 'radio');
+  await toggleRingTime('1 hour before');
   await pressSave();
   await openTab('Import');
 

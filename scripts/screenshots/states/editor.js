@@ -18,6 +18,26 @@ async function fillNewAlarm(page) {
   await clickButton(page, 'Tomorrow');
 }
 
+function setBritishLocale(page) {
+  return page.evaluate(`
+    const { deviceLocale, appLifecycle } = window.preview.adapters;
+    deviceLocale.controls.set({ uses24HourClock: true, languageTag: 'en-GB' });
+    appLifecycle.controls.setActive(false);
+    appLifecycle.controls.setActive(true);
+  `);
+}
+
+async function enterLine(page, line) {
+  await openNewAlarm(page);
+  await fillField(page, 'Title', line);
+}
+
+async function toggleRingTimes(page, names) {
+  for (const name of names) {
+    await page.getByRole('checkbox', { name, exact: true }).click();
+  }
+}
+
 async function openDateSheet(page) {
   await fillNewAlarm(page);
   await clickButton(page, /^Date, /);
@@ -41,12 +61,68 @@ function openStoredAlarm(page) {
 module.exports = [
   { name: 'editor-new', scenario: 'empty', prepare: openNewAlarm },
   { name: 'editor-filled', scenario: 'empty', prepare: fillNewAlarm },
+  { name: 'editor-recent-titles', scenario: 'default', prepare: openNewAlarm },
+  { name: 'editor-permission-denied', scenario: 'permissionDenied', prepare: fillNewAlarm },
+  {
+    name: 'editor-one-line',
+    scenario: 'empty',
+    async prepare(page) {
+      await setBritishLocale(page);
+      await enterLine(page, 'Statistics exam 18 Jan 9:30');
+      await toggleRingTimes(page, ['1 hour before', 'Evening before', 'At this time']);
+      await page.getByRole('textbox', { name: 'Title', exact: true }).focus();
+    },
+  },
+  {
+    name: 'editor-bare-hour',
+    scenario: 'empty',
+    prepare: page => enterLine(page, 'Call mum at 3'),
+  },
+  {
+    name: 'editor-all-lead-times',
+    scenario: 'empty',
+    async prepare(page) {
+      await enterLine(page, 'Webinar tomorrow 3pm ET');
+      await clickButton(page, 'More times to ring');
+      await toggleRingTimes(page, ['5 min before', '2 hours before']);
+    },
+  },
+  {
+    name: 'editor-typed-time',
+    scenario: 'empty',
+    async prepare(page) {
+      await fillNewAlarm(page);
+      await clickButton(page, 'Type the time');
+      await page.keyboard.type('930');
+    },
+  },
+  {
+    name: 'editor-repeated-hour',
+    scenario: 'empty',
+    prepare: page => enterLine(page, 'Night shift ends 31 October 2027 01:30'),
+  },
+  {
+    name: 'editor-shared-message',
+    scenario: 'sharedMessage',
+  },
+  {
+    name: 'editor-message-links',
+    scenario: 'sharedMessage',
+    prepare: page => page.getByRole('button', { name: 'Preview sound' }).scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'editor-text-refused',
+    scenario: 'empty',
+    prepare: page =>
+      page.evaluate("preview.adapters.sharedText.controls.share('word '.repeat(5000))"),
+  },
   {
     name: 'editor-errors',
     scenario: 'empty',
     async prepare(page) {
       await openNewAlarm(page);
-      await page.getByRole('slider', { name: 'Hour' }).click({ position: { x: 34, y: 24 } });
+      await clickButton(page, 'Today');
+      await page.getByRole('slider', { name: 'Hour' }).click({ position: { x: 24, y: 20 } });
       await fillField(page, 'Link', 'foo bar');
       await clickButton(page, 'Save');
     },
@@ -56,7 +132,9 @@ module.exports = [
     scenario: 'empty',
     async prepare(page) {
       await openNewAlarm(page);
-      await fillField(page, 'Title', 'Quarterly planning with the regional teams '.repeat(3));
+      await page
+        .getByRole('textbox', { name: 'Title', exact: true })
+        .pressSequentially('Quarterly planning with the regional teams '.repeat(3));
       await fillField(page, 'Notes', 'Bring the signed contract and two copies. '.repeat(50));
     },
   },
@@ -95,6 +173,7 @@ module.exports = [
     },
   },
   { name: 'editor-zone-sheet', scenario: 'empty', prepare: page => searchTimeZones(page, '') },
+  { name: 'editor-zone-search', scenario: 'empty', prepare: page => searchTimeZones(page, 'San') },
   {
     name: 'editor-zone-no-match',
     scenario: 'empty',
@@ -104,12 +183,7 @@ module.exports = [
     name: 'editor-other-zone-24-hour',
     scenario: 'empty',
     async prepare(page) {
-      await page.evaluate(`
-        const { deviceLocale, appLifecycle } = window.preview.adapters;
-        deviceLocale.controls.set({ uses24HourClock: true, languageTag: 'en-GB' });
-        appLifecycle.controls.setActive(false);
-        appLifecycle.controls.setActive(true);
-      `);
+      await setBritishLocale(page);
       await searchTimeZones(page, 'Tokyo');
       await page.getByRole('radio', { name: /^Tokyo/ }).click();
     },

@@ -2,11 +2,10 @@
 // the user typed, and `time` is described in formTime.js. For a manual event `time` is the start.
 // With a `source` the start is the source's, and `time` is that of the first of `timings`.
 import isEqual from 'fast-deep-equal';
-import { MAX_NOTES_LENGTH, MIN_LEAD_TIME_MS } from '../../constants/limits';
+import { MIN_LEAD_TIME_MS } from '../../constants/limits';
 import { isDateKey, isSupportedTimeZone, toIsoString } from '../../utils/zonedTime';
 import { getFireTime } from '../alarms/record';
 import { normalizeAlarmText, validateAlarm } from '../alarms/validation';
-import { extractSourceContent } from '../events/content';
 import { isManual } from '../events/record';
 import { createTimingResolver, EVENING_BEFORE, isFixedTiming } from '../events/timings';
 import { createDefaultTime, createFormTime } from './formTime';
@@ -87,6 +86,12 @@ export function setFormTime(form, time) {
   return { ...form, time, timings };
 }
 
+/** Sets the pickers of a form with a source to its first timing, read in `timeZone`. */
+export function showFirstTiming(form, timeZone = form.time.timeZone) {
+  const fireAt = resolveTiming({ startAt: form.source.startAt, timeZone }, form.timings[0]);
+  return { ...form, time: createFormTime(fireAt, timeZone) };
+}
+
 /** The last timing cannot be removed. A lead time replaces a fixed time that the pickers show. */
 export function toggleTiming(form, timing) {
   const [shownTiming, ...otherTimings] = form.timings;
@@ -97,11 +102,21 @@ export function toggleTiming(form, timing) {
   if (timings.length === 0) {
     return form;
   }
-  if (!form.source || timings[0] === shownTiming) {
-    return { ...form, timings };
+  const nextForm = { ...form, timings };
+  return form.source && timings[0] !== shownTiming ? showFirstTiming(nextForm) : nextForm;
+}
+
+/** Replaces the source of `form` with the stored `event`, whose start its lead times follow. */
+export function followFormSource(form, event) {
+  if (!form.source) {
+    return form;
   }
-  const fireAt = resolveTiming(getFormEvent(form), timings[0]);
-  return { ...form, timings, time: createFormTime(fireAt, form.time.timeZone) };
+  const nextForm = { ...form, source: event };
+  return event.startAt === form.source.startAt ? nextForm : showFirstTiming(nextForm);
+}
+
+export function getStartTime(form) {
+  return resolveTiming(getFormEvent(form), 0);
 }
 
 /** Returns `{ timing, fireAt, isSelected, isDisabled }` for the presets and the form's own timings. */
@@ -151,24 +166,22 @@ export function isTimeChanged({ isNew, changedFields }) {
 }
 
 /**
- * Returns the result of `validateAlarm` for a save payload. The time limits apply to a fixed time
- * on the pickers, or else to the last alarm: an earlier one that has passed is merely left out.
+ * The time limits apply to a fixed time on the pickers, or else to the last alarm: an earlier one
+ * that has passed is merely left out.
  */
+function resolveValidatedTime(event, timings) {
+  const validatedTimings = isFixedTiming(timings[0]) ? timings.slice(0, 1) : timings;
+  return Math.max(...validatedTimings.map(timing => resolveTiming(event, timing)));
+}
+
+/** Returns the timestamp that `validateForm` checks against the time limits. */
+export function getValidatedTime(form) {
+  return resolveValidatedTime(getFormEvent(form), form.timings);
+}
+
+/** Returns the result of `validateAlarm` for a save payload. */
 export function validateForm(payload, now) {
   const { values } = payload;
-  const timings = isFixedTiming(values.timings[0]) ? values.timings.slice(0, 1) : values.timings;
-  const fireAt = toIsoString(Math.max(...timings.map(timing => resolveTiming(values, timing))));
+  const fireAt = toIsoString(resolveValidatedTime(values, values.timings));
   return validateAlarm({ ...values, fireAt }, { now, isTimeChanged: isTimeChanged(payload) });
-}
-
-// Notes at the length limit are truncated, and their last word can be part of a link.
-function removeTruncatedWord(notes) {
-  return notes.length < MAX_NOTES_LENGTH ? notes : notes.replace(/(?:^|\s)\S+$/, '');
-}
-
-/** Returns the links that an alarm from a source still holds, as `DetectedLink[]`. */
-export function getLinkChoices({ title, link, notes, source }) {
-  return source
-    ? extractSourceContent({ title, url: link, notes: removeTruncatedWord(notes) }).links
-    : [];
 }

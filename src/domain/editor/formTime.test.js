@@ -3,8 +3,8 @@ import {
   createDefaultTime,
   createFormTime,
   isSkippedTime,
-  setDayOffset,
-  setDelay,
+  findOtherOccurrence,
+  addDelay,
   setTimeZone,
   setWallClock,
 } from './formTime';
@@ -36,14 +36,14 @@ test.each([
 ])('in %s at %s a delay of 15 minutes is exact', (timeZone, instant, expectedWallClock) => {
   const now = Date.parse(instant);
 
-  expect(setDelay(createFormTime(now, timeZone), 15, now)).toMatchObject({
+  expect(addDelay(createFormTime(now, timeZone), 15, now)).toMatchObject({
     fireAt: now + 15 * MINUTE_MS,
     wallClock: expectedWallClock,
   });
 });
 
 test('a delay ends on a full minute', () => {
-  const time = setDelay(createFormTime(NOW, NEW_YORK), 15, NOW + 40_000);
+  const time = addDelay(createFormTime(NOW, NEW_YORK), 15, NOW + 40_000);
 
   expect(time.fireAt).toBe(NOW + 15 * MINUTE_MS);
 });
@@ -51,7 +51,7 @@ test('a delay ends on a full minute', () => {
 test('a picker that keeps its value keeps the second occurrence and the seconds', () => {
   const time = buildTime('2027-11-07T06:30:20Z', NEW_YORK);
 
-  expect(setWallClock(time, { dateKey: '2027-11-07', hour: 1 }, NOW)).toBe(time);
+  expect(setWallClock(time, { dateKey: '2027-11-07', hour: 1 }, NOW).fireAt).toBe(time.fireAt);
   expect(setTimeZone(time, NEW_YORK, NOW)).toBe(time);
 });
 
@@ -84,8 +84,48 @@ test('changing the zone keeps the wall clock', () => {
   expect(time).toEqual(buildTime('2027-01-11T21:00Z', 'Asia/Tokyo'));
 });
 
-test('tomorrow is counted in the zone of the alarm', () => {
-  const time = setDayOffset(createFormTime(NOW, 'Pacific/Kiritimati'), 1, NOW);
+describe('while nobody has chosen a date', () => {
+  const now = Date.parse('2027-01-10T22:55Z');
+  const time = createDefaultTime(now, 'Europe/London');
 
-  expect(time.wallClock.dateKey).toBe('2027-01-12');
+  test.each([
+    [{ hour: 23, minute: 30 }, '2027-01-10T23:30Z'],
+    [{ hour: 22, minute: 55 }, '2027-01-11T22:55Z'],
+    [{ hour: 7, minute: 0 }, '2027-01-11T07:00Z'],
+  ])('%j is its next occurrence, %s', (changes, expected) => {
+    expect(setWallClock(time, changes, now).fireAt).toBe(Date.parse(expected));
+  });
+
+  test('another zone gives the next occurrence there', () => {
+    expect(setTimeZone(time, 'Asia/Tokyo', now).fireAt).toBe(Date.parse('2027-01-11T15:00Z'));
+  });
+
+  test('choosing the date that is shown keeps it from then on', () => {
+    const datedTime = setWallClock(time, { dateKey: '2027-01-11' }, now);
+
+    expect(setWallClock(datedTime, { hour: 23 }, now).fireAt).toBe(Date.parse('2027-01-11T23:00Z'));
+  });
+});
+
+test('a delay keeps its instant in another zone', () => {
+  const time = setTimeZone(addDelay(createFormTime(NOW, 'Europe/London'), 15, NOW), NEW_YORK, NOW);
+
+  expect(time).toMatchObject({ fireAt: NOW + 15 * MINUTE_MS, wallClock: { hour: 5, minute: 15 } });
+});
+
+test.each([
+  [NEW_YORK, '2027-11-07T05:30Z', '2027-11-07T06:30Z'],
+  [NEW_YORK, '2027-11-07T06:30Z', '2027-11-07T05:30Z'],
+  [LORD_HOWE, '2027-04-03T15:10Z', '2027-04-03T14:40Z'],
+])('in %s, the minute moves within the occurrence %s and not %s', (timeZone, instant, other) => {
+  const time = buildTime(instant, timeZone);
+
+  const nextTime = setWallClock(time, { minute: time.wallClock.minute + 1 }, NOW);
+
+  expect(nextTime.fireAt).toBe(time.fireAt + MINUTE_MS);
+  expect(findOtherOccurrence(time)).toBe(Date.parse(other));
+});
+
+test('an ordinary time has no other occurrence', () => {
+  expect(findOtherOccurrence(buildTime('2027-11-07T07:00Z', NEW_YORK))).toBeNull();
 });

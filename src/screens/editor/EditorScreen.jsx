@@ -18,15 +18,15 @@ import { useFieldScrolling } from './useFieldScrolling';
 export function EditorScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const alarmForm = useAlarmForm(params);
+  const { payload } = alarmForm;
+  const { isNew, title, source } = alarmForm.state.initialForm;
   const fieldScrolling = useFieldScrolling();
   const { errorMessages, setErrorsToReveal } = useFieldErrors(alarmForm.errors, fieldScrolling);
-  const { status, errorCode, saveAlarm, deleteAlarm } = useEditorRequests(
-    alarmForm,
-    showSaveErrors,
-  );
+  const { status, errorCode, saveAlarm, deleteAlarm } = useEditorRequests(payload, showSaveErrors);
   const discardDialogProps = useEditorExit({
-    hasChanges: alarmForm.changedFields.length > 0,
-    isFinished: status === 'finished',
+    hasChanges: payload.changedFields.length > 0,
+    status,
+    shouldShowList: isNew && !source,
   });
   const deleteConfirmation = useConfirmation();
 
@@ -37,7 +37,7 @@ export function EditorScreen({ navigation, route: { params = {} } }) {
 
   return (
     <EditorLayout
-      title={alarmForm.isNew ? t('common.newAlarm') : t('editor.editAlarm')}
+      title={isNew ? t('common.newAlarm') : t('editor.editAlarm')}
       onClose={() => navigation.goBack()}
       footer={
         <>
@@ -53,18 +53,19 @@ export function EditorScreen({ navigation, route: { params = {} } }) {
           errorMessages={errorMessages}
           fieldRefs={fieldScrolling.fieldRefs}
         />
-        {!alarmForm.isNew && (
+        {!isNew && (
           <Button
             label={t('editor.delete')}
             icon={faTrash}
             variant="plainDanger"
             size="medium"
+            isDisabled={status !== 'idle'}
             onPress={() => deleteConfirmation.requestConfirmation(deleteAlarm)}
           />
         )}
       </FormScrollView>
       <DeleteAlarmDialog
-        alarm={{ title: alarmForm.initialForm.title, source: alarmForm.form.source?.source }}
+        alarm={{ title, source: source?.source }}
         {...deleteConfirmation.dialogProps}
       />
       <ConfirmDialog

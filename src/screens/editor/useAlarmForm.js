@@ -1,71 +1,96 @@
-import { useCallback, useMemo, useState } from 'react';
-import { useStore } from 'react-redux';
+import { useEffect, useMemo, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
 import { useClock } from '../../context/ClockContext';
 import { useIdGenerator } from '../../context/IdGeneratorContext';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import { validateTextLengths } from '../../domain/alarms/validation';
 import {
-  createSavePayload,
-  isTimeChanged,
-  setFormTime,
-  toggleTiming,
-} from '../../domain/editor/form';
-import { selectEditorForm } from '../../store/events/selectors';
-import { toIsoString } from '../../utils/zonedTime';
+  createEditorState,
+  followEvent,
+  getFormToSave,
+  pickClock,
+  pickDate,
+  pickDelay,
+  pickTime,
+  pickTimeZone,
+  pickTiming,
+  setFields,
+} from '../../domain/editor/editorState';
+import { createSavePayload } from '../../domain/editor/form';
+import { changeTitle, pickOtherHalfOfDay, rejectEntry } from '../../domain/editor/titleInput';
+import { MAX_MESSAGE_LENGTH } from '../../domain/quickEntry/parseMessage';
+import { selectAlarmEvent, selectEditorForm } from '../../store/events/selectors';
 
-/** Holds the Editor's form for the route parameters `alarmId`, `draft`, or neither. */
-export function useAlarmForm({ alarmId, draft }) {
+const TEXT_REFUSED_ERROR = { code: 'textTooLong', count: MAX_MESSAGE_LENGTH };
+
+/** The value of each field in the form of a save payload, whose change clears that field's error. */
+function getFieldValues({ title, link, notes, startAt, timings }) {
+  return { title, link, notes, time: [startAt, ...timings].join() };
+}
+
+/** Holds the Editor's state for the route parameters `alarmId`, `draft`, `sharedText`, or none. */
+export function useAlarmForm({ alarmId, draft, sharedText }) {
   const store = useStore();
   const clock = useClock();
   const idGenerator = useIdGenerator();
+  const { languageTag: locale } = useTimeFormat();
 
-  // Read once: sync or firing can change the stored alarm, and must not change what the user sees.
-  const [initialForm] = useState(() =>
-    selectEditorForm(store.getState(), {
-      alarmId,
-      draft,
-      newId: idGenerator.createId(),
-      now: clock.getTime(),
-    }),
+  // Read once: sync or firing can change the stored alarm, and must not change what the user typed.
+  const [state, setState] = useState(() => {
+    const now = clock.getTime();
+    const newId = idGenerator.createId();
+    const form = selectEditorForm(store.getState(), { alarmId, draft, newId, now });
+    const initialState = createEditorState(form);
+    return sharedText ? changeTitle(initialState, sharedText, { now, locale }) : initialState;
+  });
+  const [rejectedSave, setRejectedSave] = useState({ errors: {} });
+
+  const event = useSelector(storeState => selectAlarmEvent(storeState, alarmId));
+  useEffect(() => {
+    if (event) {
+      setState(currentState => followEvent(currentState, event));
+    }
+  }, [event]);
+
+  // The actions are stable, so that typing does not render the pickers, nor a wheel the fields.
+  const actions = useMemo(() => {
+    const bindChange = change => value => {
+      const context = { now: clock.getTime(), locale };
+      setState(currentState => change(currentState, value, context));
+    };
+    return {
+      changeTitle: bindChange(changeTitle),
+      pickClock: bindChange(pickClock),
+      pickDate: bindChange(pickDate),
+      pickDelay: bindChange(pickDelay),
+      pickOtherHalfOfDay: bindChange(pickOtherHalfOfDay),
+      pickTime: bindChange(pickTime),
+      pickTimeZone: bindChange(pickTimeZone),
+      pickTiming: bindChange(pickTiming),
+      rejectEntry: bindChange(rejectEntry),
+      setFields: bindChange(setFields),
+    };
+  }, [clock, locale]);
+
+  const payload = useMemo(
+    () => createSavePayload(state.initialForm, getFormToSave(state)),
+    [state],
   );
-  const [form, setForm] = useState(initialForm);
-  const [saveErrors, setSaveErrors] = useState({});
-  const payload = useMemo(() => createSavePayload(initialForm, form), [initialForm, form]);
-
-  // Both setters are stable, so that typing does not render the pickers, nor a wheel the fields.
-  const setField = useCallback((field, value) => {
-    setForm(currentForm => ({ ...currentForm, [field]: value }));
-    setSaveErrors(errors => ({ ...errors, [field]: null }));
-  }, []);
-
-  // `getNextTime(time, now)` receives the latest time, because two wheels can move at once.
-  const updateTime = useCallback(
-    getNextTime => {
-      const now = clock.getTime();
-      setForm(currentForm => setFormTime(currentForm, getNextTime(currentForm.time, now)));
-      setSaveErrors(errors => ({ ...errors, time: null }));
-    },
-    [clock],
+  const fieldValues = getFieldValues(payload.values);
+  const saveErrors = Object.entries(rejectedSave.errors).filter(
+    ([field]) => rejectedSave.fieldValues[field] === fieldValues[field],
   );
-
-  function toggleLeadTime(timing) {
-    setForm(currentForm =>
-      toggleTiming({ ...currentForm, timings: [toIsoString(currentForm.time.fireAt)] }, timing),
-    );
-    setSaveErrors(errors => ({ ...errors, time: null }));
-  }
 
   return {
-    isNew: form.isNew,
-    initialForm,
-    form,
+    state,
+    actions,
     payload,
-    changedFields: payload.changedFields,
-    isTimeChanged: isTimeChanged(payload),
-    toggleLeadTime,
     // An over-long paste is reported at once, and the other errors on Save.
-    errors: { ...saveErrors, ...validateTextLengths(payload.values) },
-    setField,
-    updateTime,
-    setSaveErrors,
+    errors: {
+      ...Object.fromEntries(saveErrors),
+      ...validateTextLengths(payload.values),
+      ...(state.isTextRefused && { title: TEXT_REFUSED_ERROR }),
+    },
+    setSaveErrors: errors => setRejectedSave({ errors, fieldValues }),
   };
 }

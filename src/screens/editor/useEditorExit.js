@@ -4,26 +4,41 @@ import { Keyboard } from 'react-native';
 import { ROUTES } from '../../constants/routes';
 import { useConfirmation } from './useConfirmation';
 
+/** Shared text opens an Editor above any that is already open. */
+function isAboveAnotherEditor(navigation) {
+  return navigation.getState().routes.filter(({ name }) => name === ROUTES.editor).length > 1;
+}
+
 /**
- * Returns to the alarm list once `isFinished`. Until then, with `hasChanges`, Close, Android's Back
- * and the iOS swipe wait for the dialog whose props this hook returns.
+ * Leaves once `status` is 'finished': for the alarm list if `shouldShowList`, and otherwise for the
+ * screen below. With `hasChanges`, Close, Android's Back and the iOS swipe wait for the dialog whose
+ * props this hook returns. They do nothing during a pending request, which cannot be discarded.
  */
-export function useEditorExit({ hasChanges, isFinished }) {
+export function useEditorExit({ hasChanges, status, shouldShowList }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { requestConfirmation, dialogProps } = useConfirmation();
+  const isPending = status === 'pending';
+  const isFinished = status === 'finished';
 
-  usePreventRemove(hasChanges && !isFinished, ({ data }) => {
-    Keyboard.dismiss();
-    requestConfirmation(() => navigation.dispatch(data.action));
+  usePreventRemove(isPending || (hasChanges && !isFinished), ({ data }) => {
+    if (!isPending) {
+      Keyboard.dismiss();
+      requestConfirmation(() => navigation.dispatch(data.action));
+    }
   });
 
   useEffect(() => {
-    // Without focus an alert covers the Editor, and popping would close that alert too.
-    if (isFinished && isFocused) {
-      navigation.popTo(ROUTES.tabs, { screen: ROUTES.alarms });
+    // Without focus another screen covers the Editor, and popping would close that screen too.
+    if (!isFinished || !isFocused) {
+      return;
     }
-  }, [isFinished, isFocused, navigation]);
+    if (shouldShowList && !isAboveAnotherEditor(navigation)) {
+      navigation.popTo(ROUTES.tabs, { screen: ROUTES.alarms });
+    } else {
+      navigation.goBack();
+    }
+  }, [isFinished, isFocused, navigation, shouldShowList]);
 
   return dialogProps;
 }

@@ -1,16 +1,17 @@
 import { useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useClock } from '../../context/ClockContext';
+import { isTimeChanged } from '../../domain/editor/form';
 import { alarmDeleteRequested, alarmSaveRequested } from '../../store/alarms/actions';
 import { selectIsAlarmPermitted } from '../../store/device/selectors';
 import { noticePosted } from '../../store/notices/slice';
 import { formatTimeSpan } from '../../utils/timeSpanFormat';
 
 /**
- * Saves or deletes the alarm of `useAlarmForm`. `onInvalid(fieldErrors)` receives the errors of a
- * Save that fails validation. Any other failure leaves its code in `errorCode`.
+ * Saves `payload` or deletes its alarm. `onInvalid(fieldErrors)` receives the errors of a Save that
+ * fails validation. Any other failure leaves its code in `errorCode`.
  */
-export function useEditorRequests({ payload, isTimeChanged }, onInvalid) {
+export function useEditorRequests(payload, onInvalid) {
   const dispatch = useDispatch();
   const clock = useClock();
   const isAlarmPermitted = useSelector(selectIsAlarmPermitted);
@@ -18,17 +19,15 @@ export function useEditorRequests({ payload, isTimeChanged }, onInvalid) {
   // A second tap can arrive before the render that disables the button.
   const isLockedRef = useRef(false);
 
-  async function sendRequest(request, getNotice) {
+  async function sendRequest(request, onSuccess) {
     if (isLockedRef.current) {
       return;
     }
     isLockedRef.current = true;
     setProgress({ status: 'pending' });
-    const { error, fieldErrors, nextFireAt } = await dispatch(request);
+    const { error, fieldErrors, ...result } = await dispatch(request);
     if (!error) {
-      if (getNotice) {
-        dispatch(noticePosted({ tone: 'success', ...getNotice(nextFireAt) }));
-      }
+      onSuccess?.(result);
       setProgress({ status: 'finished' });
       return;
     }
@@ -40,7 +39,7 @@ export function useEditorRequests({ payload, isTimeChanged }, onInvalid) {
   }
 
   function getSaveNotice(nextFireAt) {
-    if (!isTimeChanged || !nextFireAt) {
+    if (!isTimeChanged(payload) || nextFireAt === null) {
       return { key: 'editor.notices.saved' };
     }
     if (!isAlarmPermitted) {
@@ -51,7 +50,9 @@ export function useEditorRequests({ payload, isTimeChanged }, onInvalid) {
   }
 
   function saveAlarm() {
-    sendRequest(alarmSaveRequested(payload), getSaveNotice);
+    sendRequest(alarmSaveRequested(payload), ({ nextFireAt }) =>
+      dispatch(noticePosted({ tone: 'success', ...getSaveNotice(nextFireAt) })),
+    );
   }
 
   function deleteAlarm() {

@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { MIN_TOUCH_TARGET } from '../../constants/designTokens';
+import { SPACING } from '../../constants/designTokens';
 import { useIsMotionReduced } from '../../context/ReducedMotionContext';
 
-export const WHEEL_ROW_HEIGHT = MIN_TOUCH_TARGET;
+export const WHEEL_ROW_HEIGHT = SPACING[10];
 
 /**
  * Connects a ScrollView of `rowCount` rows, which repeat `optionCount` options, to `selectedIndex`.

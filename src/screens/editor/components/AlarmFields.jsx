@@ -1,66 +1,65 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components/TextField';
-import { useClockValue } from '../../../context/ClockContext';
-import { getLinkChoices, listTimingOptions } from '../../../domain/editor/form';
+import { isTimeChanged } from '../../../domain/editor/form';
+import { getLinkChoices } from '../../../domain/editor/linkChoices';
 import { DetailsCard } from './DetailsCard';
-import { LeadTimeChips } from './LeadTimeChips';
-import { QuickTimeChips } from './QuickTimeChips';
+import { RecentTitles } from './RecentTitles';
 import { SourceCard } from './SourceCard';
 import { TimeCard } from './TimeCard';
+import { TimeSuggestions } from './TimeSuggestions';
 
 /** `alarmForm` is the result of `useAlarmForm`. */
 export function AlarmFields({ alarmForm, draft, errorMessages, fieldRefs }) {
   const { t } = useTranslation();
-  const { initialForm, form, isTimeChanged, setField, updateTime, toggleLeadTime } = alarmForm;
-  const { source } = form;
-  const links = useMemo(() => draft?.links ?? getLinkChoices(initialForm), [draft, initialForm]);
-  const hasLeadTimes = useClockValue(
-    now => source !== null && !form.isDetached && listTimingOptions(form, now)[0].fireAt > now,
+  const { state, actions, payload } = alarmForm;
+  const { initialForm, form, message } = state;
+  const { time, timings, source } = form;
+  const schedule = useMemo(() => ({ time, timings, source }), [time, timings, source]);
+  const linkChoices = useMemo(
+    () => message?.urls ?? draft?.links.map(({ url }) => url) ?? getLinkChoices(initialForm),
+    [message, draft, initialForm],
   );
+  const isNewManualAlarm = form.isNew && !source;
 
   return (
     <>
       <TextField
         ref={fieldRefs.title}
         label={t('editor.title')}
-        placeholder={t('editor.titlePlaceholder')}
+        placeholder={t(isNewManualAlarm ? 'editor.entry.placeholder' : 'editor.titlePlaceholder')}
         value={form.title}
         error={errorMessages.title}
-        onChangeText={text => setField('title', text)}
+        onChangeText={actions.changeTitle}
         // Over a prefilled form the keyboard would hide the time and the link.
-        autoFocus={!initialForm.title}
+        autoFocus={!form.title}
         enterKeyHint="done"
       />
-      {hasLeadTimes ? (
-        <LeadTimeChips timings={form.timings} onToggle={toggleLeadTime} />
-      ) : (
-        <QuickTimeChips time={form.time} onUpdateTime={updateTime} />
-      )}
+      {isNewManualAlarm && !form.title && <RecentTitles onSelect={actions.changeTitle} />}
+      <TimeSuggestions state={state} actions={actions} />
       <TimeCard
         ref={fieldRefs.time}
-        time={form.time}
-        isTimeChanged={isTimeChanged}
+        alarmId={form.alarmId}
+        schedule={schedule}
+        isTimeChanged={isTimeChanged(payload)}
         error={errorMessages.time}
-        onUpdateTime={updateTime}
+        actions={actions}
       />
       <DetailsCard
         link={form.link}
         notes={form.notes}
         soundId={form.soundId}
-        links={links}
+        linkChoices={linkChoices}
         linkError={errorMessages.link}
         notesError={errorMessages.notes}
         fieldRefs={fieldRefs}
-        onChangeField={setField}
+        onChangeFields={actions.setFields}
       />
       {source && (
         <SourceCard
-          title={source.content.title}
-          source={source.source}
-          sourceStartAt={source.startAt}
+          source={source}
           isDetached={form.isDetached}
-          onChangeDetached={isDetached => setField('isDetached', isDetached)}
+          onChangeDetached={isDetached => actions.setFields({ isDetached })}
         />
       )}
     </>

@@ -1,12 +1,10 @@
 import { faAlignLeft } from '@fortawesome/free-solid-svg-icons/faAlignLeft';
-import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { RowGroup } from '../../../components/RowGroup';
 import { TextField } from '../../../components/TextField';
 import { SPACING } from '../../../constants/designTokens';
-import { LinkChoices } from './LinkChoices';
+import { LinkField } from './LinkField';
 import { SoundField } from './SoundField';
 
 // Long notes scroll inside their field, so that their error and the caret stay above the keyboard.
@@ -16,38 +14,23 @@ export const DetailsCard = memo(function MemoizedDetailsCard({
   link,
   notes,
   soundId,
-  links,
+  linkChoices,
   linkError,
   notesError,
   fieldRefs,
-  onChangeField,
+  onChangeFields,
 }) {
   const { t } = useTranslation();
   return (
     <RowGroup>
-      <View>
-        <TextField
-          ref={fieldRefs.link}
-          icon={faLink}
-          label={t('editor.link')}
-          placeholder={t('editor.linkPlaceholder')}
-          value={link}
-          error={linkError}
-          onChangeText={text => onChangeField('link', text)}
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => fieldRefs.notes.current.focus()}
-        />
-        <LinkChoices
-          links={links}
-          selectedUrl={link}
-          onSelect={url => onChangeField('link', url)}
-        />
-      </View>
+      <LinkField
+        ref={fieldRefs.link}
+        link={link}
+        choices={linkChoices}
+        error={linkError}
+        onChange={text => onChangeFields({ link: text })}
+        onSubmit={() => fieldRefs.notes.current.focus()}
+      />
       <TextField
         multiline
         ref={fieldRefs.notes}
@@ -56,10 +39,10 @@ export const DetailsCard = memo(function MemoizedDetailsCard({
         placeholder={t('editor.notesPlaceholder')}
         value={notes}
         error={notesError}
-        onChangeText={text => onChangeField('notes', text)}
+        onChangeText={text => onChangeFields({ notes: text })}
         style={NOTES_STYLE}
       />
-      <SoundField soundId={soundId} onChange={id => onChangeField('soundId', id)} />
+      <SoundField soundId={soundId} onChange={id => onChangeFields({ soundId: id })} />
     </RowGroup>
   );
 });

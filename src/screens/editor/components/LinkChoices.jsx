@@ -3,24 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { ICON_BY_LINK_KIND } from '../../../constants/iconMaps';
+import { isCancellationUrl } from '../../../domain/links/auxiliaryLinks';
 import { describeLink } from '../../../domain/links/description';
 
 const COLLAPSED_CHOICE_COUNT = 4;
 
-/** A link is named by its service, or by its address when two links share that name. */
-function createChoices(links) {
-  const descriptions = links.map(({ url }) => ({ url, ...describeLink(url) }));
+/** A link is named by its service, or by its address when it cancels or two links share that name. */
+function createChoices(urls) {
+  const descriptions = urls.map(url => ({ url, ...describeLink(url) }));
   return descriptions.map(({ url, kind, label }) => {
     const isAmbiguous = descriptions.some(other => other.url !== url && other.label === label);
-    return { url, kind, name: isAmbiguous ? url.replace(/^https?:\/\/(www\.)?/, '') : label };
+    const needsAddress = isAmbiguous || isCancellationUrl(url);
+    return { url, kind, name: needsAddress ? url.replace(/^https?:\/\/(www\.)?/, '') : label };
   });
 }
 
-/** Offers the links of the source. Renders nothing while the selected link is the only one. */
-export function LinkChoices({ links, selectedUrl, onSelect }) {
+/** Offers `urls`. Renders nothing while the selected link is the only one. */
+export function LinkChoices({ urls, selectedUrl, onSelect }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const choices = useMemo(() => createChoices(links), [links]);
+  const choices = useMemo(() => createChoices(urls), [urls]);
   if (choices.every(({ url }) => url === selectedUrl)) {
     return null;
   }

@@ -5,28 +5,21 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { ICON_BY_SOURCE } from '../../../constants/iconMaps';
-import { useTimeFormat, useTodayKey } from '../../../context/TimeFormatContext';
-import { isDateKey } from '../../../utils/zonedTime';
+import { useSourceStartText } from '../useSourceStartText';
 
 /** The read-only event or reminder behind an alarm. Detaching takes effect on Save. */
-export function SourceCard({ title, source, sourceStartAt, isDetached, onChangeDetached }) {
+export function SourceCard({ source, isDetached, onChangeDetached }) {
   const { t } = useTranslation();
-  const { formatDayAndTime, formatRelativeDay } = useTimeFormat();
-  const todayKey = useTodayKey();
-
-  function formatStart() {
-    return isDateKey(sourceStartAt)
-      ? t('editor.source.allDay', { day: formatRelativeDay(sourceStartAt, todayKey) })
-      : formatDayAndTime(Date.parse(sourceStartAt), todayKey);
-  }
-
-  const details = [t(`editor.source.${source}`), sourceStartAt && formatStart()];
-  const subtitle = isDetached ? t('editor.source.detached') : details.filter(Boolean).join(' · ');
+  const { title } = source.content;
+  const startText = useSourceStartText(source);
+  const subtitle = isDetached
+    ? t('editor.source.detached')
+    : `${t(`editor.source.${source.source}`)} · ${startText}`;
 
   return (
     <Card hasRows>
       <ListRow
-        icon={isDetached ? faLinkSlash : ICON_BY_SOURCE[source]}
+        icon={isDetached ? faLinkSlash : ICON_BY_SOURCE[source.source]}
         tone="neutral"
         title={title}
         subtitle={subtitle}

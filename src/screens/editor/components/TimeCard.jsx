@@ -1,109 +1,56 @@
-import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
-import { faGlobe } from '@fortawesome/free-solid-svg-icons/faGlobe';
-import { memo, useCallback, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import { Badge } from '../../../components/Badge';
-import { BottomSheet } from '../../../components/BottomSheet';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { FieldError } from '../../../components/FieldError';
-import { ListRow } from '../../../components/ListRow';
-import { PressableSurface } from '../../../components/PressableSurface';
-import { useTimeFormat } from '../../../context/TimeFormatContext';
-import { setTimeZone, setWallClock } from '../../../domain/editor/formTime';
-import { getTimeZoneCity } from '../../../domain/timeZones/search';
-import { DatePicker } from '../../../components/datePicker/DatePicker';
+import { isAllDay } from '../../../domain/events/record';
+import { DateRow } from './DateRow';
+import { DeviceProblem } from './DeviceProblem';
 import { RingStatus } from './RingStatus';
 import { TimeNotes } from './TimeNotes';
 import { TimeWheel } from './TimeWheel';
-import { TimeZoneList } from './TimeZoneList';
+import { TimeZoneButton } from './TimeZoneButton';
+import { TimingChips } from './TimingChips';
 
+/** `schedule` holds the form's `time`, `timings` and `source`. */
 export const TimeCard = memo(function MemoizedTimeCard({
-  time,
+  alarmId,
+  schedule,
   isTimeChanged,
   error,
-  onUpdateTime,
+  actions,
   ref,
 }) {
   const { t } = useTranslation();
-  const { formatDateKey } = useTimeFormat();
-  const [visibleSheet, setVisibleSheet] = useState(null);
-  const { dateKey, hour, minute } = time.wallClock;
-  const city = getTimeZoneCity(time.timeZone);
-
-  function openSheet(sheet) {
-    Keyboard.dismiss();
-    setVisibleSheet(sheet);
-  }
-
-  function closeSheet() {
-    setVisibleSheet(null);
-  }
-
-  const changeWallClock = useCallback(
-    changes => onUpdateTime((current, now) => setWallClock(current, changes, now)),
-    [onUpdateTime],
-  );
-
-  function selectDate(selectedDateKey) {
-    changeWallClock({ dateKey: selectedDateKey });
-    closeSheet();
-  }
-
-  function selectTimeZone(timeZone) {
-    onUpdateTime((current, now) => setTimeZone(current, timeZone, now));
-    closeSheet();
-  }
+  const { time, source } = schedule;
+  const { hour, minute } = time.wallClock;
+  // An all-day event follows the phone's zone.
+  const hasOwnZone = !(source && isAllDay(source));
 
   return (
     <Card hasRows ref={ref}>
-      <ListRow
-        icon={faCalendar}
-        title={formatDateKey(dateKey)}
-        value={dateKey.slice(0, 4)}
-        accessibilityLabel={t('editor.date.row', { date: formatDateKey(dateKey, 'dayWithYear') })}
-        onPress={() => openSheet('date')}
-      />
-      <Divider className="mb-1" />
-      <TimeWheel hour={hour} minute={minute} onChange={changeWallClock} />
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 py-1">
-          {error ? (
-            <FieldError message={error} />
-          ) : (
-            <RingStatus fireAt={time.fireAt} isTimeChanged={isTimeChanged} />
-          )}
-        </View>
-        <PressableSurface
-          accessibilityLabel={t('editor.zone.row', { city })}
-          onPress={() => openSheet('timeZone')}
-          className="min-h-12 max-w-value justify-center"
-        >
-          <Badge icon={faGlobe} label={city} />
-        </PressableSurface>
+      <DateRow time={time} onSelect={actions.pickDate} />
+      <Divider />
+      <TimeWheel hour={hour} minute={minute} onChange={actions.pickClock} />
+      <TimeNotes time={time} onPick={actions.pickTime} />
+      <Divider />
+      <View className="min-h-10 flex-row items-center justify-between gap-3">
+        <AppText size="label" weight="bold">
+          {t('editor.ring.title')}
+        </AppText>
+        {hasOwnZone && <TimeZoneButton time={time} onSelect={actions.pickTimeZone} />}
       </View>
-      <TimeNotes time={time} />
-      <BottomSheet
-        isVisible={visibleSheet === 'date'}
-        title={t('editor.date.sheetTitle')}
-        onClose={closeSheet}
-      >
-        <DatePicker
-          selectedDateKey={time.wallClock.dateKey}
-          timeZone={time.timeZone}
-          onSelect={selectDate}
-        />
-      </BottomSheet>
-      <BottomSheet
-        isTall
-        isScrollable={false}
-        isVisible={visibleSheet === 'timeZone'}
-        title={t('editor.zone.sheetTitle')}
-        onClose={closeSheet}
-      >
-        <TimeZoneList time={time} onSelect={selectTimeZone} />
-      </BottomSheet>
+      <TimingChips schedule={schedule} onToggle={actions.pickTiming} />
+      <View className="gap-1 pb-3 pt-2.5">
+        {error ? (
+          <FieldError message={error} />
+        ) : (
+          <RingStatus alarmId={alarmId} schedule={schedule} isTimeChanged={isTimeChanged} />
+        )}
+        <DeviceProblem />
+      </View>
     </Card>
   );
 });

@@ -1,10 +1,18 @@
-import { useCallback, useMemo } from 'react';
+import { faKeyboard } from '@fortawesome/free-solid-svg-icons/faKeyboard';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { PressableSurface } from '../../../components/PressableSurface';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { padTwoDigits } from '../../../utils/timeFormat';
+import { WHEEL_ROW_HEIGHT } from '../useWheelScroll';
+import { TimeInput } from './TimeInput';
 import { WheelColumn } from './WheelColumn';
+
+const WHEEL_STYLE = { height: 3 * WHEEL_ROW_HEIGHT };
+const BAND_STYLE = { top: WHEEL_ROW_HEIGHT, height: WHEEL_ROW_HEIGHT };
 
 function createOption(text, spokenText = text) {
   return { text, spokenText };
@@ -23,7 +31,7 @@ function createTwelveHourOptions(periodOptions) {
   );
 }
 
-/** `onChange` receives `{ hour }` (0 to 23) or `{ minute }`. */
+/** `onChange` receives `hour` (0 to 23), `minute` or both. A tap on the digits starts typing. */
 export function TimeWheel({ hour, minute, onChange }) {
   const { t } = useTranslation();
   const { uses24HourClock } = useTimeFormat();
@@ -32,36 +40,71 @@ export function TimeWheel({ hour, minute, onChange }) {
     const hours = uses24HourClock ? createPaddedOptions(24) : createTwelveHourOptions(periods);
     return { periods, hours, minutes: createPaddedOptions(60) };
   }, [t, uses24HourClock]);
+  const [isTyping, setIsTyping] = useState(false);
+  // The wheel's own time, which typing leaves as it is: '13' on the way to '130' is not a choice of PM.
+  const [wheelClock, setWheelClock] = useState({ hour, minute });
+  if (!isTyping && (wheelClock.hour !== hour || wheelClock.minute !== minute)) {
+    setWheelClock({ hour, minute });
+  }
+  const startTyping = useCallback(() => setIsTyping(true), []);
   const changeHour = useCallback(index => onChange({ hour: index }), [onChange]);
   const changeMinute = useCallback(index => onChange({ minute: index }), [onChange]);
 
+  function changePeriod(index) {
+    setWheelClock({ ...wheelClock, hour: index * 12 + (wheelClock.hour % 12) });
+    changeHour(index * 12 + (hour % 12));
+  }
+
   return (
-    <View className="flex-row items-center justify-center">
-      <View className="absolute inset-x-0 top-12 h-12 rounded-segment bg-primary-tint" />
-      <WheelColumn
-        isLooping
-        label={t('editor.wheel.hour')}
-        options={options.hours}
-        selectedIndex={hour}
-        onChange={changeHour}
-      />
-      <AppText aria-hidden allowFontScaling={false} size="display" weight="bold" className="pb-1">
-        :
-      </AppText>
-      <WheelColumn
-        isLooping
-        label={t('editor.wheel.minute')}
-        options={options.minutes}
-        selectedIndex={minute}
-        onChange={changeMinute}
-      />
+    <View className="flex-row items-center justify-center" style={WHEEL_STYLE}>
+      <View className="absolute inset-x-0 rounded-segment bg-primary-tint" style={BAND_STYLE} />
+      {isTyping ? (
+        <TimeInput
+          initialClock={wheelClock}
+          placeholder={`${options.hours[wheelClock.hour].text}:${padTwoDigits(wheelClock.minute)}`}
+          periodStartHour={uses24HourClock ? null : wheelClock.hour - (wheelClock.hour % 12)}
+          onChange={onChange}
+          onEnd={() => setIsTyping(false)}
+        />
+      ) : (
+        <>
+          <WheelColumn
+            isLooping
+            label={t('editor.wheel.hour')}
+            options={options.hours}
+            selectedIndex={hour}
+            onChange={changeHour}
+            onPressSelected={startTyping}
+          />
+          <AppText aria-hidden allowFontScaling={false} size="time" weight="bold" className="pb-1">
+            :
+          </AppText>
+          <WheelColumn
+            isLooping
+            label={t('editor.wheel.minute')}
+            options={options.minutes}
+            selectedIndex={minute}
+            onChange={changeMinute}
+            onPressSelected={startTyping}
+          />
+        </>
+      )}
       {!uses24HourClock && (
         <WheelColumn
           label={t('editor.wheel.period')}
           options={options.periods}
           selectedIndex={Math.floor(hour / 12)}
-          onChange={index => changeHour(index * 12 + (hour % 12))}
+          onChange={changePeriod}
         />
+      )}
+      {!isTyping && (
+        <PressableSurface
+          accessibilityLabel={t('editor.wheel.type')}
+          onPress={startTyping}
+          className="absolute end-0 top-9 h-12 w-12 items-center justify-center"
+        >
+          <Icon icon={faKeyboard} size={18} color="primary" />
+        </PressableSurface>
       )}
     </View>
   );

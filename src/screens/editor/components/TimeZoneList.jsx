@@ -1,12 +1,14 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Divider } from '../../../components/Divider';
 import { TextField } from '../../../components/TextField';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { searchTimeZones } from '../../../domain/timeZones/search';
+import { selectRecentTimeZones } from '../../../store/recents/selectors';
 import { TimeZoneRow } from './TimeZoneRow';
 
 function NoMatchMessage() {
@@ -25,10 +27,11 @@ function NoMatchMessage() {
 export function TimeZoneList({ time, onSelect }) {
   const { t } = useTranslation();
   const { timeZone: deviceTimeZone } = useTimeFormat();
+  const recentTimeZones = useSelector(selectRecentTimeZones);
   const [query, setQuery] = useState('');
   const zones = useMemo(
-    () => searchTimeZones(query, [deviceTimeZone, time.timeZone]),
-    [query, deviceTimeZone, time.timeZone],
+    () => searchTimeZones(query, [deviceTimeZone, time.timeZone, ...recentTimeZones]),
+    [query, deviceTimeZone, time.timeZone, recentTimeZones],
   );
 
   return (
@@ -50,12 +53,7 @@ export function TimeZoneList({ time, onSelect }) {
         data={zones}
         keyExtractor={zone => zone.name}
         renderItem={({ item }) => (
-          <TimeZoneRow
-            zone={item}
-            time={time}
-            deviceTimeZone={deviceTimeZone}
-            onSelect={onSelect}
-          />
+          <TimeZoneRow zone={item} selectedTimeZone={time.timeZone} onSelect={onSelect} />
         )}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={NoMatchMessage}

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { useClockValue } from '../../../context/ClockContext';
+import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { findSupportedName } from '../../../domain/timeZones/search';
 import { padTwoDigits } from '../../../utils/timeFormat';
-import { getUtcOffsetMinutes } from '../../../utils/zonedTime';
-
-const MAX_OTHER_CITIES = 2;
+import { floorToMinute, getUtcOffsetMinutes } from '../../../utils/zonedTime';
 
 function formatUtcOffset(offsetMinutes) {
   const hours = Math.floor(Math.abs(offsetMinutes) / 60);
@@ -15,32 +15,34 @@ function formatUtcOffset(offsetMinutes) {
   return `${offsetMinutes < 0 ? '−' : '+'}${hours}${minutes ? `:${padTwoDigits(minutes)}` : ''}`;
 }
 
-/** Shows the offset that `zone` has at the alarm's time. Renders nothing if Intl lacks `zone`. */
-export function TimeZoneRow({ zone, time, deviceTimeZone, onSelect }) {
+/** Shows the matched place, its country and the time there now. Renders nothing if Intl lacks `zone`. */
+export function TimeZoneRow({ zone, selectedTimeZone, onSelect }) {
   const { t } = useTranslation();
+  const { timeZone: deviceTimeZone, formatClockTime } = useTimeFormat();
+  const now = useClockValue(floorToMinute);
   const name = findSupportedName(zone);
   if (!name) {
     return null;
   }
-  const isSelected = name === time.timeZone;
-  const locationNames = [zone.countryName, zone.otherCities.slice(0, MAX_OTHER_CITIES).join(', ')];
-  const offset = formatUtcOffset(getUtcOffsetMinutes(time.fireAt, name));
+  const isSelected = name === selectedTimeZone;
+  const details = [
+    zone.countryName,
+    name === deviceTimeZone
+      ? t('editor.zone.device')
+      : t('editor.zone.offset', { offset: formatUtcOffset(getUtcOffsetMinutes(now, name)) }),
+  ];
 
   return (
     <ListRow
       role="radio"
       aria-checked={isSelected}
-      title={zone.city}
-      subtitle={
-        name === deviceTimeZone
-          ? t('editor.zone.device')
-          : locationNames.filter(Boolean).join(' · ')
-      }
-      value={t('editor.zone.offset', { offset })}
+      title={zone.placeName}
+      subtitle={details.filter(Boolean).join(' · ')}
+      value={formatClockTime(now, name)}
       trailing={
         <View className="w-4">{isSelected && <Icon icon={faCheck} color="primary" />}</View>
       }
-      onPress={() => onSelect(name)}
+      onPress={() => onSelect(name, zone.placeName)}
     />
   );
 }

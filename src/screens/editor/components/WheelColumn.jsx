@@ -2,6 +2,7 @@ import { memo, useMemo } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { LIMITED_FONT_SCALE } from '../../../constants/designTokens';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useWheelScroll, WHEEL_ROW_HEIGHT } from '../useWheelScroll';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -22,11 +23,11 @@ const WheelRow = memo(function MemoizedWheelRow({ rowIndex, text, isCentered, on
       accessible={false}
       tabIndex={-1}
       onPress={() => onPress(rowIndex)}
-      className="absolute inset-x-0 h-12 items-center justify-center"
+      className="absolute inset-x-0 h-10 items-center justify-center"
       style={{ top: (rowIndex + 1) * WHEEL_ROW_HEIGHT }}
     >
       <AppText
-        size={isCentered ? 'display' : 'title'}
+        size={isCentered ? 'time' : 'headline'}
         weight={isCentered ? 'bold' : 'regular'}
         color={isCentered ? 'text' : 'textMuted'}
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
@@ -44,7 +45,9 @@ export const WheelColumn = memo(function MemoizedWheelColumn({
   selectedIndex,
   isLooping = false,
   onChange,
+  onPressSelected,
 }) {
+  const columnClass = useIsCompactLayout() ? 'w-12' : 'w-16';
   const optionCount = options.length;
   const rowCount = isLooping ? optionCount * LOOP_CYCLE_COUNT : optionCount;
   const { centerRowIndex, pressRow, scrollViewProps } = useWheelScroll({
@@ -73,7 +76,7 @@ export const WheelColumn = memo(function MemoizedWheelColumn({
       aria-valuetext={options[selectedIndex].spokenText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
-      className="w-17"
+      className={columnClass}
       style={{ height: 3 * WHEEL_ROW_HEIGHT }}
     >
       <ScrollView
@@ -95,7 +98,7 @@ export const WheelColumn = memo(function MemoizedWheelColumn({
             rowIndex={rowIndex}
             text={options[rowIndex % optionCount].text}
             isCentered={rowIndex === centerRowIndex}
-            onPress={pressRow}
+            onPress={rowIndex === centerRowIndex && onPressSelected ? onPressSelected : pressRow}
           />
         ))}
       </ScrollView>
