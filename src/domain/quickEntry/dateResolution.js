@@ -51,11 +51,7 @@ function listWeekdayDates({ weekday, isNextWeek, isAfterToday }, todayKey) {
   return dayCounts.map(count => addDaysToDateKey(todayKey, count));
 }
 
-/**
- * Returns the date keys that the merged fields of date tokens can mean, earliest first. The list is
- * empty when they name no single day or contradict each other.
- */
-export function listDateKeys(date, todayKey) {
+function listNamedDates(date, todayKey) {
   const { day, weekday, dayOffset, monthOffset = 0, swappedDate, isDayDelay, isUnresolved } = date;
   const hasWeekday = weekday !== undefined;
   const matchesWeekday = dateKey => !hasWeekday || getWeekday(dateKey) === weekday;
@@ -76,4 +72,14 @@ export function listDateKeys(date, todayKey) {
       : [dateKey].filter(matchesWeekday);
   }
   return hasWeekday ? listWeekdayDates(date, todayKey) : [];
+}
+
+/**
+ * Returns the date keys that the merged fields of date tokens can mean, earliest first. The list is
+ * empty when they name no single day or contradict each other.
+ */
+export function listDateKeys(date, todayKey) {
+  return listNamedDates(date, todayKey).map(dateKey =>
+    addDaysToDateKey(dateKey, date.addedDays ?? 0),
+  );
 }

@@ -6,7 +6,7 @@ export const MAX_MESSAGE_LENGTH = 20000;
 const MAX_EXCERPT_LENGTH = 2500;
 const OPENING_LENGTH = 500;
 const CONTEXT_SENTENCE_COUNT = 2;
-const SENTENCE = /[^\n.。]*(?:\.(?! )[^\n.。]*)*(?:\. |[\n。]\s*|$)/g;
+const SENTENCE = /[^]{1,300}?(?:\. |[\n。]\s*|$)|[^]{1,300}\s|[^]{300}/g;
 const CLOCK_HINT =
   /[\d٠-٩](?:[:.][\d٠-٩]{2}(?![\d.])| ?(?:[ap]\.?m|h|uhr)\b|h\d)|点|\b(?:at|um|las|alle) \d|noon/i;
 
@@ -40,7 +40,7 @@ function createExcerpt(text) {
     }
     offset += sentence.length;
   });
-  return excerpt || text.slice(0, OPENING_LENGTH).replace(/\S*$/, '');
+  return excerpt;
 }
 
 /** Returns the short `title` of the message `text` and its `mentions` that are still ahead. */

@@ -38,7 +38,7 @@ function resolveBareNumbers(tokens) {
     token.type === 'clock' && !token.isCertain && !token.hasMarker && !token.isDigital;
   return tokens.flatMap((token, index) => {
     const [previous, next, afterNext] = [tokens[index - 1], tokens[index + 1], tokens[index + 2]];
-    if (!isBare(token) || token.startsRange) {
+    if (!isBare(token) || token.isInRange) {
       return token;
     }
     const isNear = (first, second) => first && second && second.start - first.end <= 2;
@@ -55,7 +55,7 @@ function resolveBareNumbers(tokens) {
     );
     const followsDay = isNear(previous, token) && previous.type !== 'zone';
     const precedesPeriod =
-      isNear(token, next) && (next.type === 'zone' || (next.period && !next.isNoun));
+      isNear(token, next) && (next.type === 'zone' || (next.type === 'period' && !next.isNoun));
     return !hasOtherClock && (followsDay || precedesPeriod) ? token : [];
   });
 }

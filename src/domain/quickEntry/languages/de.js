@@ -84,10 +84,10 @@ export const vocabulary = {
   supersededPrefix: '(?:an)?statt|nicht|ursprünglich',
   replacementPrefix: 'auf|jetzt|neuer termin|neu',
   cancellationWords: 'abgesagt|storniert|entfällt|fällt aus',
-  secondaryCues:
-    'einlass|ankunft|absagen?|stornierung|öffnungszeiten|sprechzeiten|erreichbar|geöffnet|ende|bis',
+  secondaryCues: 'einlass|ankunft|absagen?|stornierung|erreichbar|geöffnet|ende|bis',
   headerLines: 'gesendet|von|an',
   subjectLabel: 'betreff|thema|erinnerung|aw|wg',
   greetings: 'hallo|liebe[rs]?|sehr geehrter?|guten (?:tag|morgen|abend)',
   commandPrefix: 'erinnere? mich(?: an| daran)?',
+  openingHours: 'mo(?:ntag)?\\.? ?(?:-|bis) ?(?:fr|sa)|öffnungszeiten|sprechzeiten',
 };

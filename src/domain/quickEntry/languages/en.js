@@ -37,8 +37,8 @@ export const vocabulary = {
   and: 'and',
   weakClockPrefix:
     '(?:at|by|before|until|till)(?: about| around)?|around|@|from|between|(?<=alarm )for',
-  clockSuffix: "o'? ?clock",
-  weakClockSuffix: 'hrs|h|ish|-ish|sharp',
+  clockSuffix: "o'? ?clock|-?ish",
+  weakClockSuffix: 'hrs|h|sharp',
   minutesBeforeHour: {
     'half past|half': 30,
     '(?:a )?quarter (?:past|after)': 15,
@@ -93,7 +93,7 @@ export const vocabulary = {
   quantities:
     'percent|dollars?|euros?|pounds?|bucks|quid|usd|eur|gbp|kg|mg|ml|km|lbs?|miles?|mph|cups?|tsp|tbsp|inch(?:es)?|' +
     'degrees|people|guests|(?:[a-z]+ ){0,2}(?:street|road|rd|avenue|ave|lane|blvd)',
-  ignored: String.raw`good (?:morning|afternoon|evening|night)|the sun|black friday|cyber monday|usa today|24/7|(?:mon|tues|wednes|thurs|fri|satur|sun|to)day's (?=report|notes|paper|homework)|(?:ct|pt|mt) (?:scan|session|appt|appointment)|1[:-]1|1[ -]on[ -]1`,
+  ignored: String.raw`\d\.\d\d (?:each|per)|good (?:morning|afternoon|evening|night)|the sun|black friday|cyber monday|usa today|24/7|(?:mon|tues|wednes|thurs|fri|satur|sun|to)day's (?=report|notes|paper|homework)|(?:ct|pt|mt) (?:scan|session|appt|appointment)|1[:-]1|1[ -]on[ -]1`,
   changeWords: 'moved?|rescheduled?|postponed|changed|pushed|delayed|brought forward',
   supersededPrefix:
     'instead of|rather than|not|was|originally(?: scheduled)?|previously|(?:old|previous|original) (?:time|date)',
@@ -106,4 +106,9 @@ export const vocabulary = {
   subjectLabel: 'subject|topic|title|event|what|re|fwd?|reminder|invitation',
   greetings: 'hi|hello|hey|dear|good (?:morning|afternoon|evening)',
   commandPrefix: '(?:please )?(?:remind me|set (?:an? )?(?:alarm|reminder))(?: to| about| for)?',
+  offsetSuffix: '(?:from|(?<=weeks? )on)(?= (?:tom|mon|tue|wed|thu|fri|sat|sun))',
+  notAfterDelay: 'of|before|early|hand',
+  minuteSeparator: String.raw` (?=(?:1[3-9]|[2-5]\d) ?[ap]m)|(?<=at \d\d?) (?=[0-5][05](?:$| ?[,\0]))`,
+  openingHours:
+    'mon(?:day)? ?(?:-|to|through) ?(?:fri|sat|sun)|(?:opening|office|business) hours|(?:we are|we.re|lines are|lines) open',
 };

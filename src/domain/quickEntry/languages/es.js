@@ -79,4 +79,5 @@ export const vocabulary = {
   subjectLabel: 'asunto|tema|recordatorio',
   greetings: 'hola|estimad[ao]|querid[ao]|buen[ao]s (?:días|tardes|noches)',
   commandPrefix: 'recuérdame(?: que)?',
+  openingHours: 'de lunes a (?:vie|sáb)',
 };

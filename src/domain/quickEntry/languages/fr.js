@@ -68,4 +68,5 @@ export const vocabulary = {
   subjectLabel: 'objet|sujet|rappel|tr',
   greetings: 'bonjour|bonsoir|salut|chère?|cher|coucou',
   commandPrefix: 'rappelle[- ]moi(?: de)?',
+  openingHours: 'du lundi au (?:ven|sam)',
 };

@@ -86,4 +86,5 @@ export const vocabulary = {
   subjectLabel: 'oggetto|argomento|promemoria',
   greetings: 'ciao|gentile|car[oa]|buongiorno|buonasera|salve',
   commandPrefix: 'ricordami(?: di)?',
+  openingHours: 'dal lunedì al (?:ven|sab)',
 };

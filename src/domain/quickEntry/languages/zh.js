@@ -22,7 +22,7 @@ export const vocabulary = {
     两: 2,
     '零(?=点)': 0,
   },
-  amounts: { 一个半: 1.5, 两个半: 2.5, 半: 0.5 },
+  amounts: { 半: 0.5 },
   units: {
     second: '秒钟?',
     minute: '分钟?',
@@ -75,4 +75,6 @@ export const vocabulary = {
   subjectLabel: '(?:会议)?主题|提醒',
   greetings: '您好|你好|尊敬的|亲爱的',
   commandPrefix: '请?提醒我',
+  andHalf: '个?半',
+  openingHours: '周一[至到]周[五六日]|营业时间',
 };

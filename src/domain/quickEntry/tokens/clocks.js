@@ -4,6 +4,7 @@ import { getContext } from './scanner';
 
 const PERIOD_BY_MERIDIEM = { a: 'am', p: 'pm' };
 const NEXT_TO_TOKEN = { before: /\0[ ,.]{0,2}$/, after: /^ ?\0/ };
+const BARE_RANGE_START = /\0,? (?:at )?\d{1,2} ?- ?$/;
 const AT_SENTENCE_START = /(?:^|[\n.!?]) ?$/;
 
 function compilePatterns({ getWords, getLexicon }) {
@@ -13,7 +14,7 @@ function compilePatterns({ getWords, getLexicon }) {
   );
   const minutesAfter = getLexicon(vocabulary => Object.entries(vocabulary.minutesAfterHour ?? {}));
   const prefix = `(?:(?:(?<prefix>${getWords('clockPrefix')})|(?<weakPrefix>${getWords('weakClockPrefix')})) ?)?`;
-  const digits = String.raw`(?<!\d|\d[.,:/])(?<digits>\d{1,2})(?:(?<separator>[:.h]?)(?<minute>[0-5]\d)(?<seconds>:[0-5]\d(?:\.\d+)?)?)?(?!\d|[.:/]\d)`;
+  const digits = String.raw`(?<!\d|\d[.,:/])(?<digits>\d{1,2})(?:(?<separator>[:.h]|${getWords('minuteSeparator')}|)(?<minute>[0-5]\d)(?<seconds>:[0-5]\d(?:\.\d+)?)?)?(?!\d|[.:/]\d)`;
   const named = `(?<noon>${getWords('noon')})|(?<midnight>${getWords('midnight')})`;
   const lateMinute = String.raw`(?:(?:(?<lateMinute>[0-5]?\d| [0-5][05])(?![\d.:/])|零?${numbers.capture('minuteWord')})${getWords('minuteSuffix')}?)`;
   const suffix = `(?: ?(?<suffix>${getWords('clockSuffix')})${WORD_END}${lateMinute}?| ?(?<weakSuffix>${getWords('weakClockSuffix')})${WORD_END})?`;
@@ -126,6 +127,7 @@ function isProbable(match, { phraseEnd, rangeStart, bareRange }) {
   const hasTimeForm = separator || weakSuffix || match.groups.after;
   return (
     rangeStart.test(after) ||
+    BARE_RANGE_START.test(before) ||
     (followsToken && (endsPhrase || hasTimeForm || bareRange.test(after))) ||
     (precedesToken && digits)
   );
@@ -134,6 +136,7 @@ function isProbable(match, { phraseEnd, rangeStart, bareRange }) {
 function scanClocks(scanner, grammar, isClock) {
   const patterns = grammar.compile(compilePatterns);
   scanner.scan(patterns.clock, match => {
+    const { before, after } = getContext(match);
     const clock = isClock(match, patterns) && readClock(match, patterns);
     return (
       clock &&
@@ -146,7 +149,10 @@ function scanClocks(scanner, grammar, isClock) {
           match.groups.before ||
           match.groups.shortMeridiem,
         ),
-        startsRange: patterns.rangeStart.test(getContext(match).after),
+        isInRange:
+          patterns.rangeStart.test(after) ||
+          (NEXT_TO_TOKEN.before.test(before) && patterns.bareRange.test(after)) ||
+          BARE_RANGE_START.test(before),
       }
     );
   });

@@ -36,7 +36,7 @@ function compilePatterns({ getWords, getLexicon }) {
     ),
     half: new RegExp(half),
     delay: new RegExp(
-      String.raw`${WORD_START}(?<prefix>${getWords('delayPrefix')} ?|\+)?(?<![\d.,:])${parts}(?<suffix> ?${getWords('delaySuffix')}${WORD_END})?`,
+      String.raw`${WORD_START}(?<prefix>${getWords('delayPrefix')} ?|\+)?(?<![\d.,:])${parts}(?:(?<suffix> ?${getWords('delaySuffix')}${WORD_END})|(?<offsetSuffix> ${getWords('offsetSuffix')}))?(?<continuation>(?= ${getWords('notAfterDelay')}${WORD_END}) )?`,
       'g',
     ),
   };
@@ -52,8 +52,8 @@ function readPart(match, { amounts, units, durations, half }) {
 }
 
 function readDelay(match, patterns) {
-  const { prefix, suffix, minutes: trailingMinutes = 0 } = match.groups;
-  if (!prefix && !suffix) {
+  const { prefix, suffix, offsetSuffix, continuation, minutes: trailingMinutes = 0 } = match.groups;
+  if (!(prefix || suffix || offsetSuffix) || continuation) {
     return null;
   }
   const parts = findMatches(match[0], patterns.part).map(part => readPart(part, patterns));
@@ -61,6 +61,9 @@ function readDelay(match, patterns) {
     parts.reduce((sum, { unit, amount }) => sum + amount * (factorByUnit[unit] ?? 0), 0);
   const minutes = sumParts(MINUTES_BY_UNIT) + Number(trailingMinutes);
   const monthOffset = sumParts(MONTHS_BY_UNIT);
+  if (offsetSuffix && !prefix) {
+    return minutes % DAY_MINUTES === 0 && { type: 'date', addedDays: minutes / DAY_MINUTES };
+  }
   // Days count on the calendar, and hours on the clock, which differs at a daylight-saving change.
   if (minutes % DAY_MINUTES > 0 || parts.some(({ unit }) => unit === 'hour')) {
     return { type: 'delay', minutes, isUnresolved: monthOffset > 0 };

@@ -18,6 +18,7 @@ const CHAT_TIMESTAMPS =
 function compileIgnoredPatterns({ getWords }) {
   const clockEnd = `(?![\\d:.]* ?(?:[ap]m|${getWords('clockSuffix')})${WORD_END})`;
   return [
+    new RegExp(`${WORD_START}${getWords('openingHours')}(?:[^\\n.。]|\\.(?! ))*`, 'g'),
     new RegExp(`^${getWords('headerLines')} ?:.*(?:[@_].*|20\\d\\d.*)(?:\\ndate:.*)?`, 'gm'),
     new RegExp(`${WORD_START}${getWords('ignored')}${WORD_END}(?!\\d)`, 'g'),
     new RegExp(`\\b[1-3]/[2-48] ?${getWords('quantities')}${WORD_END}`, 'g'),
