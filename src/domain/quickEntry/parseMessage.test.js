@@ -36,6 +36,7 @@ test.each([
   ['Date: Friday 22 January\nDoors: 7pm\nShow: 8pm', ['01-22 20:00', '01-22 19:00']],
   ['Your visit has moved from Tue 12 Jan 3pm to Thu 14 Jan 4pm.', ['01-14 16:00', '01-12 15:00']],
   ['See you on Friday at 4pm instead of 3pm.', ['01-15 16:00']],
+  ['Your parcel comes on Friday.\nWe are open Mon-Fri 9am-5pm.', []],
   ['Your appointment on 20 Jan at 14:30 has been cancelled.', []],
   [
     'Sent: 11 January 2027 18:02\nSubject: Review\n\nCan we meet on Wednesday at 11?',

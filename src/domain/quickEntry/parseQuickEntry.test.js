@@ -17,6 +17,7 @@ test.each([
   'Update to version 2.30',
   'Call 020 7946 0958',
   '30 min run',
+  'Snacks from 7-Eleven',
   'Call yesterday at 3',
   'Call next week at 3',
   'Exam 31 Feb 10am',

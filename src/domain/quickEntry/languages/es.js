@@ -26,8 +26,7 @@ export const vocabulary = {
   delayPrefix: '(?:en|dentro de)(?: unos| unas)?',
   andHalf: 'y medi[ao]',
   and: 'y',
-  clockPrefix: '(?:a|sobre|hacia|para|desde|entre|antes de) las|a la(?= (?:1|una))',
-  weakClockPrefix: 'las',
+  weakClockPrefix: '(?:a|sobre|hacia|para|desde|entre|antes de) las|a la(?= (?:1|una))|las',
   weakClockSuffix: 'horas|hs|en punto',
   minutesAfterHour: {
     'y media|y treinta': 30,
@@ -61,10 +60,10 @@ export const vocabulary = {
     'próximo(?= (?:lun|mar|mié|jue|vie|sáb|dom))|(?<=es |sábado |domingo )(?:que viene|próximo)',
   unresolvedDates:
     '(?:ante)?ayer|anoche|(?:[a-z]+es|sábado|domingo) pasado|próximo (?:mes|año)|(?:mes|año) que viene|fin de semana',
-  dayOfMonth: String.raw`(?<=el |día )\d{1,2}(?= ?[,\0])`,
+  dayOfMonth: String.raw`(?<=el |día )\d{1,2}(?= ?(?:[,\0]|a la))`,
   fillers: 'el|este|del?|día|para',
   rangeSeparator: 'a|y|hasta',
-  wordsAfterHour: 'con|en|para|y|o',
+  wordsAfterHour: 'sin|por|al?|del?|que|[a-z]+[aei]r|con|en|para|y|o',
   zonePhrases: ['(?:hora|horario) (?:del? )?PLACE'],
   labels: 'sala|aula|habitación|vuelo|puerta|andén|capítulo|página|línea|consulta(?= \\d+[^:.\\d])',
   quantities: 'personas|grados|pesos|kilos?',

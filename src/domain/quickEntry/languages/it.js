@@ -24,8 +24,8 @@ export const vocabulary = {
   delayPrefix: '[tf]ra(?: circa)?',
   andHalf: 'e mezz[ao]',
   and: 'e',
-  clockPrefix: "(?:d?alle|verso le|entro le|per le|tra le)(?: ore)?|ore|all'(?=una|1)",
-  weakClockPrefix: 'le|h',
+  clockPrefix: "(?:(?:d?alle|le) )?ore|all'(?=una|1)",
+  weakClockPrefix: 'd?alle|(?:(?:verso|entro|per|tra) )?le|h',
   minutesAfterHour: {
     'e mezz[ao]|e trenta|e 30': 30,
     'e un quarto|e quindici|e 15': 15,
@@ -69,10 +69,10 @@ export const vocabulary = {
     '(?<=dì |sabato |domenica )prossim[oa]|prossim[oa](?= (?:lun|mar|mer|gio|ven|sab|dom))',
   unresolvedDates:
     'ieri|[a-z]+ scors[oa]|prossimo (?:mese|anno)|(?:mese|anno) prossimo|fine settimana',
-  dayOfMonth: String.raw`(?<=il |giorno )\d{1,2}(?= ?[,\0])`,
+  dayOfMonth: String.raw`(?<=il |giorno )\d{1,2}(?= ?(?:[,\0]|alle ))`,
   fillers: 'il|del|di|questo|per|giorno',
   rangeSeparator: 'e|fino',
-  wordsAfterHour: 'con|da|in|per|al|e|o',
+  wordsAfterHour: 'dal|dalla|alla|a|di|nel|presso|[a-z]+[aei]re|con|da|in|per|al|e|o',
   zonePhrases: ['(?:ora|orario) (?:di )?PLACE'],
   labels: 'aula|sala|stanza|volo|binario|capitolo|pagina|linea|carrozza|posto',
   quantities: 'persone|gradi',

@@ -30,7 +30,7 @@ function compilePatterns({ getWords, getLexicon }) {
       'g',
     ),
     phraseEnd: new RegExp(
-      `^(?: ?(?:$|[\\n\\0,;!?()]|[.:-](?!\\d))| ${getWords('wordsAfterHour')}${WORD_END})`,
+      `^(?: ?(?:$|[\\n\\0,;!?()]|[.:](?!\\d)|-(?!\\d|${LETTER}))| ${getWords('wordsAfterHour')}${WORD_END})`,
     ),
     rangeStart: new RegExp(`^ ?(?:[-~]|${getWords('rangeSeparator')}) ?\\0`),
     bareRange: new RegExp(`^ ?(?:-|${getWords('rangeSeparator')}) ?\\d{1,2}(?!\\d| ?${LETTER})`),

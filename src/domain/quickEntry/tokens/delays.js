@@ -22,8 +22,8 @@ function compilePatterns({ getWords, getLexicon }) {
   const durations = getLexicon(vocabulary => Object.entries(vocabulary.durations ?? {}));
   const half = `(?: ?${getWords('andHalf')})`;
   // A one-letter unit needs digits, because 'in a m…' and 'in as' are words.
-  const createPart = (amount, unit, duration) =>
-    `(?:(?:${DECIMAL}|${amount}(?! ?[smhd]${WORD_END}))${half}? ?${unit}|${duration})${WORD_END}${half}?`;
+  const createPart = (amount, unit, duration, [earlyHalf, lateHalf] = [half, half]) =>
+    `(?:(?:${DECIMAL}|${amount}(?! ?[smhd]${WORD_END}))${earlyHalf}? ?${unit}|${duration})${WORD_END}${lateHalf}?`;
   const part = createPart(amounts.source, units.source, durations.source);
   const parts = String.raw`${part}(?:,? ?(?:${getWords('and')} ?)?${part}){0,2}(?<minutes>(?<=h)[0-5]\d| [0-5]\d(?![\d:.]| ?${LETTER}))?`;
   return {
@@ -31,10 +31,12 @@ function compilePatterns({ getWords, getLexicon }) {
     units,
     durations,
     part: new RegExp(
-      createPart(amounts.capture('amount'), units.capture('unit'), durations.capture('duration')),
+      createPart(amounts.capture('amount'), units.capture('unit'), durations.capture('duration'), [
+        `(?<earlyHalf>${half})`,
+        `(?<lateHalf>${half})`,
+      ]),
       'g',
     ),
-    half: new RegExp(half),
     delay: new RegExp(
       String.raw`${WORD_START}(?<prefix>${getWords('delayPrefix')} ?|\+)?(?<![\d.,:])${parts}(?:(?<suffix> ?${getWords('delaySuffix')}${WORD_END})|(?<offsetSuffix> ${getWords('offsetSuffix')}))?(?<continuation>(?= ${getWords('notAfterDelay')}${WORD_END}) )?`,
       'g',
@@ -42,8 +44,8 @@ function compilePatterns({ getWords, getLexicon }) {
   };
 }
 
-function readPart(match, { amounts, units, durations, half }) {
-  const halfAmount = half.test(match[0]) ? 0.5 : 0;
+function readPart(match, { amounts, units, durations }) {
+  const halfAmount = match.groups.earlyHalf || match.groups.lateHalf ? 0.5 : 0;
   if (match.groups.duration) {
     return { unit: 'minute', amount: durations.read('duration', match) + halfAmount * 60 };
   }

@@ -22,8 +22,9 @@ function compileIgnoredPatterns({ getWords }) {
     new RegExp(`^${getWords('headerLines')} ?:.*(?:[@_].*|20\\d\\d.*)(?:\\ndate:.*)?`, 'gm'),
     new RegExp(`${WORD_START}${getWords('ignored')}${WORD_END}(?!\\d)`, 'g'),
     new RegExp(`\\b[1-3]/[2-48] ?${getWords('quantities')}${WORD_END}`, 'g'),
+    // 'Version 2.10' and 'Room 12 Jan 18'. The 3 of 'Flight 3 September' is left for the date.
     new RegExp(
-      `${WORD_START}${getWords('labels')}:? ?(?:\\d{1,4}(?:\\.\\d{1,3}){0,2}(?![\\d:/]|\\.\\d))${clockEnd}`,
+      String.raw`${WORD_START}${getWords('labels')}:? ?\d{1,4}(?:(?:\.\d{1,3}){1,2}(?![\d:/]|\.\d)|(?= [a-z]{3,9} \d\d?(?![\d:.h]| ?[ap]m)))${clockEnd}`,
       'g',
     ),
     new RegExp(`${WORD_START}${getWords('colonLabels')}:? \\d{1,3}:\\d{1,3}${clockEnd}`, 'g'),
@@ -31,7 +32,9 @@ function compileIgnoredPatterns({ getWords }) {
 }
 
 function compileQuantityPattern({ getWords }) {
-  return new RegExp(String.raw`\d{1,4}(?:[.,]\d{1,3})? ?${getWords('quantities')}${WORD_END}`, 'g');
+  const labelledNumber = String.raw`${WORD_START}${getWords('labels')}:? ?\d{1,4}`;
+  const quantity = String.raw`\d{1,4}(?:[.,]\d{1,3})? ?${getWords('quantities')}${WORD_END}`;
+  return new RegExp(`${labelledNumber}|${quantity}`, 'g');
 }
 
 /**
