@@ -9,6 +9,7 @@ import { listKeyedEntries } from './tokens/entries';
 import { tokenize } from './tokens/tokenize';
 
 const MAX_ANCHOR_COUNT = 12;
+const LAST_NIGHT_HOUR = 2;
 const FIRST_MORNING_HOUR = 7;
 
 function compileHints({ getLexicon }) {
@@ -74,9 +75,15 @@ function completeClock(anchor, periodPhrases, sentence, grammar) {
   const periodToken = periodPhrases
     .flatMap(({ tokens }) => tokens)
     .find(token => token.period && token.type !== 'clock');
+  // 'Friday night at 1' is on Saturday, but 'Night bus on Friday at 1' is on Friday.
+  const isNightInTitle =
+    periodToken?.isNoun &&
+    periodToken.period === 'evening' &&
+    (anchor.isLiteral || anchor.hour <= LAST_NIGHT_HOUR) &&
+    periodPhrases.some(({ tokens }) => tokens[0] === periodToken);
   return {
     ...anchor,
-    period: anchor.period ?? periodToken?.period,
+    period: anchor.period ?? (isNightInTitle ? 'night' : periodToken?.period),
     periodHint: hintMatch && hints.read('hint', hintMatch),
     isNightly: ['evening', 'night'].includes(periodToken?.period),
     prefersMorning:

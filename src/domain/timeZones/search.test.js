@@ -62,6 +62,13 @@ test('a result names the place that matched and its country', () => {
   ]);
 });
 
+test('the zones of a country are named by their cities', () => {
+  expect(searchTimeZones('USA').slice(0, 2)).toMatchObject([
+    { placeName: 'New York' },
+    { placeName: 'Chicago' },
+  ]);
+});
+
 test('a region in two zones gives both, the more populous first', () => {
   expect(searchNames('Texas').slice(0, 2)).toEqual(['America/Chicago', 'America/Denver']);
 });

@@ -93,7 +93,7 @@ export const vocabulary = {
   quantities:
     'percent|dollars?|euros?|pounds?|bucks|quid|usd|eur|gbp|kg|mg|ml|km|lbs?|miles?|mph|cups?|tsp|tbsp|inch(?:es)?|' +
     'degrees|people|guests|(?:[a-z]+ ){0,2}(?:street|road|rd|avenue|ave|lane|blvd)',
-  ignored: String.raw`\d\.\d\d (?:each|per)|good (?:morning|afternoon|evening|night)|the sun|black friday|cyber monday|usa today|24/7|(?:mon|tues|wednes|thurs|fri|satur|sun|to)day's (?=report|notes|paper|homework)|(?:ct|pt|mt) (?:scan|session|appt|appointment)|1[:-]1|1[ -]on[ -]1`,
+  ignored: String.raw`\d{1,2} times|\d\.\d\d (?:each|per)|good (?:morning|afternoon|evening|night)|the sun|black friday|cyber monday|usa today|24/7|(?:mon|tues|wednes|thurs|fri|satur|sun|to)day's (?=report|notes|paper|homework)|(?:ct|pt|mt) (?:scan|session|appt|appointment)|1[:-]1|1[ -]on[ -]1`,
   changeWords: 'moved?|rescheduled?|postponed|changed|pushed|delayed|brought forward',
   supersededPrefix:
     'instead of|rather than|not|was|originally(?: scheduled)?|previously|(?:old|previous|original) (?:time|date)',
