@@ -1,6 +1,7 @@
 import { createAlarmKitDevice } from './createAlarmKitDevice';
 import { Linking } from 'react-native';
 import { createAlarmScheduler } from '../../src/adapters/scheduler/alarmScheduler';
+import { MINUTE_MS, SECOND_MS } from '../../src/constants/time';
 import { getPropertyNames } from '../support/swiftSource';
 import { buildTrigger, START_TIME } from './buildTrigger';
 import { describeSchedulerContract } from './schedulerContract';
@@ -118,6 +119,32 @@ describe('AlarmKit scheduler', () => {
     await scheduler.cancelTrigger(trigger.id);
 
     expect(getTitles()).toEqual([]);
+  });
+
+  describe('ringing an overdue alarm', () => {
+    const advanceClock = durationMs => jest.setSystemTime(Date.now() + durationMs);
+
+    /** Each schedule call takes `latencyMs`. Returns the alarms of AlarmKit a minute afterwards. */
+    async function ringWithLatency(latencyMs) {
+      const { scheduleSystemAlarm } = nativeModule;
+      nativeModule.scheduleSystemAlarm = requestJson => {
+        advanceClock(latencyMs);
+        return scheduleSystemAlarm(requestJson);
+      };
+      jest.setSystemTime(trigger.fireAt + MINUTE_MS);
+      await scheduler.ringNow(trigger);
+      advanceClock(MINUTE_MS);
+      alarmKit.deliverDueAlarms();
+      return alarmKit.getAlarms();
+    }
+
+    test('rings once when the schedule call takes longer than the delay', async () => {
+      expect(await ringWithLatency(5 * SECOND_MS)).toMatchObject([{ isAlerting: true }]);
+    });
+
+    test('does not ring when the process was suspended beyond the timeout', async () => {
+      expect(await ringWithLatency(60 * MINUTE_MS)).toMatchObject([{ isAlerting: false }]);
+    });
   });
 
   test('does not call AlarmKit before authorization, which would prompt', async () => {

@@ -1,6 +1,7 @@
 import { AlarmSystem } from '../../../../modules/alarm-system';
 import { SNOOZE_MINUTES } from '../../../constants/limits';
 import { MINUTE_MS, SECOND_MS } from '../../../constants/time';
+import { isTimedOut } from '../../../domain/alarms/timeout';
 import { getTriggerPayload } from '../../../domain/triggers/payload';
 import { i18n } from '../../../localization/i18n';
 import { getAvailableSince } from '../ios/ledger';
@@ -51,7 +52,7 @@ function getStatus({ state, request }, availableSince) {
     return 'delivered';
   }
   if (state === 'scheduled') {
-    // An alarm of `ringAlarm` counts as delivered during RING_NOW_DELAY_MS too.
+    // An alarm of `ringAlarm` counts as delivered during its delay too.
     return request.ringAt && ringAt >= availableSince ? 'delivered' : 'pending';
   }
   // An absent alarm can still exist while it is being scheduled, or while permission is denied.
@@ -115,10 +116,24 @@ export async function registerAlarm(trigger) {
   await replaceSystemAlarms(await getSystemAlarms(trigger.id), buildRequest(trigger, null));
 }
 
+/** If `ringAt` passes before AlarmKit accepts the alarm, tries again with twice `delayMs`. */
+async function ringAfterDelay(trigger, systemAlarms, delayMs) {
+  const ringAt = Date.now() + delayMs;
+  await replaceSystemAlarms(systemAlarms, buildRequest(trigger, ringAt));
+  if (Date.now() < ringAt) {
+    return;
+  }
+  const currentAlarms = await getSystemAlarms(trigger.id);
+  const hasNotRung = currentAlarms.some(({ state }) => state === 'scheduled');
+  if (hasNotRung && !isTimedOut(trigger.fireAt, Date.now())) {
+    await ringAfterDelay(trigger, currentAlarms, 2 * delayMs);
+  }
+}
+
 export async function ringAlarm(trigger) {
   const alarms = await getAlarmsWithStatus(trigger.id);
   if (filterByStatus(alarms, 'delivered').length === 0) {
-    await replaceSystemAlarms(alarms, buildRequest(trigger, Date.now() + RING_NOW_DELAY_MS));
+    await ringAfterDelay(trigger, alarms, RING_NOW_DELAY_MS);
   }
 }
 
