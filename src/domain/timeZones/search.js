@@ -5,8 +5,6 @@ import { listAbbreviationZones, ZONE_BY_LONG_NAME } from './commonNames';
 import { findOffsetZone } from './offsets';
 import { findPlaces, listZones } from './placeIndex';
 
-export { getTimeZoneCity };
-
 const UTC_OFFSET = /^(?:utc|gmt)? ?([+−-]) ?(\d{1,2})(?:[:.]?(\d\d))?$/i;
 const MAX_QUERY_LENGTH = 80;
 
@@ -66,9 +64,7 @@ function listQualifiedPlaces(query) {
 
 function keepFirstOfEachZone(zones) {
   const seenNames = new Set();
-  return zones
-    .filter(({ name }) => !seenNames.has(name) && seenNames.add(name))
-    .map(zone => ({ ...zone, city: zone.placeName, otherCities: [] }));
+  return zones.filter(({ name }) => !seenNames.has(name) && seenNames.add(name));
 }
 
 /**
