@@ -48,6 +48,17 @@ test('the toast does not say "won’t ring" while the event has another alarm', 
   expect(app.getTriggerTimes()).toEqual([EVENT_START - 15 * MINUTE_MS]);
 });
 
+test('the toast shortens a long title', async () => {
+  const title = 'FW: [External] Contoso quarterly business review (part 2)';
+  await renderSyncApp({ events: [buildEvent({ title })] });
+
+  await deleteRow(/^FW/);
+
+  expect(
+    screen.getByText('“FW: [External] Contoso quarterly busines…” won’t ring'),
+  ).toBeOnTheScreen();
+});
+
 test('Skip series silences every occurrence', async () => {
   const app = await renderSyncApp({ events: LUNCHES });
   await deleteRow(/^Lunch, Tomorrow/);

@@ -15,6 +15,16 @@ async function scrollList(page, distance) {
   }
 }
 
+async function scrollToText(page, text) {
+  const target = page.getByText(text);
+  await page.getByRole('heading', { name: 'Upcoming' }).waitFor();
+  while ((await target.count()) === 0) {
+    await page.getByTestId('alarm-list').evaluate(list => list.scrollTo(0, list.scrollHeight));
+    await page.waitForTimeout(SCROLL_PAUSE_MS);
+  }
+  await target.evaluate(element => element.scrollIntoView({ block: 'center' }));
+}
+
 /** Lets the remote worker's first alarm ring, a minute before the stand-up. */
 async function ringStandUp(page) {
   await getButton(page, /^Team stand-up/)
@@ -92,18 +102,13 @@ module.exports = [
     scenario: 'manyMissed',
     prepare: page => getButton(page, 'Show all').click(),
   },
-  createBusyState('alarms-set-until', async page => {
-    await getButton(page, /^Team stand-up/)
-      .first()
-      .waitFor();
-    const row = page.getByText(/^Alarms are set until/);
-    await page.mouse.move(100, 300);
-    while ((await row.count()) === 0) {
-      await page.mouse.wheel(0, SCROLL_STEP);
-      await page.waitForTimeout(SCROLL_PAUSE_MS / 3);
-    }
-    await row.evaluate(element => element.scrollIntoView({ block: 'center' }));
-  }),
+  {
+    name: 'alarms-set-until',
+    scenario: 'manyAlarms',
+    platform: 'iosLegacy',
+    prepare: page => scrollToText(page, /^Alarms are set until/),
+  },
+  { name: 'alarms-set-until-soon', scenario: 'remoteWorker', platform: 'iosLegacy' },
   { name: 'alarms-empty', scenario: 'empty' },
   { name: 'alarms-loading', scenario: 'slowLoad' },
   { name: 'alarms-failed-load', scenario: 'failedLoad' },
@@ -112,7 +117,6 @@ module.exports = [
   { name: 'alarms-two-alerting', scenario: 'twoAlarms', prepare: hideSystemAlerts },
   { name: 'alarms-missed', scenario: 'missed' },
   { name: 'alarms-long-text', scenario: 'longText', prepare: hideSystemAlerts },
-  { name: 'alarms-system-limit', scenario: 'manyAlarms', platform: 'iosLegacy' },
   { name: 'alarms-problems', scenario: 'readinessProblems' },
   { name: 'alarms-damaged', scenario: 'damagedRecords' },
   {

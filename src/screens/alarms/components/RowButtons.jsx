@@ -31,7 +31,15 @@ function OpenChipButton({ alarm, tone }) {
       </AppText>
       <View className="-mt-0.5 max-w-full flex-row items-center gap-1">
         <Icon icon={ICON_BY_LINK_KIND[kind]} size={10} color={color} />
-        <AppText size="caption" weight="medium" color={color} numberOfLines={1} className="shrink">
+        <AppText
+          size="caption"
+          weight="medium"
+          color={color}
+          numberOfLines={1}
+          // The end of a host says whose it is.
+          ellipsizeMode={kind === 'web' ? 'head' : 'tail'}
+          className="shrink"
+        >
           {label}
         </AppText>
       </View>
