@@ -186,7 +186,7 @@ test('Open on a past row opens the link', async () => {
   const alarms = [buildAlarmIn(-60, { state: 'stopped', link: LINK })];
   const { adapters } = await renderApp({ alarms });
 
-  await pressButton('Open the link of Review');
+  await pressButton('Open example.org: Review');
 
   expect(adapters.linkOpener.controls.getOpenedLinks()).toEqual([LINK]);
 });

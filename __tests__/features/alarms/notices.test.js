@@ -135,3 +135,28 @@ test('a failed registration shows a notice, and the row does not say Scheduled',
   expect(screen.getByText('Some alarms may not ring')).toBeOnTheScreen();
   expect(getButton(/^Review, .*Won't ring: couldn't be set/)).toBeOnTheScreen();
 });
+
+describe('with system settings that keep alarms from ringing', () => {
+  const renderWithFailedChecks = checkIds =>
+    renderWithDevice(({ alarmReadiness }) =>
+      checkIds.forEach(checkId => alarmReadiness.controls.setCheck(checkId, false)),
+    );
+
+  test('a notice opens the setting, and the Settings tab counts it', async () => {
+    const { adapters } = await renderWithFailedChecks(['alarmVolume']);
+    const openSettings = jest.spyOn(adapters.alarmReadiness, 'openSettings');
+
+    await pressButton(/^Alarm volume is low/);
+
+    expect(openSettings).toHaveBeenCalledWith('alarmVolume');
+    expect(screen.getByRole('tab', { name: 'Settings, 1 problem' })).toBeOnTheScreen();
+  });
+
+  test('three problems fold into one notice and a link to Settings', async () => {
+    await renderWithFailedChecks(['fullScreen', 'alarmVolume', 'hibernation']);
+
+    await pressButton('2 more problems need attention');
+
+    expect(screen.getByRole('tab', { name: 'Settings, 3 problems' })).toBeSelected();
+  });
+});

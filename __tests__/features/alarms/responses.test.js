@@ -63,7 +63,7 @@ test('a missed alarm can be snoozed', async () => {
 
 test.each([
   ['Stop Review', /^Review, .*Stopped/],
-  ['Open the link of Review', /^Review, .*Opened/],
+  ['Open example.org: Review', /^Review, .*Opened/],
 ])('"%s" on a snoozed row ends the snooze', async (label, expectedRow) => {
   const app = await renderRingingAlarms();
   await pressButton('Snooze 5 min: Review');
@@ -83,7 +83,7 @@ describe('an alarm that is stopped before its event starts', () => {
   });
 
   test('stays at the top with the start and Open', async () => {
-    await pressButton('Open the link of Review');
+    await pressButton('Open example.org: Review');
 
     expect(getHeadingTitles()).toEqual(['Alarms', 'Starting now', 'Upcoming']);
     expect(queryAllRowTexts('10:12')).toHaveLength(1);

@@ -1,6 +1,7 @@
 const { dragRow, hideSystemAlerts, openDeleteDialog, openTab } = require('../pageSteps');
 
 const SCROLL_STEP = 350;
+const MAX_SCROLL_STEP_COUNT = 80;
 const SCROLL_PAUSE_MS = 300;
 
 const getButton = (page, name) => page.getByRole('button', { name });
@@ -18,8 +19,8 @@ async function scrollList(page, distance) {
 async function scrollToText(page, text) {
   const target = page.getByText(text);
   await page.getByRole('heading', { name: 'Upcoming' }).waitFor();
-  while ((await target.count()) === 0) {
-    await page.getByTestId('alarm-list').evaluate(list => list.scrollTo(0, list.scrollHeight));
+  for (let step = 0; step < MAX_SCROLL_STEP_COUNT && (await target.count()) === 0; step += 1) {
+    await page.getByTestId('alarm-list').evaluate(list => list.scrollBy(0, list.clientHeight));
     await page.waitForTimeout(SCROLL_PAUSE_MS);
   }
   await target.evaluate(element => element.scrollIntoView({ block: 'center' }));
@@ -88,6 +89,7 @@ module.exports = [
   createBusyState('alarms-series-skipped', async page => {
     await deleteRow(page, 'Team stand-up');
     await getButton(page, 'Skip series').click();
+    await page.getByText(/series won’t ring/).waitFor();
   }),
   { name: 'alarms-row-states', scenario: 'rowStates' },
   {

@@ -27,7 +27,7 @@ const FADE_OPACITIES = [0, 1, 1];
 
 function ProblemBadge({ count }) {
   return (
-    <View className="absolute -end-3 -top-1.5 h-5 min-w-5 items-center justify-center rounded-full border-2 border-card bg-accent px-0.5">
+    <View className="absolute start-1/2 top-0.5 ms-0.5 h-5 min-w-5 items-center justify-center rounded-full border-2 border-card bg-accent px-0.5">
       <AppText size="caption" weight="bold" color="onAccent" maxFontSizeMultiplier={1}>
         {count}
       </AppText>
@@ -57,10 +57,7 @@ function TabButton({ route, isSelected, navigation }) {
       onPress={selectTab}
       className={`flex-1 items-center justify-center gap-0.5 overflow-hidden rounded-full ${isSelected ? 'bg-primary-tint' : ''}`}
     >
-      <View>
-        <Icon icon={icon} size={20} color={color} />
-        {count > 0 && <ProblemBadge count={count} />}
-      </View>
+      <Icon icon={icon} size={20} color={color} />
       <AppText
         size="caption"
         weight={isSelected ? 'bold' : 'medium'}
@@ -70,6 +67,7 @@ function TabButton({ route, isSelected, navigation }) {
       >
         {tab}
       </AppText>
+      {count > 0 && <ProblemBadge count={count} />}
     </PressableSurface>
   );
 }

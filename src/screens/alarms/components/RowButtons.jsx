@@ -21,7 +21,7 @@ function OpenChipButton({ alarm, tone }) {
   const { background, color } = TONES[tone];
   return (
     <PressableSurface
-      accessibilityLabel={t('alarms.actions.openLabel', { title: alarm.title })}
+      accessibilityLabel={t('alarms.actions.openNamedLabel', { link: label, title: alarm.title })}
       hitSlop={3}
       onPress={() => dispatch(alarmActionRequested({ kind: 'open', alarm }))}
       className={`min-h-10.5 items-center justify-center rounded-field px-1.5 py-0.5 ${widthClass} ${background}`}
