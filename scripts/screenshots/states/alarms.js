@@ -23,7 +23,11 @@ async function scrollToText(page, text) {
     await page.getByTestId('alarm-list').evaluate(list => list.scrollBy(0, list.clientHeight));
     await page.waitForTimeout(SCROLL_PAUSE_MS);
   }
-  await target.evaluate(element => element.scrollIntoView({ block: 'center' }));
+  // The first scroll ends early, because the list's height grows as it measures its rows.
+  for (let step = 0; step < 3; step += 1) {
+    await target.evaluate(element => element.scrollIntoView({ block: 'center' }));
+    await page.waitForTimeout(SCROLL_PAUSE_MS);
+  }
 }
 
 /** Lets the remote worker's first alarm ring, a minute before the stand-up. */
