@@ -109,7 +109,7 @@ describe('components', () => {
     ]);
   });
 
-  test.each(['LOCKED_BOOT_COMPLETED', 'BOOT_COMPLETED', 'MY_PACKAGE_REPLACED'])(
+  test.each(['LOCKED_BOOT_COMPLETED', 'BOOT_COMPLETED', 'MY_PACKAGE_REPLACED', 'LOCALE_CHANGED'])(
     '%s reschedules the alarms',
     action => {
       expect(readElements(MODULE_MANIFEST, 'action')).toContainEqual({

@@ -56,5 +56,8 @@ export async function createPreviewDevice() {
     await SCENARIOS[selection.scenarioName].setUp(adapters);
     persistence.write(SELECTION_KEY, selection);
   }
+  if (query.has('language')) {
+    adapters.deviceLocale.controls.set({ languageTag: query.get('language') });
+  }
   return { ...selection, adapters, setLocked: adapters.alarmScheduler.controls.setLocked };
 }

@@ -55,16 +55,20 @@ async function visitScenario({ browser, port, scale }, options, visit) {
 }
 
 /**
- * Runs a command-line `task({ browser, filters, visit })` against the preview. `--port N` reuses
+ * Runs a command-line `task({ browser, filters, language, visit })` against the preview. `--port N` reuses
  * a running server; without it the task gets a server of its own. `--scale N` sets the
- * device pixel ratio.
+ * device pixel ratio, and `--language TAG` sets `language`.
  */
 async function runWithPreview(task) {
   let server;
   let browser;
   try {
     const { values, positionals } = parseArgs({
-      options: { port: { type: 'string' }, scale: { type: 'string', default: '1' } },
+      options: {
+        port: { type: 'string' },
+        scale: { type: 'string', default: '1' },
+        language: { type: 'string' },
+      },
       allowPositionals: true,
     });
     server = values.port ? undefined : await startPreviewServer();
@@ -73,6 +77,7 @@ async function runWithPreview(task) {
     await task({
       browser,
       filters: positionals,
+      language: values.language,
       visit: (options, visit) => visitScenario(visitOptions, options, visit),
     });
   } catch (error) {

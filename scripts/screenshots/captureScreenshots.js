@@ -1,5 +1,5 @@
 // Writes screenshots/<state>.png, a sheet of the state in both sizes and both colour schemes, and
-// the single images to screenshots/single/.
+// the single images to screenshots/single/. `--language TAG` appends the tag to each name.
 const path = require('node:path');
 const { runWithPreview } = require('../browser/runWithPreview');
 const { VIEWPORTS, inspectState, runForEachState } = require('./screenStates');
@@ -19,12 +19,13 @@ async function writeSheet(browser, name, images) {
   await page.close();
 }
 
-async function captureState({ browser, visit }, state) {
+async function captureState(context, state) {
+  const name = [state.name, context.language].filter(Boolean).join('-');
   const images = [];
   try {
     for (const viewport of Object.values(VIEWPORTS)) {
-      await inspectState(visit, state, viewport, async (page, colorScheme) => {
-        const fileName = `${state.name}-${colorScheme}-${viewport.width}.png`;
+      await inspectState(context, state, viewport, async (page, colorScheme) => {
+        const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
         const buffer = await page.screenshot({
           path: path.join(OUTPUT_DIRECTORY, 'single', fileName),
         });
@@ -34,7 +35,7 @@ async function captureState({ browser, visit }, state) {
   } finally {
     // A state that logs a console error fails, and its images help to find the cause.
     if (images.length > 0) {
-      await writeSheet(browser, state.name, images);
+      await writeSheet(context.browser, name, images);
     }
   }
 }

@@ -25,9 +25,9 @@ function describeViolation({ id, nodes }, colorScheme) {
   return `${id} (${colorScheme}, ${nodes.length} elements). First: ${html}\n${failureSummary}`;
 }
 
-async function checkState(visit, state) {
+async function checkState(context, state) {
   const descriptions = [];
-  await inspectState(visit, state, VIEWPORTS.regular, async (page, colorScheme) => {
+  await inspectState(context, state, VIEWPORTS.regular, async (page, colorScheme) => {
     const violations = await findViolations(page);
     descriptions.push(...violations.map(violation => describeViolation(violation, colorScheme)));
   });
@@ -36,4 +36,4 @@ async function checkState(visit, state) {
   }
 }
 
-runWithPreview(({ filters, visit }) => runForEachState(filters, state => checkState(visit, state)));
+runWithPreview(context => runForEachState(context.filters, state => checkState(context, state)));

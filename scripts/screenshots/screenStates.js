@@ -19,11 +19,24 @@ function loadStates(filters) {
   return states;
 }
 
+/** The steps of a state find elements by their English text, so the language changes after them. */
+function changeLanguage(page, language) {
+  return page.evaluate(async languageTag => {
+    const { appLifecycle, deviceLocale } = window.preview.adapters;
+    await appLifecycle.controls.setActive(false);
+    deviceLocale.controls.set({ languageTag });
+    await appLifecycle.controls.setActive(true);
+  }, language);
+}
+
 /** Brings the preview into `state`, then calls `inspect(page, colorScheme)` for light and dark. */
-function inspectState(visit, state, viewport, inspect) {
+function inspectState({ visit, language }, state, viewport, inspect) {
   const { scenario, platform, expectedError, prepare } = state;
   return visit({ scenario, platform, viewport, expectedError }, async page => {
     await prepare?.(page);
+    if (language) {
+      await changeLanguage(page, language);
+    }
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(TRANSITION_MS);

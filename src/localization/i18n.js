@@ -1,36 +1,26 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import alarms from './en/alarms.json';
-import alert from './en/alert.json';
-import common from './en/common.json';
-import editor from './en/editor.json';
-import importText from './en/import.json';
-import notification from './en/notification.json';
-import onboarding from './en/onboarding.json';
-import settings from './en/settings.json';
-import sounds from './en/sounds.json';
-import sync from './en/sync.json';
+import { MESSAGE_LOADERS } from './messageLoaders';
 
-const translation = {
-  alarms,
-  alert,
-  common,
-  editor,
-  import: importText,
-  notification,
-  onboarding,
-  settings,
-  sounds,
-  sync,
-};
-
+/** Has no language until `activateLanguage`, which the store calls before any saga needs text. */
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  lng: 'en',
-  resources: { en: { translation } },
+  resources: {},
+  // Every language is complete (messages.test.js), so English need not be loaded beside it.
+  fallbackLng: false,
   // Background handlers translate before any component mounts.
   initAsync: false,
   // Text components do not parse HTML, and the notification adapter escapes its own payload.
   interpolation: { escapeValue: false },
 });
+
+/** Loads the messages of `language` and switches to them, synchronously. */
+export function activateLanguage(language) {
+  if (language !== i18n.language) {
+    i18n.addResourceBundle(language, 'translation', MESSAGE_LOADERS[language]());
+    i18n.changeLanguage(language);
+  }
+}

@@ -1,4 +1,5 @@
 import { i18n } from '../localization/i18n';
+import { getFormatLocale, hasPeriodFirst } from '../localization/languages';
 import { addDaysToDateKey, getDateKey, getWallClock } from './zonedTime';
 
 const OPTIONS_BY_DATE_STYLE = {
@@ -18,8 +19,8 @@ export const padTwoDigits = number => String(number).padStart(2, '0');
 /** Returns formatters bound to a device locale. Intl objects are created on first use and kept. */
 export function createTimeFormat({ timeZone, uses24HourClock, languageTag }) {
   const formatterByDateStyle = new Map();
-  // The month grid is Gregorian. Hermes on iOS applies this extension but not the calendar option.
-  const locale = `${languageTag}-u-ca-gregory`;
+  const locale = getFormatLocale(languageTag);
+  const isPeriodFirst = hasPeriodFirst(languageTag);
 
   /** `dateStyle` is a key of OPTIONS_BY_DATE_STYLE. */
   function formatDateKey(dateKey, dateStyle = 'day') {
@@ -60,7 +61,7 @@ export function createTimeFormat({ timeZone, uses24HourClock, languageTag }) {
 
   function formatClockTime(timestamp, clockTimeZone = timeZone) {
     const { digits, period } = formatClockParts(timestamp, clockTimeZone);
-    return period ? `${digits} ${period}` : digits;
+    return (isPeriodFirst ? [period, digits] : [digits, period]).filter(Boolean).join(' ');
   }
 
   /** Returns, for example, 'Tomorrow, 2:00 PM'. */
@@ -75,6 +76,7 @@ export function createTimeFormat({ timeZone, uses24HourClock, languageTag }) {
     timeZone,
     uses24HourClock,
     languageTag,
+    isPeriodFirst,
     formatDateKey,
     formatRelativeDay,
     formatClockParts,

@@ -11,7 +11,7 @@ function formatUnits(countByUnit) {
   return Object.entries(countByUnit)
     .filter(([, count]) => count > 0)
     .map(([unit, count]) => i18n.t(`common.span.${unit}`, { count }))
-    .join(' ');
+    .join(i18n.t('common.separators.units'));
 }
 
 /**

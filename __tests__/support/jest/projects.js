@@ -35,7 +35,10 @@ function createBaseProject(displayName, platform) {
     },
     moduleNameMapper: CHRONO_MODULES,
     transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
-    setupFilesAfterEnv: [require.resolve('./failOnConsoleError')],
+    setupFilesAfterEnv: [
+      require.resolve('./failOnConsoleError'),
+      require.resolve('./resetLanguage'),
+    ],
   };
 }
 

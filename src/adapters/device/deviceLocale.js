@@ -1,4 +1,5 @@
 import { getLocales, uses24HourClock } from 'react-native-localize';
+import { chooseLanguageTag } from '../../localization/languages';
 import { readDeviceTimeZone } from './deviceTimeZone';
 
 /** @returns {import('../contracts').DeviceLocale} */
@@ -7,7 +8,7 @@ export function createDeviceLocale() {
     read: () => ({
       timeZone: readDeviceTimeZone(),
       uses24HourClock: uses24HourClock(),
-      languageTag: getLocales()[0].languageTag,
+      languageTag: chooseLanguageTag(getLocales().map(locale => locale.languageTag)),
     }),
   };
 }

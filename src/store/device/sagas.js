@@ -1,4 +1,6 @@
 import { all, call, put, takeEvery } from 'redux-saga/effects';
+import { activateLanguage } from '../../localization/i18n';
+import { getLanguage } from '../../localization/languages';
 import { attemptAdapterCall, callAdapter, watchAdapter } from '../core/adapters';
 import { createErrorNotice } from '../notices/slice';
 import {
@@ -10,8 +12,10 @@ import {
 } from './actions';
 import { alarmPermissionRead, capabilitiesRead, localeRead, readinessChecksRead } from './slice';
 
-function* readLocale() {
-  yield put(localeRead(yield callAdapter(({ deviceLocale }) => deviceLocale.read())));
+export function* readLocale() {
+  const locale = yield callAdapter(({ deviceLocale }) => deviceLocale.read());
+  activateLanguage(getLanguage(locale.languageTag));
+  yield put(localeRead(locale));
 }
 
 /** A failed read keeps the last known permission. */

@@ -3,7 +3,7 @@ import { all, call, getContext, put, select } from 'redux-saga/effects';
 import { planReconciliation } from '../../domain/alarms/reconciliation';
 import { selectAlarmsById, selectAllAlarms, selectWriteError } from '../alarms/selectors';
 import { attemptAdapterCall, getPlanContext, logEvent } from '../core/adapters';
-import { readAlarmPermission } from '../device/sagas';
+import { readAlarmPermission, readLocale } from '../device/sagas';
 import { selectIsAlarmPermitted } from '../device/selectors';
 import { assertLoaded, loadRecords } from '../storage/records';
 import { selectIsStorageReady } from '../storage/selectors';
@@ -38,6 +38,8 @@ function* applyClock(triggers) {
 /** `reportedTriggers` were delivered, although the system's list may not show that yet. */
 function* runReconciliation(reportedTriggers) {
   yield put(reconcileStarted());
+  // The language can change while the process runs in the background.
+  yield call(readLocale);
   if (!(yield select(selectIsStorageReady))) {
     yield call(loadRecords);
   }

@@ -27,5 +27,10 @@ export function createTrigger(alarm, sound, previousFireAt) {
 
 /** Changes whenever `createTrigger` would return other content for the same trigger id. */
 export function getTriggerSignature(alarm, sound) {
-  return JSON.stringify([getAlarmContent(alarm), alarm.sourceStartAt, sound.fileName]);
+  return JSON.stringify([
+    getAlarmContent(alarm),
+    alarm.sourceStartAt,
+    sound.fileName,
+    i18n.language,
+  ]);
 }

@@ -35,11 +35,12 @@
         android:fullBackupContent="@xml/backup_rules"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
+        android:localeConfig="@xml/locales_config"
         android:roundIcon="@mipmap/ic_launcher_round"
-        android:supportsRtl="false"
+        android:supportsRtl="true"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
-        tools:replace="android:allowBackup,android:appComponentFactory,android:supportsRtl">
+        tools:replace="android:allowBackup,android:appComponentFactory">
 
         <activity
             android:name=".MainActivity"

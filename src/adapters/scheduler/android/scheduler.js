@@ -3,6 +3,7 @@
 import notifee from '@notifee/react-native';
 import { AlarmSystem } from '../../../../modules/alarm-system';
 import { getTriggerPayload } from '../../../domain/triggers/payload';
+import { i18n } from '../../../localization/i18n';
 import { parseTriggers } from '../notifee/payload';
 import { subscribeToEvents } from './events';
 import { getPendingActions, listNativeTriggers, storeAction } from './nativeRecords';
@@ -45,12 +46,13 @@ async function cancelTrigger(id) {
 
 /** @returns {import('../../contracts').AlarmScheduler} */
 export function createAndroidScheduler() {
-  let hasChannels = false;
+  let channelLanguage = null;
 
   async function ensureChannels() {
-    if (!hasChannels) {
+    if (channelLanguage !== i18n.language) {
+      const { language } = i18n;
       await notifee.createChannels(buildChannels());
-      hasChannels = true;
+      channelLanguage = language;
     }
   }
 

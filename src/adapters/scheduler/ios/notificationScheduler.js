@@ -1,5 +1,6 @@
 import notifee, { EventType } from '@notifee/react-native';
 import { Linking } from 'react-native';
+import { i18n } from '../../../localization/i18n';
 import { subscribeToNotifee, convertNotifeeEvent } from '../notifee/events';
 import { parseTrigger } from '../notifee/payload';
 import { TRIGGER_LIMIT } from './followUps';
@@ -31,7 +32,7 @@ async function requestPermission() {
  */
 export function createNotificationScheduler() {
   let lastOperation = Promise.resolve();
-  let isConfigured = false;
+  let categoryLanguage = null;
 
   /** Silencing runs outside the store's queue, and each operation reads and rewrites the requests. */
   function enqueue(operation, parameter) {
@@ -41,9 +42,10 @@ export function createNotificationScheduler() {
   }
 
   async function enqueueWithCategories(operation, trigger) {
-    if (!isConfigured) {
+    if (categoryLanguage !== i18n.language) {
+      const { language } = i18n;
       await notifee.setNotificationCategories(buildCategories());
-      isConfigured = true;
+      categoryLanguage = language;
     }
     await enqueue(operation, trigger);
   }
