@@ -93,6 +93,7 @@ describe.each([
     });
 
     test('returns all of 1,001 events, in order', async () => {
+      globalThis.requestIdleCallback = setImmediate;
       const events = Array.from({ length: 1001 }, (_, index) => buildEvent({ id: `${index}` }));
       source.controls.setEvents(events);
       expect(await source.getEvents(QUERY)).toEqual(events);

@@ -4,6 +4,7 @@ import { DAY_MS } from '../../constants/time';
 import { isOccurrenceId } from '../../domain/events/identity';
 import { createEventRangeFilter } from '../../domain/events/alertTime';
 import { toIsoString } from '../../utils/zonedTime';
+import { yieldToEventLoop } from '../device/eventLoop';
 import { androidPayloadReader } from './androidPayloads';
 import { convertEventPayloads } from './deviceEvents';
 import { iosPayloadReader } from './iosPayloads';
@@ -32,7 +33,7 @@ function convertCalendarPayload({ id, ownerAccount, title, color, source, visibl
 async function convertInBatches(payloads, convertBatch) {
   const events = convertBatch(payloads.slice(0, BATCH_SIZE));
   for (let index = BATCH_SIZE; index < payloads.length; index += BATCH_SIZE) {
-    await new Promise(resolve => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     events.push(...convertBatch(payloads.slice(index, index + BATCH_SIZE)));
   }
   return events;
