@@ -34,6 +34,18 @@ test("the next 24 hours precede the user's later alarms", async () => {
   expect(app.getTriggerTimes()).toEqual(meetingTimes);
 });
 
+test("the user's alarm keeps its priority when a synced alarm duplicates it", async () => {
+  const app = await startWithMeetings('ios', 20);
+  const fireAt = app.getTriggerTimes().at(-1);
+  await app.createAlarm('review', { title: 'Design review', fireAt });
+  app.system
+    .getPendingTriggers()
+    .forEach(({ id }) => app.adapters.alarmScheduler.cancelTrigger(id));
+  app.system.setSystemLimit(10);
+  await app.restart();
+  expect(app.getTriggerTimes()).toContain(fireAt);
+});
+
 describe('the notification that asks to open the app', () => {
   test.each([
     ["the system's limit", 'iosLegacy'],

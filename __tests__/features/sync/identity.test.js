@@ -1,6 +1,7 @@
 // An event keeps its alarms and the user's choices, however the provider rewrites it.
 import { PERSONAL_CALENDAR, WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { DAY_MS, HOUR_MS } from '../../../src/constants/time';
+import { toIsoString } from '../../../src/utils/zonedTime';
 import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
 import { BOTH_CALENDARS, buildOccurrence, startSyncedApp } from '../../support/eventSteps';
 
@@ -84,6 +85,10 @@ test('two events with one title that both move keep their own choices', async ()
 describe('an occurrence that vanishes passes no choice to', () => {
   test.each([
     ['one on another day', [buildOccurrence('rest', EVENT_START + DAY_MS)]],
+    [
+      'one that was moved to its day',
+      [{ ...buildOccurrence('weekly', EVENT_START + DAY_MS), startDate: toIsoString(LATER_START) }],
+    ],
     [
       'either of two on its day',
       [buildOccurrence('rest', EVENT_START + HOUR_MS), buildOccurrence('other', LATER_START)],

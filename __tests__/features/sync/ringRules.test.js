@@ -124,10 +124,10 @@ describe('a pause until Thursday', () => {
     expect(app.getTriggerTimes()).toEqual([subtractMinutes(getDayStart(3), 1)]);
   });
 
-  test('leaves a time that the user sets within it', async () => {
-    const app = await startPaused();
-    await app.editRow({ fireAt: getDayStart(1) });
-    await app.sync();
+  test('leaves a time that the user has fixed within it', async () => {
+    const app = await startSyncedApp({ events: EVENTS });
+    await app.editRow({ fireAt: getDayStart(1) }, 2);
+    await app.dispatch(pauseChangeRequested('2027-01-14'));
     expect(app.getTriggerTimes()).toEqual([getDayStart(1)]);
   });
 

@@ -6,6 +6,9 @@ export const createOccurrenceId = (seriesId, originalStartDate) =>
 
 export const isOccurrenceId = eventId => eventId.includes(SEPARATOR);
 
+/** True for an occurrence whose start differs from the original start in its id. */
+export const isMovedOccurrence = ({ sourceId, startAt }) => !sourceId.endsWith(SEPARATOR + startAt);
+
 /** Returns `eventId` itself for a one-off event. */
 export const getSeriesId = eventId =>
   isOccurrenceId(eventId) ? eventId.slice(0, eventId.lastIndexOf(SEPARATOR)) : eventId;

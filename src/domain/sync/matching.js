@@ -1,7 +1,7 @@
 // Tells which listed event each stored event is. Providers delete and re-insert rows, split series
 // and renumber calendars, so a row id alone is no identity.
 import { groupBy } from '../../utils/grouping';
-import { getRowKey, isOccurrenceId } from '../events/identity';
+import { getRowKey, isMovedOccurrence, isOccurrenceId } from '../events/identity';
 import { isImported } from '../events/record';
 
 const inSameCalendar = ({ getKey, ...rule }) => ({
@@ -19,8 +19,10 @@ const SAME_TITLE_AND_START = { getKey: ({ title, startAt }) => `${title}\n${star
 const SAME_ID_AND_TITLE = { ...SAME_ROW, getKey: ({ sourceId, title }) => `${sourceId}\n${title}` };
 const SAME_TITLE_AND_DAY = {
   getKey: ({ dayKey }) => dayKey,
-  // An occurrence that the previous read listed beside the event is another one.
-  accepts: (event, listing) => !event.sameTitleStarts.includes(listing.startAt),
+  // An occurrence that was moved there, or that the previous read listed beside the event, is
+  // another one.
+  accepts: (event, listing) =>
+    !isMovedOccurrence(listing) && !event.sameTitleStarts.includes(listing.startAt),
   mustBeUnique: true,
 };
 

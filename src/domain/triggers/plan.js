@@ -9,9 +9,14 @@ import {
 } from '../alarms/record';
 import { isTimedOut } from '../alarms/timeout';
 
-/** Among duplicates, prefers one with its own sound, and then one that is already registered. */
+const isSetByUser = alarm => !isSynced(alarm) || alarm.isCustomized;
+
+/** Among duplicates, prefers one with its own sound, then the user's, then one that is registered. */
 function findDistinctFutureAlarms(alarms, pendingIds, now) {
-  const getRank = alarm => (alarm.soundId ? 0 : 2) + (pendingIds.has(alarm.systemAlarmId) ? 0 : 1);
+  const getRank = alarm =>
+    (alarm.soundId ? 0 : 4) +
+    (isSetByUser(alarm) ? 0 : 2) +
+    (pendingIds.has(alarm.systemAlarmId) ? 0 : 1);
   const futureAlarms = alarms
     .filter(alarm => alarm.state === 'scheduled' && getFireTime(alarm) > now)
     .sort((first, second) =>
@@ -27,7 +32,7 @@ function getPriority(alarm, now) {
   if (getFireTime(alarm) <= now + DAY_MS) {
     return 0;
   }
-  return !isSynced(alarm) || alarm.isCustomized ? 1 : 2;
+  return isSetByUser(alarm) ? 1 : 2;
 }
 
 /** Returns the time up to which every one of `futureAlarms` is registered, or null if all are. */
