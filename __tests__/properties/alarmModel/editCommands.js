@@ -71,6 +71,16 @@ function applyEdit(simulation, form, meeting, { minutes, timing, ...fields }) {
   return { ...form, ...fields, ...(title && { title }) };
 }
 
+/** A new time on a synced meeting that would not ring makes it an imported one, which does. */
+function recordConversionToImport(simulation, meeting, { eventId }) {
+  const event = simulation.getStoredRecords('event').find(({ id }) => id === eventId);
+  if (event?.source === 'calendar' && !meeting.choices.isImported) {
+    updateChoices(meeting, { isImported: true });
+    // An import is not followed into a calendar that is off.
+    meeting.isIndeterminate ||= !meeting.calendarIds.includes(event.calendarId);
+  }
+}
+
 function recordEdit(simulation, meeting, alarm, { values, changedFields, isDetached }) {
   const { editedFields, timings, isNightAllowed } = meeting.choices;
   const entries = ['title', 'link', 'soundId']
@@ -83,6 +93,7 @@ function recordEdit(simulation, meeting, alarm, { values, changedFields, isDetac
       isNightAllowed: isNightAllowed || alarm.state === 'muted',
     });
     meeting.rungStarts.clear();
+    recordConversionToImport(simulation, meeting, alarm);
   }
   if (isDetached) {
     updateChoices(meeting, { timings: [] });

@@ -13,13 +13,25 @@ import {
 import { LIST_COMMANDS } from './listCommands';
 import { assertSilencedMeetingsStaySilent } from './meetingInvariants';
 import { applyElapsedTime, attributeAlarms } from './meetings';
+import { READ_COMMANDS } from './readCommands';
 import { RESPONSE_COMMANDS } from './responseCommands';
 import { allowRingingAgain } from './rows';
 import { SYNC_COMMANDS, syncNow } from './syncCommands';
 
 const USER_COMMANDS = { ...EDIT_COMMANDS, ...LIST_COMMANDS, ...RESPONSE_COMMANDS };
-const SYNCED_COMMANDS = { ...EDIT_COMMANDS, ...LIST_COMMANDS, ...CALENDAR_COMMANDS };
-const COMMANDS = { ...USER_COMMANDS, ...CALENDAR_COMMANDS, ...SYNC_COMMANDS, ...DEVICE_COMMANDS };
+const SYNCED_COMMANDS = {
+  ...EDIT_COMMANDS,
+  ...LIST_COMMANDS,
+  ...CALENDAR_COMMANDS,
+  ...READ_COMMANDS,
+};
+const COMMANDS = {
+  ...USER_COMMANDS,
+  ...CALENDAR_COMMANDS,
+  ...READ_COMMANDS,
+  ...SYNC_COMMANDS,
+  ...DEVICE_COMMANDS,
+};
 
 const commandArbitrary = fc.oneof(
   ...Object.entries(COMMANDS).map(([name, { weight, parameters }]) => ({
