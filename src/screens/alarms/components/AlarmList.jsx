@@ -19,7 +19,8 @@ import { RingingBar } from './RingingBar';
 
 // Beyond this scroll offset in dp, the buttons of the first ringing card are off screen.
 const RINGING_BAR_MIN_OFFSET = 220;
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1 };
+// The sticky heading hides about half a row, and must not name the day of a row that it hides.
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 
 export function AlarmList({ onEdit, onDelete }) {
   const sections = useClockSelector(selectListSections);
