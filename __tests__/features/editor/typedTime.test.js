@@ -72,3 +72,13 @@ test('the wheel returns with the typed time', async () => {
   expect(getWheel('Hour')).toHaveAccessibilityValue({ text: '17' });
   expect(getWheel('Minute')).toHaveAccessibilityValue({ text: '45' });
 });
+
+test('a chip that sets another time brings the wheel back', async () => {
+  await renderNewAlarm();
+  await pressButton('Type the time');
+  typeDigits('1745');
+
+  await pressButton('In 15 min');
+
+  expect(getWheel('Minute')).toHaveAccessibilityValue({ text: '15' });
+});

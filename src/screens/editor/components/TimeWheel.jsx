@@ -1,5 +1,5 @@
 import { faKeyboard } from '@fortawesome/free-solid-svg-icons/faKeyboard';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -7,6 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { PressableSurface } from '../../../components/PressableSurface';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { padTwoDigits } from '../../../utils/timeFormat';
+import { useTimeTyping } from '../useTimeTyping';
 import { WHEEL_ROW_HEIGHT } from '../useWheelScroll';
 import { TimeInput } from './TimeInput';
 import { WheelColumn } from './WheelColumn';
@@ -40,19 +41,20 @@ export function TimeWheel({ hour, minute, onChange }) {
     const hours = uses24HourClock ? createPaddedOptions(24) : createTwelveHourOptions(periods);
     return { periods, hours, minutes: createPaddedOptions(60) };
   }, [t, uses24HourClock]);
-  const [isTyping, setIsTyping] = useState(false);
-  // The wheel's own time, which typing leaves as it is: '13' on the way to '130' is not a choice of PM.
-  const [wheelClock, setWheelClock] = useState({ hour, minute });
-  if (!isTyping && (wheelClock.hour !== hour || wheelClock.minute !== minute)) {
-    setWheelClock({ hour, minute });
-  }
-  const startTyping = useCallback(() => setIsTyping(true), []);
+  const { isTyping, wheelClock, startTyping, endTyping, setClocks } = useTimeTyping(hour, minute);
   const changeHour = useCallback(index => onChange({ hour: index }), [onChange]);
   const changeMinute = useCallback(index => onChange({ minute: index }), [onChange]);
 
   function changePeriod(index) {
-    setWheelClock({ ...wheelClock, hour: index * 12 + (wheelClock.hour % 12) });
-    changeHour(index * 12 + (hour % 12));
+    const setPeriod = clock => ({ ...clock, hour: index * 12 + (clock.hour % 12) });
+    const typedClock = setPeriod({ hour, minute });
+    setClocks({ typedClock, wheelClock: setPeriod(wheelClock) });
+    changeHour(typedClock.hour);
+  }
+
+  function changeTypedClock(typedClock) {
+    setClocks({ typedClock, wheelClock });
+    onChange(typedClock);
   }
 
   return (
@@ -63,8 +65,8 @@ export function TimeWheel({ hour, minute, onChange }) {
           initialClock={wheelClock}
           placeholder={`${options.hours[wheelClock.hour].text}:${padTwoDigits(wheelClock.minute)}`}
           periodStartHour={uses24HourClock ? null : wheelClock.hour - (wheelClock.hour % 12)}
-          onChange={onChange}
-          onEnd={() => setIsTyping(false)}
+          onChange={changeTypedClock}
+          onEnd={endTyping}
         />
       ) : (
         <>
