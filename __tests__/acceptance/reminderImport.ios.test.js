@@ -1,7 +1,7 @@
 import { pressSave } from '../support/editorSteps';
 import { pressAddAlarm, renderReminders } from '../support/importSteps';
 import { readStoredRecords } from '../support/renderApp';
-import { getButton } from '../support/screenSteps';
+import { getButton, openTab } from '../support/screenSteps';
 
 const LINK = 'https://example.org/clinic';
 const DUE_DATE = '2027-01-11T10:00:00.000Z';
@@ -19,7 +19,9 @@ describe.each([
     await pressSave();
   });
 
-  test('appears in the list for tomorrow at 10:00', () => {
+  test('appears in the list for tomorrow at 10:00', async () => {
+    await openTab('Alarms');
+
     expect(getButton(/^Call the clinic.*Tomorrow.*10:00 AM/)).toBeOnTheScreen();
   });
 
