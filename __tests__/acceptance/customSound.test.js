@@ -40,7 +40,9 @@ const DEVICE_INSTALLERS = {
     return () => {
       const requests = notifee.getScheduledRequests();
       notifee.deliverDueTriggers();
-      return requests.map(({ notification }) => `/Library/Sounds/${notification.ios.sound}`);
+      // An alarm's follow-up notifications repeat its sound.
+      const fileNames = new Set(requests.map(({ notification }) => notification.ios.sound));
+      return Array.from(fileNames, fileName => `/Library/Sounds/${fileName}`);
     };
   },
 };
