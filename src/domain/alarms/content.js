@@ -8,7 +8,7 @@ export const EMPTY_CONTENT = {
   alternativeLink: null,
 };
 
-export const CONTENT_FIELDS = Object.keys(EMPTY_CONTENT);
+const CONTENT_FIELDS = Object.keys(EMPTY_CONTENT);
 
 /** The fields that the Editor can change. The others always follow the source. */
 export const EDITABLE_FIELDS = ['title', 'link', 'notes'];

@@ -32,7 +32,10 @@ const selectEventsById = createSelector(
     const hasRecord = eventId =>
       eventId in storedEventsById ||
       unreadableRecords.some(({ kind, id }) => kind === 'event' && id === eventId);
-    return { ...storedEventsById, ...indexById(recoverEvents(alarms, hasRecord)) };
+    const recoveredEvents = recoverEvents(alarms, hasRecord);
+    return recoveredEvents.length > 0
+      ? { ...storedEventsById, ...indexById(recoveredEvents) }
+      : storedEventsById;
   },
 );
 
