@@ -1,0 +1,43 @@
+// The events that are recovered from alarms of format 1 follow their sources.
+import { DAY_MS } from '../../../src/constants/time';
+import storedValues from '../../fixtures/storage-format-1.json';
+import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
+import { startSyncedApp, subtractMinutes } from '../../support/eventSteps';
+import { toStorageEntries } from '../../support/storageFixtures';
+
+const [REVIEW_KEY, REVIEW] = Object.entries(storedValues).find(([, { sourceId }]) => sourceId === 'review');
+const NEW_LINK = 'https://zoom.us/j/0005550002';
+
+const buildReview = fields =>
+  buildEvent({ id: 'review', calendarId: 'work', title: 'Review', url: REVIEW.link, offsets: [-15], ...fields });
+
+async function upgrade(values) {
+  const app = await startSyncedApp({
+    calendars: [],
+    events: [buildReview()],
+    setUpCalendar(calendar, { keyValueStorage }) {
+      calendar.setCalendars([{ id: 'work', title: 'Work', color: null }]);
+      keyValueStorage.controls.addEntries(toStorageEntries(values));
+    },
+  });
+  return app.restart();
+}
+
+test('an edited alarm keeps the field that differed from its event, and the others follow', async () => {
+  const app = await upgrade(storedValues);
+  await app.syncEvents(buildReview({ title: 'Renamed', url: NEW_LINK }));
+  expect(app.getAlarm(REVIEW.id)).toMatchObject({ title: 'Design review', link: NEW_LINK });
+});
+
+test('a deleted alarm stays deleted when its event is re-inserted with another alert', async () => {
+  const app = await upgrade(storedValues);
+  const fields = { calendarId: 'work', title: 'Tax return due', start: '2027-01-31' };
+  await app.syncEvents(buildEvent({ ...fields, id: 'reinserted', offsets: [-1440] }));
+  expect(app.getRows().filter(alarm => alarm.title === fields.title)).toEqual([]);
+});
+
+test('an imported alarm follows its event', async () => {
+  const app = await upgrade({ [REVIEW_KEY]: { ...REVIEW, source: 'calendar' } });
+  await app.syncEvents(buildReview({ start: EVENT_START + DAY_MS }));
+  expect(app.getTriggerTimes()).toEqual([subtractMinutes(EVENT_START + DAY_MS, 15)]);
+});
