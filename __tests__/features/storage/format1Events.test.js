@@ -5,11 +5,20 @@ import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
 import { startSyncedApp, subtractMinutes } from '../../support/eventSteps';
 import { toStorageEntries } from '../../support/storageFixtures';
 
-const [REVIEW_KEY, REVIEW] = Object.entries(storedValues).find(([, { sourceId }]) => sourceId === 'review');
+const [REVIEW_KEY, REVIEW] = Object.entries(storedValues).find(
+  ([, { sourceId }]) => sourceId === 'review',
+);
 const NEW_LINK = 'https://zoom.us/j/0005550002';
 
 const buildReview = fields =>
-  buildEvent({ id: 'review', calendarId: 'work', title: 'Review', url: REVIEW.link, offsets: [-15], ...fields });
+  buildEvent({
+    id: 'review',
+    calendarId: 'work',
+    title: 'Review',
+    url: REVIEW.link,
+    offsets: [-15],
+    ...fields,
+  });
 
 async function upgrade(values) {
   const app = await startSyncedApp({
