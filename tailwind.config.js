@@ -24,8 +24,8 @@ export default {
     borderRadius: mapValues(RADIUS, toPixels),
     fontSize: mapValues(TYPE_SCALE, lengths => lengths.map(toPixels)),
     fontFamily: FONT_FAMILY,
-    // Each weight is a font family of its own.
-    fontWeight: {},
+    // Each weight of Reddit Sans is a font family of its own.
+    fontWeight: { 'system-regular': '400', 'system-medium': '500', 'system-bold': '700' },
     letterSpacing: { display: '-0.5px', heading: '0.8px' },
     extend: {
       maxWidth: { dialog: '360px', link: '46%', value: '40%' },

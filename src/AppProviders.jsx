@@ -6,9 +6,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { PaletteScope } from './components/PaletteScope';
 import { ClockContext } from './context/ClockContext';
+import { ConventionsContext } from './context/ConventionsContext';
 import { ReducedMotionProvider } from './context/ReducedMotionContext';
 import { TimeFormatContext } from './context/TimeFormatContext';
 import { i18n } from './localization/i18n';
+import { getConventions } from './localization/languages';
 import { CrashScreen } from './screens/alert/CrashScreen';
 import { selectDeviceLocale } from './store/device/selectors';
 import { renderFailed } from './store/diagnostics/actions';
@@ -27,16 +29,18 @@ export function AppProviders({ clock, children }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ClockContext value={clock}>
           <TimeFormatContext value={timeFormat}>
-            <ReducedMotionProvider>
-              <PaletteScope>
-                <ErrorBoundary
-                  Fallback={CrashScreen}
-                  onError={error => dispatch(renderFailed(error))}
-                >
-                  {children}
-                </ErrorBoundary>
-              </PaletteScope>
-            </ReducedMotionProvider>
+            <ConventionsContext value={getConventions(languageTag)}>
+              <ReducedMotionProvider>
+                <PaletteScope>
+                  <ErrorBoundary
+                    Fallback={CrashScreen}
+                    onError={error => dispatch(renderFailed(error))}
+                  >
+                    {children}
+                  </ErrorBoundary>
+                </PaletteScope>
+              </ReducedMotionProvider>
+            </ConventionsContext>
           </TimeFormatContext>
         </ClockContext>
       </SafeAreaProvider>

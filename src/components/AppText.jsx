@@ -1,5 +1,7 @@
 import { Text } from 'react-native';
 import { LIMITED_FONT_SCALE } from '../constants/designTokens';
+import { useConventions } from '../context/ConventionsContext';
+import { useFontClass } from '../hooks/useFontClass';
 import { usePalette } from '../hooks/usePalette';
 
 const CLASS_BY_SIZE = {
@@ -14,22 +16,36 @@ const CLASS_BY_SIZE = {
   hero: 'text-hero',
   clock: 'text-clock',
 };
-const CLASS_BY_WEIGHT = { regular: 'font-regular', medium: 'font-medium', bold: 'font-bold' };
 const MAX_FONT_SCALE_BY_SIZE = { display: 1.5, hero: LIMITED_FONT_SCALE, clock: 1 };
 
-/** `color` is a palette key. Use `className` for layout only. */
+/**
+ * `color` is a palette key. Use `className` for layout only. `isTight` narrows the letter spacing and
+ * `isCapitalized` sets spaced capitals, each only in a language whose script allows it.
+ */
 export function AppText({
   size = 'body',
   weight = 'regular',
   color = 'text',
+  isTight = false,
+  isCapitalized = false,
   className = '',
   ...textProps
 }) {
   const palette = usePalette();
+  const { hasAppFont, canCapitalize } = useConventions();
+  const classes = [
+    CLASS_BY_SIZE[size],
+    useFontClass(weight),
+    // React Native mirrors it in a right-to-left layout. Without it, iOS aligns by the text's script.
+    'text-left',
+    isTight && hasAppFont && 'tracking-display',
+    isCapitalized && canCapitalize && 'uppercase tracking-heading',
+    className,
+  ];
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE_BY_SIZE[size] ?? 2}
-      className={`${CLASS_BY_SIZE[size]} ${CLASS_BY_WEIGHT[weight]} ${className}`}
+      className={classes.filter(Boolean).join(' ')}
       style={{ color: palette[color] }}
       {...textProps}
     />

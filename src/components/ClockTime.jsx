@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { LIMITED_FONT_SCALE } from '../constants/designTokens';
+import { useConventions } from '../context/ConventionsContext';
 import { useTimeFormat } from '../context/TimeFormatContext';
 import { AppText } from './AppText';
 
@@ -8,9 +9,10 @@ const PERIOD_SIZE_BY_SIZE = { headline: 'caption', hero: 'body', clock: 'time' }
 /** A time of day with a smaller AM or PM. */
 export function ClockTime({ timestamp, size, color = 'text', periodColor = color }) {
   const { digits, period } = useTimeFormat().formatClockParts(timestamp);
+  const rowClass = useConventions().isPeriodFirst ? 'flex-row-reverse justify-end' : 'flex-row';
   return (
-    <View className={`flex-row items-baseline ${size === 'headline' ? 'gap-0.5' : 'gap-1'}`}>
-      <AppText size={size} weight="bold" color={color} className="tracking-display">
+    <View className={`${rowClass} items-baseline ${size === 'headline' ? 'gap-0.5' : 'gap-1'}`}>
+      <AppText isTight size={size} weight="bold" color={color}>
         {digits}
       </AppText>
       {period && (

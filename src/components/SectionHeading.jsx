@@ -4,11 +4,12 @@ import { AppText } from './AppText';
 export function SectionHeading({ title, color = 'textSecondary', isFirst = false }) {
   return (
     <AppText
+      isCapitalized
       role="heading"
       size="caption"
       weight="bold"
       color={color}
-      className={`px-1 pb-2 uppercase tracking-heading ${isFirst ? '' : 'pt-5'}`}
+      className={`px-1 pb-2 ${isFirst ? '' : 'pt-5'}`}
     >
       {title}
     </AppText>

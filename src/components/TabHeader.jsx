@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 export function TabHeader({ title, subtitle }) {
   return (
     <View className="pb-4 pt-3">
-      <AppText role="heading" size="display" weight="bold" className="tracking-display">
+      <AppText isTight role="heading" size="display" weight="bold">
         {title}
       </AppText>
       {subtitle ? (

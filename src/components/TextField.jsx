@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { useFontClass } from '../hooks/useFontClass';
 import { usePalette } from '../hooks/usePalette';
 import { FieldError } from './FieldError';
 import { IconTile } from './IconTile';
@@ -18,6 +19,7 @@ function getBorderClass({ hasError, isFocused }) {
  */
 export function TextField({ label, icon, error, summary, className = '', ...inputProps }) {
   const palette = usePalette();
+  const fontClass = useFontClass(icon ? 'regular' : 'medium');
   const [isFocused, setIsFocused] = useState(false);
   const boxClass = icon
     ? 'items-start py-1.5'
@@ -37,7 +39,7 @@ export function TextField({ label, icon, error, summary, className = '', ...inpu
           placeholderTextColor={palette.textMuted}
           cursorColor={palette.primary}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          className={`min-h-12 flex-1 px-0 text-text ${icon ? 'py-3.5 font-regular text-input' : 'py-3 font-medium text-input-large'}`}
+          className={`min-h-12 flex-1 px-0 text-text ${fontClass} ${icon ? 'py-3.5 text-input' : 'py-3 text-input-large'}`}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputProps}
@@ -51,7 +53,7 @@ export function TextField({ label, icon, error, summary, className = '', ...inpu
           </View>
         )}
       </View>
-      <FieldError message={error} className={icon ? 'pb-3 pl-12' : 'px-4 pt-1.5'} />
+      <FieldError message={error} className={icon ? 'pb-3 ps-12' : 'px-4 pt-1.5'} />
     </View>
   );
 }

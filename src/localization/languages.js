@@ -1,9 +1,32 @@
 import { MESSAGE_LOADERS } from './messageLoaders';
 
-export const DEFAULT_LANGUAGE = 'en';
+const DEFAULT_LANGUAGE = 'en';
 
-const RIGHT_TO_LEFT_LANGUAGES = ['ar'];
-const PERIOD_FIRST_LANGUAGES = ['tr', 'zh'];
+export const DEFAULT_CONVENTIONS = {
+  direction: 'ltr',
+  // Reddit Sans has Latin letters only.
+  hasAppFont: true,
+  // False for a script without case, and where i becomes İ: React Native on iOS would write I.
+  canCapitalize: true,
+  // True if a 12-hour time is written like '下午 3:00'.
+  isPeriodFirst: false,
+  // The date style of the month grid's column headings.
+  weekdayColumnStyle: 'weekday',
+};
+
+const CONVENTIONS_BY_LANGUAGE = {
+  ar: {
+    ...DEFAULT_CONVENTIONS,
+    direction: 'rtl',
+    hasAppFont: false,
+    canCapitalize: false,
+    weekdayColumnStyle: 'weekdayInitial',
+  },
+  az: { ...DEFAULT_CONVENTIONS, canCapitalize: false },
+  ru: { ...DEFAULT_CONVENTIONS, hasAppFont: false },
+  tr: { ...DEFAULT_CONVENTIONS, canCapitalize: false, isPeriodFirst: true },
+  zh: { ...DEFAULT_CONVENTIONS, hasAppFont: false, canCapitalize: false, isPeriodFirst: true },
+};
 
 // Both systems treat Traditional Chinese as a language of its own, and so do their own prompts.
 const TRADITIONAL_CHINESE_TAG = /^zh-(Hant|HK|MO|TW)\b/;
@@ -33,9 +56,6 @@ export function getFormatLocale(languageTag) {
   return `${subtags.join('-')}-u-ca-gregory-nu-latn`;
 }
 
-export const getDirection = languageTag =>
-  RIGHT_TO_LEFT_LANGUAGES.includes(getLanguage(languageTag)) ? 'rtl' : 'ltr';
-
-/** True if a 12-hour time is written with its day period first, as in '下午 3:00'. */
-export const hasPeriodFirst = languageTag =>
-  PERIOD_FIRST_LANGUAGES.includes(getLanguage(languageTag));
+/** @returns {typeof DEFAULT_CONVENTIONS} The same object for every tag of a language. */
+export const getConventions = languageTag =>
+  CONVENTIONS_BY_LANGUAGE[getLanguage(languageTag)] ?? DEFAULT_CONVENTIONS;

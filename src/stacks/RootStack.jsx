@@ -10,6 +10,7 @@ import { useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ROUTES } from '../constants/routes';
 import { AlertPresentedContext } from '../context/AlertPresentedContext';
+import { useConventions } from '../context/ConventionsContext';
 import { usePalette } from '../hooks/usePalette';
 import { selectIsAlertPresented } from '../store/alert/selectors';
 import { selectIsOnboardingDone } from '../store/settings/selectors';
@@ -34,6 +35,7 @@ function useNavigationTheme() {
 
 export function RootStack() {
   const theme = useNavigationTheme();
+  const { direction } = useConventions();
   const containerRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const isAlertPresented = useSelector(selectIsAlertPresented);
@@ -53,7 +55,12 @@ export function RootStack() {
   }, [containerRef, isReady, isAlertPresented]);
 
   return (
-    <NavigationContainer ref={containerRef} theme={theme} onReady={() => setIsReady(true)}>
+    <NavigationContainer
+      ref={containerRef}
+      theme={theme}
+      direction={direction}
+      onReady={() => setIsReady(true)}
+    >
       <AlertPresentedContext value={isAlertPresented}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {isFirstRun ? (

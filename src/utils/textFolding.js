@@ -32,6 +32,11 @@ export function foldNonAscii(text) {
   return text.replace(/[\u0080-\u2fff\u3000\uff01-\uff5e]/g, foldCharacter);
 }
 
+/** Replaces Arabic-Indic and Persian digits, which both start at a multiple of 16, with 0 to 9. */
+export function foldDigits(text) {
+  return text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit => digit.charCodeAt(0) % 16);
+}
+
 /** Returns `text` in lower case and without diacritics. Keeps every index. */
 export function foldText(text) {
   return foldNonAscii(text).replace(/[A-Z]+/g, letters => letters.toLowerCase());

@@ -1,5 +1,5 @@
 import { i18n } from '../localization/i18n';
-import { getFormatLocale, hasPeriodFirst } from '../localization/languages';
+import { getConventions, getFormatLocale } from '../localization/languages';
 import { addDaysToDateKey, getDateKey, getWallClock } from './zonedTime';
 
 const OPTIONS_BY_DATE_STYLE = {
@@ -12,6 +12,7 @@ const OPTIONS_BY_DATE_STYLE = {
   month: { month: 'long', year: 'numeric' },
   monthName: { month: 'short' },
   weekday: { weekday: 'short' },
+  weekdayInitial: { weekday: 'narrow' },
 };
 
 export const padTwoDigits = number => String(number).padStart(2, '0');
@@ -20,7 +21,7 @@ export const padTwoDigits = number => String(number).padStart(2, '0');
 export function createTimeFormat({ timeZone, uses24HourClock, languageTag }) {
   const formatterByDateStyle = new Map();
   const locale = getFormatLocale(languageTag);
-  const isPeriodFirst = hasPeriodFirst(languageTag);
+  const { isPeriodFirst } = getConventions(languageTag);
 
   /** `dateStyle` is a key of OPTIONS_BY_DATE_STYLE. */
   function formatDateKey(dateKey, dateStyle = 'day') {
@@ -76,7 +77,6 @@ export function createTimeFormat({ timeZone, uses24HourClock, languageTag }) {
     timeZone,
     uses24HourClock,
     languageTag,
-    isPeriodFirst,
     formatDateKey,
     formatRelativeDay,
     formatClockParts,

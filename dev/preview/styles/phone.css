@@ -125,3 +125,8 @@ textarea {
 * {
   overflow-anchor: none;
 }
+
+/* React Native reads `left` as the start of the layout direction. */
+.text-left:not(.text-center) {
+  text-align: -webkit-match-parent !important;
+}

@@ -5,9 +5,10 @@ import Calendar from 'react-native-calendars/src/calendar';
 import { AppText } from '../AppText';
 import { PressableSurface } from '../PressableSurface';
 import { LIMITED_FONT_SCALE } from '../../constants/designTokens';
+import { useConventions } from '../../context/ConventionsContext';
 import { useTimeFormat } from '../../context/TimeFormatContext';
+import { getFirstWeekday } from '../../localization/firstWeekday';
 import { addDaysToDateKey } from '../../utils/zonedTime';
-import { getFirstWeekday } from './calendarMonths';
 
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
@@ -19,6 +20,7 @@ const DayContext = createContext(null);
 
 function WeekdayHeader({ firstDay }) {
   const { formatDateKey } = useTimeFormat();
+  const { weekdayColumnStyle } = useConventions();
   return (
     <View aria-hidden className="flex-row py-1">
       {WEEKDAY_INDEXES.map(index => (
@@ -31,7 +33,7 @@ function WeekdayHeader({ firstDay }) {
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           className="flex-1 text-center"
         >
-          {formatDateKey(addDaysToDateKey(REFERENCE_SUNDAY, firstDay + index), 'weekday')}
+          {formatDateKey(addDaysToDateKey(REFERENCE_SUNDAY, firstDay + index), weekdayColumnStyle)}
         </AppText>
       ))}
     </View>

@@ -1,14 +1,6 @@
 // A month is the date key of its first day, so months compare as text.
 import { toIsoString } from '../../utils/zonedTime';
 
-// Hermes has no Intl.Locale, and so no `weekInfo.firstDay`.
-const SUNDAY_FIRST_REGION = /-(BR|CA|CO|HK|ID|IL|IN|JP|KE|KR|MX|PE|PH|PK|PT|SA|SG|TH|TW|US|ZA)\b/;
-
-/** Returns 0 for a week that starts on Sunday and 1 for Monday. */
-export function getFirstWeekday(languageTag) {
-  return SUNDAY_FIRST_REGION.test(languageTag) ? 0 : 1;
-}
-
 export function getMonth(dateKey) {
   return `${dateKey.slice(0, 7)}-01`;
 }

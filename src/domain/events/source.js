@@ -23,12 +23,14 @@ export function convertReminderToEvent({ id, title, dueDate, url, notes }) {
 
 /** Returns what can be said of `deviceEvent` without scanning its text. */
 export function createListing(deviceEvent, untitledTitle) {
+  const title = extractSourceTitle(deviceEvent.title);
   return {
     sourceId: deviceEvent.id,
     calendarId: deviceEvent.calendarId,
     stableId: deviceEvent.stableId ?? null,
     startAt: deviceEvent.startDate,
-    title: extractSourceTitle(deviceEvent.title) ?? untitledTitle,
+    title: title ?? untitledTitle,
+    isUntitled: title === null,
     alertOffsets: [...new Set(deviceEvent.alarms.map(alert => alert.relativeOffset))].sort(
       (first, second) => first - second,
     ),

@@ -70,6 +70,7 @@ export const SCHEMAS = {
       startAt: { isValid: isTimeOrDate },
       timeZone: { isValid: isString },
       content: { isValid: isContent },
+      isUntitled: { isValid: isBoolean, defaultValue: false },
       hasCall: { isValid: isBoolean, defaultValue: false },
       alertOffsets: { isValid: allowArrayOf(Number.isInteger), defaultValue: [] },
       sameTitleStarts: { isValid: allowArrayOf(isTimeOrDate), defaultValue: [] },

@@ -9,14 +9,17 @@ const inSameCalendar = ({ getKey, ...rule }) => ({
   getKey: item => getKey(item) && `${item.calendarId}\n${getKey(item)}`,
 });
 
+// The title of an untitled event is translated, so it changes with the app's language.
+const getTitleKey = ({ title, isUntitled }) => (isUntitled ? '' : title);
+
 const SAME_ROW = {
   getKey: getRowKey,
   accepts: (event, listing) =>
     !event.stableId || !listing.stableId || event.stableId === listing.stableId,
 };
 const SAME_STABLE_ID = { getKey: ({ stableId }) => stableId };
-const SAME_TITLE_AND_START = { getKey: ({ title, startAt }) => `${title}\n${startAt}` };
-const SAME_ID_AND_TITLE = { ...SAME_ROW, getKey: ({ sourceId, title }) => `${sourceId}\n${title}` };
+const SAME_TITLE_AND_START = { getKey: item => `${getTitleKey(item)}\n${item.startAt}` };
+const SAME_ID_AND_TITLE = { ...SAME_ROW, getKey: item => `${item.sourceId}\n${getTitleKey(item)}` };
 const SAME_TITLE_AND_DAY = {
   getKey: ({ dayKey }) => dayKey,
   // An occurrence that was moved there, or that the previous read listed beside the event, is
@@ -71,8 +74,10 @@ function findPairs({ getKey, accepts = () => true, mustBeUnique }, events, listi
 }
 
 /** Returns a key for the title and the local day of an occurrence, and null for other events. */
-export function getOccurrenceDayKey({ sourceId, title, startAt }, getDayIndex) {
-  return isOccurrenceId(sourceId) ? `${title}\n${getDayIndex(startAt)}` : null;
+export function getOccurrenceDayKey(item, getDayIndex) {
+  return isOccurrenceId(item.sourceId)
+    ? `${getTitleKey(item)}\n${getDayIndex(item.startAt)}`
+    : null;
 }
 
 /**

@@ -18,7 +18,10 @@ export function formatAlarmZoneTime(alarm, { timeZone, formatClockTime, formatDa
   return i18n.t('alarms.ownZoneTime', {
     time: isSameDay
       ? alarmZoneTime
-      : `${formatDateKey(alarmZoneDateKey, 'weekday')} ${alarmZoneTime}`,
+      : i18n.t('alarms.dayAndTime', {
+          day: formatDateKey(alarmZoneDateKey, 'weekday'),
+          time: alarmZoneTime,
+        }),
     city: getTimeZoneCity(alarm.timeZone),
   });
 }

@@ -5,7 +5,7 @@ import { getDateKey } from '../../utils/zonedTime';
 /** Returns an item's time as one `text`, and as the two lines of the row's time column. */
 export function useItemTime({ startAt, isAllDay }, isOverdue) {
   const { t } = useTranslation();
-  const { timeZone, formatClockParts, formatDateKey } = useTimeFormat();
+  const { timeZone, formatClockParts, formatClockTime, formatDateKey } = useTimeFormat();
   if (isAllDay) {
     return {
       text: t('import.allDay'),
@@ -14,7 +14,7 @@ export function useItemTime({ startAt, isAllDay }, isOverdue) {
     };
   }
   const { digits, period } = formatClockParts(startAt);
-  const time = period ? `${digits} ${period}` : digits;
+  const time = formatClockTime(startAt);
   if (isOverdue) {
     // The overdue group has no day heading.
     const day = formatDateKey(getDateKey(startAt, timeZone), 'shortDay');

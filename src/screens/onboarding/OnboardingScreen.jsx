@@ -64,7 +64,8 @@ export function OnboardingScreen() {
             size={isIllustrationVisible ? 'hero' : 'display'}
             weight="bold"
             color="white"
-            className="pb-1 tracking-display"
+            isTight
+            className="pb-1"
           >
             {t('onboarding.title')}
           </AppText>

@@ -1,14 +1,11 @@
-import { foldText } from '../../../utils/textFolding';
+import { foldDigits, foldText } from '../../../utils/textFolding';
 
 export const TOKEN_MASK = '\0';
 const IGNORED_MASK = '_';
 const CONTEXT_LENGTH = 40;
 
-// Arabic-Indic and Persian digits both start at a multiple of 16.
 function normalizeCharacters(text) {
-  return text
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit => digit.charCodeAt(0) % 16)
-    .replace(/[\0\t\r\u200e\u200f]/g, ' ');
+  return foldDigits(text).replace(/[\0\t\r\u200e\u200f]/g, ' ');
 }
 
 function maskSpans(text, spans, mask) {

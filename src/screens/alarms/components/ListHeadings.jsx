@@ -52,7 +52,7 @@ export function SectionToggle({ section, count, isExpanded = false, onToggle }) 
       onPress={onToggle}
       className="min-h-12 flex-row items-center gap-2 px-1"
     >
-      <AppText {...textProps} className="uppercase tracking-heading">
+      <AppText isCapitalized {...textProps}>
         {t(`alarms.sections.${section}`)}
       </AppText>
       <View className="rounded-full bg-border px-2 py-0.5">

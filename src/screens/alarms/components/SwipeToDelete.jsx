@@ -1,16 +1,25 @@
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { LIMITED_FONT_SCALE } from '../../../constants/designTokens';
+import { useConventions } from '../../../context/ConventionsContext';
+
+const CONTAINER_STYLE = {
+  // The default clips the card's shadow.
+  overflow: 'visible',
+  // Swipeable positions its actions on the assumption that it has I18nManager's direction.
+  direction: I18nManager.isRTL ? 'rtl' : 'ltr',
+};
 
 function DeleteBackdrop({ isInCard }) {
   const { t } = useTranslation();
+  const { direction } = useConventions();
   return (
-    <View aria-hidden className={isInCard ? 'w-20' : 'w-24 ps-2'}>
+    <View aria-hidden className={isInCard ? 'w-20' : 'w-24 ps-2'} style={{ direction }}>
       <View
         className={`flex-1 items-center justify-center gap-1 bg-danger ${isInCard ? '' : 'rounded-card'}`}
       >
@@ -29,7 +38,9 @@ function DeleteBackdrop({ isInCard }) {
 }
 
 export function SwipeToDelete({ isInCard = false, onDelete, children }) {
+  const { direction } = useConventions();
   const swipeableRef = useRef(null);
+  const renderBackdrop = () => <DeleteBackdrop isInCard={isInCard} />;
 
   function requestDeletion() {
     swipeableRef.current.close();
@@ -39,17 +50,14 @@ export function SwipeToDelete({ isInCard = false, onDelete, children }) {
   return (
     <Swipeable
       ref={swipeableRef}
-      containerStyle={styles.container}
+      containerStyle={CONTAINER_STYLE}
+      childrenContainerStyle={{ direction }}
       overshootFriction={6}
-      renderRightActions={() => <DeleteBackdrop isInCard={isInCard} />}
+      renderLeftActions={direction === 'rtl' ? renderBackdrop : undefined}
+      renderRightActions={direction === 'ltr' ? renderBackdrop : undefined}
       onSwipeableWillOpen={requestDeletion}
     >
       {children}
     </Swipeable>
   );
 }
-
-const styles = StyleSheet.create({
-  // The default clips the card's shadow.
-  container: { overflow: 'visible' },
-});

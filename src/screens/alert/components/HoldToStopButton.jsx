@@ -6,12 +6,14 @@ import { Animated, Easing, Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { LIMITED_FONT_SCALE } from '../../../constants/designTokens';
+import { useConventions } from '../../../context/ConventionsContext';
 
 const HOLD_DURATION_MS = 1000;
 const RELEASE_DURATION_MS = 180;
 
 export function HoldToStopButton({ onStop }) {
   const { t } = useTranslation();
+  const transformOrigin = useConventions().direction === 'rtl' ? 'right' : 'left';
   const [progress] = useState(() => new Animated.Value(0));
   const [isHintVisible, setIsHintVisible] = useState(false);
   // Pressable cancels `onLongPress` when the touch moves 10 dp, so a timer measures the hold.
@@ -50,7 +52,9 @@ export function HoldToStopButton({ onStop }) {
       onPressOut={endHold}
       className="min-h-16 flex-row items-center justify-center gap-2 overflow-hidden rounded-full bg-shade px-6"
     >
-      <Animated.View style={[styles.track, { transform: [{ scaleX: progress }] }]}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { transformOrigin, transform: [{ scaleX: progress }] }]}
+      >
         <View className="flex-1 bg-danger" />
       </Animated.View>
       <Icon
@@ -69,7 +73,3 @@ export function HoldToStopButton({ onStop }) {
     </Pressable>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, transformOrigin: 'left' },
-});

@@ -18,7 +18,7 @@ export function MessageSummary({ message: { times, isTruncated }, time, onPick }
     times.length > 0
       ? t('editor.message.timesFound', { count: times.length })
       : t('editor.message.noTime'),
-  ].join(' ');
+  ].join(t('common.separators.sentences'));
   useAnnouncement(summary);
 
   return (

@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import { LIMITED_FONT_SCALE } from '../../../constants/designTokens';
 import { parseTypedTime } from '../../../domain/editor/typedTime';
 import { usePalette } from '../../../hooks/usePalette';
+import { foldDigits } from '../../../utils/textFolding';
 
 /**
  * Takes the time as digits. `onChange` runs for each, and a digit that no time has is ignored, so
@@ -15,7 +16,7 @@ export function TimeInput({ initialClock, placeholder, periodStartHour, onChange
   const [text, setText] = useState('');
 
   function changeText(nextText) {
-    const digits = nextText.replace(/\D/g, '');
+    const digits = foldDigits(nextText).replace(/\D/g, '');
     const time = digits ? parseTypedTime(digits, periodStartHour) : { text: '', ...initialClock };
     if (time) {
       setText(time.text);

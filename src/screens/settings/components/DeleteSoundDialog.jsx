@@ -30,7 +30,7 @@ export function DeleteSoundDialog({ sound, onClose }) {
       isDestructive
       icon={faTrash}
       title={t('sounds.delete.title', { name: sound.name })}
-      message={sentences.filter(Boolean).join(' ')}
+      message={sentences.filter(Boolean).join(t('common.separators.sentences'))}
       confirmLabel={t('common.delete')}
       onConfirm={deleteSound}
       onCancel={onClose}

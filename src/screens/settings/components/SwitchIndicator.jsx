@@ -1,26 +1,27 @@
-import { I18nManager, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { RADIUS, SPACING } from '../../../constants/designTokens';
+import { useConventions } from '../../../context/ConventionsContext';
 import { useIsMotionReduced } from '../../../context/ReducedMotionContext';
 import { usePalette } from '../../../hooks/usePalette';
 
 const THUMB_STYLE = { width: SPACING[5], height: SPACING[5], borderRadius: RADIUS.full };
-// A transform is not mirrored in a right-to-left layout.
-const THUMB_ON_OFFSET = I18nManager.isRTL ? -SPACING[5] : SPACING[5];
 const SLIDE_DURATION_MS = 160;
 
 /** A non-interactive switch. The enclosing row handles the press. */
 export function SwitchIndicator({ isOn }) {
   const palette = usePalette();
   const duration = useIsMotionReduced() ? 0 : SLIDE_DURATION_MS;
+  // A transform is not mirrored in a right-to-left layout.
+  const onOffset = useConventions().direction === 'rtl' ? -SPACING[5] : SPACING[5];
   const slideStyle = useAnimatedStyle(
     () => ({
       transform: [
-        { translateX: withTiming(isOn ? THUMB_ON_OFFSET : 0, { duration }) },
+        { translateX: withTiming(isOn ? onOffset : 0, { duration }) },
         { scale: withTiming(isOn ? 1 : 0.8, { duration }) },
       ],
     }),
-    [isOn, duration],
+    [isOn, onOffset, duration],
   );
   const trackClass = isOn ? 'border-primary bg-primary' : 'border-text-muted bg-card-secondary';
   const backgroundColor = isOn ? palette.onPrimary : palette.textMuted;

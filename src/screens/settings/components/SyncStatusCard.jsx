@@ -71,8 +71,9 @@ function useOutcomeText(status, calendarsWithoutAlerts) {
   }
   const changes = Object.entries(counts).filter(([, count]) => count > 0);
   return (
-    changes.map(([kind, count]) => t(`sync.result.${kind}`, { count })).join(', ') ||
-    t('sync.result.none')
+    changes
+      .map(([kind, count]) => t(`sync.result.${kind}`, { count }))
+      .join(t('common.separators.list')) || t('sync.result.none')
   );
 }
 
