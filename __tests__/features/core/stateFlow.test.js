@@ -123,7 +123,12 @@ describe('retention', () => {
     expect(readStoredRecords(app.adapters).alarms).toEqual([]);
   });
 
-  test('a missed alarm stays until it is dismissed', async () => {
+  test('a missed synced alarm is purged although it was not dismissed', async () => {
+    const app = await startWithAlarm({ fireAt, state: 'missed', source: 'calendarSync' });
+    expect(readStoredRecords(app.adapters).alarms).toEqual([]);
+  });
+
+  test('a missed manual alarm stays until it is dismissed', async () => {
     const app = await startWithAlarm({ fireAt, state: 'missed' });
     expect(readStoredRecords(app.adapters).alarms).toHaveLength(1);
   });

@@ -92,6 +92,16 @@ describe('a meeting with a 15-minute alert that moves to 12 minutes from now', (
   });
 });
 
+test('an alarm that a move overtakes rings at once, although an earlier alert has rung', async () => {
+  const offsets = [-1440, -10];
+  const app = await startSyncedApp({ events: [buildEvent({ offsets })] });
+  await app.advanceClockTo(subtractMinutes(EVENT_START, 1440));
+  await app.pressOnAlertScreen('stop');
+  await app.advanceClockTo(subtractMinutes(EVENT_START, 120));
+  await app.syncEvents(buildEvent({ offsets, start: subtractMinutes(EVENT_START, 112) }));
+  expect(app.getSoundingTitles()).toEqual(['Design review']);
+});
+
 test('a meeting that moves into the past loses its alarm', async () => {
   const app = await startSyncedApp();
   await app.syncEvents(buildEventIn(-5, [0]));

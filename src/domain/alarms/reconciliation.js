@@ -1,6 +1,6 @@
 import { RETENTION_MS } from '../../constants/limits';
 import { toIsoString } from '../../utils/zonedTime';
-import { findDuplicates, getFireTime, isFinished } from './record';
+import { findDuplicates, getFireTime, isFinished, isSynced } from './record';
 import { isEarlyDelivery, replaceTrigger } from './responses';
 import { getTimeoutTime, isTimedOut } from './timeout';
 import { applyTransition } from './transitions';
@@ -48,7 +48,8 @@ function applyDelivery(alarmsById, trigger, context) {
 }
 
 function isExpired(alarm, cutoffTime) {
-  return alarm.fireAt < cutoffTime && (alarm.sourceStartAt ?? '') < cutoffTime && isFinished(alarm);
+  const canExpire = isFinished(alarm) || (isSynced(alarm) && alarm.state === 'missed');
+  return canExpire && alarm.fireAt < cutoffTime && (alarm.sourceStartAt ?? '') < cutoffTime;
 }
 
 /**

@@ -2,6 +2,7 @@
 import { EARLY_DELIVERY_TOLERANCE_MS, SNOOZE_MINUTES } from '../../constants/limits';
 import { MINUTE_MS } from '../../constants/time';
 import { isDateKey } from '../../utils/zonedTime';
+import { findCopyAlarms } from './copies';
 import { findDuplicates, getFireTime, isFinished, isUnfired, rescheduleAlarm } from './record';
 import { applyTransition } from './transitions';
 
@@ -32,9 +33,10 @@ export function replaceTrigger(alarm, { now, createId }) {
   return rescheduleAlarm(alarm, { fireAt, systemAlarmId: createId(), snoozeCount, now });
 }
 
-/** Returns the ringing and snoozed alarms that share an event with `alarm` or with a duplicate. */
+/** Returns the ringing and snoozed alarms that share an event with `alarm`, a duplicate or a copy. */
 export function findActiveEventAlarms(alarms, alarm) {
-  const eventIds = findDuplicates(alarms, alarm).map(({ eventId }) => eventId);
+  const relatedAlarms = [...findDuplicates(alarms, alarm), ...findCopyAlarms(alarms, alarm)];
+  const eventIds = relatedAlarms.map(({ eventId }) => eventId);
   return alarms.filter(
     other =>
       other.eventId &&

@@ -2,6 +2,7 @@
 import { indexById } from '../../utils/grouping';
 import { toIsoString } from '../../utils/zonedTime';
 import { EDITABLE_FIELDS, EMPTY_CONTENT } from '../alarms/content';
+import { findCopyAlarms } from '../alarms/copies';
 import {
   createAlarm,
   getFireTime,
@@ -54,16 +55,32 @@ function pickFields(values, fields) {
 }
 
 /** Sync can change the event while the Editor is open, so only the changed fields are applied. */
+function pickChanges({ values, isNew, changedFields }, fields) {
+  return pickFields(
+    values,
+    fields.filter(field => isNew || changedFields.includes(field)),
+  );
+}
+
+function applyTextAndSound(event, payload) {
+  return {
+    ...editContent(event, pickChanges(payload, EDITABLE_FIELDS)),
+    ...pickChanges(payload, ['soundId']),
+  };
+}
+
+/** A manual form's timings count from its own start, which a duplicate with a source cannot take. */
+function getSavedTimings(event, { source, values }, { resolveTiming }) {
+  return source || isManual(event) || values.startAt === event.startAt
+    ? values.timings
+    : values.timings.map(timing => toIsoString(resolveTiming(values, timing)));
+}
+
 function applyValues(event, payload, alarm, context) {
-  const { values, isNew } = payload;
-  const getChanges = fields =>
-    pickFields(
-      values,
-      fields.filter(field => isNew || payload.changedFields.includes(field)),
-    );
+  const { values } = payload;
   const editedEvent = {
-    ...editContent(event, getChanges(EDITABLE_FIELDS)),
-    ...getChanges(['soundId', 'timeZone']),
+    ...applyTextAndSound(event, payload),
+    ...pickChanges(payload, ['timeZone']),
     isTest: false,
   };
   if (alarm && !isTimeChanged(payload)) {
@@ -75,7 +92,7 @@ function applyValues(event, payload, alarm, context) {
       startAt: isManual(event) ? values.startAt : event.startAt,
       isNightAllowed: event.isNightAllowed || Boolean(alarm && isMuted(alarm)),
     },
-    values.timings,
+    getSavedTimings(event, payload, context),
   );
   // A time that the user has just set must ring.
   return isSuppressed(retimedEvent, context) ? convertToImported(retimedEvent) : retimedEvent;
@@ -144,6 +161,10 @@ export function planSave(records, payload, context) {
   ];
   const edited = { events, editedAlarms };
   const next = payload.isDetached ? detachEvents(records, edited, context) : edited;
-  const plan = planEvents(records, next, context);
+  // A copy outside the row takes the text too, or the alarms that it shares would ring twice.
+  const copies = findEventsOf(records, alarm ? findCopyAlarms(records.alarms, alarm) : [])
+    .filter(event => !previousEvents.includes(event))
+    .map(event => applyTextAndSound(event, payload));
+  const plan = planEvents(records, { ...next, events: [...next.events, ...copies] }, context);
   return { plan, nextFireAt: getNextFireTime(records, plan, next.events[0].id) };
 }

@@ -40,18 +40,18 @@ function findTarget(event, timing, alarms, context) {
   return lateAlarm ? { timing, fireAt: getFireTime(lateAlarm) } : null;
 }
 
-/** An alarm of a copy counts. One for an earlier start does not, so a postponed event rings again. */
-function hasRung(event, alarms, { allAlarms }) {
+/** An alarm of a copy counts. One for another start does not, so a postponed event rings again. */
+function hasRungForStart(event, alarms, { allAlarms }) {
   const copyKey = getCopyKey(event.startAt, getEventContent(event));
   const isOfCopy = alarm =>
     alarm.sourceStartAt === event.startAt && getCopyKey(alarm.sourceStartAt, alarm) === copyKey;
   return (
-    alarms.some(alarm => !isPending(alarm) && alarm.sourceStartAt >= event.startAt) ||
+    alarms.some(alarm => !isPending(alarm) && alarm.sourceStartAt === event.startAt) ||
     allAlarms.some(alarm => !isPending(alarm) && isOfCopy(alarm))
   );
 }
 
-/** The one alarm of a timed event that is still ahead although all its timings passed unrung. */
+/** The one alarm of a timed event that is still ahead although all its timings have passed. */
 function findLateTarget(event, timings, alarms, context) {
   const startTime = Date.parse(event.startAt);
   const earliestTime = getEarliestTime(event, context);
@@ -62,13 +62,16 @@ function findLateTarget(event, timings, alarms, context) {
     isAllDay(event) ||
     startTime <= earliestTime ||
     timings.some(candidate => context.resolveTiming(event, candidate) > earliestTime) ||
-    hasRung(event, alarms, context)
+    hasRungForStart(event, alarms, context)
   ) {
     return null;
   }
   const isOvertaken = alarms.some(alarm => isUnfired(alarm) && !isForCurrentStart(alarm, event));
   if (isOvertaken && earliestTime === context.now) {
     return { timing, fireAt: context.now };
+  }
+  if (alarms.some(alarm => !isPending(alarm) && alarm.sourceStartAt > event.startAt)) {
+    return null;
   }
   return { timing, fireAt: [startTime - MINUTE_MS, startTime].find(time => time > earliestTime) };
 }

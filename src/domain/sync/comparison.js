@@ -9,6 +9,7 @@ import { createListing, createSource } from '../events/source';
 import { countPausedEvents, findCalendarsWithoutAlerts, findNewSources } from './candidates';
 import { getOccurrenceDayKey, matchEvents } from './matching';
 import { findVerifiableEvents, isUnreadable } from './scope';
+import { addUnreadEvents } from './unreadEvents';
 
 /**
  * @typedef {object} Comparison
@@ -75,9 +76,11 @@ export function* compareWithRead(events, { deviceEvents, calendarIds }, readCont
   const missingEvents = findVerifiableEvents(events, calendarIds, context.now).filter(
     event => !sourcesByEventId.has(event.id) && !isUnreadable(event, unreadableEvents),
   );
+  const missingIds = new Set(missingEvents.map(event => event.id));
+  addUnreadEvents({ sourcesByEventId, missingIds }, sourcedEvents, calendarIds, context);
   return {
     sourcesByEventId,
-    missingIds: new Set(missingEvents.map(event => event.id)),
+    missingIds,
     newSources: yield* findNewSources(matches.unmatchedListings, context),
     pausedCount: yield* countPausedEvents(listings, context),
     calendarIdsWithoutAlerts: findCalendarsWithoutAlerts(listings, context.now),

@@ -4,7 +4,7 @@ import { groupBy } from '../../utils/grouping';
 import { getRowKey, isMovedOccurrence, isOccurrenceId } from '../events/identity';
 import { isImported } from '../events/record';
 
-const inSameCalendar = ({ getKey, ...rule }) => ({
+const restrictToCalendar = ({ getKey, ...rule }) => ({
   ...rule,
   getKey: item => getKey(item) && `${item.calendarId}\n${getKey(item)}`,
 });
@@ -32,12 +32,12 @@ const SAME_TITLE_AND_DAY = {
 // Each rule applies to the events and listings that the rules before it left unmatched.
 const MATCH_RULES = [
   SAME_ROW,
-  inSameCalendar(SAME_STABLE_ID),
-  inSameCalendar(SAME_TITLE_AND_START),
+  restrictToCalendar(SAME_STABLE_ID),
+  restrictToCalendar(SAME_TITLE_AND_START),
   SAME_STABLE_ID,
   SAME_TITLE_AND_START,
   SAME_ID_AND_TITLE,
-  inSameCalendar(SAME_TITLE_AND_DAY),
+  restrictToCalendar(SAME_TITLE_AND_DAY),
   SAME_TITLE_AND_DAY,
 ];
 

@@ -1,0 +1,68 @@
+// One meeting whose copies have different alerts, or of which only one copy can be read.
+import { PERSONAL_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
+import { HOUR_MS } from '../../../src/constants/time';
+import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
+import { BOTH_CALENDARS, startSyncedApp, subtractMinutes } from '../../support/eventSteps';
+
+const LATER_START = EVENT_START + HOUR_MS;
+
+const buildCopy = fields => buildEvent({ id: '202', calendarId: PERSONAL_CALENDAR.id, ...fields });
+
+function startWithAlerts(workOffsets, personalOffsets, fields) {
+  const events = [
+    buildEvent({ offsets: workOffsets, ...fields }),
+    buildCopy({ offsets: personalOffsets, ...fields }),
+  ];
+  return startSyncedApp({ calendars: BOTH_CALENDARS, events });
+}
+
+test("Open on one copy's alert ends the snooze of the other", async () => {
+  const app = await startWithAlerts([-15], [-12], { url: 'https://zoom.us/j/0005550001' });
+  await app.advanceClockTo(subtractMinutes(EVENT_START, 15));
+  await app.pressOnAlertScreen('snooze');
+  await app.advanceClockTo(subtractMinutes(EVENT_START, 12));
+  await app.pressOnAlertScreen('open');
+  expect(app.getTriggerTimes()).toEqual([]);
+});
+
+test('renaming a row that only one copy has leaves their shared alert one row', async () => {
+  const app = await startWithAlerts([-30, -10], [-10]);
+  await app.editRow({ title: 'Mine' });
+  expect(app.getRows()).toMatchObject([{ title: 'Mine' }, { title: 'Mine' }]);
+});
+
+test('a new time on a manual alarm also moves the synced alarm of its row', async () => {
+  const app = await startSyncedApp();
+  await app.createAlarm('review', { title: 'Design review', fireAt: EVENT_START });
+  await app.editAlarm('review', { fireAt: LATER_START });
+  await app.sync();
+  expect(app.getTriggerTimes()).toEqual([LATER_START]);
+});
+
+describe('after the account of one copy is removed', () => {
+  async function startWithUnlistedCopy() {
+    const app = await startWithAlerts([0], [0]);
+    app.calendar.setCalendars([PERSONAL_CALENDAR]);
+    await app.syncEvents(buildCopy());
+    return app;
+  }
+
+  test('a meeting that moves rings once, at the new time', async () => {
+    const app = await startWithUnlistedCopy();
+    await app.syncEvents(buildCopy({ start: LATER_START }));
+    expect(app.getTriggerTimes()).toEqual([LATER_START]);
+  });
+
+  test('a meeting that is deleted is silent', async () => {
+    const app = await startWithUnlistedCopy();
+    await app.syncEvents();
+    expect(app.getTriggerTimes()).toEqual([]);
+  });
+
+  test('a meeting rings after one empty read', async () => {
+    const app = await startWithUnlistedCopy();
+    await app.syncEvents();
+    await app.syncEvents(buildCopy());
+    expect(app.getTriggerTimes()).toEqual([EVENT_START]);
+  });
+});
