@@ -1,4 +1,6 @@
 import { useEffect, useState } from 'react';
+import { getLanguage } from '../../../src/localization/languages';
+import { MESSAGE_LOADERS } from '../../../src/localization/messageLoaders';
 import { CheckboxControl } from './CheckboxControl';
 import { SelectControl } from './SelectControl';
 
@@ -9,6 +11,10 @@ const PERMISSIONS = [
   { label: 'Calendar access', adapterName: 'calendarSource', labels: SOURCE_PERMISSION_LABELS },
   { label: 'Reminder access', adapterName: 'reminderSource', labels: SOURCE_PERMISSION_LABELS },
 ];
+const languageNames = new Intl.DisplayNames('en', { type: 'language' });
+const LANGUAGE_LABELS = Object.fromEntries(
+  Object.keys(MESSAGE_LOADERS).map(language => [language, languageNames.of(language)]),
+);
 const CHECK_LABELS = {
   fullScreen: 'Full-screen alerts allowed',
   alarmVolume: 'Alarm volume audible',
@@ -37,7 +43,7 @@ async function readSettings(adapters) {
 export function SystemSettingsControls({ adapters }) {
   const { alarmReadiness, appLifecycle, clock, deviceLocale, keyValueStorage } = adapters;
   const [{ permissions, checks }, setSettings] = useState({ permissions: [], checks: [] });
-  const { timeZone, uses24HourClock } = deviceLocale.read();
+  const { languageTag, timeZone, uses24HourClock } = deviceLocale.read();
 
   // The app changes permissions too, through its prompts.
   useEffect(() => {
@@ -81,6 +87,12 @@ export function SystemSettingsControls({ adapters }) {
         value={timeZone}
         labels={Object.fromEntries([...TIME_ZONES, timeZone].map(zone => [zone, zone]))}
         onChange={value => changeLocale({ timeZone: value })}
+      />
+      <SelectControl
+        label="Language"
+        value={getLanguage(languageTag)}
+        labels={LANGUAGE_LABELS}
+        onChange={value => changeLocale({ languageTag: value })}
       />
       <CheckboxControl
         label="24-hour clock"

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { PressableSurface } from '../../../components/PressableSurface';
+import { useConventions } from '../../../context/ConventionsContext';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { padTwoDigits } from '../../../utils/timeFormat';
 import { useTimeTyping } from '../useTimeTyping';
@@ -13,6 +14,8 @@ import { TimeInput } from './TimeInput';
 import { WheelColumn } from './WheelColumn';
 
 const WHEEL_STYLE = { height: 3 * WHEEL_ROW_HEIGHT };
+// Hours are left of minutes in a right-to-left language too.
+const DIGITS_STYLE = { direction: 'ltr' };
 const BAND_STYLE = { top: WHEEL_ROW_HEIGHT, height: WHEEL_ROW_HEIGHT };
 
 function createOption(text, spokenText = text) {
@@ -36,6 +39,7 @@ function createTwelveHourOptions(periodOptions) {
 export function TimeWheel({ hour, minute, onChange }) {
   const { t } = useTranslation();
   const { uses24HourClock } = useTimeFormat();
+  const rowClass = useConventions().isPeriodFirst ? 'flex-row-reverse' : 'flex-row';
   const options = useMemo(() => {
     const periods = [createOption(t('common.am')), createOption(t('common.pm'))];
     const hours = uses24HourClock ? createPaddedOptions(24) : createTwelveHourOptions(periods);
@@ -58,7 +62,7 @@ export function TimeWheel({ hour, minute, onChange }) {
   }
 
   return (
-    <View className="flex-row items-center justify-center" style={WHEEL_STYLE}>
+    <View className={`${rowClass} items-center justify-center`} style={WHEEL_STYLE}>
       <View className="absolute inset-x-0 rounded-segment bg-primary-tint" style={BAND_STYLE} />
       {isTyping ? (
         <TimeInput
@@ -69,7 +73,7 @@ export function TimeWheel({ hour, minute, onChange }) {
           onEnd={endTyping}
         />
       ) : (
-        <>
+        <View className="flex-row items-center" style={DIGITS_STYLE}>
           <WheelColumn
             isLooping
             label={t('editor.wheel.hour')}
@@ -89,7 +93,7 @@ export function TimeWheel({ hour, minute, onChange }) {
             onChange={changeMinute}
             onPressSelected={startTyping}
           />
-        </>
+        </View>
       )}
       {!uses24HourClock && (
         <WheelColumn
