@@ -105,12 +105,9 @@ const BROWSER_LIBRARIES = {
   message: 'Browser libraries belong to the preview in dev/.',
 };
 const STATE_LIBRARIES = ['@reduxjs/*', 'react-redux', 'redux-saga'];
-const LARGE_PACKAGE_INDEXES = [
-  '@fortawesome/free-solid-svg-icons',
-  'date-fns',
-  'date-fns-tz',
-  'react-native-calendars',
-].map(name => ({ name, message: 'Import the single module. The index enlarges the bundle.' }));
+const LARGE_PACKAGE_INDEXES = ['@fortawesome/free-solid-svg-icons', 'date-fns', 'date-fns-tz'].map(
+  name => ({ name, message: 'Import the single module. The index enlarges the bundle.' }),
+);
 
 function restrictImports(...patterns) {
   return {

@@ -8,7 +8,6 @@ const UNCOMPILED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@notifee',
-  '@fortawesome/react-native-fontawesome',
   'expo',
   '@expo',
   'immer',

@@ -1,7 +1,5 @@
-import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Calendar from 'react-native-calendars/src/calendar';
 import { AppText } from '../AppText';
 import { PressableSurface } from '../PressableSurface';
 import { LIMITED_FONT_SCALE } from '../../constants/designTokens';
@@ -9,14 +7,10 @@ import { useConventions } from '../../context/ConventionsContext';
 import { useTimeFormat } from '../../context/TimeFormatContext';
 import { getFirstWeekday } from '../../localization/firstWeekday';
 import { addDaysToDateKey } from '../../utils/zonedTime';
+import { getMonth, listWeeks } from './calendarMonths';
 
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
 const REFERENCE_SUNDAY = '2023-01-01';
 const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
-
-// The library takes today from the engine's cached time zone, so DayCell reads this context.
-const DayContext = createContext(null);
 
 function WeekdayHeader({ firstDay }) {
   const { formatDateKey } = useTimeFormat();
@@ -49,10 +43,9 @@ function getDayAppearance({ isSelected, isToday }) {
     : { background: 'bg-transparent', color: 'text', weight: 'medium' };
 }
 
-function DayCell({ date: { dateString: dateKey, day } }) {
+function DayCell({ dateKey, selectedDateKey, todayKey, minDateKey, maxDateKey, onSelect }) {
   const { t } = useTranslation();
   const { formatDateKey } = useTimeFormat();
-  const { selectedDateKey, todayKey, minDateKey, maxDateKey, onSelect } = useContext(DayContext);
   const isSelected = dateKey === selectedDateKey;
   const isToday = dateKey === todayKey;
   const isDisabled = dateKey < minDateKey || dateKey > maxDateKey;
@@ -69,7 +62,7 @@ function DayCell({ date: { dateString: dateKey, day } }) {
     >
       <View className={`h-9 w-9 items-center justify-center rounded-full ${background}`}>
         <AppText weight={weight} color={color} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
-          {day}
+          {Number(dateKey.slice(8))}
         </AppText>
       </View>
     </PressableSurface>
@@ -79,17 +72,19 @@ function DayCell({ date: { dateString: dateKey, day } }) {
 /** The days of `month`. Those from `minDateKey` to `maxDateKey` can be selected. */
 export function MonthGrid({ month, ...dayState }) {
   const { languageTag } = useTimeFormat();
+  const firstDay = getFirstWeekday(languageTag);
   return (
-    <DayContext value={dayState}>
-      <Calendar
-        hideExtraDays
-        initialDate={month}
-        firstDay={getFirstWeekday(languageTag)}
-        theme={CALENDAR_THEME}
-        style={CALENDAR_STYLE}
-        customHeader={WeekdayHeader}
-        dayComponent={DayCell}
-      />
-    </DayContext>
+    <View>
+      <WeekdayHeader firstDay={firstDay} />
+      {listWeeks(month, firstDay).map(week => (
+        <View key={week[0]} className="flex-row">
+          {week.map(dateKey => (
+            <View key={dateKey} className="flex-1">
+              {getMonth(dateKey) === month && <DayCell dateKey={dateKey} {...dayState} />}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }
