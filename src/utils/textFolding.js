@@ -11,11 +11,16 @@ const REPLACEMENTS = {
   ى: 'ي',
   '’': "'",
   '‘': "'",
+  '\u2010': '-',
   '–': '-',
   '—': '-',
   '−': '-',
   '،': ',',
   '؟': '?',
+  '٫': '.',
+  '¼': '¼',
+  '½': '½',
+  '¾': '¾',
 };
 const foldedCharacters = new Map(Object.entries(REPLACEMENTS));
 
@@ -32,9 +37,9 @@ export function foldNonAscii(text) {
   return text.replace(/[\u0080-\u2fff\u3000\uff01-\uff5e]/g, foldCharacter);
 }
 
-/** Replaces Arabic-Indic and Persian digits, which both start at a multiple of 16, with 0 to 9. */
+/** Replaces Arabic-Indic, Persian and full-width digits, which start at a multiple of 16, with 0 to 9. */
 export function foldDigits(text) {
-  return text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit => digit.charCodeAt(0) % 16);
+  return text.replace(/[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g, digit => digit.charCodeAt(0) % 16);
 }
 
 /** Returns `text` in lower case and without diacritics. Keeps every index. */

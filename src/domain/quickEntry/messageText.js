@@ -1,4 +1,5 @@
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
+import { normalizePastedText } from '../../utils/textNormalization';
 import { findMentions } from './mentions';
 import { createMessageTitle } from './titles';
 
@@ -9,6 +10,16 @@ const CONTEXT_SENTENCE_COUNT = 2;
 const SENTENCE = /[^]{1,300}?(?:\. |[\n。]\s*|$)|[^]{1,300}\s|[^]{300}/g;
 const CLOCK_HINT =
   /[\d٠-٩](?:[:.][\d٠-٩]{2}(?![\d.])| ?(?:[ap]\.?m|h|uhr)\b|h\d)|点|\b(?:at|um|las|alle) \d|noon/i;
+// Chat apps write bold and italic text as *Friday* and _Friday_.
+const EMPHASIS = /(?<!\S)([*_])([^\s*_][^\n*_]{0,80})\1(?!\w)/g;
+
+/** Returns `text` with single spaces, with LF line breaks and without emphasis markers. */
+export function normalizeEntryText(text) {
+  return normalizePastedText(text)
+    .replace(/\r\n?/g, '\n')
+    .replace(/[ \t]+/g, ' ')
+    .replace(EMPHASIS, '$2');
+}
 
 /** Tells a pasted or shared message from a typed line. */
 export function isMessage(text) {
@@ -45,12 +56,7 @@ function createExcerpt(text) {
 
 /** Returns the short `title` of the message `text` and its `mentions` that are still ahead. */
 export function readMessage(text, grammar, { now, timeZone }) {
-  const excerpt = createExcerpt(
-    text
-      .replace(/https?:\/\/\S+/g, 'https://_')
-      .replace(/[ \t\u00a0]+/g, ' ')
-      .replace(/\r/g, ''),
-  );
+  const excerpt = createExcerpt(normalizeEntryText(text).replace(/https?:\/\/\S+/g, 'https://_'));
   const mentions = findMentions(excerpt, grammar, { now, timeZone }).filter(
     ({ startAt }) => startAt === null || startAt > now,
   );

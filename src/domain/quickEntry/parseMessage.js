@@ -1,6 +1,3 @@
-import { MAX_NOTES_LENGTH } from '../../constants/limits';
-import { truncateText } from '../../utils/textTruncation';
-import { detectLinks } from '../links/detection';
 import { getGrammar } from './grammar';
 import { MAX_MESSAGE_LENGTH, readMessage } from './messageText';
 
@@ -9,8 +6,8 @@ export { isMessage, MAX_MESSAGE_LENGTH } from './messageText';
 const MAX_TIME_COUNT = 6;
 
 /**
- * Returns `{ title, notes, times: [{ startAt, timeZone }], links }` for pasted or shared `text`,
- * with the best time and link first, or `{ error: 'textTooLong' }`.
+ * Returns `{ title, times: [{ startAt, timeZone }] }` for pasted or shared `text`, with the best
+ * time first, or `{ error: 'textTooLong' }`.
  */
 export function parseMessage(text, { now, timeZone, locale }) {
   if (text.length > MAX_MESSAGE_LENGTH) {
@@ -24,10 +21,5 @@ export function parseMessage(text, { now, timeZone, locale }) {
     )
     .slice(0, MAX_TIME_COUNT)
     .map(mention => ({ startAt: mention.startAt, timeZone: mention.timeZone }));
-  return {
-    title,
-    notes: truncateText(text.trim(), MAX_NOTES_LENGTH),
-    times,
-    links: detectLinks({ notes: text }),
-  };
+  return { title, times };
 }

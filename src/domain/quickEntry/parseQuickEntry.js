@@ -1,13 +1,13 @@
 import { getDateKey } from '../../utils/zonedTime';
 import { getGrammar } from './grammar';
 import { findMentions } from './mentions';
-import { isMessage, MAX_MESSAGE_LENGTH, readMessage } from './messageText';
+import { isMessage, MAX_MESSAGE_LENGTH, normalizeEntryText, readMessage } from './messageText';
 import { createLineTitle } from './titles';
 
 const NO_MENTION = { startAt: null, alternativeStartAt: null, hasDate: false, isDelay: false };
 
 function readLine(text, grammar, clock) {
-  const line = text.trim().replace(/\s+/g, ' ');
+  const line = normalizeEntryText(text).trim();
   const mentions = findMentions(line, grammar, clock);
   const title =
     mentions.length > 0 ? createLineTitle(line, mentions[0].phrases, grammar) : text.trim();

@@ -20,11 +20,32 @@ test.each([
   'Snacks from 7-Eleven',
   'Call yesterday at 3',
   'Call next week at 3',
+  'Review the Friday after next at 3pm',
+  'Review Wed after next at 3',
+  'Review Monday week at 3pm',
+  'Club first Monday of April at 9am',
+  'Order cake 2 days before 20 March at 9am',
+  'Turkey Christmas Day 9am',
+  'Tea in 1¼ hours',
   'Exam 31 Feb 10am',
   'Exam Friday 18 Jan 10am',
   '',
 ])('%p names no time', text => {
   expect(readEntry(text)).toMatchObject({ title: text, startAt: null, hasTime: false });
+});
+
+test.each([
+  ['full-width digits', 'en-GB', 'Exam １８ Jan at ３pm', '01-18 15:00'],
+  ['direction isolates', 'en-GB', 'Exam \u206818 Jan\u2069 at \u20689:30\u2069 PM', '01-18 21:30'],
+  ['direction marks', 'ar-EG', 'Exam ١٨\u200f/١\u200f/٢٠٢٧ ٣:٣٠ م', '01-18 15:30'],
+  ['the Arabic decimal separator', 'ar-EG', 'Exam غدا الساعة ٣٫٣٠', '01-12 15:30'],
+  ['combining accents', 'de-DE', 'Exam u\u0308bermorgen um 9 Uhr', '01-13 09:00'],
+  ['a non-breaking hyphen', 'fr-FR', 'Exam après\u2011demain 9h', '01-13 09:00'],
+  ['a fraction', 'en-GB', 'Exam in 1½ hours', '01-11 11:35'],
+  ['emphasis markers', 'en-GB', 'Exam on *Friday* at _3pm_', '01-15 15:00'],
+  ['CRLF line breaks', 'en-GB', 'Exam\r\nDate:\u00a018\u202fJan\r\n3:30\u202fPM', '01-18 15:30'],
+])('pasted text with %s gives its time', (name, locale, text, time) => {
+  expect(readEntry(text, { locale })).toMatchObject({ title: 'Exam', time });
 });
 
 test('a date without a time gives the date and invents no hour', () => {

@@ -27,6 +27,7 @@ function tidyText(text) {
     .replace(/\(\s*\)|\[\s*\]/g, '')
     .replace(/\s+/g, ' ')
     .replace(/ ([,.])(?= |$)/g, '$1')
+    .replace(/,(?=[,.](?: |$))/g, '')
     .replace(EDGE_PUNCTUATION, '');
 }
 

@@ -58,6 +58,7 @@ export const ZONE_BY_LONG_NAME = {
   [createUsName('central')]: 'America/Chicago',
   [createUsName('mountain')]: 'America/Denver',
   [createUsName('pacific(?!/)')]: 'America/Los_Angeles',
+  [`atlantic${TIME}`]: 'America/Halifax',
   [`british${TIME}`]: 'Europe/London',
   [`indian?${TIME}`]: 'Asia/Kolkata',
   [`japan${TIME}`]: 'Asia/Tokyo',

@@ -67,7 +67,10 @@ function classifyMatch(searchText, start, key) {
   return isInName && 'laterWord';
 }
 
-/** Returns `{ zone, score, weight, isExact, isAirport }` for the places that match `query`, best first. */
+/**
+ * Returns `{ zone, score, weight, isExact, isIndirect }` for the places that match `query`, best
+ * first. An indirect match is the start of an alias or of a later word.
+ */
 export function findPlaces(query) {
   const key = toSearchKey(query);
   const { searchText } = getIndex();
@@ -88,7 +91,9 @@ export function findPlaces(query) {
       // An airport is found by its whole code, and leads when that is typed in capitals.
       const codeBonus = place.isAirport && query.trim() === key.toUpperCase() ? BONUS.name : 0;
       if (isExact || !place.isAirport) {
-        matches.push({ ...place, isExact, score: place.weight + BONUS[matchKind] + codeBonus });
+        const isIndirect = matchKind === 'aliasPrefix' || matchKind === 'laterWord';
+        const score = place.weight + BONUS[matchKind] + codeBonus;
+        matches.push({ ...place, isExact, isIndirect, score });
       }
     }
   }

@@ -1,11 +1,12 @@
-import { toSearchKey } from '../../utils/textFolding';
+import { foldDigits, foldText, toSearchKey } from '../../utils/textFolding';
+import { normalizePastedText } from '../../utils/textNormalization';
 import { isSupportedTimeZone } from '../../utils/zonedTime';
 import { getTimeZoneCity } from './cityName';
 import { listAbbreviationZones, ZONE_BY_LONG_NAME } from './commonNames';
 import { findOffsetZone } from './offsets';
 import { findPlaces, listZones } from './placeIndex';
 
-const UTC_OFFSET = /^(?:utc|gmt)? ?([+−-]) ?(\d{1,2})(?:[:.]?(\d\d))?$/i;
+const UTC_OFFSET = /^(?:utc|gmt)? ?([+-]) ?(\d{1,2})(?:[:.]?(\d\d))?$/;
 const MAX_QUERY_LENGTH = 80;
 
 /** Returns the result for the IANA `name`, which may be a former name or missing from the index. */
@@ -23,7 +24,7 @@ function listAllZones() {
 }
 
 function listOffsetZones(query) {
-  const [, sign, hours, minutes = 0] = query.match(UTC_OFFSET) ?? [];
+  const [, sign, hours, minutes = 0] = foldText(foldDigits(query)).match(UTC_OFFSET) ?? [];
   const zone = sign && findOffsetZone((sign === '+' ? 1 : -1) * (hours * 60 + Number(minutes)));
   return zone ? [zone] : [];
 }
@@ -72,11 +73,13 @@ function keepFirstOfEachZone(zones) {
  * `placeName` is the place that matched. An empty query returns all zones, led by `pinnedNames`.
  */
 export function searchTimeZones(query, pinnedNames = []) {
-  const text = query.trim().slice(0, MAX_QUERY_LENGTH);
+  const text = normalizePastedText(query).trim().slice(0, MAX_QUERY_LENGTH);
   if (!text) {
     return keepFirstOfEachZone([...pinnedNames.map(describeZone), ...listAllZones()]);
   }
-  const places = findPlaces(text);
+  // 'EST' is also in 'Estados Unidos' and 'Hoffman Estates', whose zones would seem to be its own.
+  const isAbbreviation = listAbbreviationZones(toSearchKey(text)).length > 0;
+  const places = findPlaces(text).filter(({ isIndirect }) => !(isAbbreviation && isIndirect));
   const placeZones = (places.length > 0 ? places : listQualifiedPlaces(text)).map(
     ({ zone }) => zone,
   );

@@ -44,6 +44,9 @@ test.each([
   ['lax', 'America/Los_Angeles'],
   ['LA', 'America/Los_Angeles'],
   ['UTC+9', 'Etc/GMT-9'],
+  ['ＵＴＣ＋９', 'Etc/GMT-9'],
+  ['UTC\u00a0–٥', 'Etc/GMT+5'],
+  ['Atlantic', 'America/Halifax'],
   ['GMT+5:30', 'Asia/Kolkata'],
   ['Londres', 'Europe/London'],
   ['Deutschland', 'Europe/Berlin'],
@@ -53,6 +56,10 @@ test.each([
   ['Bakı', 'Asia/Baku'],
 ])('the query %p finds %s first', (query, expectedName) => {
   expect(searchNames(query)[0]).toBe(expectedName);
+});
+
+test('an abbreviation matches no translated name and no later word of a name', () => {
+  expect(searchNames('EST')).not.toContain('America/Chicago');
 });
 
 test('a result names the place that matched and its country', () => {

@@ -1,6 +1,7 @@
 import { strict } from 'chrono-node/en';
 
 const NIGHT_NOUNS = 'evening|night';
+const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 
 export const vocabulary = {
   chrono: strict,
@@ -18,7 +19,7 @@ export const vocabulary = {
   },
   amounts: {
     'a couple(?: of)?': 2,
-    'half an?|a half': 0.5,
+    'half an?|a half|½': 0.5,
     '(?:a )?quarter of an': 0.25,
     'an?': 1,
   },
@@ -33,7 +34,7 @@ export const vocabulary = {
   },
   delayPrefix: '(?:in|after)(?: about| around| exactly| like)?|timer(?: for)?',
   delaySuffix: "from (?:now|today)|later|'? ?time|timer",
-  andHalf: 'and a half',
+  andHalf: 'and a half|½',
   and: 'and',
   weakClockPrefix:
     '(?:at|by|before|until|till)(?: about| around)?|around|@|from|between|(?<=alarm )for',
@@ -76,10 +77,14 @@ export const vocabulary = {
   weekdayAbbreviations: ['sun', 'mon', 'tues?', 'weds?', 'thu(?:rs?)?', 'fri', 'sat'],
   nextWeek: 'next week|next(?= (?:mon|tue|wed|thu|fri|sat|sun))',
   unresolvedDates:
-    'yesterday|last (?:night|week|month|year|(?:mon|tues|wednes|thurs|fri|satur|sun)day)|ago|' +
+    `yesterday|last (?:night|week|month|year|${WEEKDAY})|ago|` +
+    String.raw`after next(?! (?!at )[a-z])|${WEEKDAY} week(?! \d)|(?:first|second|third|fourth) ${WEEKDAY} (?:of|in)|` +
+    String.raw`(?:days?|weeks?) (?:before|after)(?= (?:the )?\d)|` +
+    "(?:christmas|new year'?s) (?:day|eve)|boxing day|good friday|easter (?:sunday|monday)|" +
     '(?:next|(?:end|start) of(?: the)?) (?:month|year)|(?:this|next|the) weekend|' +
     '(?:in|next) (?:january|february|march|april|may|june|july|august|september|october|november|december)',
-  dayOfMonth: String.raw`(?:the )?\d{1,2}(?:st|nd|rd|th)(?= ?(?:[^a-z ]|$|at |by |from ))`,
+  // "Sam's 21st" is a birthday.
+  dayOfMonth: String.raw`(?:the |(?<!'s |my |his |her ))(?:[0-2]?\d|3[01])(?:st|nd|rd|th)(?= ?(?:[^a-z ]|$|at |by |from ))`,
   fillers: 'on|the|this|coming|of|at|for|by|from|every|starting|due',
   rangeSeparator: 'to|until|till?|and|through',
   wordsAfterHour:

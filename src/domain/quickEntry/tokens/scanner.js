@@ -4,10 +4,6 @@ export const TOKEN_MASK = '\0';
 const IGNORED_MASK = '_';
 const CONTEXT_LENGTH = 40;
 
-function normalizeCharacters(text) {
-  return foldDigits(text).replace(/[\0\t\r\u200e\u200f]/g, ' ');
-}
-
 function maskSpans(text, spans, mask) {
   let result = '';
   for (const { start, end } of spans) {
@@ -38,7 +34,7 @@ export function findMatches(text, globalPattern) {
  * `remainingText` is the folded text with all that was read masked, so nothing is read twice.
  */
 export function createScanner(text) {
-  const originalText = normalizeCharacters(text);
+  const originalText = foldDigits(text).replaceAll(TOKEN_MASK, ' ');
   const foldedText = foldText(originalText);
   const scanner = {
     originalText,

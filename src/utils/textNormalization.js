@@ -1,0 +1,13 @@
+// Chat apps and web pages add direction marks and zero-width characters to copied text. The
+// joiners are absent, because emoji and Arabic script need them.
+const INVISIBLE_CHARACTERS = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+const TYPOGRAPHIC_SPACES = /[\u00a0\u2000-\u200a\u202f\u3000]/g;
+
+export function removeInvisibleCharacters(text) {
+  return text.replace(INVISIBLE_CHARACTERS, '');
+}
+
+/** Returns `text` in NFC, without invisible characters and with ASCII spaces. It looks the same. */
+export function normalizePastedText(text) {
+  return removeInvisibleCharacters(text).replace(TYPOGRAPHIC_SPACES, ' ').normalize('NFC');
+}
