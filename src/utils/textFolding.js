@@ -39,7 +39,10 @@ export function foldNonAscii(text) {
 
 /** Replaces Arabic-Indic, Persian and full-width digits, which start at a multiple of 16, with 0 to 9. */
 export function foldDigits(text) {
-  return text.replace(/[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g, digit => digit.charCodeAt(0) % 16);
+  return text.replace(
+    /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g,
+    digit => digit.charCodeAt(0) % 16,
+  );
 }
 
 /** Returns `text` in lower case and without diacritics. Keeps every index. */

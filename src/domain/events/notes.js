@@ -27,11 +27,12 @@ function isJoinLabel(label) {
   );
 }
 
-// A longer label can be a person's request, such as "Accept the terms by Friday:".
-function isHelpLabel(label) {
+// The address alone does not decide: "Review new terms:" before a legal page is a person's request.
+function isHelpLine(line, label) {
+  const isShortAnchor = line.text.endsWith('>') && label.length <= MAX_HELP_LABEL_LENGTH;
   return (
-    label.length <= MAX_HELP_LABEL_LENGTH ||
-    (isAuxiliaryLabel(foldCase(label)) && !/[.!] /.test(label))
+    isAuxiliaryLine(line) &&
+    (isShortAnchor || (isAuxiliaryLabel(foldCase(label)) && !/[.!] /.test(label)))
   );
 }
 
@@ -43,7 +44,7 @@ function countGeneratedLines(line, previousLine) {
   const heading = previousLine?.links.length === 0 ? previousLine.text : '';
   const label = getLabel(line);
   const isBareLink = ONLY_PUNCTUATION.test(label);
-  if (isAuxiliaryLine(line) && isHelpLabel(label)) {
+  if (isHelpLine(line, isBareLink ? heading : label)) {
     return /[?？:：]$/.test(heading) ? 2 : 1;
   }
   if (findCallLink(line)) {

@@ -34,11 +34,31 @@ test.each([
   `Breakout A: ${ZOOM}`,
   `Slides: ${PAGE}`,
   'Accept the terms by Friday: https://example.org/terms',
+  'Review new terms: https://example.org/terms',
+  'Try this fix https://support.apple.com/102650',
   `Read this first:\n${PAGE}`,
   'Order ID: 000555000012\nPIN: 4802\n+44 20 7946 0145',
   'Zoom meeting\nID: 000 555 0001\nPasscode: 4802',
 ])('%j is kept whole', notes => {
   expect(extractNotes(notes)).toBe(notes);
+});
+
+test.each([
+  "If I'm late call me\n07700 900123",
+  "Sam's mobile: 202 555 0134",
+  'Case number: 123456789',
+  'Door code: 4821#',
+  'Restart 192.0.2.12 before we start',
+])('%j below a join link is kept', text => {
+  expect(extractNotes(`${ZOOM}\n${text}`)).toBe(text);
+});
+
+test("a person's question above a legal page is kept", () => {
+  expect(extractNotes('Did you sign it?\nhttps://example.org/terms')).toBe('Did you sign it?');
+});
+
+test('a meeting id with a label in an unlisted language is removed', () => {
+  expect(extractNotes(`Hei\n${ZOOM}\nKokoustunnus: 000 555 0001`)).toBe('Hei');
 });
 
 test("a person's text between long separators is kept", () => {

@@ -24,6 +24,14 @@ test.each([
   ],
   ['https://zoom.us@example.org/j/1', 'web', 'example.org', 'example.org'],
   ['https://z\u043e\u043em.us/j/1', 'web', 'xn--zm-fmca.us', 'xn--zm-fmca.us'],
+  ['https://google.com.de/url?q=https://zoom.us/j/1', 'web', 'google.com.de', 'google.com.de'],
+  ['https://google.com.de/maps', 'web', 'google.com.de', 'google.com.de'],
+  [
+    'https://google.com/url?url=https://zoom.us/j/1&q=https://example.org',
+    'web',
+    'google.com',
+    'google.com',
+  ],
   ['damaged', 'web', 'damaged', 'damaged'],
 ])('%s is a %s link labelled %s', (url, kind, label, host) => {
   expect(describeLink(url)).toEqual({ kind, label, host });

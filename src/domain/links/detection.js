@@ -1,3 +1,4 @@
+import { isCancellationUrl } from './auxiliaryLinks';
 import { hasPasscode } from './conferences';
 import { parseFields } from './fields';
 import { findGeneratedBlocks } from './generatedBlocks';
@@ -5,6 +6,8 @@ import { findServiceNames } from './labels';
 import { splitLines } from './lines';
 
 const KIND_BY_ROLE = { call: 'video', map: 'location', page: 'web', auxiliary: 'web' };
+// A newsletter pasted into an event can hold hundreds of links, and nobody chooses among those.
+const MAX_CHOICE_COUNT = 20;
 
 // A copy that is known to be a call replaces one that is not, such as its repeat in the location.
 function isBetterCopy(copy, earlierCopy) {
@@ -84,7 +87,18 @@ export function toDetectedLink({ url, role, origin }) {
   return { url, kind: KIND_BY_ROLE[role], origin };
 }
 
-/** Returns the `{ url, kind, origin }` links of an event or a reminder, best first. Any field may be null. */
-export function detectLinks(source) {
-  return rankLinks(parseFields(source)).map(toDetectedLink);
+/** Returns the ranked `links` that a user can choose from, without help and signature links. */
+export function filterLinkChoices(links) {
+  return links
+    .filter(({ role, url }) => role !== 'auxiliary' || isCancellationUrl(url))
+    .slice(0, MAX_CHOICE_COUNT);
+}
+
+/**
+ * Returns the `{ url, kind, origin }` links of an event or a reminder, best first. Any field of
+ * `source` may be null. `isLimitedToChoices` applies `filterLinkChoices`.
+ */
+export function detectLinks(source, { isLimitedToChoices = false } = {}) {
+  const links = rankLinks(parseFields(source));
+  return (isLimitedToChoices ? filterLinkChoices(links) : links).map(toDetectedLink);
 }

@@ -80,6 +80,12 @@ describe('different calls', () => {
   ])('the first is the one that %s', (name, source, expectedUrls) => {
     expect(detectUrls(source)).toEqual(expectedUrls);
   });
+
+  test('a help link below a fallback call does not make it the first', () => {
+    const notes = `Join ${ZOOM}\nIf that fails: ${MEET}\nNeed help? https://support.zoom.us/hc`;
+
+    expect(detectUrls({ notes })[0]).toBe(ZOOM);
+  });
 });
 
 describe('duplicates', () => {

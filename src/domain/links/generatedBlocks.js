@@ -2,7 +2,14 @@
 // heading, ids, dial-in numbers and help links, often between two separator lines.
 import { INVITATION_WORDS } from '../../constants/invitationWords';
 import { findServiceNames, hasCallWord, isCallLabel } from './labels';
-import { findCallLink, isSeparatorLine, isTechnicalLine } from './lines';
+import {
+  findCallLink,
+  isAuxiliaryLine,
+  isNumberLine,
+  isSeparatorLine,
+  isTechnicalLine,
+  repeatsCall,
+} from './lines';
 import { createWordPattern, foldCase } from './patterns';
 
 // Only Google Calendar, Apple Calendar and Zoom's add-ons write these separators.
@@ -40,7 +47,7 @@ function listHeaderIndexes(lines, index, minIndex) {
 
 /** Returns the index of the block's last technical line, or `index` when it has none. */
 function findLastIndex(lines, index) {
-  const callKey = findCallLink(lines[index])?.key;
+  const call = findCallLink(lines[index]);
   let lastIndex = index;
   let headings = [];
   for (let next = index + 1; next < lines.length && headings.length <= MAX_HEADING_RUN; next++) {
@@ -48,7 +55,9 @@ function findLastIndex(lines, index) {
     if (!line.text || (isSeparatorLine(line) && !isFence(line))) {
       continue;
     }
-    if (isTechnicalLine(line) || (callKey && findCallLink(line)?.key === callKey)) {
+    // A phone number directly below the link is a person's unless a technical line precedes it.
+    const isDialInNumber = lastIndex > index && isNumberLine(line);
+    if (isTechnicalLine(line) || isDialInNumber || (call && repeatsCall(line, call))) {
       // Only the heading directly above a technical line needs no word about calls.
       const isHeading = ({ text }, position) =>
         (position === headings.length - 1 && !SENTENCE_END.test(text)) || hasCallWord(text);
@@ -76,7 +85,8 @@ function findFencedBlock(lines, fenceIndex) {
   const isGenerated =
     anchor &&
     (PROVIDER_FENCE.test(lines[fenceIndex].text) ||
-      ((anchor === header[0] || namesService(header[0])) && body.some(isTechnicalLine)));
+      ((anchor === header[0] || namesService(header[0])) &&
+        body.some(line => isTechnicalLine(line) || isNumberLine(line))));
   if (!isGenerated) {
     return null;
   }
@@ -119,9 +129,20 @@ function isLabelAndLink({ text, links }) {
   return links.at(-1).end >= text.length - 1 && !/[.!?]\s|[。！？]/.test(label);
 }
 
+// Help links alone do not make a block of a person's line such as "If that fails: https://…".
+function isWrittenLinkWithHelp([{ text, links }, ...followingLines]) {
+  const label = text.slice(0, links[0].start);
+  return (
+    label.trim() !== '' &&
+    !hasCallWord(label) &&
+    followingLines.filter(isTechnicalLine).every(isAuxiliaryLine) &&
+    followingLines.some(isAuxiliaryLine)
+  );
+}
+
 function findUnfencedBlock(lines, index, minIndex) {
   const lastIndex = findLastIndex(lines, index);
-  if (lastIndex === index) {
+  if (lastIndex === index || isWrittenLinkWithHelp(lines.slice(index, lastIndex + 1))) {
     return null;
   }
   const firstIndex = isLabelAndLink(lines[index])

@@ -4,10 +4,14 @@ import { isPasscodeLine } from './passcodes';
 
 const MAX_TECHNICAL_LINE_LENGTH = 160;
 const SEPARATOR = /^(?:[-_─━—=~:.*•·#+] ?){3,}$|^-{3,}\(.*\)-{3,}$|^--$/;
-// An id or a phone number of nine digits or more, at the start of the line or after its label.
-const LONG_NUMBER = /(?:^(?:[•*-]|\(\w+\))?|[:：])[\s\u202a]*(\+?)\(?\d(?:[\s().-]{0,2}\d){8}/;
+// An id or a phone number of nine digits or more.
+const LONG_NUMBER = String.raw`[\s\u202a]*\+?\(?(\d(?:[\s().-]{0,2}\d){8})`;
+const LEADING_NUMBER = new RegExp(String.raw`^(?:[•*-]|\(\w+\))?${LONG_NUMBER}`);
+const LABELLED_NUMBER = new RegExp(`[:：]${LONG_NUMBER}`);
+const DIAL_IN_LABEL = /\b(?:id\b|access|dial|toll)/i;
+// A door code also ends in '#', but is shorter. An IP address inside a sentence is a person's.
 const DIAL_STRING =
-  /\d{6}(?:@|,,)|\d#|\bsips?:|\b\d{1,3}(?:\.\d{1,3}){3}\b|@[\w.-]*\.(?:webex\.com|vc)\b/;
+  /\d{6}(?:@|,,)|(?:\d\s?){6}#|\bsips?:|(?:^[•*\s-]*|[:：]\s*)\d{1,3}(?:\.\d{1,3}){3}\b|@[\w.-]*\.(?:webex\.com|vc)\b/;
 
 /**
  * Returns the trimmed lines of the parsed `field` as `{ text, links }`. The indexes of each link
@@ -48,14 +52,29 @@ export function isAuxiliaryLine(line) {
   );
 }
 
+// A number after a label such as "Sam's mobile:" or "Case number:" is a person's.
 function hasDialInDetails(text) {
-  const number = LONG_NUMBER.exec(text);
-  // An international number after a label such as "Sam's mobile:" is a person's.
-  const isPersonalNumber = number?.[1] && number.index > 0 && !hasCallWord(text);
-  return (number !== null && !isPersonalNumber) || DIAL_STRING.test(text);
+  const hasCallNumber =
+    LABELLED_NUMBER.test(text) && (hasCallWord(text) || DIAL_IN_LABEL.test(text));
+  return hasCallNumber || DIAL_STRING.test(text);
 }
 
-/** True for a meeting id, a passcode, a dial-in number, a room system's address or a help link. */
+/** True if the line starts with a long number, as a dial-in number and a person's number both do. */
+export function isNumberLine({ text, links }) {
+  return (
+    links.length === 0 && text.length <= MAX_TECHNICAL_LINE_LENGTH && LEADING_NUMBER.test(text)
+  );
+}
+
+/** True if the line has a copy of the link `call`, or its meeting id after a label in any language. */
+export function repeatsCall(line, call) {
+  const digits = LABELLED_NUMBER.exec(line.text)?.[1].replace(/\D/g, '');
+  return (
+    findCallLink(line)?.key === call.key || (digits !== undefined && call.url.includes(digits))
+  );
+}
+
+/** True for a meeting id, a passcode, a dial string, a room system's address or a help link. */
 export function isTechnicalLine(line) {
   const { text, links } = line;
   if (links.length > 0) {

@@ -1,5 +1,6 @@
 import { URL } from 'whatwg-url-minimum';
 import { truncateText } from '../../utils/textTruncation';
+import { GOOGLE_DOMAIN } from './googleDomains';
 import { decodePercentEscapes, removeWwwPrefix } from './parsing';
 import { combinePatterns } from './patterns';
 
@@ -14,8 +15,9 @@ const QUERY_PARAMETERS = ['query', 'q', 'name', 'address', 'destination', 'daddr
 const MAP_SERVICES = [
   {
     name: 'Google Maps',
-    pattern:
-      /^(?:google\.(?:com|(?:com?\.)?[a-z]{2})\/maps|maps\.google\.(?:com|(?:com?\.)?[a-z]{2})|maps\.app\.goo\.gl|goo\.gl\/maps)(?:$|[/?#])/,
+    pattern: new RegExp(
+      String.raw`^(?:${GOOGLE_DOMAIN}/maps|maps\.${GOOGLE_DOMAIN}|maps\.app\.goo\.gl|goo\.gl/maps)(?:$|[/?#])`,
+    ),
   },
   { name: 'Apple Maps', pattern: /^maps\.apple(?:\.com)?(?:$|[/?#])/ },
   { name: 'OpenStreetMap', pattern: /^(?:openstreetmap|osm)\.org(?:$|[/?#])/ },

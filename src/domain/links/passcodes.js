@@ -1,4 +1,6 @@
 import { OTHER_PASSCODE_WORDS, PASSCODE_WORDS } from '../../constants/invitationWords';
+import { foldDigits } from '../../utils/textFolding';
+import { normalizePastedText } from '../../utils/textNormalization';
 import { hasPasscode } from './conferences';
 import { createWordPattern } from './patterns';
 
@@ -32,7 +34,8 @@ function findLabelledPasscode(text) {
   return null;
 }
 
-function findPasscode(text) {
+function findPasscode(rawText) {
+  const text = foldDigits(normalizePastedText(rawText));
   return findLabelledPasscode(text) ?? VALUE_BELOW_MEETING_ID.exec(text)?.[1] ?? null;
 }
 
@@ -58,6 +61,6 @@ export function findCallPasscode({ key, url }, fields) {
 /** True if the line `text` is a label and a passcode, without a sentence around them. */
 export function isPasscodeLine(text) {
   return (
-    /^[^.!?。]{2,40}[:：]\s*\S+(?: \d+)*(?: ?[(（].*)?$/.test(text) && findPasscode(text) !== null
+    /^[^.!?。]{2,40}[:：]\s*\S+(?:\s\d+)*(?: ?[(（].*)?$/.test(text) && findPasscode(text) !== null
   );
 }

@@ -1,13 +1,13 @@
+import { removeInvisibleCharacters } from '../../utils/textNormalization';
 import { parseLink } from './parsing';
 
-// Chat apps and web pages add direction marks and zero-width characters to copied text.
-const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+const DELIMITED_TEXT = /^(?:<.*>|["'“„‘«].*["'”“’»])$/s;
 const BARE_DOMAIN_START = /^[^/?#@:]+(?::\d+)?(?:$|[/?#])/;
 const TOP_LEVEL_DOMAIN = /\.(?:[a-z]{2,}|xn--[a-z\d-]+)$/;
 
 function removeDelimiters(text) {
-  const trimmedText = text.replace(INVISIBLE_CHARACTERS, '').trim();
-  return /^(?:<.*>|".*")$/s.test(trimmedText) ? trimmedText.slice(1, -1).trim() : trimmedText;
+  const trimmedText = removeInvisibleCharacters(text).trim();
+  return DELIMITED_TEXT.test(trimmedText) ? trimmedText.slice(1, -1).trim() : trimmedText;
 }
 
 function parseBareDomain(text) {

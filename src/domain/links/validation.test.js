@@ -10,6 +10,8 @@ test.each([
   ['< https://example.org/a >', 'https://example.org/a'],
   ['"https://example.org/a"', 'https://example.org/a'],
   ['\ufeff\u202ahttps://example.org/a\u202c\u00a0', 'https://example.org/a'],
+  ['“https://example.org/a”', 'https://example.org/a'],
+  ['‘example.org/a’', 'https://example.org/a'],
   ['HTTPS://Example.ORG/Path?pwd=AbC', 'https://example.org/Path?pwd=AbC'],
   ['Bücher.example/ü', 'https://bücher.example/ü'],
   ['пример.рф', 'https://пример.рф'],

@@ -1,5 +1,6 @@
 /* global atob */
 // Mail filters and calendars replace a link with a redirect that carries the original URL.
+import { GOOGLE_DOMAIN } from './googleDomains';
 import { decodePercentEscapes, parseLink } from './parsing';
 import { combinePatterns } from './patterns';
 
@@ -37,9 +38,13 @@ function decodeSophos(encodedUrl) {
   return /^[\w+/-]+$/.test(base64Text) ? decodeBase64Url(base64Text) : null;
 }
 
-/** Returns a pattern for the query parameter `name`. A server never receives the fragment. */
+/**
+ * Returns a pattern for the query parameter `name`. A server never receives the fragment, and
+ * which value of a repeated parameter it uses is unknown.
+ */
 function createParameterPattern(name, pathPrefix = '[^?#]*') {
-  return new RegExp(`^${pathPrefix}\\?(?:[^#]*?&)??${name}=([^&#]+)`);
+  const isNotRepeated = `(?![^#]*?[?&]${name}=[^#]*&${name}=)`;
+  return new RegExp(`^${isNotRepeated}${pathPrefix}\\?(?:[^#]*?&)??${name}=([^&#]+)`);
 }
 
 const PROOFPOINT_HOST = /^urldefense\.(?:com|us|proofpoint\.com)$/;
@@ -55,7 +60,7 @@ const WRAPPERS = [
     path: createParameterPattern('url'),
   },
   {
-    host: /^(?:www\.)?google\.(?:com|(?:com?\.)?[a-z]{2})$/,
+    host: new RegExp(String.raw`^(?:www\.)?${GOOGLE_DOMAIN}$`),
     path: createParameterPattern('(?:q|url)', '/url'),
   },
   { host: /^linkprotect\.cudasvc\.com$/, path: createParameterPattern('a', '/url') },

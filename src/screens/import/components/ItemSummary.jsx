@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { usePalette } from '../../../hooks/usePalette';
-import { extractSourceContent } from '../../../domain/events/content';
 import { describeLink } from '../../../domain/links/description';
+import { detectLinks } from '../../../domain/links/detection';
 import { ItemLinks } from './ItemLinks';
 import { useItemTime } from '../useItemTime';
 
@@ -15,7 +15,7 @@ export function ItemSummary({ item, displayTitle, isOverdue, isCompact }) {
   const time = useItemTime(item, isOverdue);
   const { title, url, location, notes } = item;
   const links = useMemo(
-    () => extractSourceContent({ title, url, location, notes }).links,
+    () => detectLinks({ title, url, location, notes }, { isLimitedToChoices: true }),
     [title, url, location, notes],
   );
   const linkLabel = links.length > 0 && describeLink(links[0].url).label;
