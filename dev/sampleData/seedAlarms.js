@@ -1,6 +1,7 @@
 import { SECOND_MS } from '../../src/constants/time';
 import { DEFAULT_SOUND_ID } from '../../src/constants/systemSounds';
 import { getFireTime } from '../../src/domain/alarms/record';
+import { activateLanguage } from '../../src/localization/i18n';
 import { createTrigger } from '../../src/store/scheduler/triggerContent';
 import { buildAlarm } from './buildAlarm';
 import { seedStorage } from './seedStorage';
@@ -18,6 +19,8 @@ export function seedAlarms(adapters, fieldsList) {
 /** Like `seedAlarms` for fire times in the past. The system has delivered each alarm's trigger. */
 export async function seedRingingAlarms(adapters, fieldsList) {
   const { alarmScheduler, clock } = adapters;
+  // `createTrigger` translates its text, and a scenario runs before the store sets the language.
+  activateLanguage('en');
   for (const alarm of seedAlarms(adapters, fieldsList)) {
     // The scheduler accepts only a future trigger.
     const rewindMs = clock.getTime() - getFireTime(alarm) + SECOND_MS;

@@ -126,6 +126,11 @@ textarea {
   overflow-anchor: none;
 }
 
+/* A pressable does not centre its text on a phone. */
+button[role] {
+  text-align: inherit;
+}
+
 /* React Native reads `left` as the start of the layout direction. */
 .text-left:not(.text-center) {
   text-align: -webkit-match-parent !important;
