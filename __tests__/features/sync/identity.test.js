@@ -146,6 +146,24 @@ describe('one meeting in two calendars', () => {
     ]);
   });
 
+  test('stays deleted when a calendar that was off at the deletion is turned on', async () => {
+    const app = await startWithCopies();
+    await app.editRow({ soundId: 'harp' });
+    await app.toggleCalendar(PERSONAL_CALENDAR, false);
+    await app.deleteRow();
+    await app.toggleCalendar(PERSONAL_CALENDAR, true);
+    expect(app.getTriggerTimes()).toEqual([]);
+  });
+
+  test("keeps a copy's own alarm after the other's deletion and one empty read", async () => {
+    const events = [buildEvent({ offsets: [-60] }), PERSONAL_COPY];
+    const app = await startSyncedApp({ calendars: BOTH_CALENDARS, events });
+    await app.deleteRow();
+    await app.syncEvents();
+    await app.syncEvents(...events);
+    expect(app.getTriggerTimes()).toEqual([EVENT_START]);
+  });
+
   test('still rings when one calendar is turned off', async () => {
     const app = await startWithCopies();
     await app.toggleCalendar(WORK_CALENDAR, false);

@@ -27,3 +27,5 @@ export function getSeriesKeys({ calendarId, sourceId, stableId }) {
 
 /** Equal for the copies of one meeting in several calendars. */
 export const getCopyKey = (startAt, { title, link }) => `${startAt}\n${title}\n${link}`;
+
+export const getEventCopyKey = ({ startAt, content }) => getCopyKey(startAt, content);

@@ -1,12 +1,10 @@
 // Turns changed events into the records to write.
 import isEqual from 'fast-deep-equal';
-import { RETENTION_MS } from '../../constants/limits';
 import { groupBy } from '../../utils/grouping';
 import { findExcessAlarms } from '../alarms/capacity';
-import { isCancelled, isPending } from '../alarms/record';
+import { isPending } from '../alarms/record';
 import { deriveAlarms } from './derivation';
-import { hasChoices, isManual } from './record';
-import { isInSkippedSeries } from './ringRules';
+import { findUnneededEvents } from './retention';
 
 /**
  * @typedef {object} Records
@@ -16,16 +14,6 @@ import { isInSkippedSeries } from './ringRules';
  * @property {Object<string, object>} eventsById
  * @property {Object<string, object>} storedEventsById
  */
-
-/** An event needs a record only for its alarms, or for a choice until the retention ends. */
-function needsRecord(event, alarms, context) {
-  if (isManual(event)) {
-    return !alarms.every(isCancelled);
-  }
-  const isRetained = context.now < Date.parse(event.startAt) + RETENTION_MS;
-  const isChosen = hasChoices(event) || isInSkippedSeries(event, context);
-  return alarms.length > 0 || (isChosen && isRetained);
-}
 
 const groupByEvent = alarms => groupBy(alarms, alarm => alarm.eventId);
 
@@ -74,11 +62,8 @@ export function planEvents(records, { events, editedAlarms = [], deletedAlarms =
   const skippedAlarms = findExcessAlarms(derivedAlarms, alarmsById);
   const fittingAlarms = removeExcessAlarms(derivedAlarms, skippedAlarms, alarmsById);
 
-  const alarmsByEventId = groupByEvent(fittingAlarms);
   const unneededIds = new Set(
-    events
-      .filter(event => !needsRecord(event, alarmsByEventId.get(event.id) ?? [], context))
-      .map(event => event.id),
+    findUnneededEvents(events, groupByEvent(fittingAlarms), context).map(event => event.id),
   );
   const nextAlarms = fittingAlarms.filter(alarm => !unneededIds.has(alarm.eventId));
   const nextAlarmIds = new Set(nextAlarms.map(alarm => alarm.id));

@@ -1,12 +1,10 @@
 // Applies a comparison to the records as they are now. It runs inside the mutation queue.
 import { isCancelled, isPending, isSynced } from '../alarms/record';
-import { getCopyKey, getRowKey, getSeriesKeys } from '../events/identity';
+import { getEventCopyKey, getRowKey, getSeriesKeys } from '../events/identity';
 import { planEvents } from '../events/plan';
 import { createEvent, getChoices, hasChoices, isImported } from '../events/record';
 import { getSkippedSeriesKeys } from '../events/ringRules';
 import { followSource } from '../events/source';
-
-const getEventCopyKey = ({ startAt, content }) => getCopyKey(startAt, content);
 
 function followComparison(event, { sourcesByEventId, missingIds }, context) {
   if (sourcesByEventId.has(event.id)) {
