@@ -9,6 +9,7 @@ import {
   isAllDay,
   isInReadRange,
   listSeriesMeetings,
+  NO_CHOICES,
   publishRows,
   updateChoices,
 } from './meetings';
@@ -133,6 +134,10 @@ function splitSeries(simulation, meeting, { shiftMinutes }) {
   }
 }
 
+/** True for an occurrence that has something to lose in a split. */
+const hasSeriesState = ({ seriesTitle, choices, skipIds, rungStarts }) =>
+  seriesTitle !== null && (choices !== NO_CHOICES || skipIds.length > 0 || rungStarts.size > 0);
+
 function createProviderCommand(weight, parameters, applyChange) {
   function run(simulation, change) {
     applyChange(simulation, change);
@@ -141,10 +146,10 @@ function createProviderCommand(weight, parameters, applyChange) {
   return { weight, parameters, runsWithoutProcess: true, run };
 }
 
-function createMeetingCommand(weight, parameters, applyChange) {
+function createMeetingCommand(weight, parameters, applyChange, isEligible = () => true) {
   const allParameters = { index: indexArbitrary, ...parameters };
   return createProviderCommand(weight, allParameters, (simulation, { index, ...change }) => {
-    const meeting = pickItem(listCurrentMeetings(simulation), index);
+    const meeting = pickItem(listCurrentMeetings(simulation).filter(isEligible), index);
     return meeting && applyChange(simulation, meeting, change);
   });
 }
@@ -188,5 +193,10 @@ export const CALENDAR_COMMANDS = {
     { calendarIds: fc.constantFrom([WORK_ID, PERSONAL_ID], [WORK_ID], [PERSONAL_ID]) },
     changeCalendars,
   ),
-  splitSeries: createMeetingCommand(3, { shiftMinutes: fc.constantFrom(0, 30) }, splitSeries),
+  splitSeries: createMeetingCommand(
+    5,
+    { shiftMinutes: fc.constantFrom(30, 30, 0) },
+    splitSeries,
+    hasSeriesState,
+  ),
 };

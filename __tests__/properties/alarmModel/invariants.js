@@ -14,17 +14,25 @@ import { findMeeting, RETENTION_MS } from './meetings';
 
 export const isAtCapacity = alarms => alarms.filter(isScheduled).length >= MAX_SCHEDULED_ALARMS;
 
+/** An alarm that a sync rings at once holds a slot in that sync's plan. */
+export function wasPlannedAtCapacity(alarms, now) {
+  const holdsSlot = alarm =>
+    isScheduled(alarm) || (alarm.state === 'alerting' && getFireTime(alarm) === now);
+  return alarms.filter(holdsSlot).length >= MAX_SCHEDULED_ALARMS;
+}
+
 export function assertFiringsAllowed(simulation, storedAlarms) {
   const { firedRowKeys, cancelledKeys } = simulation.model;
   for (const { trigger, firedAt } of simulation.firings.splice(0)) {
     const key = getFiringKey(trigger.alarmId, trigger.fireAt);
-    const rowKey = getRowKey(trigger);
+    const alarm = storedAlarms.find(({ id }) => id === trigger.alarmId);
+    // The notes tell two meetings apart that a move gave one fire time, one after the other.
+    const rowKey = `${getRowKey(trigger)} ${alarm?.notes}`;
     assert(firedAt >= trigger.fireAt, `${key} fired early`);
     assert(!firedRowKeys.has(key), `${key} fired twice`);
     assert(![...firedRowKeys.values()].includes(rowKey), `Row ${rowKey} fired twice`);
     assert(!cancelledKeys.has(key), `${key} fired after a Stop, Delete or time edit`);
     firedRowKeys.set(key, rowKey);
-    const alarm = storedAlarms.find(({ id }) => id === trigger.alarmId);
     if (alarm && getFireTime(alarm) === trigger.fireAt) {
       findMeeting(simulation, alarm)?.rungStarts.add(alarm.sourceStartAt);
     }

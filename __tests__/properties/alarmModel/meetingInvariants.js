@@ -10,7 +10,7 @@ import {
   isSynced,
   isUnfired,
 } from './alarmStates';
-import { isAtCapacity } from './invariants';
+import { wasPlannedAtCapacity } from './invariants';
 import {
   findMeeting,
   isFixed,
@@ -121,8 +121,8 @@ function assertMeetingRings(meeting, alarms, settings, fullFrom) {
 }
 
 /** Returns the time from which the capacity may leave an alarm out. */
-function getFullFrom(alarms) {
-  return isAtCapacity(alarms)
+function getFullFrom(alarms, now) {
+  return wasPlannedAtCapacity(alarms, now)
     ? Math.max(0, ...alarms.filter(isEvictable).map(getFireTime))
     : Infinity;
 }
@@ -131,7 +131,7 @@ function getFullFrom(alarms) {
 export function assertAlarmsMatchMeetings(simulation, storedAlarms) {
   const settings = readSettings(simulation);
   const { now } = settings;
-  const fullFrom = getFullFrom(storedAlarms);
+  const fullFrom = getFullFrom(storedAlarms, now);
   // An occurrence has no lookup by id, so one that sync does not list counts as deleted until it does.
   const isCheckable = meeting =>
     !meeting.isIndeterminate &&

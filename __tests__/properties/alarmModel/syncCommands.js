@@ -49,7 +49,8 @@ export async function syncNow(simulation) {
 }
 
 async function repeatSync(simulation) {
-  if (await syncNow(simulation)) {
+  // An alarm that the first sync rings frees a slot for the second.
+  if ((await syncNow(simulation)) && simulation.firings.length === 0) {
     const snapshot = getDeviceSnapshot(simulation);
     simulation.disarmFault();
     await simulation.sendRequest(syncRequested());
