@@ -52,6 +52,7 @@ function setClockBack(simulation, { minutes }) {
     observedKeys.filter(key => model.firedRowKeys.has(key)).map(key => [key, null]),
   );
   model.meetings.forEach(meeting => meeting.rungStarts.clear());
+  model.timeBeforeSetBack = Math.max(model.timeBeforeSetBack, simulation.getTime());
   model.isReconciled = false;
   simulation.device.clock.controls.advance(-minutes * MINUTE_MS);
 }

@@ -115,13 +115,18 @@ export function assertDueAlarmsRing(simulation, storedAlarms) {
 }
 
 /** Sync stays within the capacity, changes no manual alarm, and sets no time that has passed. */
-export function assertSyncPreservedAlarms(alarmsBefore, alarmsAfter, now) {
+export function assertSyncPreservedAlarms(simulation, alarmsBefore, alarmsAfter) {
+  const now = simulation.getTime();
   const countScheduled = alarms => alarms.filter(isScheduled).length;
   const limit = Math.max(MAX_SCHEDULED_ALARMS, countScheduled(alarmsBefore));
   assert(countScheduled(alarmsAfter) <= limit, 'Sync exceeded the capacity');
   const isFutureManual = alarm => alarm.source === 'manual' && getFireTime(alarm) > now;
+  // After the clock is set back, a lead time that had passed at its Save gets its alarm.
+  const isRevived = alarm =>
+    getFireTime(alarm) <= simulation.model.timeBeforeSetBack &&
+    !alarmsBefore.some(({ id }) => id === alarm.id);
   assert.deepEqual(
-    alarmsAfter.filter(isFutureManual),
+    alarmsAfter.filter(alarm => isFutureManual(alarm) && !isRevived(alarm)),
     alarmsBefore.filter(isFutureManual),
     'Sync changed a manual alarm',
   );

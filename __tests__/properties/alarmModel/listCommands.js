@@ -25,19 +25,19 @@ import {
 import { confirmManualAlarms, describeRow, sendRowEdit } from './rows';
 
 /** Deleting one alarm leaves the meeting's others. Deleting its only one silences the meeting. */
-function getChoicesAfterDeletion(simulation, meeting, deletedAlarms) {
+function getChoicesAfterDeletion(simulation, meeting, rowAlarms) {
   const settings = readSettings(simulation);
   const isTimingOf = (timing, alarm) =>
     isFixed(timing)
       ? alarm.userEdited && Date.parse(alarm.timing) === timing.fireAt
       : alarm.sourceAlertOffsetMin === timing;
-  const isDeleted = timing => deletedAlarms.some(alarm => isTimingOf(timing, alarm));
+  const isOwn = alarm => findMeeting(simulation, alarm) === meeting;
+  const isDeleted = timing => rowAlarms.some(alarm => isOwn(alarm) && isTimingOf(timing, alarm));
   const timings = listTimings(meeting, settings);
   const keptTimings = timings.filter(timing => !isDeleted(timing));
   const alarms = simulation
     .getStoredAlarms()
-    .filter(alarm => findMeeting(simulation, alarm) === meeting)
-    .filter(alarm => alarm.sourceStartAt === meeting.start);
+    .filter(alarm => isOwn(alarm) && alarm.sourceStartAt === meeting.start);
   const hasOtherAlarm = keptTimings.some(
     timing =>
       getRingTime(meeting.start, timing, settings.timeZone) > settings.now ||

@@ -39,7 +39,7 @@ function listAllowedTimes(meeting, settings) {
   );
   const times = timings.map(timing => getRingTime(start, timing, settings.timeZone));
   const hasMissedTime = times.some(time => time <= Math.max(settings.now, settings.pauseEnd));
-  const lateTimes = [Date.parse(start) - MINUTE_MS, Date.parse(start)];
+  const lateTimes = [Date.parse(start) - MINUTE_MS, Date.parse(start), ...meeting.moveSyncTimes];
   if (hasMissedTime && isAllDay(meeting)) {
     // An alarm whose time has passed in the new zone stays at its time in the previous one.
     return TIME_ZONES.flatMap(zone => timings.map(timing => getRingTime(start, timing, zone)));
@@ -99,7 +99,7 @@ function assertMeetingRings(meeting, alarms, settings, fullFrom) {
 
   timings.forEach((timing, index) => {
     const hasAlarm =
-      alarms.some(alarm => isPending(alarm) && getFireTime(alarm) === times[index]) ||
+      [...alarms.filter(isPending), ...firedAlarms].map(getFireTime).includes(times[index]) ||
       firedAlarms.some(
         alarm => alarm.sourceStartAt === start && alarm.sourceAlertOffsetMin === timing,
       );

@@ -39,6 +39,8 @@ export function createMeeting(key, fields) {
     // The earliest start that the app may have stored, from which its retention counts.
     earliestStartTime: Date.parse(fields.start),
     rungStarts: new Set(),
+    // When an overtaken alarm was set to ring at once, which is ahead after the clock is set back.
+    moveSyncTimes: new Set(),
     // The ids of the skipped-series records that the user created for this meeting's series.
     skipIds: [],
     ...fields,
@@ -104,10 +106,11 @@ export function findMeeting({ model }, alarm) {
 
 /** A deleted row loses its notes, so each attribution is remembered. */
 export function attributeAlarms({ model }, alarms) {
-  for (const { id, notes } of alarms.filter(alarm => alarm.notes)) {
-    model.meetingsByAlarmId.set(
-      id,
-      model.meetings.find(({ key }) => key === notes),
-    );
+  for (const { id, notes, fireAt, updatedAt } of alarms.filter(alarm => alarm.notes)) {
+    const meeting = model.meetings.find(({ key }) => key === notes);
+    model.meetingsByAlarmId.set(id, meeting);
+    if (fireAt === updatedAt) {
+      meeting.moveSyncTimes.add(Date.parse(fireAt));
+    }
   }
 }

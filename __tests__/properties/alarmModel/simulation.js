@@ -24,6 +24,8 @@ function createModel() {
     meetings: [],
     meetingsByAlarmId: new Map(),
     calendarAccess: 'normal',
+    // The latest time from which the clock was set back.
+    timeBeforeSetBack: 0,
     // The fields that the user saw after a successful Save or Snooze, by alarm id.
     confirmedFieldsById: new Map(),
     deletedIds: new Set(),

@@ -40,7 +40,7 @@ export async function syncNow(simulation) {
   await simulation.sendRequest(syncRequested());
   if (wasReconciled) {
     const alarmsAfter = simulation.getStoredAlarms();
-    assertSyncPreservedAlarms(alarmsBefore, alarmsAfter, simulation.getTime());
+    assertSyncPreservedAlarms(simulation, alarmsBefore, alarmsAfter);
     if (model.isReconciled && UNREADABLE_ACCESS_MODES.includes(model.calendarAccess)) {
       assertNothingRemoved(alarmsBefore, alarmsAfter);
     }
