@@ -1,6 +1,8 @@
 import { createNotifeeDevice } from './createNotifeeDevice';
 import { Linking } from 'react-native';
 import { createAlarmScheduler } from '../../src/adapters/scheduler/alarmScheduler';
+import germanNotification from '../../src/localization/de/notification.json';
+import { activateLanguage } from '../../src/localization/i18n';
 import { buildTrigger, pickReportedFields, START_TIME } from './buildTrigger';
 import { describeSchedulerContract } from './schedulerContract';
 
@@ -83,6 +85,15 @@ describe('iOS notification scheduler', () => {
       const category = notifee.state.categories.find(({ id }) => id === categoryId);
       expect(category.actions).toEqual(expectedActions);
     });
+  });
+
+  test('registering in another language renames the actions', async () => {
+    await scheduler.registerTrigger(trigger);
+
+    activateLanguage('de');
+    await scheduler.registerTrigger(trigger);
+
+    expect(notifee.state.categories[0].actions.at(-1).title).toBe(germanNotification.snooze);
   });
 
   test('replaces a trigger at the system limit', async () => {

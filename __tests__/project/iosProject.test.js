@@ -5,6 +5,8 @@ import plist from 'plist';
 import xcode from 'xcode';
 import appManifest from '../../app.json';
 import packageManifest from '../../package.json';
+import { getSystemTag } from '../../scripts/localization/generateResources';
+import { listLanguages } from '../../scripts/localization/messageFiles';
 import { SYSTEM_SOUNDS } from '../../src/constants/systemSounds';
 import { listFiles, readText } from '../support/projectFiles';
 import { findCaptures } from '../support/swiftSource';
@@ -20,15 +22,23 @@ const listObjects = type => Object.values(objects[type]).filter(value => value.i
 const unquote = value => String(value).replace(/^"|"$/g, '');
 
 function resolveFilePath(fileId) {
-  const group = listObjects('PBXGroup').find(({ children }) =>
-    children.some(child => child.value === fileId),
+  const group = [...listObjects('PBXGroup'), ...listObjects('PBXVariantGroup')].find(
+    ({ children }) => children.some(child => child.value === fileId),
   );
   return path.posix.join('ios', group.path ?? '', unquote(objects.PBXFileReference[fileId].path));
 }
 
+/** A variant group stands for one file in each language. */
+function listVariantIds(fileId) {
+  return objects.PBXVariantGroup[fileId]?.children.map(child => child.value) ?? [fileId];
+}
+
 function listPhaseFiles(phaseType) {
   const [{ files }] = listObjects(phaseType);
-  return files.map(({ value }) => resolveFilePath(objects.PBXBuildFile[value].fileRef)).sort();
+  return files
+    .flatMap(({ value }) => listVariantIds(objects.PBXBuildFile[value].fileRef))
+    .map(resolveFilePath)
+    .sort();
 }
 
 describe('Xcode project', () => {
@@ -40,11 +50,18 @@ describe('Xcode project', () => {
     const expectedFiles = [
       ...SYSTEM_SOUNDS.map(({ fileUri }) => `assets/sounds/${fileUri}`),
       ...listFiles('assets/fonts', '.ttf'),
+      ...listFiles('ios/OnTheDot', '.strings'),
       `ios/OnTheDot/${infoPlist.UILaunchStoryboardName}.storyboard`,
       'ios/OnTheDot/Images.xcassets',
       'ios/OnTheDot/PrivacyInfo.xcprivacy',
     ];
     expect(listPhaseFiles('PBXResourcesBuildPhase')).toEqual(expectedFiles.sort());
+  });
+
+  test('knows every language', () => {
+    const [{ knownRegions }] = listObjects('PBXProject');
+    const expectedRegions = ['Base', ...listLanguages().map(getSystemTag)];
+    expect(knownRegions.map(unquote).sort()).toEqual(expectedRegions);
   });
 
   test('refers only to resources that exist', () => {

@@ -1,3 +1,4 @@
+import { activateLanguage } from '../localization/i18n';
 import { createTimeFormat } from './timeFormat';
 
 const LOCALE = { timeZone: 'America/New_York', uses24HourClock: false, languageTag: 'en-US' };
@@ -33,6 +34,24 @@ test('a locale with another calendar names the Gregorian month and year', () => 
   const { formatDateKey } = createTimeFormat({ ...LOCALE, languageTag: 'th-TH' });
 
   expect(formatDateKey('2027-01-01', 'month')).toContain('2027');
+});
+
+test.each([
+  ['de-AT', '13. Jänner'],
+  ['ar-EG', '13 يناير'],
+  ['zh-Hans-CN', '1月13日'],
+  ['ja-US', 'January 13'],
+])("%s writes a date in the app's language and digits: %s", (languageTag, expectedDate) => {
+  const { formatDateKey } = createTimeFormat({ ...LOCALE, languageTag });
+
+  expect(formatDateKey('2027-01-13', 'monthDay')).toBe(expectedDate);
+});
+
+test('Chinese writes the day period first', () => {
+  activateLanguage('zh');
+  const { formatClockTime } = createTimeFormat({ ...LOCALE, languageTag: 'zh-Hans-CN' });
+
+  expect(formatClockTime(Date.parse('2027-01-10T20:00:00Z'))).toBe('下午 3:00');
 });
 
 test("the day of a timestamp is the device zone's", () => {

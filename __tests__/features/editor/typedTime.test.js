@@ -28,6 +28,7 @@ test("a tap on the wheel's digits opens the numeric keyboard", async () => {
 
 test.each([
   ['1745', true, '2027-01-10T17:45:00.000Z'],
+  ['١٧٤٥', true, '2027-01-10T17:45:00.000Z'],
   ['930', true, '2027-01-11T09:30:00.000Z'],
   ['130', false, '2027-01-11T01:30:00.000Z'],
   ['1330', false, '2027-01-10T13:30:00.000Z'],

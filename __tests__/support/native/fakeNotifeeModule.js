@@ -39,9 +39,10 @@ function createAndroidMethods(state) {
       );
     },
     async createChannels(channels) {
-      // The settings of an existing channel belong to the user.
+      // Android renames an existing channel. Its other settings belong to the user.
       channels.forEach(channel => {
-        state.channels[channel.id] ??= channel;
+        const { id, name, description } = channel;
+        state.channels[id] = { ...(state.channels[id] ?? channel), name, description };
       });
     },
     getChannel: async channelId => state.channels[channelId] ?? null,
