@@ -60,8 +60,8 @@ function isUnansweredTrigger(trigger, alarm, { now, ringsUntilSilenced }) {
 }
 
 /**
- * Returns the operations that make the system hold the distinct alarms that fit `triggerLimit`,
- * in execution order, and the number of the others. An operation is
+ * Returns the `operations` that make the system hold the distinct alarms that fit `triggerLimit`,
+ * in execution order, with `registeredUntil` and the `omittedSnoozeIds`. An operation is
  * `{ type: 'silence' | 'cancel', alarmId, triggerId }` or `{ type: 'register', alarmId, alarm }`.
  * `isRegistrationCurrent(alarm)` tells whether a listed trigger has the alarm's current content.
  */
@@ -114,7 +114,6 @@ export function planTriggers({
       ...registrations,
       ...cancellations.slice(overflowCount),
     ],
-    unregisteredCount: futureAlarms.length - selectedAlarms.length,
     omittedSnoozeIds: futureAlarms
       .filter(alarm => alarm.snoozeCount > 0 && !selectedIds.has(alarm.systemAlarmId))
       .map(alarm => alarm.id),

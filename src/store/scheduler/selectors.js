@@ -1,5 +1,4 @@
 export const selectIsReconciled = state => state.scheduler.isReconciled;
-export const selectUnregisteredCount = state => state.scheduler.unregisteredCount;
 export const selectHasSchedulingFailure = state => state.scheduler.hasSchedulingFailure;
 export const selectUnscheduledAlarmIds = state => state.scheduler.unscheduledAlarmIds;
 export const selectSilencedTriggerIds = state => state.scheduler.silencedTriggerIds;

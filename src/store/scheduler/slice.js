@@ -5,7 +5,6 @@ const slice = createSlice({
   name: 'scheduler',
   initialState: {
     isReconciled: false,
-    unregisteredCount: 0,
     registeredUntil: null,
     hasSchedulingFailure: false,
     // The alarms whose trigger the system rejected.

@@ -96,7 +96,7 @@ function* createPlan(alarmsById, triggers, triggerLimit) {
   }
   signatures.clear();
   const operations = plan.operations.filter(operation => operation.type !== 'register');
-  return { operations, omittedSnoozeIds: [], unregisteredCount: 0, registeredUntil: null };
+  return { operations, omittedSnoozeIds: [], registeredUntil: null };
 }
 
 /**
@@ -115,7 +115,7 @@ function* assertCanRollBack(operations, requiredAlarmIds) {
 
 function* executePlan({ alarmsById, triggers, requiredAlarmIds, observedLimit }) {
   const triggerLimit = yield callAdapter(({ alarmScheduler }) => alarmScheduler.triggerLimit);
-  const { operations, omittedSnoozeIds, ...coverage } = yield call(
+  const { operations, omittedSnoozeIds, registeredUntil } = yield call(
     createPlan,
     alarmsById,
     triggers,
@@ -140,7 +140,7 @@ function* executePlan({ alarmsById, triggers, requiredAlarmIds, observedLimit })
     .map(({ alarmId }) => alarmId)
     .concat(omittedSnoozeIds);
   const hasSchedulingFailure = failedOperations.length + omittedSnoozeIds.length > 0;
-  yield put(triggersUpdated({ ...coverage, hasSchedulingFailure, unscheduledAlarmIds }));
+  yield put(triggersUpdated({ registeredUntil, hasSchedulingFailure, unscheduledAlarmIds }));
 }
 
 /** A system without a fixed limit reports it by rejecting a trigger. */

@@ -1,6 +1,6 @@
 import { foldDigits, foldText } from '../../../utils/textFolding';
 
-export const TOKEN_MASK = '\0';
+const TOKEN_MASK = '\0';
 const IGNORED_MASK = '_';
 const CONTEXT_LENGTH = 40;
 
