@@ -17,7 +17,7 @@ function groupForms(messages) {
 }
 
 const listPlaceholders = text => [...text.matchAll(PLACEHOLDER)].map(([, name]) => name);
-const subtract = (items, excludedItems) => items.filter(item => !excludedItems.includes(item));
+const excludeItems = (items, excludedItems) => items.filter(item => !excludedItems.includes(item));
 const joinKey = (key, form) => (form === PLAIN_FORM ? key : `${key}_${form}`);
 
 /** A language may give plural forms to a message with a count that needs none in English. */
@@ -38,7 +38,7 @@ function listRequiredPlaceholders(englishForms, form, pluralRules) {
   const generalText = englishForms[PLAIN_FORM] ?? englishForms.other;
   const counts = SAMPLE_COUNTS.filter(count => pluralRules.select(count) === form);
   return ['zero', 'one', 'two'].includes(form) && counts.length <= 1
-    ? subtract(listPlaceholders(englishForms[form] ?? generalText), ['count'])
+    ? excludeItems(listPlaceholders(englishForms[form] ?? generalText), ['count'])
     : listPlaceholders(generalText);
 }
 
@@ -53,8 +53,8 @@ function findTextProblems(englishForms, [form, text], pluralRules) {
   }
   return [
     ...(isEmpty ? ['is empty'] : []),
-    ...subtract(requiredPlaceholders, placeholders).map(name => `lacks {{${name}}}`),
-    ...subtract(placeholders, knownPlaceholders).map(name => `has the unknown {{${name}}}`),
+    ...excludeItems(requiredPlaceholders, placeholders).map(name => `lacks {{${name}}}`),
+    ...excludeItems(placeholders, knownPlaceholders).map(name => `has the unknown {{${name}}}`),
   ];
 }
 
@@ -75,8 +75,8 @@ function findMessageProblems(englishMessages, messages, language) {
     }
   }
   return [
-    ...subtract(expectedKeys, Object.keys(messages)).map(key => `${key} is missing`),
-    ...subtract(Object.keys(messages), expectedKeys).map(key => `${key} is unexpected`),
+    ...excludeItems(expectedKeys, Object.keys(messages)).map(key => `${key} is missing`),
+    ...excludeItems(Object.keys(messages), expectedKeys).map(key => `${key} is unexpected`),
     ...textProblems,
   ];
 }

@@ -17,7 +17,7 @@ function findZoneIndex(timeZone) {
 }
 
 /** Of `places` with one name, zone and country, keeps the first, with the aliases of all. */
-function mergeNamesakes(places) {
+function mergeDuplicatePlaces(places) {
   const placeByKey = new Map();
   for (const place of places) {
     const key = [
@@ -49,7 +49,7 @@ function encodePlace(place) {
 }
 
 async function generateIndex() {
-  const places = mergeNamesakes(
+  const places = mergeDuplicatePlaces(
     (await readPlaces())
       .map(place => ({ ...place, zoneIndex: findZoneIndex(place.timeZone) }))
       .filter(({ zoneIndex }) => zoneIndex >= 0)

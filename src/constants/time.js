@@ -3,4 +3,5 @@ export {
   millisecondsInHour as HOUR_MS,
   millisecondsInMinute as MINUTE_MS,
   millisecondsInSecond as SECOND_MS,
+  minutesInDay as DAY_MINUTES,
 } from 'date-fns/constants';

@@ -20,7 +20,7 @@ const buildReview = fields =>
     ...fields,
   });
 
-async function upgrade(values) {
+async function upgradeStorage(values) {
   const app = await startSyncedApp({
     calendars: [],
     events: [buildReview()],
@@ -33,20 +33,20 @@ async function upgrade(values) {
 }
 
 test('an edited alarm keeps the field that differed from its event, and the others follow', async () => {
-  const app = await upgrade(storedValues);
+  const app = await upgradeStorage(storedValues);
   await app.syncEvents(buildReview({ title: 'Renamed', url: NEW_LINK }));
   expect(app.getAlarm(REVIEW.id)).toMatchObject({ title: 'Design review', link: NEW_LINK });
 });
 
 test('a deleted alarm stays deleted when its event is re-inserted with another alert', async () => {
-  const app = await upgrade(storedValues);
+  const app = await upgradeStorage(storedValues);
   const fields = { calendarId: 'work', title: 'Tax return due', start: '2027-01-31' };
   await app.syncEvents(buildEvent({ ...fields, id: 'reinserted', offsets: [-1440] }));
   expect(app.getRows().filter(alarm => alarm.title === fields.title)).toEqual([]);
 });
 
 test('an imported alarm follows its event', async () => {
-  const app = await upgrade({ [REVIEW_KEY]: { ...REVIEW, source: 'calendar' } });
+  const app = await upgradeStorage({ [REVIEW_KEY]: { ...REVIEW, source: 'calendar' } });
   await app.syncEvents(buildReview({ start: EVENT_START + DAY_MS }));
   expect(app.getTriggerTimes()).toEqual([subtractMinutes(EVENT_START + DAY_MS, 15)]);
 });

@@ -148,7 +148,7 @@ describe('a time that was set on the pickers', () => {
 });
 
 describe('travel from London to Los Angeles', () => {
-  async function travelWith(event) {
+  async function changeZoneWithEvent(event) {
     const app = await startSyncedApp({ events: [event] });
     app.adapters.deviceLocale.controls.set({ timeZone: 'America/Los_Angeles' });
     await app.moveToForeground();
@@ -156,12 +156,12 @@ describe('travel from London to Los Angeles', () => {
   }
 
   test('moves the alarm of an all-day event to 09:00 there', async () => {
-    const app = await travelWith(buildEvent({ start: '2027-01-13' }));
+    const app = await changeZoneWithEvent(buildEvent({ start: '2027-01-13' }));
     expect(app.getTriggerTimes()).toEqual([Date.parse('2027-01-13T09:00-08:00')]);
   });
 
   test('leaves the alarm of a timed event', async () => {
-    expect((await travelWith(buildEvent())).getTriggerTimes()).toEqual([EVENT_START]);
+    expect((await changeZoneWithEvent(buildEvent())).getTriggerTimes()).toEqual([EVENT_START]);
   });
 });
 

@@ -18,11 +18,11 @@ const syncNow = page => page.getByRole('button', { name: 'Sync now' }).click();
 const toggleWork = page => page.getByRole('switch', { name: /^Work/ }).click();
 const scrollToEnd = page => page.getByText('Updates by itself').scrollIntoViewIfNeeded();
 
-const press = name => page => page.getByRole('button', { name }).first().click();
-const choose = name => page => page.getByRole('radio', { name }).click();
-const openRingFor = press(/^Ring for .* in Work$/);
-const openPause = press(/^Pause calendar alarms/);
-const pauseForWeek = [openScreen, openPause, press(/^Pause$/)];
+const pressButton = name => page => page.getByRole('button', { name }).first().click();
+const chooseOption = name => page => page.getByRole('radio', { name }).click();
+const openRingFor = pressButton(/^Ring for .* in Work$/);
+const openPause = pressButton(/^Pause calendar alarms/);
+const pauseForWeek = [openScreen, openPause, pressButton(/^Pause$/)];
 const scrollToSeries = page =>
   page.getByRole('button', { name: 'Restore Regional all-hands' }).scrollIntoViewIfNeeded();
 
@@ -44,13 +44,17 @@ module.exports = [
   createState('on', 'sync', [openScreen]),
   createState('no-alerts', 'syncWithoutAlerts', [openScreen]),
   createState('ring-for-alerts', 'syncWithoutAlerts', [openScreen, openRingFor]),
-  createState('ring-for-calls', 'syncWithoutAlerts', [openScreen, openRingFor, choose(/^Calls/)]),
+  createState('ring-for-calls', 'syncWithoutAlerts', [
+    openScreen,
+    openRingFor,
+    chooseOption(/^Calls/),
+  ]),
   createState('ring-for-saved', 'syncWithoutAlerts', [
     openScreen,
     openRingFor,
-    choose(/^All events/),
-    choose('15 min'),
-    press('Done'),
+    chooseOption(/^All events/),
+    chooseOption('15 min'),
+    pressButton('Done'),
   ]),
   createState('ring-for-failed', 'remoteWorker', [
     openScreen,

@@ -24,17 +24,21 @@ function openPlayer(uri, handleStatus) {
   }
 
   const result = new Promise((resolve, reject) => {
-    const fail = reason => reject(new Error(`Cannot decode uri=${uri}: ${reason}`));
+    const rejectDecoding = reason => reject(new Error(`Cannot decode uri=${uri}: ${reason}`));
     const checkStatus = status => {
       if (status.error) {
-        fail(status.error);
+        rejectDecoding(status.error);
       } else if (status.isLoaded && status.duration > 0) {
         clearLoadTimers();
         handleStatus(status, resolve);
       }
     };
     finish = resolve;
-    timeoutId = setTimeout(fail, LOAD_TIMEOUT_MS, `not loaded within ${LOAD_TIMEOUT_MS} ms`);
+    timeoutId = setTimeout(
+      rejectDecoding,
+      LOAD_TIMEOUT_MS,
+      `not loaded within ${LOAD_TIMEOUT_MS} ms`,
+    );
     subscription = player.addListener('playbackStatusUpdate', checkStatus);
     intervalId = setInterval(() => checkStatus(player.currentStatus), LOAD_POLL_INTERVAL_MS);
   }).finally(() => {

@@ -61,12 +61,12 @@ export function planReconciliation(alarms, triggers, context) {
     alarm => !isFinished(alarm) || isSkippedByClock(alarm, context.now),
   );
   const alarmsById = new Map(activeAlarms.map(alarm => [alarm.id, alarm]));
-  const update = nextAlarms => nextAlarms.forEach(alarm => alarmsById.set(alarm.id, alarm));
+  const replaceAlarms = nextAlarms => nextAlarms.forEach(alarm => alarmsById.set(alarm.id, alarm));
 
   for (const trigger of triggers.filter(({ isDelivered }) => isDelivered)) {
-    update(applyDelivery(alarmsById, trigger, context));
+    replaceAlarms(applyDelivery(alarmsById, trigger, context));
   }
-  update([...alarmsById.values()].map(alarm => applyClock(alarm, context)));
+  replaceAlarms([...alarmsById.values()].map(alarm => applyClock(alarm, context)));
 
   const cutoffTime = toIsoString(context.now - RETENTION_MS);
   const changedAlarms = [...alarmsById.values()].filter(

@@ -10,7 +10,7 @@ function inferTiming(alarm) {
   return offset === null || (isSynced(alarm) && alarm.userEdited) ? fireAt : offset;
 }
 
-/** Returns the fields that tie an alarm to its event, for one that has only the spec's fields. */
+/** Returns the fields that tie `alarm` to its event, inferred from its format 1 fields. */
 export function inferEventFields(alarm) {
   const { id, sourceId, sourceCalendarId, userEdited, contentEdited, soundId } = alarm;
   return {

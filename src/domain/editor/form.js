@@ -3,6 +3,7 @@
 // With a `source` the start is the source's, and `time` is that of the first of `timings`.
 import isEqual from 'fast-deep-equal';
 import { MIN_LEAD_TIME_MS } from '../../constants/limits';
+import { DAY_MINUTES } from '../../constants/time';
 import { isDateKey, isSupportedTimeZone, toIsoString } from '../../utils/zonedTime';
 import { getFireTime } from '../alarms/record';
 import { normalizeAlarmText, validateAlarm } from '../alarms/validation';
@@ -10,9 +11,9 @@ import { isManual } from '../events/record';
 import { createTimingResolver, EVENING_BEFORE, isFixedTiming } from '../events/timings';
 import { createDefaultTime, createFormTime } from './formTime';
 
-export const TIMING_PRESETS = [
+const TIMING_PRESETS = [
   ...[0, -1, -5, -10, -15, -30, -60, -120, -180],
-  ...[EVENING_BEFORE, -1440, -10080],
+  ...[EVENING_BEFORE, -DAY_MINUTES, -7 * DAY_MINUTES],
 ];
 
 const TIME_FIELDS = ['startAt', 'timings'];

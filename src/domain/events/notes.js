@@ -18,7 +18,7 @@ const MAX_WRITTEN_LENGTH = 2 * MAX_NOTES_LENGTH;
 const getLabel = ({ text, links }) => replaceLinks(text, links, () => '').trim();
 
 // "Join Zoom Meeting", "Zoom:" and the like say nothing that the Open button does not.
-function isJoinLabel(label) {
+function isRedundantLinkLabel(label) {
   return (
     label.length <= MAX_LINK_LABEL_LENGTH &&
     !/[.!?] |, .*[^:]$/.test(label) &&
@@ -48,7 +48,9 @@ function countGeneratedLines(line, previousLine) {
     return /[?？:：]$/.test(heading) ? 2 : 1;
   }
   if (findCallLink(line)) {
-    return isBareLink && isJoinLabel(heading) ? 2 : Number(isBareLink || isJoinLabel(label));
+    return isBareLink && isRedundantLinkLabel(heading)
+      ? 2
+      : Number(isBareLink || isRedundantLinkLabel(label));
   }
   return Number(isBareLink && !/[:：]$/.test(heading));
 }

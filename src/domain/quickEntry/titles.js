@@ -22,7 +22,7 @@ function removeMatch(text, pattern) {
   return match ? text.slice(0, match.index) + text.slice(match.index + match[0].length) : text;
 }
 
-function tidyText(text) {
+function normalizePunctuation(text) {
   return text
     .replace(/\(\s*\)|\[\s*\]/g, '')
     .replace(/\s+/g, ' ')
@@ -47,13 +47,13 @@ function removePhrases(text, phrases, grammar) {
 }
 
 export function createLineTitle(text, phrases, grammar) {
-  const title = tidyText(removePhrases(text, phrases, grammar));
-  return tidyText(removeMatch(title, grammar.compile(compilePatterns).command));
+  const title = normalizePunctuation(removePhrases(text, phrases, grammar));
+  return normalizePunctuation(removeMatch(title, grammar.compile(compilePatterns).command));
 }
 
 function shortenTitle(title) {
   const start = truncateText(title, MAX_MESSAGE_TITLE_LENGTH - 1);
-  return start === title ? title : `${tidyText(start.replace(/(?<=.{30}) \S*$/, ''))}…`;
+  return start === title ? title : `${normalizePunctuation(start.replace(/(?<=.{30}) \S*$/, ''))}…`;
 }
 
 /** Returns the subject line of the message `text`, or else its first sentence after the greeting. */
@@ -68,7 +68,7 @@ export function createMessageTitle(text, phrases, grammar) {
   const subjectLines = lines.filter(line => subject.test(foldText(line)));
   const title = [...subjectLines, ...lines]
     .flatMap(line => removeMatch(line, subject).split(SENTENCE_END))
-    .map(sentence => tidyText(removeMatch(sentence.trim(), greeting)))
+    .map(sentence => normalizePunctuation(removeMatch(sentence.trim(), greeting)))
     .find(sentence => sentence.length > 1);
   return title ? shortenTitle(title[0].toUpperCase() + title.slice(1)) : '';
 }

@@ -12,10 +12,9 @@ export const allowValues = values => value => values.includes(value);
 export const allowArrayOf = isValid => value => Array.isArray(value) && value.every(isValid);
 export const isTiming = value =>
   Number.isInteger(value) || value === EVENING_BEFORE || isTime(value);
+export const isNullableString = allowNull(isString);
 
-const isNullableString = allowNull(isString);
-
-/** Any of the content fields. */
+/** True for an object with any subset of the content fields, as the edits of an event have. */
 export const isPartialContent = value =>
   typeof value === 'object' &&
   value !== null &&

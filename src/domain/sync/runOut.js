@@ -4,12 +4,10 @@ import { DAY_MS } from '../../constants/time';
 import { getDateKey, resolveWallClock } from '../../utils/zonedTime';
 import { getFireTime } from '../alarms/record';
 
-const WINDOW_END_HOUR = 12;
-
 /** The hour is fixed, so that the syncs of one day give the same time. */
-function getWindowEnd(now, timeZone) {
+function getNoonOfLastWindowDay(now, timeZone) {
   const dateKey = getDateKey(now + CALENDAR_WINDOW_DAYS * DAY_MS, timeZone);
-  return resolveWallClock({ dateKey, hour: WINDOW_END_HOUR, minute: 0 }, timeZone);
+  return resolveWallClock({ dateKey, hour: 12, minute: 0 }, timeZone);
 }
 
 function getLastFireTime(upcomingAlarms, setUntil) {
@@ -32,7 +30,7 @@ export function getRunOutNoticeTime({
   const endTime = Math.min(
     registeredUntil ?? Infinity,
     setUntil === null ? Infinity : getLastFireTime(upcomingAlarms, setUntil),
-    hasEnabledCalendar ? getWindowEnd(now, timeZone) : Infinity,
+    hasEnabledCalendar ? getNoonOfLastWindowDay(now, timeZone) : Infinity,
   );
   return [endTime - DAY_MS, endTime].find(time => Number.isFinite(time) && time > now) ?? null;
 }

@@ -1,4 +1,4 @@
-// One handler for each thing that the user does to an alarm.
+// One handler for each edit that the user can make to an alarm.
 import { call, put, select } from 'redux-saga/effects';
 import { createSkippedSeries, planDeletion, planUndo } from '../../domain/edits/deletion';
 import {

@@ -36,7 +36,7 @@ function* requestReminderAccess() {
   }
 }
 
-function* requestCalendarAccess() {
+function* dispatchCalendarAccessRequest() {
   yield putResolve(calendarAccessRequested());
 }
 
@@ -44,7 +44,7 @@ function* requestCalendarAccess() {
 const SAGAS_BY_SOURCE = {
   calendar: {
     readPermission: readCalendarPermission,
-    requestAccess: requestCalendarAccess,
+    requestAccess: dispatchCalendarAccessRequest,
     readItems: readEvents,
   },
   reminder: {

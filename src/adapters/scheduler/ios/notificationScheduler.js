@@ -35,7 +35,7 @@ export function createNotificationScheduler() {
   let categoryLanguage = null;
 
   /** Silencing runs outside the store's queue, and each operation reads and rewrites the requests. */
-  function enqueue(operation, parameter) {
+  function enqueueOperation(operation, parameter) {
     const result = lastOperation.then(() => operation(parameter));
     lastOperation = Promise.allSettled([result]);
     return result;
@@ -47,11 +47,14 @@ export function createNotificationScheduler() {
       await notifee.setNotificationCategories(buildCategories());
       categoryLanguage = language;
     }
-    await enqueue(operation, trigger);
+    await enqueueOperation(operation, trigger);
   }
 
   async function silenceAlert(id) {
-    await Promise.all([removeDisplayedNotifications(id), enqueue(silenceNotification, id)]);
+    await Promise.all([
+      removeDisplayedNotifications(id),
+      enqueueOperation(silenceNotification, id),
+    ]);
   }
 
   /** Any response removes the follow-ups, even if the store cannot handle it. */
@@ -61,7 +64,7 @@ export function createNotificationScheduler() {
       await storeAction(action);
       await silenceAlert(trigger.id);
     } else if (trigger && TAP_OR_CLEAR_EVENT_TYPES.includes(type)) {
-      await enqueue(endAlert, trigger.id);
+      await enqueueOperation(endAlert, trigger.id);
     }
   }
 
@@ -84,7 +87,7 @@ export function createNotificationScheduler() {
     listTriggers: listNotifications,
     registerTrigger: trigger => enqueueWithCategories(registerNotification, trigger),
     ringNow: trigger => enqueueWithCategories(ringNotification, trigger),
-    cancelTrigger: id => enqueue(cancelNotification, id),
+    cancelTrigger: id => enqueueOperation(cancelNotification, id),
     silenceAlert,
     getPendingActions,
     storeAction,

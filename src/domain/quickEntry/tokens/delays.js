@@ -1,8 +1,8 @@
+import { DAY_MINUTES } from '../../../constants/time';
 import { LETTER, WORD_END, WORD_START } from '../lexicon';
 import { listKeyedEntries, listNumberEntries } from './entries';
 import { findMatches } from './scanner';
 
-const DAY_MINUTES = 1440;
 const MINUTES_BY_UNIT = {
   second: 1 / 60,
   minute: 1,

@@ -1,7 +1,13 @@
 // What format 1 accepted. It is released, so this file does not follow changes to schema.js.
-import { allowNull, allowValues, isBoolean, isString, isTime, isTimeOrDate } from '../validators';
-
-const isNullableString = allowNull(isString);
+import {
+  allowNull,
+  allowValues,
+  isBoolean,
+  isNullableString,
+  isString,
+  isTime,
+  isTimeOrDate,
+} from '../validators';
 
 const VALIDATORS_BY_KIND = {
   alarm: {

@@ -25,8 +25,8 @@ function AlarmButton({ name, alarm, ...buttonProps }) {
 /** `kind` is 'open', 'stop', 'snooze' or 'ringAtStart'. */
 export function ResponseButton({ kind, alarm, ...buttonProps }) {
   const dispatch = useDispatch();
-  const respond = () => dispatch(alarmActionRequested({ kind, alarm }));
-  return <AlarmButton name={kind} alarm={alarm} onPress={respond} {...buttonProps} />;
+  const sendResponse = () => dispatch(alarmActionRequested({ kind, alarm }));
+  return <AlarmButton name={kind} alarm={alarm} onPress={sendResponse} {...buttonProps} />;
 }
 
 /** Dispatches `request(alarm.id)`, and shows a failure in a toast. */

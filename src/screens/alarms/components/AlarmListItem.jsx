@@ -9,7 +9,7 @@ import { NothingUpcomingRow } from './ListPlaceholder';
 import { MissedCard } from './MissedCard';
 import { MissedGroupCard } from './MissedGroupCard';
 import { NextAlarmCard } from './NextAlarmCard';
-import { PauseRow } from './PauseRow';
+import { PausedAlarmsRow } from './PausedAlarmsRow';
 import { RingingCard } from './RingingCard';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -41,7 +41,7 @@ function OtherItem({ type, toggles, ...props }) {
     case 'notices':
       return <AlarmNotices />;
     case 'pause':
-      return <PauseRow />;
+      return <PausedAlarmsRow />;
     case 'capacity':
       return <CapacityRow />;
     default:

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
-import { MINUTE_MS } from '../../../constants/time';
+import { DAY_MINUTES, MINUTE_MS } from '../../../constants/time';
 import { useClockValue } from '../../../context/ClockContext';
 import { listTimingOptions } from '../../../domain/editor/form';
 import { EVENING_BEFORE, isFixedTiming } from '../../../domain/events/timings';
@@ -11,7 +11,7 @@ import { formatTimeSpan } from '../../../utils/timeSpanFormat';
 import { useFormTimeText } from '../useFormTimeText';
 
 const COMMON_TIMINGS = [0, -10, -60, EVENING_BEFORE];
-const MINUTES_BY_UNIT = { weeks: 10080, days: 1440, hours: 60 };
+const MINUTES_BY_UNIT = { weeks: 7 * DAY_MINUTES, days: DAY_MINUTES, hours: 60 };
 
 function formatOffset(minutes, t) {
   const unit = Object.keys(MINUTES_BY_UNIT).find(name => minutes % MINUTES_BY_UNIT[name] === 0);

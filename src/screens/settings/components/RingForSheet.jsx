@@ -29,9 +29,9 @@ function useSummaries(events, ringOffset) {
   const { timeZone } = useTimeFormat();
   const now = useClockValue(floorToMinute);
   return useMemo(() => {
-    const summarize = ringFor =>
+    const summarizeOption = ringFor =>
       summarizeRingChoice(events, { ringFor, ringOffset }, { now, timeZone });
-    return new Map(events && RING_FOR_CHOICES.map(ringFor => [ringFor, summarize(ringFor)]));
+    return new Map(events && RING_FOR_CHOICES.map(ringFor => [ringFor, summarizeOption(ringFor)]));
   }, [events, ringOffset, now, timeZone]);
 }
 

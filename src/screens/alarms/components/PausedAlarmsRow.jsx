@@ -14,7 +14,7 @@ import { selectPausedEventCount, selectPausedUntil } from '../../../store/calend
 import { useRequest } from '../../../store/notices/useRequest';
 import { getDateKey } from '../../../utils/zonedTime';
 
-export function PauseRow() {
+export function PausedAlarmsRow() {
   const { t } = useTranslation();
   const { sendRequest, isPending } = useRequest();
   const { timeZone, formatDateKey } = useTimeFormat();
