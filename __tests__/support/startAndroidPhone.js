@@ -9,6 +9,8 @@ afterEach(() => jest.clearAllTimers());
 /** Stores `records` and returns the phone, on which no process has run yet. */
 export function createAndroidPhone(records) {
   jest.resetModules();
+  // After the reset the adapters import a second i18n instance, which the store does not activate.
+  require('../../src/localization/i18n').activateLanguage('en');
   jest.useFakeTimers({ now: START_TIME, doNotFake: ['nextTick', 'queueMicrotask'] });
   const nativePhone = require('./native/fakeNativePhone').installFakeNativePhone('android');
   const calendar = require('./native/fakeCalendarModule').installFakeCalendarModule();
