@@ -20,6 +20,12 @@ import { START_TIME } from '../../support/startTestProcess';
 
 const getDayStart = dayCount => EVENT_START + dayCount * DAY_MS;
 
+async function summarizeWeek(app, ringFor) {
+  const { events } = await app.dispatch(weekEventsRequested(WORK_CALENDAR.id));
+  const options = { now: START_TIME, timeZone: 'Europe/London' };
+  return summarizeRingChoice(events, { ringFor, ringOffset: -5 }, options);
+}
+
 describe('Ring for', () => {
   const LUNCH_START = EVENT_START - HOUR_MS;
   const EVENTS = [
@@ -51,13 +57,17 @@ describe('Ring for', () => {
     test('counts the events of this week', async () => {
       const laterEvent = { ...EVENTS[1], ...buildEvent({ id: 'later', start: getDayStart(8) }) };
       const app = await startSyncedApp({ events: [...EVENTS, laterEvent] });
-      const { events } = await app.dispatch(weekEventsRequested(WORK_CALENDAR.id));
-      const options = { now: START_TIME, timeZone: 'Europe/London' };
-      expect(summarizeRingChoice(events, { ringFor, ringOffset: -5 }, options)).toMatchObject({
+      expect(await summarizeWeek(app, ringFor)).toMatchObject({
         count: expectedTimes.length,
         next: { fireAt: expectedTimes[0] },
       });
     });
+  });
+
+  test('does not count an event whose alarm was deleted', async () => {
+    const app = await startSyncedApp({ events: EVENTS });
+    await app.deleteRow();
+    expect(await summarizeWeek(app, 'all')).toMatchObject({ count: 1, next: { title: 'Call' } });
   });
 
   test('brings back no deleted alarm', async () => {

@@ -1,5 +1,5 @@
 // Derives the alarms of one event from its record. Every edit and every sync goes through here.
-import { getWallClock, toIsoString } from '../../utils/zonedTime';
+import { toIsoString } from '../../utils/zonedTime';
 import {
   createAlarm,
   getFireTime,
@@ -10,8 +10,8 @@ import {
   rescheduleAlarm,
 } from '../alarms/record';
 import { applyTransition } from '../alarms/transitions';
-import { isNightHour } from './alertTime';
 import { getEventContent, hasEditedContent, isAllDay, isCustomized, isManual } from './record';
+import { shouldMute } from './ringRules';
 import { listTargets } from './targets';
 import { isFixedTiming } from './timings';
 
@@ -43,14 +43,6 @@ function getTimingFields(event, timing, context) {
 function updateFields(alarm, fields, now) {
   const isCurrent = Object.keys(fields).every(field => alarm[field] === fields[field]);
   return isCurrent ? alarm : { ...alarm, ...fields, updatedAt: toIsoString(now) };
-}
-
-/** Anyone can put an invitation into a calendar, so an unanswered one does not ring at night. */
-function shouldMute(event, { timing, fireAt }, { timeZone }) {
-  if (!event.isUnanswered || !isSynced(event) || event.isNightAllowed || isFixedTiming(timing)) {
-    return false;
-  }
-  return isNightHour(getWallClock(fireAt, timeZone).hour);
 }
 
 /** Moves the pending `alarm` to `target`, or creates one when `alarm` is undefined. */

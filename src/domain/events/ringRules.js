@@ -1,9 +1,11 @@
 // The settings that decide which synced events ring: each calendar's "Ring for", the skipped
-// series and the pause.
+// series, the pause and the night rule.
+import { getWallClock } from '../../utils/zonedTime';
 import { isSynced } from '../alarms/record';
+import { isNightHour } from './alertTime';
 import { getSeriesKeys } from './identity';
 import { isAllDay } from './record';
-import { createTimingResolver } from './timings';
+import { createTimingResolver, isFixedTiming } from './timings';
 
 /**
  * @typedef {object} EventContext What the functions that plan alarms need besides the records.
@@ -58,4 +60,12 @@ export function isSilenced(event, context) {
       context.calendarsById[event.calendarId]?.enabled === false ||
       isInSkippedSeries(event, context))
   );
+}
+
+/** Anyone can put an invitation into a calendar, so an unanswered one does not ring at night. */
+export function shouldMute(event, { timing, fireAt }, { timeZone }) {
+  if (!event.isUnanswered || !isSynced(event) || event.isNightAllowed || isFixedTiming(timing)) {
+    return false;
+  }
+  return isNightHour(getWallClock(fireAt, timeZone).hour);
 }

@@ -1,9 +1,9 @@
 // What each "Ring for" choice of a calendar would do this week.
 import { DAY_MS } from '../../constants/time';
-import { getWallClock } from '../../utils/zonedTime';
-import { isNightHour } from '../events/alertTime';
 import { hasCancellationPrefix } from '../events/cancellation';
-import { getCalendarOffsets } from '../events/ringRules';
+import { getRowKey } from '../events/identity';
+import { createEvent, getEventContent } from '../events/record';
+import { getCalendarOffsets, getTimings, shouldMute } from '../events/ringRules';
 import { createListing, createSource } from '../events/source';
 import { createTimingResolver } from '../events/timings';
 
@@ -13,16 +13,22 @@ export const RING_OFFSETS = [0, -1, -5, -10, -15, -30, -60];
 
 export const getWeekRange = now => ({ startAt: now, endAt: now + 7 * DAY_MS });
 
-/** Returns the sources of `deviceEvents`. The generator yields wherever the caller may pause it. */
-export function* readWeekEvents(deviceEvents, { untitledTitle, scanText }) {
-  const sources = [];
+/**
+ * Returns an event for each of `deviceEvents`, with the user's choices from `storedEvents`.
+ * The generator yields wherever the caller may pause it.
+ */
+export function* readWeekEvents(deviceEvents, { storedEvents, untitledTitle, scanText }) {
+  const storedEventsByRowKey = new Map(storedEvents.map(event => [getRowKey(event), event]));
+  const events = [];
   for (const deviceEvent of deviceEvents) {
     if (!deviceEvent.isUnreadable && !hasCancellationPrefix(deviceEvent.title)) {
-      sources.push(createSource(createListing(deviceEvent, untitledTitle), scanText(deviceEvent)));
+      const source = createSource(createListing(deviceEvent, untitledTitle), scanText(deviceEvent));
+      const storedEvent = storedEventsByRowKey.get(getRowKey(source));
+      events.push(createEvent({ source: 'calendarSync', ...storedEvent, ...source }));
     }
     yield;
   }
-  return sources;
+  return events;
 }
 
 /**
@@ -31,16 +37,18 @@ export function* readWeekEvents(deviceEvents, { untitledTitle, scanText }) {
  */
 export function summarizeRingChoice(events, choice, { now, timeZone }) {
   const resolveTiming = createTimingResolver(timeZone);
-  const isMuted = (event, fireAt) =>
-    event.isUnanswered && isNightHour(getWallClock(fireAt, timeZone).hour);
+  const listFireTimes = event =>
+    getTimings(event, { calendarsById: { [event.calendarId]: choice } })
+      .map(timing => ({ timing, fireAt: resolveTiming(event, timing) }))
+      .filter(target => target.fireAt > now && !shouldMute(event, target, { timeZone }))
+      .map(({ fireAt }) => fireAt);
   const firstAlarms = events
+    .filter(event => getCalendarOffsets(event, choice).length > 0)
     .map(event => ({
-      title: event.content.title,
-      fireAt: getCalendarOffsets(event, choice)
-        .map(offset => resolveTiming(event, offset))
-        .find(fireAt => fireAt > now && !isMuted(event, fireAt)),
+      title: getEventContent(event).title,
+      fireAt: Math.min(...listFireTimes(event)),
     }))
-    .filter(({ fireAt }) => fireAt !== undefined)
+    .filter(({ fireAt }) => fireAt < Infinity)
     .sort((first, second) => first.fireAt - second.fireAt);
   return { count: firstAlarms.length, next: firstAlarms[0] ?? null };
 }

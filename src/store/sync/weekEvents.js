@@ -9,6 +9,7 @@ import { RequestError } from '../core/requests';
 import { runInSlices } from '../core/slices';
 import { selectTimeZone } from '../device/selectors';
 import { getEventContext } from '../events/planning';
+import { selectAllEvents } from '../events/selectors';
 
 function* readDeviceEvents(calendarId) {
   const range = getWeekRange(yield getTime());
@@ -24,7 +25,10 @@ export function* listWeekEvents(calendarId) {
   const deviceEvents = yield* readDeviceEvents(calendarId);
   const { scanText } = createTextScanner((yield getContext('scanCache')).results);
   const untitledTitle = i18n.t('common.untitledEvent');
-  const events = yield runInSlices(readWeekEvents(deviceEvents, { untitledTitle, scanText }));
+  const storedEvents = yield select(selectAllEvents);
+  const events = yield runInSlices(
+    readWeekEvents(deviceEvents, { storedEvents, untitledTitle, scanText }),
+  );
   const context = yield* getEventContext();
   return { error: null, events: events.filter(event => !isInSkippedSeries(event, context)) };
 }
