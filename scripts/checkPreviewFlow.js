@@ -6,7 +6,7 @@ const { openDeleteDialog } = require('./screenshots/pageSteps');
 const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
 const TITLE = 'Board meeting';
 const LINK = 'https://example.org/call';
-const WHEEL_ROW_HEIGHT = 48;
+const WHEEL_VISIBLE_ROW_COUNT = 3;
 // The alert ignores touches during its first half second.
 const TOUCH_DELAY_MS = 600;
 const HOLD_DURATION_MS = 1500;
@@ -75,9 +75,10 @@ async function checkTimeWheel(page) {
   const getScrollTop = () => column.evaluate(element => element.firstChild.scrollTop);
   const expectedMinute = (Number(await column.getAttribute('aria-valuenow')) + 2) % 60;
   await column.hover();
-  const expectedScrollTop = (await getScrollTop()) + 2 * WHEEL_ROW_HEIGHT;
+  const rowHeight = (await column.boundingBox()).height / WHEEL_VISIBLE_ROW_COUNT;
+  const expectedScrollTop = (await getScrollTop()) + 2 * rowHeight;
 
-  await page.mouse.wheel(0, 2.3 * WHEEL_ROW_HEIGHT);
+  await page.mouse.wheel(0, 2.3 * rowHeight);
 
   await page.waitForFunction(
     ([element, scrollTop]) => element.firstChild.scrollTop === scrollTop,

@@ -101,6 +101,7 @@ module.exports = [
     scenario: 'rowStates',
     prepare: page => scrollList(page, 350),
   },
+  { name: 'alarms-unscheduled', scenario: 'failedScheduling' },
   { name: 'alarms-paused', scenario: 'pausedCalendars' },
   { name: 'alarms-missed-folded', scenario: 'manyMissed' },
   {

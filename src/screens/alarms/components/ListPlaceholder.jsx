@@ -82,11 +82,12 @@ function NoAlarms() {
 export function ListPlaceholder() {
   const { t } = useTranslation();
   const status = useSelector(selectStorageStatus);
+  if (status === 'loading') {
+    return <LoadingState label={t('alarms.loading')} className="px-5" />;
+  }
   return (
     <View className="grow justify-center gap-3 px-5">
-      {status === 'loading' && <LoadingState label={t('alarms.loading')} />}
-      {status === 'failed' && <LoadFailure />}
-      {status === 'ready' && <NoAlarms />}
+      {status === 'failed' ? <LoadFailure /> : <NoAlarms />}
     </View>
   );
 }
