@@ -1,4 +1,4 @@
-// Makes a mouse behave as a finger does on a phone, where react-native-web does not.
+// Makes the mouse and the keyboard behave as input does on a phone, where react-native-web does not.
 const TOUCH_SLOP_PX = 10;
 const WHEEL_COLUMN_SELECTOR = '[role="slider"]';
 const WHEEL_VISIBLE_ROW_COUNT = 3;
@@ -59,7 +59,22 @@ function blockWheelDuringRowAnimation() {
   );
 }
 
+/** react-native-web ignores `submitBehavior`, and would insert a line break. */
+function blurOnDoneKey() {
+  window.addEventListener(
+    'keydown',
+    event => {
+      if (event.key === 'Enter' && event.target.matches('textarea[enterkeyhint="done"]')) {
+        event.preventDefault();
+        event.target.blur();
+      }
+    },
+    { capture: true },
+  );
+}
+
 export function simulateTouchInput() {
+  blurOnDoneKey();
   cancelClickAfterDrag();
   snapTimeWheels();
   blockWheelDuringRowAnimation();

@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { SPACING } from '../constants/designTokens';
 import { useFontClass } from '../hooks/useFontClass';
 import { usePalette } from '../hooks/usePalette';
 import { FieldError } from './FieldError';
 import { IconTile } from './IconTile';
+
+// Long text scrolls inside its field, so that its error and the caret stay above the keyboard.
+const INPUT_STYLE = { maxHeight: SPACING[32] };
 
 function getBorderClass({ hasError, isFocused }) {
   if (hasError) {
@@ -40,6 +44,7 @@ export function TextField({ label, icon, error, summary, className = '', ...inpu
           cursorColor={palette.primary}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={`min-h-12 flex-1 px-0 text-text ${fontClass} ${icon ? 'py-3.5 text-input' : 'py-3 text-input-large'}`}
+          style={INPUT_STYLE}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputProps}

@@ -33,6 +33,41 @@ describe('a pasted message', () => {
     expect(alarm.link).not.toContain('unsubscribe');
   });
 
+  test('with only a date sets that date and keeps the hour', async () => {
+    const { readAlarms } = await renderNewAlarm();
+
+    enterText('Title', 'Your parcel comes on 19 January 2027.\nSomeone must sign for it.');
+    await pressSave();
+
+    expect(readAlarms()).toMatchObject([{ fireAt: '2027-01-19T11:00:00.000Z' }]);
+  });
+
+  test('keeps its line breaks, because the title is a multiline input', async () => {
+    await renderNewAlarm();
+
+    expect(screen.getByLabelText('Title').props).toMatchObject({
+      multiline: true,
+      submitBehavior: 'blurAndSubmit',
+    });
+  });
+
+  test('goes to the notes when it replaces a title of about its length', async () => {
+    await renderNewAlarm();
+    enterText('Title', 'Dentist appointment');
+
+    enterText('Title', 'Dentist\n19 Jan 14:45');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Dentist\n19 Jan 14:45');
+  });
+
+  test('of one line leaves no line break in the title', async () => {
+    await renderNewAlarm();
+
+    enterText('Title', 'Dentist\r\n');
+
+    expect(screen.getByLabelText('Title')).toHaveProp('value', 'Dentist ');
+  });
+
   test('offers its other time and its links', async () => {
     const { readAlarms } = await renderNewAlarm();
     enterText('Title', APPOINTMENT_MESSAGE);

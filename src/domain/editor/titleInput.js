@@ -11,7 +11,7 @@ import { parseQuickEntry } from '../quickEntry/parseQuickEntry';
 import { setFields } from './editorState';
 import { createFormTime, setWallClock } from './formTime';
 
-// A keyboard inserts at most a word at a time.
+// A keyboard inserts at most a word at a time, and its Return key inserts no line break.
 const MIN_PASTE_LENGTH = 20;
 // With a date, an hour without its half of the day lies in this range.
 const DAYTIME_HOURS = { first: 7, last: 18 };
@@ -94,14 +94,22 @@ function recognizeTime(state, context) {
   return applyEntry({ ...state, entryKey }, entry, context.now);
 }
 
+/** Returns the best time or date of a `parseMessage` result in the shape of an entry, or null. */
+function createMessageEntry({ times, dateKey }) {
+  if (times.length > 0) {
+    return { ...times[0], hasDate: true, hasTime: true };
+  }
+  return dateKey && { dateKey, hasDate: true, hasTime: false };
+}
+
 function applyMessage(state, text, context) {
   const { form } = state;
-  const { title, times } = parseMessage(text, getParserOptions(state, context));
+  const { title, times, dateKey } = parseMessage(text, getParserOptions(state, context));
   const { link, links } = extractSourceContent({ notes: text });
   const fullNotes = normalizeNotes(`${form.notes}\n\n${text}`) ?? '';
   const notes = truncateText(fullNotes, Math.max(MAX_NOTES_LENGTH, form.notes.length));
-  const [firstEntry] = times.map(time => ({ ...time, hasDate: true, hasTime: true }));
-  const messageTime = firstEntry && mergeEntryTime(firstEntry, state, context.now);
+  const entry = createMessageEntry({ times, dateKey });
+  const messageTime = entry && mergeEntryTime(entry, state, context.now);
   const time = messageTime ?? (state.entry ? state.baseTime : form.time);
   const message = {
     times: times.map(({ startAt, timeZone }) => createFormTime(startAt, timeZone)),
@@ -120,11 +128,12 @@ export function changeTitle(previousState, text, context) {
   if (state.isTextRefused) {
     return state;
   }
-  const isPasted = !form.title || text.length - form.title.length >= MIN_PASTE_LENGTH;
+  const isPasted =
+    !form.title || text.includes('\n') || text.length - form.title.length >= MIN_PASTE_LENGTH;
   if (isPasted && isMessage(text)) {
     return applyMessage(state, text, context);
   }
-  const typedState = setFields(state, { title: text });
+  const typedState = setFields(state, { title: text.replace(/[\r\n]+/g, ' ') });
   return form.isNew && !form.source ? recognizeTime(typedState, context) : typedState;
 }
 

@@ -6,8 +6,9 @@ export { isMessage, MAX_MESSAGE_LENGTH } from './messageText';
 const MAX_TIME_COUNT = 6;
 
 /**
- * Returns `{ title, times: [{ startAt, timeZone }] }` for pasted or shared `text`, with the best
- * time first, or `{ error: 'textTooLong' }`.
+ * Returns `{ title, times: [{ startAt, timeZone }], dateKey }` for pasted or shared `text`, with
+ * the best time first, or `{ error: 'textTooLong' }`. `dateKey` is set when the best mention is a
+ * date without a time.
  */
 export function parseMessage(text, { now, timeZone, locale }) {
   if (text.length > MAX_MESSAGE_LENGTH) {
@@ -21,5 +22,6 @@ export function parseMessage(text, { now, timeZone, locale }) {
     )
     .slice(0, MAX_TIME_COUNT)
     .map(mention => ({ startAt: mention.startAt, timeZone: mention.timeZone }));
-  return { title, times };
+  const dateKey = mentions[0]?.startAt === null ? mentions[0].dateKey : null;
+  return { title, times, dateKey };
 }

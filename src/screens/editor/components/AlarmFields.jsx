@@ -25,6 +25,9 @@ export function AlarmFields({ alarmForm, draft, errorMessages, fieldRefs }) {
   return (
     <>
       <TextField
+        // A single-line input removes the line breaks of a pasted message.
+        multiline
+        submitBehavior="blurAndSubmit"
         ref={fieldRefs.title}
         label={t('editor.title')}
         placeholder={t(isNewManualAlarm ? 'editor.entry.placeholder' : 'editor.titlePlaceholder')}

@@ -3,12 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../components/RowGroup';
 import { TextField } from '../../../components/TextField';
-import { SPACING } from '../../../constants/designTokens';
 import { LinkField } from './LinkField';
 import { SoundField } from './SoundField';
-
-// Long notes scroll inside their field, so that their error and the caret stay above the keyboard.
-const NOTES_STYLE = { maxHeight: SPACING[32] };
 
 export const DetailsCard = memo(function MemoizedDetailsCard({
   link,
@@ -40,7 +36,6 @@ export const DetailsCard = memo(function MemoizedDetailsCard({
         value={notes}
         error={notesError}
         onChangeText={text => onChangeFields({ notes: text })}
-        style={NOTES_STYLE}
       />
       <SoundField soundId={soundId} onChange={id => onChangeFields({ soundId: id })} />
     </RowGroup>
