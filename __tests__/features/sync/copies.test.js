@@ -1,4 +1,4 @@
-// One meeting whose copies have different alerts, or of which only one copy can be read.
+// Rows and meetings that stand for several alarms which differ in their alerts, source or state.
 import { PERSONAL_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { HOUR_MS } from '../../../src/constants/time';
 import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
@@ -37,6 +37,14 @@ test('a new time on a manual alarm also moves the synced alarm of its row', asyn
   await app.editAlarm('review', { fireAt: LATER_START });
   await app.sync();
   expect(app.getTriggerTimes()).toEqual([LATER_START]);
+});
+
+test('deleting a row removes both a snooze until the start and the alarm at the start', async () => {
+  const app = await startSyncedApp({ events: [buildEvent({ offsets: [-10, 0] })] });
+  await app.advanceClockTo(subtractMinutes(EVENT_START, 10));
+  await app.pressOnAlertScreen('ringAtStart');
+  await app.deleteRow();
+  expect(app.getTriggerTimes()).toEqual([]);
 });
 
 describe('after the account of one copy is removed', () => {

@@ -121,9 +121,12 @@ async function deleteAlarm(simulation, { index, followUp }) {
     return;
   }
   const row = describeRow(simulation, alarm);
-  const changes = (isPending(alarm) ? row.meetings : []).map(meeting => ({
+  const pendingAlarms = row.alarms.filter(isPending);
+  const hasPendingAlarm = meeting =>
+    pendingAlarms.some(other => findMeeting(simulation, other) === meeting);
+  const changes = row.meetings.filter(hasPendingAlarm).map(meeting => ({
     meeting,
-    choices: getChoicesAfterDeletion(simulation, meeting, row.alarms),
+    choices: getChoicesAfterDeletion(simulation, meeting, pendingAlarms),
     isKnown: hasKnownTimings(simulation, meeting),
   }));
   if (!(await sendRowEdit(simulation, row, alarmDeleteRequested(alarm.id)))) {

@@ -3,12 +3,14 @@ import { getFireTime, getFiringKey, getRowKey, isPending, isScheduled } from './
 import { findMeeting } from './meetings';
 import { listEnabledCalendars, readSettings } from './ringTimes';
 
+const isUpcoming = alarm => isPending(alarm) || isScheduled(alarm);
+
 /** Returns the duplicate `alarms` of the row of `alarm`, their `meetings` and their `eventIds`. */
 export function describeRow(simulation, alarm) {
   const alarms = simulation
     .getVisibleAlarms()
     .filter(
-      other => getRowKey(other) === getRowKey(alarm) && isPending(other) === isPending(alarm),
+      other => getRowKey(other) === getRowKey(alarm) && isUpcoming(other) === isUpcoming(alarm),
     );
   const meetings = new Set(alarms.map(other => findMeeting(simulation, other)).filter(Boolean));
   return { alarms, meetings: [...meetings], eventIds: alarms.map(({ eventId }) => eventId) };

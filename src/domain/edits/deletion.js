@@ -36,17 +36,19 @@ function hideAlarm(alarm, now) {
   return applyTransition(alarm, 'cancel', now, { systemAlarmId: null, notes: null, alertedAt });
 }
 
+/** A row can hold both kinds: a snooze until the start, and the alarm at the start. */
 function removeRow(records, rowAlarms, context) {
-  const events = findEventsOf(records, rowAlarms);
-  if (!isPending(rowAlarms[0])) {
-    return { events, editedAlarms: rowAlarms.map(alarm => hideAlarm(alarm, context.now)) };
-  }
+  const pendingAlarms = rowAlarms.filter(isPending);
+  const firedAlarms = rowAlarms.filter(alarm => !isPending(alarm));
   return {
-    deletedAlarms: rowAlarms,
-    events: events.map(event => {
+    deletedAlarms: pendingAlarms,
+    editedAlarms: firedAlarms.map(alarm => hideAlarm(alarm, context.now)),
+    events: findEventsOf(records, rowAlarms).map(event => {
       const isOwn = alarm => alarm.eventId === event.id;
-      const deletedTimings = rowAlarms.filter(isOwn).map(alarm => alarm.timing);
-      return deleteTimings(event, deletedTimings, records.alarms.filter(isOwn), context);
+      const deletedTimings = pendingAlarms.filter(isOwn).map(alarm => alarm.timing);
+      return deletedTimings.length > 0
+        ? deleteTimings(event, deletedTimings, records.alarms.filter(isOwn), context)
+        : event;
     }),
   };
 }

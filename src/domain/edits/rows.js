@@ -1,5 +1,7 @@
 // A row of the list stands for an alarm and its duplicates, and an edit applies to all of them.
-import { findDuplicates, isCancelled, isPending } from '../alarms/record';
+import { findDuplicates, isCancelled, isPending, isSnoozed } from '../alarms/record';
+
+const isUpcoming = alarm => isPending(alarm) || isSnoozed(alarm);
 
 /** Returns the alarms of the row of `alarmId`, that alarm first, or none if it is not visible. */
 export function findRowAlarms({ alarms, alarmsById }, alarmId) {
@@ -8,7 +10,7 @@ export function findRowAlarms({ alarms, alarmsById }, alarmId) {
     return [];
   }
   const duplicates = findDuplicates(alarms, alarm).filter(
-    other => other !== alarm && !isCancelled(other) && isPending(other) === isPending(alarm),
+    other => other !== alarm && !isCancelled(other) && isUpcoming(other) === isUpcoming(alarm),
   );
   return [alarm, ...duplicates];
 }
