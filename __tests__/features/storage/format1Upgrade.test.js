@@ -87,6 +87,13 @@ describe.each(SCHEDULERS)('after the upgrade from format 1 with %s', scheduler =
     expect(app.select(selectUnreadableRecords)).toEqual([]);
   });
 
+  test('a deleted alarm stays deleted when its event gets further alerts', async () => {
+    const app = await launchAndSync();
+    phone.changeEvent('Team lunch', { alarms: [{ relativeOffset: -30 }, { relativeOffset: -1 }] });
+    await app.dispatch(syncRequested());
+    expect(findAlerts('Team lunch')).toEqual([]);
+  });
+
   test('the first launch completes the migration', async () => {
     await phone.launch();
     expect(readStoredRecords(phone.adapters).migrationWrites).toEqual([]);

@@ -73,6 +73,20 @@ function followDeletedOffsets({ alertOffsets: previousOffsets, deletedOffsets },
     : deletedOffsets;
 }
 
+/**
+ * The first read of a recovered event shows which fields were edited, and whether the deleted
+ * alarms were all that it had, which silences it whatever alerts it gets later.
+ */
+function resolveRecoveredChoices(event) {
+  const { alertOffsets, deletedOffsets, chosenTimings } = event;
+  const areAllDeleted =
+    deletedOffsets.length > 0 && alertOffsets.every(offset => deletedOffsets.includes(offset));
+  return {
+    ...editContent(event, event.editedContent),
+    chosenTimings: chosenTimings ?? (areAllDeleted ? [] : null),
+  };
+}
+
 /** Returns `event` with the fields of `source`, and its choices adapted to them. */
 export function followSource(event, source, context) {
   let nextEvent = {
@@ -83,7 +97,7 @@ export function followSource(event, source, context) {
     deletedOffsets: followDeletedOffsets(event, source.alertOffsets),
   };
   if (event.isRecovered) {
-    nextEvent = editContent(nextEvent, event.editedContent);
+    nextEvent = resolveRecoveredChoices(nextEvent);
   }
   if (source.startAt === event.startAt) {
     return nextEvent;
