@@ -1,10 +1,8 @@
 // An event of a hidden or unlisted calendar cannot be read. Where another calendar holds a copy of
 // it, it follows that copy, so that a move does not leave an alarm at the old time.
 import { groupBy } from '../../utils/grouping';
-import { getCopyKey } from '../events/identity';
+import { getEventCopyKey } from '../events/identity';
 import { isImported } from '../events/record';
-
-const getKey = ({ startAt, content }) => getCopyKey(startAt, content);
 
 /** The event keeps its own row and alerts. */
 function createSourceFromCopy(event, { startAt, content, hasCall }) {
@@ -27,9 +25,11 @@ export function addUnreadEvents({ sourcesByEventId, missingIds }, events, calend
   const readEvents = calendarEvents.filter(
     ({ id, isMissing }) => sourcesByEventId.has(id) || (missingIds.has(id) && !isMissing),
   );
-  const copiesByKey = groupBy(readEvents, getKey);
-  for (const event of unreadEvents.filter(other => copiesByKey.has(getKey(other)))) {
-    const listedCopy = copiesByKey.get(getKey(event)).find(({ id }) => sourcesByEventId.has(id));
+  const copiesByKey = groupBy(readEvents, getEventCopyKey);
+  for (const event of unreadEvents.filter(other => copiesByKey.has(getEventCopyKey(other)))) {
+    const listedCopy = copiesByKey
+      .get(getEventCopyKey(event))
+      .find(({ id }) => sourcesByEventId.has(id));
     if (listedCopy) {
       const source = createSourceFromCopy(event, sourcesByEventId.get(listedCopy.id));
       sourcesByEventId.set(event.id, source);
