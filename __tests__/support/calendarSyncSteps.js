@@ -86,3 +86,8 @@ export function deferNextRead({ calendarSource }) {
   };
   return releaseRead;
 }
+
+/** Makes the method `methodName` of the calendar source never settle. Returns the spy. */
+export function mockHangingCalendarCall({ adapters }, methodName) {
+  return jest.spyOn(adapters.calendarSource, methodName).mockReturnValue(new Promise(() => {}));
+}

@@ -19,3 +19,6 @@ export const ROUTES_WITH_TAB_BAR = [
   ROUTES.settings,
   ROUTES.settingsHome,
 ];
+
+/** The parameters with which the Settings tab opens Calendar sync, above its home screen. */
+export const CALENDAR_SYNC_PARAMS = { screen: ROUTES.calendarSync, initial: false };

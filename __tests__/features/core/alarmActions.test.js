@@ -6,6 +6,7 @@ import { lockScreenAlertEmptied } from '../../../src/store/alert/actions';
 import { selectIsAlertPresented, selectRingingAlerts } from '../../../src/store/alert/selectors';
 import { selectLatestNotice } from '../../../src/store/notices/slice';
 import { startApp } from '../../support/alarmRequests';
+import { pressOnSystemAlert } from '../../support/examAlarm';
 import { readStoredRecords, START_TIME } from '../../support/startTestProcess';
 
 const FIRE_AT = START_TIME + HOUR_MS;
@@ -21,26 +22,22 @@ async function startRinging(alarms = [buildCall()], options) {
   return app;
 }
 
-function pressSystemAlert(app, kind) {
-  return app.run(() => app.system.pressAction(app.system.getAlerts()[0].trigger.id, kind));
-}
-
 describe.each(['android', 'ios', 'iosLegacy'])('the system alert on %s', platform => {
   test('Stop stops the alarm', async () => {
     const app = await startRinging([buildCall()], { platform });
-    await pressSystemAlert(app, 'stop');
+    await pressOnSystemAlert(app, 'stop');
     expect(app.getAlarm('call').state).toBe('stopped');
   });
 
   test('Open opens the link once', async () => {
     const app = await startRinging([buildCall({ link: LINK })], { platform });
-    await pressSystemAlert(app, 'open');
+    await pressOnSystemAlert(app, 'open');
     expect(app.adapters.linkOpener.controls.getOpenedLinks()).toEqual([LINK]);
   });
 
   test('Snooze leaves one trigger, 5 minutes after the press', async () => {
     const app = await startRinging([buildCall()], { platform });
-    await pressSystemAlert(app, 'snooze');
+    await pressOnSystemAlert(app, 'snooze');
     expect(app.getAlarm('call')).toMatchObject({ state: 'scheduled', snoozeCount: 1 });
     expect(app.getTriggerTimes()).toEqual([SNOOZE_AT]);
   });
@@ -48,7 +45,7 @@ describe.each(['android', 'ios', 'iosLegacy'])('the system alert on %s', platfor
   test('a Stop while the app is killed is applied by the next process', async () => {
     const app = await startRinging([buildCall()], { platform });
     app.kill();
-    await pressSystemAlert(app, 'stop');
+    await pressOnSystemAlert(app, 'stop');
     expect((await app.restart()).getAlarm('call').state).toBe('stopped');
   });
 });
@@ -57,7 +54,7 @@ test('two snoozes and a stop that native code persisted apply in order', async (
   const app = await startRinging([buildCall()], { platform: 'ios' });
   app.kill();
   for (const kind of ['snooze', 'snooze', 'stop']) {
-    await pressSystemAlert(app, kind);
+    await pressOnSystemAlert(app, kind);
     await app.advanceClock(5 * MINUTE_MS);
   }
   const alarm = (await app.restart()).getAlarm('call');
@@ -67,7 +64,7 @@ test('two snoozes and a stop that native code persisted apply in order', async (
 test('an Open that JavaScript sees an hour later does not launch the link', async () => {
   const app = await startRinging([buildCall({ link: LINK })]);
   app.kill();
-  await pressSystemAlert(app, 'open');
+  await pressOnSystemAlert(app, 'open');
   await app.advanceClock(HOUR_MS);
   expect((await app.restart()).getAlarm('call').state).toBe('stopped');
   expect(app.adapters.linkOpener.controls.getOpenedLinks()).toEqual([]);
@@ -177,7 +174,7 @@ describe('simultaneous alarms', () => {
 
   test('snoozed duplicates fire once again', async () => {
     const app = await startRinging(buildDuplicates());
-    await pressSystemAlert(app, 'snooze');
+    await pressOnSystemAlert(app, 'snooze');
     expect(app.getTriggerTimes()).toEqual([SNOOZE_AT]);
   });
 

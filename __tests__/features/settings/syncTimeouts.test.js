@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { SECOND_MS } from '../../../src/constants/time';
 import {
   getCalendarSwitch,
+  mockHangingCalendarCall,
   openSyncScreen,
   pressSyncNow,
   renderSyncApp,
@@ -14,12 +15,8 @@ const HANGING_CALLS = [
   ['getCalendars', 30 * SECOND_MS],
 ];
 
-function mockHangingCall({ adapters }, methodName) {
-  return jest.spyOn(adapters.calendarSource, methodName).mockReturnValue(new Promise(() => {}));
-}
-
 test.each(HANGING_CALLS)('the list offers Retry when %s hangs', async (methodName, timeoutMs) => {
-  const hangingCall = mockHangingCall(await renderSyncApp({ calendars: [] }), methodName);
+  const hangingCall = mockHangingCalendarCall(await renderSyncApp({ calendars: [] }), methodName);
   await openSyncScreen();
   await advanceTimers(timeoutMs);
   expect(screen.getByText("Couldn't read your calendars")).toBeOnTheScreen();
@@ -30,7 +27,7 @@ test.each(HANGING_CALLS)('the list offers Retry when %s hangs', async (methodNam
 });
 
 test.each(HANGING_CALLS)('a sync offers Retry when %s hangs', async (methodName, timeoutMs) => {
-  const hangingCall = mockHangingCall(await renderSyncScreen(), methodName);
+  const hangingCall = mockHangingCalendarCall(await renderSyncScreen(), methodName);
   await pressSyncNow();
   await advanceTimers(timeoutMs);
   expect(screen.getByText("Couldn't sync")).toBeOnTheScreen();

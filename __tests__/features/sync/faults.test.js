@@ -8,14 +8,10 @@ import {
 } from '../../../src/store/calendars/selectors';
 import { selectImportList } from '../../../src/store/import/selectors';
 import { importListShown } from '../../../src/store/import/slice';
-import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
+import { buildEvent, EVENT_START, mockHangingCalendarCall } from '../../support/calendarSyncSteps';
 import { startSyncedApp } from '../../support/eventSteps';
 
 const LATER_START = EVENT_START + HOUR_MS;
-
-function hangCall({ adapters }, methodName) {
-  return jest.spyOn(adapters.calendarSource, methodName).mockReturnValue(new Promise(() => {}));
-}
 
 /** Dispatches `action` without waiting for its result, and lets every timeout pass. */
 async function dispatchAndWait(app, action) {
@@ -37,7 +33,7 @@ describe.each(['getPermission', 'getCalendars', 'getEvents', 'getEventById'])(
     async function timeOutSync() {
       const app = await startSyncedApp();
       app.calendar.setEvents([]);
-      const spy = hangCall(app, methodName);
+      const spy = mockHangingCalendarCall(app, methodName);
       await dispatchAndWait(app, syncRequested());
       spy.mockRestore();
       return app;
@@ -60,8 +56,8 @@ describe.each(['getPermission', 'getCalendars', 'getEvents', 'getEventById'])(
 describe('when the permission check and the calendar list hang', () => {
   async function startHanging() {
     const app = await startSyncedApp({ calendars: [] });
-    hangCall(app, 'getPermission');
-    hangCall(app, 'getCalendars');
+    mockHangingCalendarCall(app, 'getPermission');
+    mockHangingCalendarCall(app, 'getCalendars');
     return app;
   }
 

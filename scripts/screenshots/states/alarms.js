@@ -40,7 +40,7 @@ async function ringStandUp(page) {
   await hideSystemAlerts(page);
 }
 
-const afterRinging = step => async page => {
+const runAfterRinging = step => async page => {
   await ringStandUp(page);
   await step(page);
 };
@@ -62,19 +62,19 @@ module.exports = [
   createBusyState('alarms-past', page => getButton(page, 'Show past alarms').click()),
   createBusyState(
     'alarms-starting',
-    afterRinging(page => getButton(page, 'Stop Team stand-up').click()),
+    runAfterRinging(page => getButton(page, 'Stop Team stand-up').click()),
   ),
   createBusyState(
     'alarms-snoozed',
-    afterRinging(page => getButton(page, /^Snooze/).click()),
+    runAfterRinging(page => getButton(page, /^Snooze/).click()),
   ),
   createBusyState(
     'alarms-bar-import',
-    afterRinging(page => openTab(page, 'Import')),
+    runAfterRinging(page => openTab(page, 'Import')),
   ),
   createBusyState(
     'alarms-bar-editor',
-    afterRinging(page =>
+    runAfterRinging(page =>
       getButton(page, /^Team stand-up/)
         .first()
         .click(),
@@ -82,7 +82,7 @@ module.exports = [
   ),
   createBusyState(
     'alarms-link-failed',
-    afterRinging(async page => {
+    runAfterRinging(async page => {
       await page.evaluate(
         "preview.adapters.linkOpener.openLink = () => Promise.reject(new Error('No handler'))",
       );

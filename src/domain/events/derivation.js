@@ -75,7 +75,7 @@ function derivePendingAlarms(event, alarms, context) {
 }
 
 /** The snooze of a synced event that is gone is muted, so that it survives one empty read. */
-function followPresence(event, alarm, { now, createId }) {
+function updateSnoozeMuting(event, alarm, { now, createId }) {
   if (isSynced(event) && event.isMissing) {
     return applyTransition(alarm, 'mute', now);
   }
@@ -89,7 +89,7 @@ function followPresence(event, alarm, { now, createId }) {
 function deriveFiredAlarm(event, alarm, context) {
   return isCancelled(alarm)
     ? alarm
-    : followPresence(event, updateFields(alarm, getSharedFields(event), context.now), context);
+    : updateSnoozeMuting(event, updateFields(alarm, getSharedFields(event), context.now), context);
 }
 
 /**

@@ -1,6 +1,7 @@
 // Rebuilds an event record from its alarms. Format 1 stored only alarms, and a process can die
 // after it removed an event and before it removed the alarms.
 import { groupBy } from '../../utils/grouping';
+import { compareNewestFirst } from '../../utils/sorting';
 import { EDITABLE_FIELDS, getAlarmContent } from '../alarms/content';
 import { isCancelled, isPending, isSynced } from '../alarms/record';
 import { createEvent } from './record';
@@ -18,9 +19,7 @@ const listOffsets = alarms => [
 function sortByRelevance(alarms) {
   const getRank = alarm => Number(isCancelled(alarm)) - Number(isPending(alarm));
   return [...alarms].sort(
-    (first, second) =>
-      getRank(first) - getRank(second) ||
-      Date.parse(second.createdAt) - Date.parse(first.createdAt),
+    (first, second) => getRank(first) - getRank(second) || compareNewestFirst(first, second),
   );
 }
 

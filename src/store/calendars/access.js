@@ -2,7 +2,7 @@
 import { call, put, select } from 'redux-saga/effects';
 import { SECOND_MS } from '../../constants/time';
 import { callAdapter } from '../core/adapters';
-import { pauseIfSlow } from '../core/slices';
+import { pauseIfSlow } from '../core/timeSlicing';
 import { readWithTimeout } from '../core/timeout';
 import { appSettingsRequested } from '../device/actions';
 import { syncRequested } from './actions';

@@ -31,6 +31,10 @@ export function attemptAdapterCall(adapterCall) {
 
 export const getTime = () => callAdapter(({ clock }) => clock.getTime());
 
+export const getDeviceLocale = () => callAdapter(({ deviceLocale }) => deviceLocale.read());
+
+export const isAppActive = () => callAdapter(({ appLifecycle }) => appLifecycle.isActive());
+
 /** Results in `{ now, createId }`, the parameters that the domain's plan functions share. */
 export const getPlanContext = () =>
   callAdapter(({ clock, idGenerator }) => ({

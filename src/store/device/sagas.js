@@ -1,7 +1,7 @@
 import { all, call, put, takeEvery } from 'redux-saga/effects';
 import { activateLanguage } from '../../localization/i18n';
 import { getLanguage } from '../../localization/languages';
-import { attemptAdapterCall, callAdapter, watchAdapter } from '../core/adapters';
+import { attemptAdapterCall, callAdapter, getDeviceLocale, watchAdapter } from '../core/adapters';
 import { createErrorNotice } from '../notices/slice';
 import {
   appBackgrounded,
@@ -13,7 +13,7 @@ import {
 import { alarmPermissionRead, capabilitiesRead, localeRead, readinessChecksRead } from './slice';
 
 export function* readLocale() {
-  const locale = yield callAdapter(({ deviceLocale }) => deviceLocale.read());
+  const locale = yield getDeviceLocale();
   activateLanguage(getLanguage(locale.languageTag));
   yield put(localeRead(locale));
 }

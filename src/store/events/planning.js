@@ -3,14 +3,14 @@ import { call, select } from 'redux-saga/effects';
 import { createEventContext } from '../../domain/events/ringRules';
 import { selectNextTransitionTime } from '../alarms/selectors';
 import { selectCalendarsById, selectPausedUntil } from '../calendars/selectors';
-import { callAdapter, getPlanContext, getTime } from '../core/adapters';
+import { getDeviceLocale, getPlanContext, getTime } from '../core/adapters';
 import { reconcileAlarms } from '../scheduler/reconciliation';
 import { selectRecords, selectSkippedSeries } from './selectors';
 
 /** Returns the EventContext for the current time and settings. */
 export function* getEventContext() {
   // The store's time zone is refreshed only in the foreground.
-  const { timeZone } = yield callAdapter(({ deviceLocale }) => deviceLocale.read());
+  const { timeZone } = yield getDeviceLocale();
   return createEventContext({
     ...(yield getPlanContext()),
     timeZone,

@@ -10,7 +10,7 @@ import {
 import { createImportRows } from '../../domain/import/rows';
 import { readEventsInRange } from '../calendars/access';
 import { getTime } from '../core/adapters';
-import { runInSlices, yieldToEventLoop } from '../core/slices';
+import { runInSlices, yieldToEventLoop } from '../core/timeSlicing';
 import { selectTimeZone } from '../device/selectors';
 import { readWithTimeout } from '../core/timeout';
 import { selectImportList } from './selectors';

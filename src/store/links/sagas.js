@@ -1,6 +1,6 @@
 import { call, put, putResolve, take, takeEvery } from 'redux-saga/effects';
 import { OPEN_LINK_TIMEOUT_MS } from '../../constants/limits';
-import { attemptAdapterCall, callAdapter, getTime } from '../core/adapters';
+import { attemptAdapterCall, getTime, isAppActive } from '../core/adapters';
 import { appForegrounded } from '../device/actions';
 import { createErrorNotice } from '../notices/slice';
 import {
@@ -31,7 +31,7 @@ function* unlockAndOpenLink({ trigger, url }) {
 
 /** The system opens links only for an active app on an unlocked phone. */
 function* openAlertLink({ trigger, url, pressedAt }) {
-  if (!(yield callAdapter(({ appLifecycle }) => appLifecycle.isActive()))) {
+  if (!(yield isAppActive())) {
     yield take(appForegrounded.type);
   }
   // A press that JavaScript sees much later must not start a call by surprise.

@@ -15,7 +15,7 @@ import { faVolumeXmark } from '@fortawesome/free-solid-svg-icons/faVolumeXmark';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { ROUTES } from '../../constants/routes';
+import { CALENDAR_SYNC_PARAMS, ROUTES } from '../../constants/routes';
 import { createTimeFormat } from '../../utils/timeFormat';
 import { getDateKey } from '../../utils/zonedTime';
 import { calendarAccessRequested, syncRequested } from '../calendars/actions';
@@ -27,10 +27,7 @@ import { loadRetryRequested } from '../storage/actions';
 import { selectProblems } from './selectors';
 
 const ALARMS_TAB = { screen: ROUTES.alarms };
-const CALENDAR_SYNC = {
-  screen: ROUTES.settings,
-  params: { screen: ROUTES.calendarSync, initial: false },
-};
+const CALENDAR_SYNC = { screen: ROUTES.settings, params: CALENDAR_SYNC_PARAMS };
 
 const describeCheck = icon => ({ icon, createAction: readinessSettingsRequested });
 

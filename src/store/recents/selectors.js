@@ -2,6 +2,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isCancelled } from '../../domain/alarms/record';
 import { isManual } from '../../domain/events/record';
+import { compareNewestFirst } from '../../utils/sorting';
 import { isSupportedTimeZone } from '../../utils/zonedTime';
 import { selectAllAlarms } from '../alarms/selectors';
 import { selectAllEvents } from '../events/selectors';
@@ -15,7 +16,7 @@ const selectManualAlarms = createSelector(selectAllAlarms, selectAllEvents, (ala
   );
   return alarms
     .filter(alarm => eventIds.has(alarm.eventId) && !isCancelled(alarm))
-    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+    .sort(compareNewestFirst);
 });
 
 function listRecentValues(alarms, field) {

@@ -1,13 +1,13 @@
 import { put } from 'redux-saga/effects';
 import { i18n } from '../../localization/i18n';
-import { attemptAdapterCall, callAdapter } from '../core/adapters';
+import { attemptAdapterCall, isAppActive } from '../core/adapters';
 import { createErrorNotice } from '../notices/slice';
 import { snoozeFailed } from './actions';
 
 /** A press on the system's alert opens no screen, so an inactive app posts a notification. */
 export function* reportSnoozeFailure(title) {
   yield put(snoozeFailed(title));
-  if (yield callAdapter(({ appLifecycle }) => appLifecycle.isActive())) {
+  if (yield isAppActive()) {
     yield put(createErrorNotice('schedulingFailed'));
     return;
   }

@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux';
 import { call, putResolve, select } from 'redux-saga/effects';
 import { attemptAdapterCall } from '../core/adapters';
-import { selectStorageStatus, selectUnreadableRecords } from '../storage/selectors';
+import { selectIsStorageReady, selectUnreadableRecords } from '../storage/selectors';
 import { missingSoundsUpdateRequested } from './actions';
 import { selectMissingSoundIds, selectSoundRecords } from '../sounds/selectors';
 
@@ -22,7 +22,7 @@ function* removeOrphanFiles(fileNames, sounds) {
  * repeats any step that fails.
  */
 export function* scanSoundFiles() {
-  if ((yield select(selectStorageStatus)) !== 'ready') {
+  if (!(yield select(selectIsStorageReady))) {
     return;
   }
   const { value: fileNames } = yield attemptAdapterCall(({ soundFiles }) =>

@@ -1,8 +1,9 @@
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
+import { compareNewestFirst } from '../../utils/sorting';
 import { storageLoaded } from '../storage/slice';
 
 export const soundEntities = createEntityAdapter({
-  sortComparer: (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  sortComparer: compareNewestFirst,
 });
 
 const soundsSlice = createSlice({

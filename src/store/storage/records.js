@@ -3,7 +3,12 @@ import { getRecordKey } from '../../domain/storage/encoding';
 import { parseEntries, serializeRecord } from '../../domain/storage/entries';
 import { callAdapter } from '../core/adapters';
 import { RequestError } from '../core/requests';
-import { selectMigrationWrites, selectStorageStatus, selectUnreadableRecords } from './selectors';
+import {
+  selectIsStorageReady,
+  selectMigrationWrites,
+  selectStorageStatus,
+  selectUnreadableRecords,
+} from './selectors';
 import { migrationWritesCompleted, storageLoaded, storageLoadFailed } from './slice';
 
 /** A null `value` removes `key`. */
@@ -44,7 +49,7 @@ export function* loadRecords() {
 }
 
 export function* assertLoaded() {
-  if ((yield select(selectStorageStatus)) !== 'ready') {
+  if (!(yield select(selectIsStorageReady))) {
     throw new RequestError('storageUnavailable');
   }
 }

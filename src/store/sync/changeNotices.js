@@ -2,7 +2,7 @@ import { i18n } from '../../localization/i18n';
 import { getEventContent, isAllDay } from '../../domain/events/record';
 import { createTimeFormat } from '../../utils/timeFormat';
 import { getDateKey } from '../../utils/zonedTime';
-import { attemptAdapterCall, callAdapter } from '../core/adapters';
+import { attemptAdapterCall, getDeviceLocale, isAppActive } from '../core/adapters';
 
 function formatStart(event, locale) {
   const { formatDateKey, formatClockTime } = createTimeFormat(locale);
@@ -30,11 +30,11 @@ function getMessageKey({ event, change }) {
 
 /** Tells the user of changes that sync finds in the background, where no row can show them. */
 export function* notifyOfChanges(notableChanges) {
-  if (yield callAdapter(({ appLifecycle }) => appLifecycle.isActive())) {
+  if (yield isAppActive()) {
     return;
   }
   for (const { event, change } of notableChanges) {
-    const locale = yield callAdapter(({ deviceLocale }) => deviceLocale.read());
+    const locale = yield getDeviceLocale();
     const notice = {
       id: `event:${event.id}`,
       title: getEventContent(event).title,

@@ -17,7 +17,7 @@ import { selectEnabledCalendarCount } from '../calendars/selectors';
 import { syncFinished } from '../calendars/slice';
 import { logEvent } from '../core/adapters';
 import { RequestError } from '../core/requests';
-import { runInSlices } from '../core/slices';
+import { runInSlices } from '../core/timeSlicing';
 import { getEventContext } from '../events/planning';
 import { selectAllEvents } from '../events/selectors';
 import { waitUntilLoaded } from '../storage/records';

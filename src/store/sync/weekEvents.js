@@ -6,7 +6,7 @@ import { i18n } from '../../localization/i18n';
 import { readEventsInRange } from '../calendars/access';
 import { getTime } from '../core/adapters';
 import { RequestError } from '../core/requests';
-import { runInSlices } from '../core/slices';
+import { runInSlices } from '../core/timeSlicing';
 import { selectTimeZone } from '../device/selectors';
 import { getEventContext } from '../events/planning';
 import { selectAllEvents } from '../events/selectors';

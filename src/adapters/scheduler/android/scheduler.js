@@ -4,6 +4,7 @@ import notifee from '@notifee/react-native';
 import { AlarmSystem } from '../../../../modules/alarm-system';
 import { getTriggerPayload } from '../../../domain/triggers/payload';
 import { i18n } from '../../../localization/i18n';
+import { createLimitError } from '../limitError';
 import { parseTriggers } from '../notifee/payload';
 import { subscribeToEvents } from './events';
 import { getPendingActions, listNativeTriggers, storeAction } from './nativeRecords';
@@ -34,9 +35,7 @@ async function createNotifeeTrigger(trigger) {
     }
     // notifee lists the id before it calls AlarmManager.
     await notifee.cancelTriggerNotification(trigger.id);
-    throw Object.assign(new Error(`The system limit rejected trigger ${trigger.id}`), {
-      code: 'LIMIT_REACHED',
-    });
+    throw createLimitError(trigger.id);
   }
 }
 

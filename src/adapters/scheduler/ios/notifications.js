@@ -4,6 +4,7 @@ import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import { SECOND_MS } from '../../../constants/time';
 import { isTimedOut } from '../../../domain/alarms/timeout';
 import { getTriggerPayload } from '../../../domain/triggers/payload';
+import { createLimitError } from '../limitError';
 import { parseTriggers } from '../notifee/payload';
 import { createFollowUps, getFollowUpIds, isInitialRequest, REQUEST_LIMIT } from './followUps';
 import { getAvailableSince, readLedger, removeLedgerEntry, writeLedgerEntry } from './ledger';
@@ -70,9 +71,7 @@ export async function registerNotification(trigger) {
   const requests = await readRequests();
   const otherRequests = omitTrigger(requests, trigger.id);
   if (otherRequests.filter(isInitialRequest).length >= REQUEST_LIMIT) {
-    throw Object.assign(new Error(`The system limit rejected trigger ${trigger.id}`), {
-      code: 'LIMIT_REACHED',
-    });
+    throw createLimitError(trigger.id);
   }
   // iOS drops the milliseconds, which would fire a snoozed alarm early.
   const ringAt = Math.ceil(trigger.fireAt / SECOND_MS) * SECOND_MS;

@@ -1,0 +1,4 @@
+/** Orders records by their ISO `createdAt`, newest first. */
+export function compareNewestFirst(first, second) {
+  return Date.parse(second.createdAt) - Date.parse(first.createdAt);
+}
