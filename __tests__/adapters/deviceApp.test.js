@@ -71,6 +71,7 @@ async function fireAlarmWithoutProcess(link) {
   const { id, alarmId, fireAt, title } = trigger;
   storeAlarms([buildAlarm({ id: alarmId, systemAlarmId: id, fireAt, title, link })]);
   const { createAlarmScheduler } = require('../../src/adapters/scheduler/alarmScheduler');
+  require('../../src/localization/i18n').activateLanguage('en');
   await createAlarmScheduler().registerTrigger(trigger);
   phone.setProcessState('terminated');
   await reachFireTime(fireAt);
@@ -98,6 +99,8 @@ describe.each(Platform.select({ android: ['android'], ios: ['ios', 'iosLegacy'] 
 
       await reachFireTime(fireTime);
       expect(phone.isAlerting()).toBe(true);
+      // TouchDelay disables the list after its layout changes.
+      await runOnPhone(null, SECOND_MS);
       await pressButton('Stop Exam');
 
       expect(phone.isAlerting()).toBe(false);
