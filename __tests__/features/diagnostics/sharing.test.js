@@ -29,7 +29,7 @@ test('the report starts with the versions, the permissions and the readiness', a
     'permissions: alarms=granted calendar=undetermined',
     Platform.select({
       android:
-        'readiness: ringsInSilentMode=true showsFullScreen=true fullScreen=ok alarmVolume=ok batteryRestriction=ok hibernation=ok',
+        'readiness: ringsInSilentMode=true showsFullScreen=true fullScreen=ok alarmVolume=ok doNotDisturb=ok batteryRestriction=ok hibernation=ok',
       ios: 'readiness: ringsInSilentMode=true showsFullScreen=true',
     }),
     'storage: status=ready alarmCount=1 upcomingCount=1 unreadableCount=0 enabledCalendarCount=0',
