@@ -119,6 +119,18 @@ test('Ring at start rings again when the event starts', async () => {
   ]);
 });
 
+test('Ring at start works in the last minute before the event', async () => {
+  const startTime = START_TIME + 3 * MINUTE_MS;
+  const app = await renderAlert([buildEventFields(toIsoString(startTime))]);
+  await app.advanceClock(MINUTE_MS / 2);
+
+  await pressButton('Ring at start');
+
+  expect(app.adapters.alarmScheduler.controls.getPendingTriggers()).toMatchObject([
+    { fireAt: startTime },
+  ]);
+});
+
 test('Ring at start disappears when the event starts', async () => {
   const app = await renderAlert([buildEventFields(toIsoString(START_TIME + 5 * MINUTE_MS))]);
 

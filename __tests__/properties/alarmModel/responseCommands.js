@@ -1,7 +1,7 @@
 // The user's responses to ringing alarms, in the app and on the system alert.
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
-import { MINUTE_MS } from '../../../src/constants/time';
+import { MINUTE_MS, SECOND_MS } from '../../../src/constants/time';
 import { alarmActionRequested } from '../../../src/store/alert/actions';
 import { selectRingingAlerts } from '../../../src/store/alert/selectors';
 import { reconcileRequested } from '../../../src/store/scheduler/actions';
@@ -48,7 +48,7 @@ async function pressInApp(simulation, { index, kind }) {
   const alarm = pickItem(simulation.select(selectRingingAlerts), index);
   const nextFireTime = alarm && getNextFireTime(simulation, kind, alarm);
   const canRingAtStart =
-    alarm?.sourceStartAt.includes('T') && nextFireTime >= simulation.getTime() + MINUTE_MS;
+    alarm?.sourceStartAt.includes('T') && nextFireTime >= simulation.getTime() + 5 * SECOND_MS;
   if (!alarm || (kind === 'ringAtStart' && !canRingAtStart)) {
     return;
   }

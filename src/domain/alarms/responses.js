@@ -1,23 +1,25 @@
 // How Stop, Open and Snooze change the stored alarms. A plan is `{ upserts, removedIds }`.
 import { EARLY_DELIVERY_TOLERANCE_MS, SNOOZE_MINUTES } from '../../constants/limits';
-import { MINUTE_MS } from '../../constants/time';
+import { MINUTE_MS, SECOND_MS } from '../../constants/time';
 import { isDateKey } from '../../utils/zonedTime';
 import { findCopyAlarms } from './copies';
 import { findDuplicates, getFireTime, isFinished, isUnfired, rescheduleAlarm } from './record';
 import { applyTransition } from './transitions';
 
 const SNOOZE_MS = SNOOZE_MINUTES * MINUTE_MS;
+// The event's start must still be in the future when the system registers its trigger.
+const RING_AT_START_MARGIN_MS = 5 * SECOND_MS;
 
 export function getSnoozeTime(pressedAt) {
   return pressedAt + SNOOZE_MS;
 }
 
-/** True while the timed event of `alarm` starts at least a minute after `now`. */
+/** True while the timed event of `alarm` is far enough after `now` to schedule its start. */
 export function canRingAtStart({ sourceStartAt }, now) {
   return (
     sourceStartAt !== null &&
     !isDateKey(sourceStartAt) &&
-    Date.parse(sourceStartAt) >= now + MINUTE_MS
+    Date.parse(sourceStartAt) >= now + RING_AT_START_MARGIN_MS
   );
 }
 
