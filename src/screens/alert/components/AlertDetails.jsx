@@ -51,8 +51,9 @@ export function AlertDetails({ alarm, isInApp }) {
           {title}
         </AppText>
         {hasStartTime && <EventStartLabel startTime={Date.parse(sourceStartAt)} />}
-        {hasDetails && <EventDetailsCard {...details} />}
+        {/* Below long notes, the button would be off screen. */}
         {hasAlternativeCall && <AlternativeCallButton alarm={alarm} />}
+        {hasDetails && <EventDetailsCard {...details} />}
       </View>
     </ScrollView>
   );

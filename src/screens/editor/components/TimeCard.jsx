@@ -37,7 +37,7 @@ export const TimeCard = memo(function MemoizedTimeCard({
       <TimeNotes time={time} onPick={actions.pickTime} />
       <Divider />
       <View className="min-h-10 flex-row items-center justify-between gap-3">
-        <AppText size="label" weight="bold">
+        <AppText size="label" weight="bold" className="py-2">
           {t('editor.ring.title')}
         </AppText>
         {hasOwnZone && <TimeZoneButton time={time} onSelect={actions.pickTimeZone} />}
