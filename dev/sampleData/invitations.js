@@ -140,7 +140,8 @@ const JOIN_BLOCKS = [
 ];
 
 const AGENDA_LINES = [
-  index => `${index}. Review of last month's figures, open risks and the decisions that we need.`,
+  index =>
+    `${index + 1}. Review of last month's figures, open risks and the decisions that we need.`,
   () => 'Please read the papers beforehand. If you cannot come, send a deputy (e.g. Tomas).',
   () => 'Q&A from 10:30 to 10:45; questions go to mira.okafor@example.org by Friday.',
   () => 'We will also look at hiring, the office move and the plan for version 2.4 of the app.',

@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useState } from 'react';
+import { startTransition, useEffect, useReducer, useState } from 'react';
 import { createTimeFormat } from '../../../src/utils/timeFormat';
 import { getDateKey } from '../../../src/utils/zonedTime';
 import { CheckboxControl } from './CheckboxControl';
@@ -14,7 +14,8 @@ export function SystemInterface({ device }) {
 
   useEffect(() => {
     const unsubscribers = [clock, controls, linkOpener.controls].map(source =>
-      source.subscribe(rerender),
+      // A transition renders once for the hundreds of trigger changes of a sync.
+      source.subscribe(() => startTransition(rerender)),
     );
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
   }, [clock, controls, linkOpener]);
