@@ -28,7 +28,7 @@ export default {
     fontWeight: { 'system-regular': '400', 'system-medium': '500', 'system-bold': '700' },
     letterSpacing: { display: '-0.5px', heading: '0.8px' },
     extend: {
-      maxWidth: { dialog: '360px', link: '46%', value: '40%' },
+      maxWidth: { dialog: '360px', link: '46%' },
     },
   },
 };

@@ -8,6 +8,31 @@ import { PressableSurface } from './PressableSurface';
 
 const ROW_CLASS = 'min-h-14 flex-row items-center gap-3 py-2.5';
 
+/** `value` moves below a `title` that leaves too little width for it. */
+function RowText({ title, subtitle, value }) {
+  const hasLargeText = useHasLargeText();
+  const layoutClass = hasLargeText ? '' : 'flex-row flex-wrap items-center gap-x-3';
+  return (
+    <View className={`flex-1 ${layoutClass}`}>
+      <View className={subtitle && !hasLargeText ? 'flex-1' : 'max-w-full grow'}>
+        <AppText size="row" weight="medium" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText size="label" color="textMuted">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {value ? (
+        <AppText size="label" color="textSecondary" numberOfLines={1} className="max-w-full">
+          {value}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
 /**
  * One accessibility element, read as "title, subtitle, value". `leading` replaces the icon tile and
  * `trailing` the chevron; neither may be a control. Other props go to the pressable.
@@ -24,33 +49,11 @@ export function ListRow({
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
   ...pressableProps
 }) {
-  const isValueBelowTitle = useHasLargeText();
-  const valueText = value ? (
-    <AppText
-      size="label"
-      color="textSecondary"
-      numberOfLines={1}
-      className={isValueBelowTitle ? '' : 'max-w-value'}
-    >
-      {value}
-    </AppText>
-  ) : null;
   const chevron = onPress ? <Icon icon={faChevronRight} size={12} color="textMuted" /> : null;
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <View className="flex-1">
-        <AppText size="row" weight="medium" numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText size="label" color="textMuted">
-            {subtitle}
-          </AppText>
-        ) : null}
-        {isValueBelowTitle && valueText}
-      </View>
-      {!isValueBelowTitle && valueText}
+      <RowText {...{ title, subtitle, value }} />
       {trailing === undefined ? chevron : trailing}
     </>
   );

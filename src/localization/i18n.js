@@ -31,6 +31,10 @@ i18n
     postProcess: directionProcessor.name,
   });
 
+/** Prepares a user's `text`, which may be in any script, to start a line of the app's language. */
+export const isolateLeadingText = text =>
+  isRightToLeft() ? markRightToLeft(isolateValue(text)) : text;
+
 /** Loads the messages of `language` and switches to them, synchronously. */
 export function activateLanguage(language) {
   if (language !== i18n.language) {

@@ -1,5 +1,5 @@
 import { i18n } from '../localization/i18n';
-import { getConventions, getFormatLocale } from '../localization/languages';
+import { getConventions, getFormatLocale, getLanguage } from '../localization/languages';
 import { addDaysToDateKey, getDateKey, getWallClock } from './zonedTime';
 
 const OPTIONS_BY_DATE_STYLE = {
@@ -50,6 +50,11 @@ export function createTimeFormat({ timeZone, uses24HourClock, languageTag }) {
     }
   }
 
+  /** For a date that stands alone. Many languages write weekdays and months in lower case. */
+  function capitalizeDate(text) {
+    return text[0].toLocaleUpperCase(getLanguage(languageTag)) + text.slice(1);
+  }
+
   /** Returns `{ digits: '9:55', period: 'AM' }`. `period` is null on a 24-hour clock. */
   function formatClockParts(timestamp, clockTimeZone = timeZone) {
     const { hour, minute } = getWallClock(timestamp, clockTimeZone);
@@ -79,6 +84,7 @@ export function createTimeFormat({ timeZone, uses24HourClock, languageTag }) {
     languageTag,
     formatDateKey,
     formatRelativeDay,
+    capitalizeDate,
     formatClockParts,
     formatClockTime,
     formatDayAndTime,

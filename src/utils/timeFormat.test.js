@@ -47,6 +47,12 @@ test.each([
   expect(formatDateKey('2027-01-13', 'monthDay')).toBe(expectedDate);
 });
 
+test('a heading starts with the capital letter of its language', () => {
+  const { capitalizeDate, formatDateKey } = createTimeFormat({ ...LOCALE, languageTag: 'az-AZ' });
+
+  expect(capitalizeDate(formatDateKey('2027-06-01', 'month'))).toBe('İyun 2027');
+});
+
 test('Chinese writes the day period first', () => {
   activateLanguage('zh');
   const { formatClockTime } = createTimeFormat({ ...LOCALE, languageTag: 'zh-Hans-CN' });

@@ -135,3 +135,8 @@ button[role] {
 .text-left:not(.text-center) {
   text-align: -webkit-match-parent !important;
 }
+
+/* An empty TextInput has the direction of its placeholder. `dir="auto"` reads only the value. */
+:is(input, textarea):placeholder-shown {
+  direction: inherit;
+}

@@ -12,7 +12,8 @@ import { useTimeFormat } from '../../context/TimeFormatContext';
 
 export function MonthHeader({ month, minMonth, maxMonth, isExpanded, onToggle, onStep }) {
   const { t } = useTranslation();
-  const monthText = useTimeFormat().formatDateKey(month, 'month');
+  const { capitalizeDate, formatDateKey } = useTimeFormat();
+  const monthText = capitalizeDate(formatDateKey(month, 'month'));
   return (
     <View className="flex-row items-center gap-3">
       <PressableSurface

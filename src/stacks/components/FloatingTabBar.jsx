@@ -55,7 +55,7 @@ function TabButton({ route, isSelected, navigation }) {
       accessibilityLabel={count > 0 ? t('common.tabs.withProblems', { tab, count }) : tab}
       aria-selected={isSelected}
       onPress={selectTab}
-      className={`flex-1 items-center justify-center gap-0.5 overflow-hidden rounded-full ${isSelected ? 'bg-primary-tint' : ''}`}
+      className={`min-w-12 shrink grow items-center justify-center gap-0.5 overflow-hidden rounded-full px-1 ${isSelected ? 'bg-primary-tint' : ''}`}
     >
       <Icon icon={icon} size={20} color={color} />
       <AppText

@@ -12,7 +12,7 @@ import { RingingBar } from './RingingBar';
 
 export function AlarmListHeader({ todayKey, showsNotices, hasPast, isShowingPast, onTogglePast }) {
   const { t } = useTranslation();
-  const { formatDateKey } = useTimeFormat();
+  const { capitalizeDate, formatDateKey } = useTimeFormat();
   const listedAlarms = useSelector(selectAlertingAlarms);
   const unlistedAlerts = useSelector(selectRingingAlerts).filter(
     ({ id }) => !listedAlarms.some(alarm => alarm.id === id),
@@ -21,7 +21,10 @@ export function AlarmListHeader({ todayKey, showsNotices, hasPast, isShowingPast
     <View className="px-5">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <TabHeader title={t('alarms.title')} subtitle={formatDateKey(todayKey, 'fullDay')} />
+          <TabHeader
+            title={t('alarms.title')}
+            subtitle={capitalizeDate(formatDateKey(todayKey, 'fullDay'))}
+          />
         </View>
         {hasPast && (
           <IconButton

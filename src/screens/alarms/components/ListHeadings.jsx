@@ -17,10 +17,10 @@ export function ListHeading({ section }) {
 }
 
 export function DayHeading({ dateKey, todayKey }) {
-  const { formatRelativeDay } = useTimeFormat();
+  const { capitalizeDate, formatRelativeDay } = useTimeFormat();
   return (
     <AppText role="heading" size="row" weight="bold" className="px-1 py-1.5">
-      {formatRelativeDay(dateKey, todayKey, 'fullDay')}
+      {capitalizeDate(formatRelativeDay(dateKey, todayKey, 'fullDay'))}
     </AppText>
   );
 }

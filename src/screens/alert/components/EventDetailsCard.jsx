@@ -33,7 +33,13 @@ export function EventDetailsCard({ location, passcode, notes }) {
       {passcode && (
         <DetailRow icon={faKey}>
           <AppText color="white">{t('alert.passcode')}</AppText>
-          <AppText selectable weight="bold" color="white" className="max-w-full">
+          <AppText
+            selectable
+            writingDirection="ltr"
+            weight="bold"
+            color="white"
+            className="max-w-full"
+          >
             {formatPasscode(passcode)}
           </AppText>
         </DetailRow>

@@ -7,6 +7,7 @@ import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { isolateLeadingText } from '../../../localization/i18n';
 import { useFormTimeText } from '../useFormTimeText';
 import { InfoBar } from './InfoBar';
 
@@ -33,7 +34,7 @@ export function RecognizedEntry({ title, time, alternativeTime, onPickAlternativ
         }
       >
         <AppText size="label" weight="bold" color="primary">
-          {title}
+          {isolateLeadingText(title)}
         </AppText>
         {` · ${timeText}`}
       </InfoBar>
