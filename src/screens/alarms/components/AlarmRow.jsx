@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { CardSegment } from '../../../components/CardSegment';
 import { ClockTime } from '../../../components/ClockTime';
 import { MINUTE_MS } from '../../../constants/time';
+import { useConventions } from '../../../context/ConventionsContext';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
 import { getFireTime, isMuted } from '../../../domain/alarms/record';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
@@ -35,6 +36,9 @@ export function AlarmRow({ type, alarm, status, todayKey, isFirst, isLast, onEdi
   const timeFormat = useTimeFormat();
   const isCompact = useIsCompactLayout(MIN_TIME_COLUMN_SCREEN_WIDTH);
   const hasButtonsBelow = useHasLargeText();
+  // '下午 12:45' is wider than '12:45 PM'.
+  const columnClass =
+    useConventions().isPeriodFirst && !timeFormat.uses24HourClock ? 'w-20' : 'w-17';
   const timestamp = type === 'starting' ? Date.parse(alarm.sourceStartAt) : getFireTime(alarm);
   const showsStart = type === 'upcoming' && status !== 'eventMoved';
   const startLabel = showsStart ? formatStartLabel(alarm, MIN_SHOWN_LEAD_MS, timeFormat) : null;
@@ -43,7 +47,7 @@ export function AlarmRow({ type, alarm, status, todayKey, isFirst, isLast, onEdi
   const color = isDimmed ? 'textMuted' : 'text';
 
   const time = (
-    <View className={isCompact ? 'flex-row flex-wrap items-baseline gap-x-2' : 'w-17'}>
+    <View className={isCompact ? 'flex-row flex-wrap items-baseline gap-x-2' : columnClass}>
       <ClockTime timestamp={timestamp} size="headline" color={color} periodColor="textSecondary" />
       {!isDimmed && <CountdownLabel isShort timestamp={timestamp} todayKey={todayKey} />}
     </View>
