@@ -5,6 +5,6 @@ export const scenario = {
   description: "The remote worker's calendar alarms are paused for a week.",
   async setUp(adapters) {
     const { times } = await seedRemoteWorkerMonday(adapters);
-    seedStorage(adapters, { settings: { pausedUntil: times.getTimeInDays(7, 0) } });
+    seedStorage(adapters, { settings: { pausedUntil: times.getDateInDays(7) } });
   },
 };

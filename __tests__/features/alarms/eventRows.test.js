@@ -69,7 +69,7 @@ describe('while calendar alarms are paused', () => {
   let app;
 
   beforeEach(async () => {
-    app = await renderSyncApp({ settings: { pausedUntil: '2027-01-18T00:00:00.000Z' } });
+    app = await renderSyncApp({ settings: { pausedUntil: '2027-01-18' } });
   });
 
   test('a row counts the skipped events, and Resume sets them again', async () => {

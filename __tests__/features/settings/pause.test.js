@@ -12,7 +12,7 @@ import { getButton, openTab, pressButton } from '../../support/screenSteps';
 
 const NEXT_WEEK_START = EVENT_START + 7 * DAY_MS;
 const events = [buildEvent(), buildEvent({ id: 'next-week', start: NEXT_WEEK_START })];
-const PAUSED_OPTIONS = { events, settings: { pausedUntil: '2027-01-17T00:00:00.000Z' } };
+const PAUSED_OPTIONS = { events, settings: { pausedUntil: '2027-01-17' } };
 
 const openPauseSheet = () => pressButton(/^Pause calendar alarms/);
 

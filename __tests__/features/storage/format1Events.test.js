@@ -1,5 +1,6 @@
 // The events that are recovered from alarms of format 1 follow their sources.
 import { DAY_MS } from '../../../src/constants/time';
+import { toIsoString } from '../../../src/utils/zonedTime';
 import storedValues from '../../fixtures/storage-format-1.json';
 import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
 import { startSyncedApp, subtractMinutes } from '../../support/eventSteps';
@@ -20,10 +21,10 @@ const buildReview = fields =>
     ...fields,
   });
 
-async function upgradeStorage(values) {
+async function upgradeStorage(values, event = buildReview()) {
   const app = await startSyncedApp({
     calendars: [],
-    events: [buildReview()],
+    events: [event],
     setUpCalendar(calendar, { keyValueStorage }) {
       calendar.setCalendars([{ id: 'work', title: 'Work', color: null }]);
       keyValueStorage.controls.addEntries(toStorageEntries(values));
@@ -43,6 +44,34 @@ test('a deleted alarm stays deleted when its event is re-inserted with another a
   const fields = { calendarId: 'work', title: 'Tax return due', start: '2027-01-31' };
   await app.syncEvents(buildEvent({ ...fields, id: 'reinserted', offsets: [-1440] }));
   expect(app.getRows().filter(alarm => alarm.title === fields.title)).toEqual([]);
+});
+
+describe('an event whose only alarm was deleted', () => {
+  function upgradeDeletedReview(start, deletedOffset, offsets) {
+    const alarm = {
+      ...REVIEW,
+      state: 'cancelled',
+      fireAt: toIsoString(subtractMinutes(start, -deletedOffset)),
+      sourceStartAt: toIsoString(start),
+      sourceAlertOffsetMin: deletedOffset,
+    };
+    const calendarEntries = Object.entries(storedValues).filter(([, value]) => value.calendarId);
+    const values = { ...Object.fromEntries(calendarEntries), [REVIEW_KEY]: alarm };
+    return upgradeStorage(values, buildReview({ start, offsets }));
+  }
+
+  test('stays silent when it has more alerts at the first sync', async () => {
+    const app = await upgradeDeletedReview(EVENT_START, -15, [-30, -10]);
+    expect(app.getTriggerTimes()).toEqual([]);
+  });
+
+  test('rings for an alert that was beyond the sync window', async () => {
+    const start = EVENT_START + 62 * DAY_MS;
+    const app = await upgradeDeletedReview(start, -10080, [-10080, 0]);
+    await app.advanceClockTo(start - DAY_MS);
+    await app.sync();
+    expect(app.getTriggerTimes()).toEqual([start]);
+  });
 });
 
 test('an imported alarm follows its event', async () => {

@@ -74,3 +74,12 @@ describe('after the account of one copy is removed', () => {
     expect(app.getTriggerTimes()).toEqual([EVENT_START]);
   });
 });
+
+test('a copy whose alert has passed adds no late alarm beside a pending one', async () => {
+  const event = buildEvent({ offsets: [-5] });
+  const app = await startSyncedApp({ events: [event] });
+  await app.toggleCalendar(PERSONAL_CALENDAR, true);
+  await app.advanceClockTo(subtractMinutes(EVENT_START, 10));
+  await app.syncEvents(event, buildCopy({ offsets: [-15] }));
+  expect(app.getTriggerTimes()).toEqual([subtractMinutes(EVENT_START, 5)]);
+});

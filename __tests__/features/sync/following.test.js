@@ -139,6 +139,13 @@ describe('a time that was set on the pickers', () => {
     expect(app.getRows()).toMatchObject([{ userEdited: false }]);
   });
 
+  test('does not leave the event silent when it rings after a postponement', async () => {
+    const app = await startWithFixedTime();
+    await app.syncEvents(buildEvent({ start: THURSDAY_START }));
+    await stopAlarmAt(app, FIXED_TIME);
+    expect(app.getTriggerTimes()).toEqual([subtractMinutes(THURSDAY_START, 40)]);
+  });
+
   test('does not leave the event silent when it is postponed after ringing', async () => {
     const app = await startWithFixedTime();
     await stopAlarmAt(app, FIXED_TIME);

@@ -2,7 +2,7 @@
 import { PERSONAL_CALENDAR, WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { DAY_MS, HOUR_MS } from '../../../src/constants/time';
 import { summarizeRingChoice } from '../../../src/domain/sync/ringChoices';
-import { seriesSkipRequested } from '../../../src/store/alarms/actions';
+import { alarmDeleteRequested, seriesSkipRequested } from '../../../src/store/alarms/actions';
 import {
   pauseChangeRequested,
   ringChoiceChangeRequested,
@@ -141,11 +141,25 @@ describe('a pause until Thursday', () => {
     expect(app.getTriggerTimes()).toEqual([getDayStart(1)]);
   });
 
+  test('ends on Thursday in the zone that the phone has moved to', async () => {
+    const start = Date.parse('2027-01-14T08:00+09:00');
+    const app = await startPaused([buildEvent({ start })]);
+    app.adapters.deviceLocale.controls.set({ timeZone: 'Asia/Tokyo' });
+    await app.moveToForeground();
+    expect(app.getTriggerTimes()).toEqual([start]);
+  });
+
   test('is undone by Resume', async () => {
     const app = await startPaused();
     await app.dispatch(pauseChangeRequested(null));
     expect(app.getTriggerTimes()).toEqual([0, 2, 3].map(getDayStart));
   });
+});
+
+test('a pause that is longer than the sync window registers the alarms after it', async () => {
+  const app = await startSyncedApp({ events: [buildEvent({ start: getDayStart(130) })] });
+  await app.dispatch(pauseChangeRequested('2027-05-10'));
+  expect(app.getTriggerTimes()).toEqual([getDayStart(130)]);
 });
 
 describe('Skip series', () => {
@@ -197,6 +211,18 @@ describe('Skip series', () => {
     expect(series.title).toBe('Lunch');
     await app.dispatch(seriesRestoreRequested(series.id));
     expect(app.getTriggerTimes()).toEqual([0, 7].map(getDayStart));
+  });
+
+  test('is listed once when it is repeated from a past row', async () => {
+    const app = await startSyncedApp({ events: buildSeries('lunch', [0, 7]) });
+    const alarmIds = app.getRows().map(alarm => alarm.id);
+    await app.advanceClockTo(getDayStart(0));
+    await app.pressOnAlertScreen('stop');
+    for (const alarmId of alarmIds.reverse()) {
+      await app.dispatch(alarmDeleteRequested(alarmId));
+      await app.dispatch(seriesSkipRequested(alarmId));
+    }
+    expect(app.select(selectSkippedSeries)).toHaveLength(1);
   });
 
   test('is not offered for a one-off event', async () => {

@@ -13,7 +13,9 @@ export function readSettings(simulation) {
     timeZone: simulation.getTimeZone(),
     calendars: simulation.getStoredRecords('calendar').filter(({ enabled }) => enabled),
     skipIds: simulation.getStoredRecords('series').map(({ id }) => id),
-    pauseEnd: pausedUntil ? Date.parse(pausedUntil) : 0,
+    pauseEnd: pausedUntil
+      ? fromZonedTime(`${pausedUntil}T00:00`, simulation.getTimeZone()).getTime()
+      : 0,
   };
 }
 

@@ -84,7 +84,14 @@ export function planUndo(records, deletion, context) {
   return planEvents(records, { events, editedAlarms }, context);
 }
 
-/** Returns the record that silences the series of the occurrence in `deletion`. */
-export function createSkippedSeries({ events }, id) {
-  return { id, title: events[0].content.title, seriesKeys: listSeriesKeys(events) };
+/**
+ * Returns the record that silences the series of the occurrence in `deletion`. A past row outlives
+ * a skip, so `skippedSeries` can hold that record already.
+ */
+export function createSkippedSeries({ events }, skippedSeries, newId) {
+  const seriesKeys = listSeriesKeys(events);
+  const record = skippedSeries.find(other =>
+    other.seriesKeys.some(key => seriesKeys.includes(key)),
+  ) ?? { id: newId, title: events[0].content.title, seriesKeys: [] };
+  return { ...record, seriesKeys: [...new Set([...record.seriesKeys, ...seriesKeys])] };
 }

@@ -4,6 +4,7 @@ import { groupBy } from '../../utils/grouping';
 import { findExcessAlarms } from '../alarms/capacity';
 import { isPending } from '../alarms/record';
 import { deriveAlarms } from './derivation';
+import { removeRedundantLateAlarms } from './lateAlarms';
 import { findUnneededEvents } from './retention';
 
 /**
@@ -59,8 +60,9 @@ export function planEvents(records, { events, editedAlarms = [], deletedAlarms =
     [...editedAlarms, ...previousAlarms.filter(alarm => !replacedIds.has(alarm.id))],
     { ...context, allAlarms: records.alarms },
   );
-  const skippedAlarms = findExcessAlarms(derivedAlarms, alarmsById);
-  const fittingAlarms = removeExcessAlarms(derivedAlarms, skippedAlarms, alarmsById);
+  const neededAlarms = removeRedundantLateAlarms(derivedAlarms, events, alarmsById, context);
+  const skippedAlarms = findExcessAlarms(neededAlarms, alarmsById);
+  const fittingAlarms = removeExcessAlarms(neededAlarms, skippedAlarms, alarmsById);
 
   const unneededIds = new Set(
     findUnneededEvents(events, groupByEvent(fittingAlarms), context).map(event => event.id),

@@ -1,6 +1,6 @@
 // The settings that decide which synced events ring: each calendar's "Ring for", the skipped
 // series, the pause and the night rule.
-import { getWallClock } from '../../utils/zonedTime';
+import { getStartOfDay, getWallClock } from '../../utils/zonedTime';
 import { isSynced } from '../alarms/record';
 import { isNightHour } from './alertTime';
 import { getSeriesKeys } from './identity';
@@ -16,9 +16,14 @@ import { createTimingResolver, isFixedTiming } from './timings';
  * @property {Object<string, object>} calendarsById The calendar records.
  * @property {Set<string>} skippedSeriesKeys
  * @property {number} syncedAfter Synced alarms ring only after it: `now`, or the end of the pause.
+ *   The sync window counts from it.
  */
 
 export const getSkippedSeriesKeys = series => new Set(series.flatMap(record => record.seriesKeys));
+
+/** `pausedUntil` is a date key or null. Returns the start of that day in `timeZone`, or null. */
+export const getPauseEnd = (pausedUntil, timeZone) =>
+  pausedUntil && getStartOfDay(pausedUntil, timeZone);
 
 /** @returns {EventContext} */
 export function createEventContext({ series, pausedUntil, ...context }) {
@@ -26,7 +31,7 @@ export function createEventContext({ series, pausedUntil, ...context }) {
     ...context,
     resolveTiming: createTimingResolver(context.timeZone),
     skippedSeriesKeys: getSkippedSeriesKeys(series),
-    syncedAfter: Math.max(context.now, (pausedUntil ?? 0) - 1),
+    syncedAfter: Math.max(context.now, (getPauseEnd(pausedUntil, context.timeZone) ?? 0) - 1),
   };
 }
 

@@ -2,6 +2,7 @@
 import { EMPTY_CONTENT } from '../alarms/content';
 import { extractSourceContent, extractSourceTitle } from './content';
 import { editContent } from './record';
+import { getWindowEnd } from './targets';
 import { releaseFixedTimings } from './timings';
 
 // A title without these characters holds no link, so it does not affect what a scan finds.
@@ -74,16 +75,28 @@ function followDeletedOffsets({ alertOffsets: previousOffsets, deletedOffsets },
 }
 
 /**
- * The first read of a recovered event shows which fields were edited, and whether the deleted
- * alarms were all that it had, which silences it whatever alerts it gets later.
+ * True if the deleted alarms of the recovered `event` were all that it had. An alert of
+ * `nextEvent` that lay beyond the window of the previous sync had no alarm to delete.
  */
-function resolveRecoveredChoices(event) {
-  const { alertOffsets, deletedOffsets, chosenTimings } = event;
-  const areAllDeleted =
-    deletedOffsets.length > 0 && alertOffsets.every(offset => deletedOffsets.includes(offset));
+function wereAllAlarmsDeleted(event, nextEvent, { now, calendarsById, resolveTiming }) {
+  const lastSyncAt = calendarsById[event.calendarId]?.lastSyncAt;
+  const windowEnd = getWindowEnd(lastSyncAt ? Date.parse(lastSyncAt) : now);
+  const hasOtherAlarm = event.alertOffsets.some(offset => !event.deletedOffsets.includes(offset));
+  const isDeleted = offset =>
+    nextEvent.deletedOffsets.includes(offset) ||
+    (!hasOtherAlarm && resolveTiming(event, offset) <= windowEnd);
+  return event.deletedOffsets.length > 0 && nextEvent.alertOffsets.every(isDeleted);
+}
+
+/**
+ * The first read of a recovered event shows which fields were edited, and whether it is silenced
+ * whatever alerts it gets later.
+ */
+function resolveRecoveredChoices(event, nextEvent, context) {
   return {
-    ...editContent(event, event.editedContent),
-    chosenTimings: chosenTimings ?? (areAllDeleted ? [] : null),
+    ...editContent(nextEvent, event.editedContent),
+    chosenTimings:
+      event.chosenTimings ?? (wereAllAlarmsDeleted(event, nextEvent, context) ? [] : null),
   };
 }
 
@@ -92,17 +105,17 @@ export function followSource(event, source, context) {
   let nextEvent = {
     ...event,
     ...source,
+    timeZone: source.startAt === event.startAt ? event.timeZone : context.timeZone,
     isMissing: false,
     isRecovered: false,
     deletedOffsets: followDeletedOffsets(event, source.alertOffsets),
   };
   if (event.isRecovered) {
-    nextEvent = resolveRecoveredChoices(nextEvent);
+    nextEvent = resolveRecoveredChoices(event, nextEvent, context);
   }
-  if (source.startAt === event.startAt) {
-    return nextEvent;
-  }
-  // A fixed time that has passed would leave the event silent at its new start.
+  // A fixed time that has passed, before or after a move, would leave the new start silent.
   const hasPassed = timing => Date.parse(timing) <= context.now;
-  return releaseFixedTimings({ ...nextEvent, timeZone: context.timeZone }, hasPassed, context);
+  return source.startAt === event.fixedForStartAt
+    ? nextEvent
+    : releaseFixedTimings(nextEvent, hasPassed, context);
 }

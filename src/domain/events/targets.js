@@ -7,7 +7,7 @@ import { getEventContent, isAllDay, isManual } from './record';
 import { getTimings, isSilenced } from './ringRules';
 import { isFixedTiming } from './timings';
 
-export const getWindowEnd = now => now + CALENDAR_WINDOW_DAYS * DAY_MS;
+export const getWindowEnd = windowStart => windowStart + CALENDAR_WINDOW_DAYS * DAY_MS;
 
 const getEarliestTime = (event, context) => (isSynced(event) ? context.syncedAfter : context.now);
 
@@ -28,7 +28,7 @@ function findTarget(event, timing, alarms, context) {
   const fireAt = context.resolveTiming(event, timing);
   if (fireAt > earliestTime) {
     const isWindowed = event.chosenTimings === null && pendingAlarms.length === 0;
-    return isWindowed && fireAt > getWindowEnd(context.now) ? null : { timing, fireAt };
+    return isWindowed && fireAt > getWindowEnd(earliestTime) ? null : { timing, fireAt };
   }
   // The timing has passed. A late alarm that stands in for it stays, and so does an overdue one.
   const lateAlarm = pendingAlarms.find(

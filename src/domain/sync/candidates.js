@@ -9,7 +9,7 @@ const getCalendar = ({ calendarId }, { calendarsById }) => calendarsById[calenda
 
 /** Returns when `listing` would first ring if it had a call, or Infinity. */
 function getFirstFireTime(listing, context) {
-  const { now, syncedAfter, resolveTiming } = context;
+  const { syncedAfter, resolveTiming } = context;
   const calendar = getCalendar(listing, context);
   const offsets = calendar?.enabled
     ? getCalendarOffsets({ ...listing, hasCall: true }, calendar)
@@ -18,7 +18,7 @@ function getFirstFireTime(listing, context) {
   const fireTime = [...offsets, 0]
     .map(offset => resolveTiming(listing, offset))
     .find(time => time > syncedAfter);
-  return offsets.length > 0 && fireTime <= getWindowEnd(now) ? fireTime : Infinity;
+  return offsets.length > 0 && fireTime <= getWindowEnd(syncedAfter) ? fireTime : Infinity;
 }
 
 /** Returns the sources of the nearest `listings` that ring, one more than the capacity holds. */

@@ -73,7 +73,7 @@ export function* compareWithRead(events, { deviceEvents, calendarIds }, readCont
     yield;
   }
   const unreadableEvents = deviceEvents.filter(deviceEvent => deviceEvent.isUnreadable);
-  const missingEvents = findVerifiableEvents(events, calendarIds, context.now).filter(
+  const missingEvents = findVerifiableEvents(events, calendarIds, context).filter(
     event => !sourcesByEventId.has(event.id) && !isUnreadable(event, unreadableEvents),
   );
   const missingIds = new Set(missingEvents.map(event => event.id));

@@ -1,12 +1,12 @@
 // When the registered alarms end if the app never runs again.
-import { CALENDAR_WINDOW_DAYS } from '../../constants/limits';
 import { DAY_MS } from '../../constants/time';
 import { getDateKey, resolveWallClock } from '../../utils/zonedTime';
 import { getFireTime } from '../alarms/record';
+import { getWindowEnd } from '../events/targets';
 
 /** The hour is fixed, so that the syncs of one day give the same time. */
-function getNoonOfLastWindowDay(now, timeZone) {
-  const dateKey = getDateKey(now + CALENDAR_WINDOW_DAYS * DAY_MS, timeZone);
+function getNoonOfLastWindowDay(windowStart, timeZone) {
+  const dateKey = getDateKey(getWindowEnd(windowStart), timeZone);
   return resolveWallClock({ dateKey, hour: 12, minute: 0 }, timeZone);
 }
 
@@ -24,13 +24,14 @@ export function getRunOutNoticeTime({
   registeredUntil,
   setUntil,
   hasEnabledCalendar,
+  pauseEnd,
   now,
   timeZone,
 }) {
   const endTime = Math.min(
     registeredUntil ?? Infinity,
     setUntil === null ? Infinity : getLastFireTime(upcomingAlarms, setUntil),
-    hasEnabledCalendar ? getNoonOfLastWindowDay(now, timeZone) : Infinity,
+    hasEnabledCalendar ? getNoonOfLastWindowDay(Math.max(now, pauseEnd ?? 0), timeZone) : Infinity,
   );
   return [endTime - DAY_MS, endTime].find(time => Number.isFinite(time) && time > now) ?? null;
 }

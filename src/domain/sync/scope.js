@@ -1,24 +1,24 @@
 // Which events a sync reads, and for which stored events the read is authoritative.
-import { CALENDAR_WINDOW_DAYS } from '../../constants/limits';
 import { DAY_MS } from '../../constants/time';
 import { isPending, isSynced } from '../alarms/record';
 import { getRowKey, getSeriesId, isOccurrenceId } from '../events/identity';
 import { isImported } from '../events/record';
+import { getWindowEnd } from '../events/targets';
 
 // The window applies to the alert, which can be four weeks before its event or follow its start.
 const READ_BEFORE_MS = 2 * DAY_MS;
 const ALERT_REACH_MS = 28 * DAY_MS;
 
-export function getReadRange(now) {
+export function getReadRange({ now, syncedAfter }) {
   return {
     startAt: now - READ_BEFORE_MS,
-    endAt: now + CALENDAR_WINDOW_DAYS * DAY_MS + ALERT_REACH_MS,
+    endAt: getWindowEnd(syncedAfter) + ALERT_REACH_MS,
   };
 }
 
 /** The margin covers an all-day event, whose local date differs from its date in UTC. */
-export const isBeyondReadRange = (event, now) =>
-  Date.parse(event.startAt) > getReadRange(now).endAt - DAY_MS;
+export const isBeyondReadRange = (event, context) =>
+  Date.parse(event.startAt) > getReadRange(context).endAt - DAY_MS;
 
 /** The range that is read for an imported event beyond the read range. */
 export function getRangeAround({ startAt }) {
@@ -36,17 +36,17 @@ export function listFollowedCalendarIds(events, enabledCalendarIds) {
  * False for an event that started before the read range. Also false for a synced occurrence beyond
  * it, as when the clock is set back, because an occurrence has no lookup by id.
  */
-function isInReach(event, now) {
+function isInReach(event, context) {
   return (
-    Date.parse(event.startAt) >= getReadRange(now).startAt &&
-    (!isBeyondReadRange(event, now) || isImported(event) || !isOccurrenceId(event.sourceId))
+    Date.parse(event.startAt) >= getReadRange(context).startAt &&
+    (!isBeyondReadRange(event, context) || isImported(event) || !isOccurrenceId(event.sourceId))
   );
 }
 
 /** Returns the `events` whose absence from a read of `calendarIds` means that they are gone. */
-export function findVerifiableEvents(events, calendarIds, now) {
+export function findVerifiableEvents(events, calendarIds, context) {
   return events.filter(
-    event => event.sourceId && calendarIds.includes(event.calendarId) && isInReach(event, now),
+    event => event.sourceId && calendarIds.includes(event.calendarId) && isInReach(event, context),
   );
 }
 

@@ -9,7 +9,7 @@ import {
   selectPastAlarms,
   selectUpcomingAlarms,
 } from '../../store/alarms/selectors';
-import { selectPausedUntil, selectSetUntil } from '../../store/calendars/selectors';
+import { selectPauseEnd, selectSetUntil } from '../../store/calendars/selectors';
 import { selectIsAlarmPermitted } from '../../store/device/selectors';
 import { selectAlarmStatus, selectStartingAlarms } from '../../store/events/selectors';
 import { selectRegisteredUntil, selectUnscheduledAlarmIds } from '../../store/scheduler/selectors';
@@ -88,7 +88,7 @@ export const selectListSections = createSelector(
   selectUpcomingRows,
   selectPastRows,
   selectIsAlarmPermitted,
-  (state, now) => now < selectPausedUntil(state),
+  (state, now) => now < selectPauseEnd(state),
   (state, now) => selectCapacityEnd(state) !== null && !selectIsCapacityEndNear(state, now),
   (alerting, starting, upcoming, past, isAlarmPermitted, isPaused, hasCapacityRow) => ({
     ringing: alerting

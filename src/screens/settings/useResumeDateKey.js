@@ -1,13 +1,11 @@
 import { useSelector } from 'react-redux';
 import { useClockValue } from '../../context/ClockContext';
-import { useTimeFormat } from '../../context/TimeFormatContext';
-import { selectPausedUntil } from '../../store/calendars/selectors';
-import { getDateKey } from '../../utils/zonedTime';
+import { selectPausedUntil, selectPauseEnd } from '../../store/calendars/selectors';
 
 /** Returns the day on which calendar alarms ring again, or null while they are not paused. */
 export function useResumeDateKey() {
-  const { timeZone } = useTimeFormat();
+  const pauseEnd = useSelector(selectPauseEnd);
   const pausedUntil = useSelector(selectPausedUntil);
-  const isPaused = useClockValue(now => pausedUntil > now);
-  return isPaused ? getDateKey(pausedUntil, timeZone) : null;
+  const isPaused = useClockValue(now => pauseEnd > now);
+  return isPaused ? pausedUntil : null;
 }

@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isMuted } from '../../domain/alarms/record';
+import { getPauseEnd } from '../../domain/events/ringRules';
 import { groupCalendars } from '../../domain/sync/calendarGroups';
 import { findCalendarAlarms } from '../../domain/sync/scope';
 import { selectAllAlarms } from '../alarms/selectors';
+import { selectTimeZone } from '../device/selectors';
 
 /** Null until the first read. */
 export const selectCalendarPermission = state => state.calendars.permission;
@@ -16,9 +18,10 @@ export const selectSyncCounts = state => state.calendars.syncCounts;
 /** The time of the first alarm that the capacity left out, or null. */
 export const selectSetUntil = state => state.calendars.summary.setUntil;
 
-/** The time at which synced alarms ring again, or null. It can be in the past. */
-export const selectPausedUntil = ({ settings: { pausedUntil } }) =>
-  pausedUntil && Date.parse(pausedUntil);
+/** The local date on which synced alarms ring again, or null. It can be in the past. */
+export const selectPausedUntil = state => state.settings.pausedUntil;
+
+export const selectPauseEnd = createSelector(selectPausedUntil, selectTimeZone, getPauseEnd);
 
 export const selectPausedEventCount = state => state.calendars.summary.pausedCount;
 

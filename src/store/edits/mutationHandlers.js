@@ -28,7 +28,7 @@ import { getPlanContext } from '../core/adapters';
 import { RequestError } from '../core/requests';
 import { runPlanner } from '../events/planning';
 import { applyRingRules } from '../events/ringRules';
-import { selectLastDeletion } from '../events/selectors';
+import { selectLastDeletion, selectSkippedSeries } from '../events/selectors';
 import { lastDeletionChanged } from '../events/slice';
 import { saveSeries, writePlanOrRollBack } from '../events/writes';
 import { reconcileRequested } from '../scheduler/actions';
@@ -101,7 +101,8 @@ function* skipSeries(alarmId) {
   const deletion = yield call(findDeletion, alarmId);
   if (deletion?.canSkipSeries) {
     const { createId } = yield getPlanContext();
-    yield call(saveSeries, createSkippedSeries(deletion, createId()));
+    const skippedSeries = yield select(selectSkippedSeries);
+    yield call(saveSeries, createSkippedSeries(deletion, skippedSeries, createId()));
     yield call(applyRingRules);
     yield call(commitEdit, (records, context) =>
       planUndo(records, { ...deletion, alarms: [] }, context),

@@ -2,7 +2,7 @@
 import { call, put, select } from 'redux-saga/effects';
 import { createRecord } from '../../domain/storage/schema';
 import { planSync } from '../../domain/sync/plan';
-import { getStartOfDay, toIsoString } from '../../utils/zonedTime';
+import { toIsoString } from '../../utils/zonedTime';
 import {
   calendarToggleRequested,
   comparisonApplyRequested,
@@ -13,7 +13,6 @@ import {
 import { selectCalendarsById, selectEnabledCalendarIds } from '../calendars/selectors';
 import { calendarRecordSaved } from '../calendars/slice';
 import { getTime } from '../core/adapters';
-import { selectTimeZone } from '../device/selectors';
 import { runPlanner } from '../events/planning';
 import { applyRingRules } from '../events/ringRules';
 import { seriesRemoved } from '../events/slice';
@@ -68,9 +67,7 @@ function* changeRingChoice({ calendarId, ringFor, ringOffset }) {
   yield call(applyRingRules);
 }
 
-function* changePause(dateKey) {
-  const timeZone = yield select(selectTimeZone);
-  const pausedUntil = dateKey ? toIsoString(getStartOfDay(dateKey, timeZone)) : null;
+function* changePause(pausedUntil) {
   yield call(updateSettings, { pausedUntil });
   yield call(applyRingRules);
 }

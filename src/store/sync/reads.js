@@ -27,26 +27,27 @@ function* readVisibleCalendars(calendarIds) {
 }
 
 /** Tells an event that is outside the read range from one that was deleted. */
-function* lookUpEvent(event, { now, timeZone }) {
+function* lookUpEvent(event, context) {
+  const { timeZone } = context;
   const { sourceId: id, calendarId } = event;
   const deviceEvent = yield readWithTimeout(({ calendarSource }) =>
     calendarSource.getEventById({ id, calendarId, timeZone }),
   );
-  if (!deviceEvent && isImported(event) && isBeyondReadRange(event, now)) {
+  if (!deviceEvent && isImported(event) && isBeyondReadRange(event, context)) {
     return yield readEventsInRange([calendarId], getRangeAround(event), timeZone);
   }
   return deviceEvent ?? [];
 }
 
 function* readCalendarEvents(followedIds, events, context) {
-  const { now, timeZone } = context;
+  const { timeZone } = context;
   if ((yield call(readCalendarPermission)) !== 'granted') {
     throw new Error('Calendar permission is not granted');
   }
   const listedIds = (yield call(readVisibleCalendars, followedIds)).map(({ id }) => id);
-  const listedEvents = yield readEventsInRange(listedIds, getReadRange(now), timeZone);
+  const listedEvents = yield readEventsInRange(listedIds, getReadRange(context), timeZone);
   const unlistedEvents = findUnlistedEvents(
-    findVerifiableEvents(events, listedIds, now),
+    findVerifiableEvents(events, listedIds, context),
     listedEvents,
   );
   const foundEvents = yield all(unlistedEvents.map(event => call(lookUpEvent, event, context)));

@@ -2,7 +2,7 @@ import { select } from 'redux-saga/effects';
 import { getRunOutNoticeTime } from '../../domain/sync/runOut';
 import { i18n } from '../../localization/i18n';
 import { selectUpcomingAlarms } from '../alarms/selectors';
-import { selectEnabledCalendarCount, selectSetUntil } from '../calendars/selectors';
+import { selectEnabledCalendarCount, selectPauseEnd, selectSetUntil } from '../calendars/selectors';
 import { attemptAdapterCall, getTime } from '../core/adapters';
 import { selectTimeZone } from '../device/selectors';
 import { selectRegisteredUntil } from '../scheduler/selectors';
@@ -25,6 +25,7 @@ export function* updateRunOutNotice() {
     registeredUntil: yield select(selectRegisteredUntil),
     setUntil: yield select(selectSetUntil),
     hasEnabledCalendar: (yield select(selectEnabledCalendarCount)) > 0,
+    pauseEnd: yield select(selectPauseEnd),
     now: yield getTime(),
     timeZone: yield select(selectTimeZone),
   });

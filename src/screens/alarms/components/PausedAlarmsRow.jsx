@@ -12,16 +12,15 @@ import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { pauseChangeRequested } from '../../../store/calendars/actions';
 import { selectPausedEventCount, selectPausedUntil } from '../../../store/calendars/selectors';
 import { useRequest } from '../../../store/notices/useRequest';
-import { getDateKey } from '../../../utils/zonedTime';
 
 export function PausedAlarmsRow() {
   const { t } = useTranslation();
   const { sendRequest, isPending } = useRequest();
-  const { timeZone, formatDateKey } = useTimeFormat();
+  const { formatDateKey } = useTimeFormat();
   const isCompact = useIsCompactLayout();
   const layoutClass = useHasLargeText() ? '' : 'flex-row items-center';
   const count = useSelector(selectPausedEventCount);
-  const date = formatDateKey(getDateKey(useSelector(selectPausedUntil), timeZone));
+  const date = formatDateKey(useSelector(selectPausedUntil));
   return (
     <Card isFlush className={`mb-4 gap-3 px-4 py-3 ${layoutClass}`}>
       {!isCompact && <IconTile icon={faPause} />}
