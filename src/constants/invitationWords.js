@@ -88,6 +88,19 @@ export const AUXILIARY_WORDS = String.raw`
   مساعدة لغاء إعادة_(?:ال)?جدولة خصوصية
   帮助 取消 改期 退订 隐私`;
 
+// Whole words that a generated label has beside those of the lists above.
+export const LABEL_FILLER_WORDS = String.raw`
+  an? the this that our your you to from on in of or and via with by using for at is can please click tap use here below following now get need find check dial numbers be ready when first starts computer browser pc mac mobile app device event appointment booking microsoft google cisco
+  de[mnrs] die das diese[mnr]? ihre?[mnr]? sie am an auf mit per über oder und bitte hier jetzt klicken um termin
+  l[ae]s? l d de du à partir au ce cette votre vous pour par avec sur ou et ici cliquez maintenant ordinateur rendez
+  el del al mi su tu este esta para por con en desde o y aquí haga haz clic ahora cita
+  il dal alla della tramite qui clicca fai ora appuntamento
+  к в на по для через с или и здесь нажмите чтобы сейчас
+  bu için ile şimdi buraya tıklayın
+  üçün ilə indi
+  إلى الى في عبر من هنا اضغط انقر الآن
+  请 通过 以下 点击 此处 这里 立即`;
+
 export const PASSCODE_WORDS = String.raw`
   pass_?code password pin\b
   kenncode kennwort passwort kennung
@@ -111,7 +124,7 @@ export const OTHER_PASSCODE_WORDS = String.raw`
   主持人`;
 
 export const INVITATION_WORDS = String.raw`
-  invit
+  (?!^invite\b)invit
   lädt eingeladen
   пригла
   davet

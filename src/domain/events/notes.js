@@ -2,7 +2,7 @@
 import { MAX_NOTES_LENGTH } from '../../constants/limits';
 import { replaceLinks } from '../links/fields';
 import { findGeneratedBlocks } from '../links/generatedBlocks';
-import { findServiceNames, isAuxiliaryLabel, isCallLabel } from '../links/labels';
+import { findServiceNames, isAuxiliaryLabel, isCallLabel, isGenericLabel } from '../links/labels';
 import { findCallLink, isAuxiliaryLine, isSeparatorLine, splitLines } from '../links/lines';
 import { foldCase } from '../links/patterns';
 
@@ -21,9 +21,8 @@ const getLabel = ({ text, links }) => replaceLinks(text, links, () => '').trim()
 function isRedundantLinkLabel(label) {
   return (
     label.length <= MAX_LINK_LABEL_LENGTH &&
-    !/[.!?] |, .*[^:]$/.test(label) &&
-    (isCallLabel(foldCase(label)) ||
-      (/^\S+(?: \S+)?[:：]$/.test(label) && findServiceNames(label).length > 0))
+    (isCallLabel(foldCase(label)) || findServiceNames(label).length > 0) &&
+    isGenericLabel(label)
   );
 }
 
@@ -32,7 +31,7 @@ function isHelpLine(line, label) {
   const isShortAnchor = line.text.endsWith('>') && label.length <= MAX_HELP_LABEL_LENGTH;
   return (
     isAuxiliaryLine(line) &&
-    (isShortAnchor || (isAuxiliaryLabel(foldCase(label)) && !/[.!] /.test(label)))
+    (isShortAnchor || (isAuxiliaryLabel(foldCase(label)) && isGenericLabel(label)))
   );
 }
 

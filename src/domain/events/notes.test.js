@@ -35,6 +35,9 @@ test.each([
   `Slides: ${PAGE}`,
   'Accept the terms by Friday: https://example.org/terms',
   'Review new terms: https://example.org/terms',
+  'Cancel gym: https://gym.example.org/account',
+  'Cancel gym:\nhttps://gym.example.org/cancel',
+  `Ask Sam to join the call: ${ZOOM}`,
   'Try this fix https://support.apple.com/102650',
   `Read this first:\n${PAGE}`,
   'Order ID: 000555000012\nPIN: 4802\n+44 20 7946 0145',
@@ -51,6 +54,22 @@ test.each([
   'Restart 192.0.2.12 before we start',
 ])('%j below a join link is kept', text => {
   expect(extractNotes(`${ZOOM}\n${text}`)).toBe(text);
+});
+
+describe.each([
+  'Prepare Zoom budget',
+  'Ask Sam to join the call',
+  'Invite Sam to the meeting',
+  'Попроси Олега подключиться',
+  '提醒李明加入会议',
+])('%j', text => {
+  test('is kept above a join link', () => {
+    expect(extractNotes(`${text}\n${ZOOM}`)).toBe(text);
+  });
+
+  test('is kept above a generated block', () => {
+    expect(extractNotes(`${text}\n${ZOOM}\nMeeting ID: 000 555 0001`)).toBe(text);
+  });
 });
 
 test("a person's question above a legal page is kept", () => {

@@ -1,7 +1,7 @@
 // A generated block is the text that a call service adds to an invitation: a join link with a
 // heading, ids, dial-in numbers and help links, often between two separator lines.
 import { INVITATION_WORDS } from '../../constants/invitationWords';
-import { findServiceNames, hasCallWord, isCallLabel } from './labels';
+import { findServiceNames, hasCallWord, isCallLabel, isGenericLabel } from './labels';
 import {
   findCallLink,
   isAuxiliaryLine,
@@ -113,14 +113,17 @@ function isJoinHeading(line) {
 
 function findFirstIndex(lines, index, minIndex) {
   const headerIndexes = listHeaderIndexes(lines, index, minIndex);
-  const headingCount = [...headerIndexes, -1].findIndex(
-    next => !lines[next] || !(isJoinHeading(lines[next]) || isTechnicalLine(lines[next])),
-  );
-  const otherIndexes = headerIndexes.slice(headingCount);
+  const countHeadings = isHeading =>
+    [...headerIndexes, -1].findIndex(
+      next => !lines[next] || !(isHeading(lines[next]) || isTechnicalLine(lines[next])),
+    );
+  const otherIndexes = headerIndexes.slice(countHeadings(isJoinHeading));
   if (DECORATED_SENTENCE.test(lines[otherIndexes[0]]?.text ?? '')) {
     return otherIndexes[0];
   }
-  return findInvitationIndex(lines, otherIndexes) ?? headerIndexes[headingCount - 1] ?? index;
+  // Without a provider's opening sentence, a heading with other words can be a person's.
+  const genericCount = countHeadings(line => isJoinHeading(line) && isGenericLabel(line.text));
+  return findInvitationIndex(lines, otherIndexes) ?? headerIndexes[genericCount - 1] ?? index;
 }
 
 // A line that continues after its link, or that has a whole sentence before it, is a person's.

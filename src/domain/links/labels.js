@@ -4,12 +4,13 @@ import {
   CALL_WORDS,
   ENTRY_WORDS,
   JOIN_WORDS,
+  LABEL_FILLER_WORDS,
   LINK_WORDS,
   MATERIAL_WORDS,
   SERVICE_WORDS,
   VIDEO_CALL_WORDS,
 } from '../../constants/invitationWords';
-import { createWordPattern, foldCase } from './patterns';
+import { createWordPattern, foldCase, joinWords } from './patterns';
 
 const MAX_LABEL_LENGTH = 120;
 // "Join here" leads into a call, whereas "Join our running club on Saturdays" does not.
@@ -22,6 +23,23 @@ const VIDEO_CALL = createWordPattern(VIDEO_CALL_WORDS);
 const MATERIAL = createWordPattern(MATERIAL_WORDS);
 const AUXILIARY = createWordPattern(AUXILIARY_WORDS);
 const SERVICE = createWordPattern(SERVICE_WORDS, 'g');
+const LABEL_STEM = createWordPattern(
+  [
+    AUXILIARY_WORDS,
+    VIDEO_CALL_WORDS,
+    JOIN_WORDS,
+    ENTRY_WORDS,
+    LINK_WORDS,
+    CALL_WORDS,
+    SERVICE_WORDS,
+  ].join(' '),
+  'g',
+);
+const STEM_MASK = '\0';
+const LABEL_FILLER = new RegExp(
+  `^${joinWords(LABEL_FILLER_WORDS)}$|^(?=[\\u4e00-\\u9fff])${joinWords(LABEL_FILLER_WORDS)}+$`,
+);
+const WORD = /[\0a-z\u00c0-\u060b\u0621-\u1fff]+|[\u3040-\ud7ff]+/g;
 const DEVICE = /\b(?:computer|browser|pc|link|lien|enlace)\b|ссылк|链接|رابط/;
 
 const LETTER = /[a-z\u00c0-\u1fff\u3040-\ud7ff]/i;
@@ -71,6 +89,15 @@ export function isMaterialLabel(label) {
 
 export function isAuxiliaryLabel(label) {
   return AUXILIARY.test(label);
+}
+
+/**
+ * True if `text` has only the words that label a call or a help link, as "Join Zoom Meeting" does.
+ * Any other word, as in "Prepare Zoom budget", can be a person's.
+ */
+export function isGenericLabel(text) {
+  const words = foldCase(text).replace(LABEL_STEM, STEM_MASK).match(WORD) ?? [];
+  return words.every(word => word.includes(STEM_MASK) || LABEL_FILLER.test(word));
 }
 
 /** Returns the lower-case names of the call services that `text` mentions. */

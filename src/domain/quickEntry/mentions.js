@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../../constants/time';
 import { getDateKey, getWallClock, isSupportedTimeZone } from '../../utils/zonedTime';
+import { isAmbiguous } from './ambiguity';
 import { listDateKeys } from './dateResolution';
 import { WORD_END, WORD_START } from './lexicon';
 import { groupPhrases } from './phrases';
@@ -106,11 +107,8 @@ function resolveDelay(phrase, { now, timeZone }) {
       };
 }
 
-function resolveClockPhrase(
-  phrase,
-  phrases,
-  { foldedText, grammar, now, timeZone: deviceTimeZone },
-) {
+function resolveClockPhrase(phrase, phrases, context) {
+  const { foldedText, grammar, now, timeZone: deviceTimeZone } = context;
   const sentence = getSentence(phrase, foldedText);
   const { datePhrases, periodPhrases, zonePhrase } = collectPhrases(phrase, phrases, sentence);
   // A name wins over the offset before it, which in Outlook is the winter offset all year.
@@ -123,10 +121,20 @@ function resolveClockPhrase(
     return null;
   }
   const clock = completeClock(phrase.anchor, periodPhrases, sentence, grammar);
+  const time = resolveClock(clock, dateKeys, { now, timeZone });
+  const hasDate = Boolean(date);
+  if (
+    isAmbiguous(
+      { phrase, sentence, startAt: time.startAt, hasDate, hasZone: Boolean(zone) },
+      context,
+    )
+  ) {
+    return null;
+  }
   return {
-    ...resolveClock(clock, dateKeys, { now, timeZone }),
+    ...time,
     timeZone,
-    hasDate: Boolean(date),
+    hasDate,
     isDelay: false,
     phrases: [...new Set([phrase, ...datePhrases, zonePhrase ?? phrase])],
   };

@@ -48,6 +48,56 @@ test.each([
   expect(readEntry(text, { locale })).toMatchObject({ title: 'Exam', time });
 });
 
+test.each([
+  ['en-GB', 'Call 3pm Sydney'],
+  ['en-GB', 'call 3pm tomorrow in new york'],
+  ['en-GB', 'Call 3pm (Tokyo) with Ken'],
+  ['ru-RU', 'Созвон в 15:00 Москва'],
+])('in %s, %p names no time, because the place has another clock', (locale, text) => {
+  expect(readEntry(text, { locale })).toMatchObject({ title: text, time: null });
+});
+
+test('a place with the clock of the device stays in the title', () => {
+  expect(readEntry('Train 3pm Dublin')).toMatchObject({
+    title: 'Train Dublin',
+    time: '01-11 15:00',
+  });
+});
+
+test.each([
+  ['en-GB', 'Leave 15 min before 3pm'],
+  ['en-GB', 'Arrive 15 min before 3pm'],
+  ['en-GB', 'Pills half an hour after 3pm'],
+  ['en-GB', 'Taxi 2 hours before the flight tomorrow at 3pm'],
+  ['en-GB', 'Dentist 3pm, remind me 15 min before'],
+  ['de-DE', 'Taxi 15 Minuten vor 15 Uhr'],
+  ['ru-RU', 'Такси за 15 минут до 15:00'],
+  ['tr-TR', "Taksi 15:00'ten 15 dakika önce"],
+])('in %s, %p names no time, because it has an offset', (locale, text) => {
+  expect(readEntry(text, { locale }).time).toBeNull();
+});
+
+test.each([
+  ['en-GB', 'Dentist at 3pm, please arrive 10 minutes before'],
+  ['fr-FR', 'Courses à 15h avant le dîner'],
+])('in %s, the clock time of %p has no offset', (locale, text) => {
+  expect(readEntry(text, { locale }).time).toBe('01-11 15:00');
+});
+
+test.each([
+  ['en-GB', 'Dentist wendsday 3pm'],
+  ['en-GB', 'firday dentist at 3'],
+  ['en-GB', 'Dentist 3pm tomorrw'],
+  ['en-GB', 'Dentist 12 Febuary 3pm'],
+  ['de-DE', 'Zahnarzt Donerstag 15 Uhr'],
+])('in %s, %p names no time, because its date is misspelt', (locale, text) => {
+  expect(readEntry(text, { locale }).time).toBeNull();
+});
+
+test('a word that resembles a weekday does not affect a time with a date', () => {
+  expect(readEntry('Call Frida tomorrow 3pm').time).toBe('01-12 15:00');
+});
+
 test('a date without a time gives the date and invents no hour', () => {
   expect(readEntry('Dentist on Friday')).toMatchObject({
     title: 'Dentist',

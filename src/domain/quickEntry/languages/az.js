@@ -43,6 +43,7 @@ export const vocabulary = {
     'şənbə',
   ],
   nextWeek: 'gələn həftə',
+  clockOffsets: 'DURATION (?:əvvəl|qabaq)',
   unresolvedDates: 'dünən|keçən|gələn ay|həftə sonu',
   fillers: 'günü|bu|tarixində|tarixli',
   labels: 'otaq|zal|qapı|səhifə|reys',

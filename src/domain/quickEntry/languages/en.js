@@ -76,6 +76,9 @@ export const vocabulary = {
   weekdays: ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'],
   weekdayAbbreviations: ['sun', 'mon', 'tues?', 'weds?', 'thu(?:rs?)?', 'fri', 'sat'],
   nextWeek: 'next week|next(?= (?:mon|tue|wed|thu|fri|sat|sun))',
+  clockOffsets: String.raw`DURATION (?:before|after|ahead of|prior to|(?:to|past)(?= \d))`,
+  // Beside the weekdays, these are checked for misspellings.
+  otherDateNames: 'tomorrow|tonight|january|february|august|september|october|november|december',
   unresolvedDates:
     `yesterday|last (?:night|week|month|year|${WEEKDAY})|ago|` +
     String.raw`after next(?! (?!at )[a-z])|${WEEKDAY} week(?! \d)|(?:first|second|third|fourth) ${WEEKDAY} (?:of|in)|` +

@@ -48,6 +48,7 @@ export const vocabulary = {
   weekdayAbbreviations: ['dim', 'lun', 'mar', 'mer', 'jeu', 'ven', 'sam'],
   nextWeek: '(?:la )?semaine prochaine',
   afterToday: '(?<=di |dimanche )prochain',
+  clockOffsets: 'DURATION (?:avant|après)',
   unresolvedDates:
     '(?:avant-)?hier|(?:[a-z]+di|dimanche) dernier|(?:mois|an|année) prochaine?|ce week-?end',
   dayOfMonth: String.raw`(?<=le )\d{1,2}(?:er)?(?= ?(?:[,\0]|à ))`,

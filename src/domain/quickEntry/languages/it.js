@@ -67,6 +67,7 @@ export const vocabulary = {
   nextWeek: '(?:la )?(?:prossima settimana|settimana prossima)',
   afterToday:
     '(?<=dì |sabato |domenica )prossim[oa]|prossim[oa](?= (?:lun|mar|mer|gio|ven|sab|dom))',
+  clockOffsets: 'DURATION (?:prima|dopo)',
   unresolvedDates:
     'ieri|[a-z]+ scors[oa]|prossimo (?:mese|anno)|(?:mese|anno) prossimo|fine settimana',
   dayOfMonth: String.raw`(?<=il |giorno )\d{1,2}(?= ?(?:[,\0]|alle ))`,

@@ -38,6 +38,7 @@ export const vocabulary = {
   todayPeriods: { morning: 'bu sabah', evening: 'bu akşam', night: 'bu gece' },
   weekdays: ['pazar', 'pazartesi', 'salı', 'çarşamba', 'perşembe', 'cuma', 'cumartesi'],
   nextWeek: 'haftaya|(?:gelecek|önümüzdeki) hafta',
+  clockOffsets: 'DURATION önce',
   unresolvedDates: 'dün|geçen|gelecek ay|hafta sonu',
   fillers: 'günü|bu|tarihinde|tarihli',
   labels: 'oda|salon|kapı|sayfa|uçuş',

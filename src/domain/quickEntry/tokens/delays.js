@@ -27,6 +27,7 @@ function compilePatterns({ getWords, getLexicon }) {
   const part = createPart(amounts.source, units.source, durations.source);
   const parts = String.raw`${part}(?:,? ?(?:${getWords('and')} ?)?${part}){0,2}(?<minutes>(?<=h)[0-5]\d| [0-5]\d(?![\d:.]| ?${LETTER}))?`;
   return {
+    partSource: part,
     amounts,
     units,
     durations,
@@ -78,6 +79,11 @@ function readDelay(match, patterns) {
     isDayDelay: true,
     isUnresolved,
   };
+}
+
+/** Returns the pattern source of an amount with its unit, such as '15 min' or 'half an hour'. */
+export function getDurationSource(grammar) {
+  return grammar.compile(compilePatterns).partSource;
 }
 
 /** Reads 'in 20 minutes', '1h30 from now' and 'in 3 days'. */
