@@ -12,6 +12,7 @@ const extractNotes = notes => extractSourceContent({ notes }).notes;
 test.each([
   [`Hello\nJoin: ${ZOOM}\nBring a pen`, 'Hello\nBring a pen'],
   [`Hello\nJoin Zoom Meeting\n${ZOOM}`, 'Hello'],
+  [`Hello\rJoin Zoom Meeting\r${ZOOM}`, 'Hello'],
   [`Hello\n${PAGE}`, 'Hello'],
   [`Read the agenda<${PAGE}> first`, 'Read the agenda first'],
   ['One\n----------\nTwo [cid:image001.png@01DA]', 'One\nTwo'],

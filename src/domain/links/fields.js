@@ -10,6 +10,7 @@ const MAX_FIELD_LENGTH = 200000;
 const INLINE_IMAGE = /data:[\w+./-]{1,60};base64,[\w+/=]*(?:\r?\n[\w+/=]{40}[\w+/=]*)*/g;
 // Mail programs wrap long lines, and only angle brackets show that a link continues.
 const WRAPPED_LINK = /<https?:\/\/[^<>\s]+(?:\r?\n ?[^<>\s]+)+>/g;
+const LONE_CARRIAGE_RETURN = /\r(?!\n)/g;
 const INVISIBLE_BREAKS = ['\u00ad', '\u200b', '\u2060'];
 // In 'Crypto.com Arena', the domain is part of the venue's name.
 const DOMAIN_IN_VENUE_NAME = /^[A-Z][a-z]+\.com [A-Z]/;
@@ -45,7 +46,9 @@ function parseTextField(value) {
   if (!rawText) {
     return EMPTY_FIELD;
   }
-  const text = isHtml(rawText) ? convertHtmlToText(rawText) : joinWrappedLinks(rawText);
+  const text = isHtml(rawText)
+    ? convertHtmlToText(rawText)
+    : joinWrappedLinks(rawText.replace(LONE_CARRIAGE_RETURN, '\n'));
   // Strict decoding needs the semicolon, so a query parameter such as '&copy=1' is kept.
   return parsePlainText(removeInvisibleBreaks(decodeHTMLStrict(text)));
 }
