@@ -41,10 +41,11 @@ function* snoozeAlarm(alarm, { trigger, nextTrigger, needsRegistration }) {
   const isRejected =
     needsRegistration && !(yield call(attemptRegistration, snoozedAlarm, trigger.fireAt));
   yield call(writeAlarmsOrDefer, changes);
-  return isRejected ? yield call(retryRegistration, alarm.id) : null;
+  const error = isRejected ? yield call(retryRegistration, alarm.id) : null;
+  return { error, hasUpdatedTriggers: isRejected && !error };
 }
 
-// A handler returns an error code if it fails.
+// A handler may return an `error` code, and `hasUpdatedTriggers` if it has updated all triggers.
 const HANDLERS_BY_KIND = { stop: stopAlarm, open: openAlarm, snooze: snoozeAlarm };
 
 /** Records each snooze that is among `triggers` but whose write never happened. */
@@ -87,10 +88,10 @@ function* respondWithRecord(action) {
     yield call(writeAlarmsOrDefer, { upserts, removedIds: [] });
     return { isApplied: false };
   }
-  return { isApplied: true, error: yield call(HANDLERS_BY_KIND[kind], alarm, action) };
+  return { isApplied: true, ...(yield call(HANDLERS_BY_KIND[kind], alarm, action)) };
 }
 
-/** Returns `{ isApplied, error }`. A repeated, late or early `action` is ignored. */
+/** Returns `isApplied` and the handler's result. A repeated, late or early `action` is ignored. */
 function* applyAction(action) {
   const { kind, trigger, pressedAt } = action;
   const { alarmId, id: triggerId } = trigger;
@@ -139,11 +140,11 @@ function* storePendingAction({ kind, trigger, pressedAt, nextTrigger }) {
 export function* respondToAlarm(press) {
   yield call(applyPendingActions);
   const action = yield call(addNextTrigger, press);
-  const { isApplied, error } = yield call(applyAction, action);
+  const { isApplied, error, hasUpdatedTriggers } = yield call(applyAction, action);
   if (isApplied && !(yield select(selectIsEverythingSaved))) {
     yield call(storePendingAction, action);
   }
-  if (yield select(selectIsStorageReady)) {
+  if (!hasUpdatedTriggers && (yield select(selectIsStorageReady))) {
     yield call(refreshTriggers);
   }
   return { error: error ?? (yield select(selectWriteError)) };
