@@ -5,29 +5,30 @@ import { respondWith } from './requests';
 
 /** @typedef {(adapters: import('../../adapters/contracts').Adapters) => unknown} AdapterCall */
 
+// A generator function that is created for each call gets its own prototype, which is slow.
+function* runAdapterCall(adapterCall) {
+  return yield call(adapterCall, yield getContext('adapters'));
+}
+
+function* catchAdapterError(adapterCall) {
+  try {
+    return { value: yield* runAdapterCall(adapterCall) };
+  } catch (error) {
+    return { error };
+  }
+}
+
 /**
  * Runs `adapterCall(adapters)` and waits for its result.
  * @param {AdapterCall} adapterCall
  */
-export function callAdapter(adapterCall) {
-  return call(function* runAdapterCall() {
-    return yield call(adapterCall, yield getContext('adapters'));
-  });
-}
+export const callAdapter = adapterCall => call(runAdapterCall, adapterCall);
 
 /**
  * Like `callAdapter`, but results in `{ value }` or `{ error }` and never throws.
  * @param {AdapterCall} adapterCall
  */
-export function attemptAdapterCall(adapterCall) {
-  return call(function* catchAdapterError() {
-    try {
-      return { value: yield callAdapter(adapterCall) };
-    } catch (error) {
-      return { error };
-    }
-  });
-}
+export const attemptAdapterCall = adapterCall => call(catchAdapterError, adapterCall);
 
 export const getTime = () => callAdapter(({ clock }) => clock.getTime());
 

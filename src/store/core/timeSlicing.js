@@ -15,32 +15,30 @@ function runSlice(steps, clock) {
   return step;
 }
 
-/** Results in the value of `effect`, and lets the event loop run if that took SLICE_MS or more. */
-export function pauseIfSlow(effect) {
-  return call(function* runAndPause() {
-    const startTime = yield getTime();
-    const value = yield effect;
-    if ((yield getTime()) - startTime >= SLICE_MS) {
-      yield yieldToEventLoop();
-    }
-    return value;
-  });
+function* runAndPause(effect) {
+  const startTime = yield getTime();
+  const value = yield effect;
+  if ((yield getTime()) - startTime >= SLICE_MS) {
+    yield yieldToEventLoop();
+  }
+  return value;
 }
+
+function* runSlices(steps) {
+  while (true) {
+    const { done, value } = yield callAdapter(({ clock }) => runSlice(steps, clock));
+    if (done) {
+      return value;
+    }
+    yield yieldToEventLoop();
+  }
+}
+
+/** Results in the value of `effect`, and lets the event loop run if that took SLICE_MS or more. */
+export const pauseIfSlow = effect => call(runAndPause, effect);
 
 /**
  * Results in the return value of the generator `steps`, which yields wherever it may be paused.
  * The event loop runs between slices, so that a long computation delays no tap.
  */
-export function runInSlices(steps) {
-  return pauseIfSlow(
-    call(function* runSlices() {
-      while (true) {
-        const { done, value } = yield callAdapter(({ clock }) => runSlice(steps, clock));
-        if (done) {
-          return value;
-        }
-        yield yieldToEventLoop();
-      }
-    }),
-  );
-}
+export const runInSlices = steps => pauseIfSlow(call(runSlices, steps));

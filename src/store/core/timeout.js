@@ -4,19 +4,18 @@ import { callAdapter } from './adapters';
 
 const READ_TIMEOUT_MS = 30 * SECOND_MS;
 
+function* raceTimeout(effect, timeoutMs) {
+  const { result, isTimedOut } = yield race({ result: effect, isTimedOut: delay(timeoutMs) });
+  if (isTimedOut) {
+    throw new Error(`No result within timeoutMs=${timeoutMs}`);
+  }
+  return result;
+}
+
 /**
  * Reads a calendar or reminder provider, which can hang. Throws after `timeoutMs`.
  * @param {import('./adapters').AdapterCall} adapterCall
  */
 export function readWithTimeout(adapterCall, timeoutMs = READ_TIMEOUT_MS) {
-  return call(function* raceTimeout() {
-    const { result, isTimedOut } = yield race({
-      result: callAdapter(adapterCall),
-      isTimedOut: delay(timeoutMs),
-    });
-    if (isTimedOut) {
-      throw new Error(`No result within timeoutMs=${timeoutMs}`);
-    }
-    return result;
-  });
+  return call(raceTimeout, callAdapter(adapterCall), timeoutMs);
 }
