@@ -6,6 +6,7 @@ import {
   startWithExam,
   startWithRingingExam,
 } from '../../support/examAlarm';
+import { START_TIME } from '../../support/startTestProcess';
 
 async function grantPermissionLate(platform, delayMs) {
   const app = await startWithExam(platform);
@@ -39,6 +40,12 @@ describe.each(FAKE_PLATFORMS)('on %s', platform => {
   test('an alarm that a reboot interrupted rings again', async () => {
     const app = await (await rebootDuringRing(platform)).restart();
     expect(getSoundingTitles(app)).toEqual(['Exam']);
+  });
+
+  test('an interrupted alarm is scheduled again when the clock is set back before it', async () => {
+    const app = await rebootDuringRing(platform);
+    await app.advanceClock(-20 * MINUTE_MS);
+    expect((await app.restart()).getTriggerTimes()).toEqual([START_TIME + HOUR_MS]);
   });
 
   test('an alert that was swiped away does not return', async () => {

@@ -1,10 +1,11 @@
 // Rings an alarm that is due but silent, as after a reboot or a late permission grant.
 import { call, select } from 'redux-saga/effects';
 import { findDuplicates } from '../../domain/alarms/record';
+import { replaceTrigger } from '../../domain/alarms/responses';
 import { applyTransition } from '../../domain/alarms/transitions';
 import { findAlarmsWithoutAlert } from '../../domain/triggers/delivery';
 import { selectAllAlarms } from '../alarms/selectors';
-import { attemptAdapterCall, getTime, logEvent } from '../core/adapters';
+import { attemptAdapterCall, getPlanContext, logEvent } from '../core/adapters';
 import { selectIsAlarmPermitted } from '../device/selectors';
 import { selectSoundResolver } from '../sounds/selectors';
 import { writeAlarmsOrDefer } from './alarmWrites';
@@ -25,17 +26,25 @@ function* ringAlarm(alarm) {
   return !error;
 }
 
-/** An alarm that cannot be rung is missed, so that the app never says "Ringing" in silence. */
+/**
+ * An alarm that cannot be rung is missed, and one whose fire time is ahead is scheduled again, so
+ * that the app never says "Ringing" in silence.
+ */
 export function* ringUndeliveredAlarms(triggers) {
   const alarms = yield select(selectAllAlarms);
-  const now = yield getTime();
+  const context = yield getPlanContext();
+  const { now } = context;
   const silencedTriggerIds = yield select(selectSilencedTriggerIds);
-  const { awaitedAlarms, undeliveredAlarms } = findAlarmsWithoutAlert({
+  const { futureAlarms, awaitedAlarms, undeliveredAlarms } = findAlarmsWithoutAlert({
     alarms,
     triggers,
     silencedTriggerIds,
     now,
   });
+  if (futureAlarms.length > 0) {
+    const upserts = futureAlarms.map(alarm => replaceTrigger(alarm, context));
+    yield call(writeAlarmsOrDefer, { upserts, removedIds: [] });
+  }
   if (awaitedAlarms.length > 0) {
     yield call(scheduleRetry);
   }
