@@ -1,9 +1,10 @@
-// Recurring events, with the real adapter on raw payloads.
+// Recurring events. `startWithSeries` uses the real adapter on raw payloads.
 import { DAY_MS, HOUR_MS } from '../../../src/constants/time';
-import { alarmDeleteRequested } from '../../../src/store/alarms/actions';
+import { alarmDeleteRequested, seriesSkipRequested } from '../../../src/store/alarms/actions';
 import { selectUpcomingAlarms } from '../../../src/store/alarms/selectors';
 import { startApp } from '../../support/alarmRequests';
 import { buildEvent, createSyncOptions, EVENT_START } from '../../support/calendarSyncSteps';
+import { buildOccurrence, startSyncedApp } from '../../support/eventSteps';
 import { serializeEvent } from '../../support/native/fakeCalendarPayloads';
 
 const NEXT_START = EVENT_START + 7 * DAY_MS;
@@ -60,4 +61,14 @@ test('the deleted alarm of an all-day occurrence stays deleted after travel', as
   await syncSeries(app, dateKeys, 'Asia/Tokyo');
 
   expect(app.getTriggerTimes()).toEqual([Date.parse('2027-01-20T09:00:00+09:00')]);
+});
+
+test('Skip series holds when the rows are re-inserted after the deletion', async () => {
+  const buildSeries = id => [EVENT_START, NEXT_START].map(start => buildOccurrence(id, start));
+  const app = await startSyncedApp({ events: buildSeries('101') });
+  const [{ id }] = app.getRows();
+  await app.deleteRow();
+  await app.syncEvents(...buildSeries('102'));
+  await app.dispatch(seriesSkipRequested(id));
+  expect(app.getTriggerTimes()).toEqual([]);
 });

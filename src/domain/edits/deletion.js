@@ -86,11 +86,12 @@ export function planUndo(records, deletion, context) {
 
 /**
  * Returns the record that silences the series of the occurrence in `deletion`. A past row outlives
- * a skip, so `skippedSeries` can hold that record already.
+ * a skip, so `records.series` can hold that record already.
  */
-export function createSkippedSeries({ events }, skippedSeries, newId) {
-  const seriesKeys = listSeriesKeys(events);
-  const record = skippedSeries.find(other =>
+export function createSkippedSeries(records, { events, alarms }, newId) {
+  // A sync since the deletion can have given the events new row ids.
+  const seriesKeys = listSeriesKeys([...events, ...findEventsOf(records, alarms)]);
+  const record = records.series.find(other =>
     other.seriesKeys.some(key => seriesKeys.includes(key)),
   ) ?? { id: newId, title: events[0].content.title, seriesKeys: [] };
   return { ...record, seriesKeys: [...new Set([...record.seriesKeys, ...seriesKeys])] };

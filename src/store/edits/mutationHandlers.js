@@ -28,7 +28,7 @@ import { getPlanContext } from '../core/adapters';
 import { RequestError } from '../core/requests';
 import { runPlanner } from '../events/planning';
 import { applyRingRules } from '../events/ringRules';
-import { selectLastDeletion, selectSkippedSeries } from '../events/selectors';
+import { selectLastDeletion, selectRecords } from '../events/selectors';
 import { lastDeletionChanged } from '../events/slice';
 import { saveSeries, writePlanOrRollBack } from '../events/writes';
 import { reconcileRequested } from '../scheduler/actions';
@@ -101,8 +101,7 @@ function* skipSeries(alarmId) {
   const deletion = yield call(findDeletion, alarmId);
   if (deletion?.canSkipSeries) {
     const { createId } = yield getPlanContext();
-    const skippedSeries = yield select(selectSkippedSeries);
-    yield call(saveSeries, createSkippedSeries(deletion, skippedSeries, createId()));
+    yield call(saveSeries, createSkippedSeries(yield select(selectRecords), deletion, createId()));
     yield call(applyRingRules);
     yield call(commitEdit, (records, context) =>
       planUndo(records, { ...deletion, alarms: [] }, context),
