@@ -2,9 +2,10 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { DAY_MS } from '../../../src/constants/time';
-import { getFireTime, getRowKey, isScheduled } from './alarmStates';
+import { getFireTime, getRowKey, isScheduled, isUnfired } from './alarmStates';
 import { isAtCapacity } from './invariants';
-import { publishRows } from './meetings';
+import { isAllDay, publishRows } from './meetings';
+import { getRingTime } from './ringTimes';
 import { CALENDARS } from './simulation';
 import { syncNow } from './syncCommands';
 
@@ -24,6 +25,17 @@ const DISRUPTIONS = {
   unparseableRows: rows => rows.map(row => ({ ...row, startDate: 'unparseable' })),
   newRowIds: rows => rows.map(row => ({ ...row, id: `new-${row.id}` })),
 };
+
+/** An all-day alarm whose time has passed in the current zone cannot be derived a second time. */
+function isKeptFromPreviousZone(simulation, alarm) {
+  const { sourceStartAt: start, timing } = alarm;
+  return (
+    isUnfired(alarm) &&
+    isAllDay({ start }) &&
+    !alarm.userEdited &&
+    getRingTime(start, timing, simulation.getTimeZone()) <= simulation.getTime()
+  );
+}
 
 async function disruptOneRead(simulation, { disruption }) {
   simulation.disarmFault();
@@ -48,6 +60,7 @@ async function disruptOneRead(simulation, { disruption }) {
     new Set(
       alarms
         .filter(alarm => getFireTime(alarm) <= simulation.getTime() + 60 * DAY_MS)
+        .filter(alarm => !(disruption === 'emptyRead' && isKeptFromPreviousZone(simulation, alarm)))
         .map(alarm => `${getRowKey(alarm)} ${alarm.soundId}`),
     );
   if (!isAtCapacity(alarmsBefore) && !isAtCapacity(simulation.getStoredAlarms())) {
