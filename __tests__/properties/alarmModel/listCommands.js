@@ -84,7 +84,10 @@ async function undoDeletion(simulation, row, alarm) {
   if (isUndone && isRestorable && !simulation.overlapsSync) {
     const restoredAlarm = simulation.getStoredAlarms().find(({ id }) => id === alarm.id);
     assert(restoredAlarm, `Undo did not restore alarm ${alarm.id}`);
-    assert.deepEqual(describeAlarm(restoredAlarm), describeAlarm(alarm), 'Undo changed the alarm');
+    // The deletion ended the alert, and the clock has been set back before its fire time.
+    const changes = alarm.state === 'alerting' && { state: 'scheduled', alertedAt: null };
+    const expectedFields = describeAlarm({ ...alarm, ...changes });
+    assert.deepEqual(describeAlarm(restoredAlarm), expectedFields, 'Undo changed the alarm');
     confirmManualAlarms(simulation, row);
   }
   return isUndone;
