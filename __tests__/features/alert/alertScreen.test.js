@@ -108,6 +108,12 @@ test('the other call of an event opens from the alert', async () => {
   expect(app.adapters.linkOpener.controls.getOpenedLinks()).toEqual([meet.link]);
 });
 
+test("Open's accessible name is its visible text", async () => {
+  await renderAlert([{ link: 'https://acme.zoom.us/j/81234567890' }]);
+
+  expect(getButton('Open Zoom · acme.zoom.us')).toBeOnTheScreen();
+});
+
 test('Ring at start rings again when the event starts', async () => {
   const startTime = START_TIME + 17 * MINUTE_MS;
   const app = await renderAlert([buildEventFields(toIsoString(startTime))]);

@@ -12,6 +12,7 @@ export function OpenLinkButton({ url, onPress }) {
   const { t } = useTranslation();
   const { kind, label, host } = describeLink(url);
   const isCompact = useIsCompactLayout();
+  const destination = label === host || isCompact ? host : t('alert.labelAndHost', { label, host });
   const textProps = {
     color: 'alertMiddle',
     numberOfLines: 1,
@@ -19,7 +20,7 @@ export function OpenLinkButton({ url, onPress }) {
   };
   return (
     <PressableSurface
-      accessibilityLabel={t('alert.openHost', { host })}
+      accessibilityLabel={t('alert.openHost', { host: destination })}
       onPress={onPress}
       className="min-h-20 flex-row items-center justify-center gap-3 rounded-full bg-white px-8"
       style={SHADOW.floating}
@@ -31,7 +32,7 @@ export function OpenLinkButton({ url, onPress }) {
         </AppText>
         {/* A long `host` is truncated at its start, to keep its domain visible. */}
         <AppText size="label" weight="medium" ellipsizeMode="head" {...textProps}>
-          {label === host || isCompact ? host : t('alert.labelAndHost', { label, host })}
+          {destination}
         </AppText>
       </View>
     </PressableSurface>
