@@ -11,7 +11,7 @@ import { parseQuickEntry } from '../quickEntry/parseQuickEntry';
 import { setFields } from './editorState';
 import { createFormTime, setWallClock } from './formTime';
 
-// A keyboard inserts at most a word at a time, and its Return key inserts no line break.
+// A keyboard inserts at most a word at a time.
 const MIN_PASTE_LENGTH = 20;
 // With a date, an hour without its half of the day lies in this range.
 const DAYTIME_HOURS = { first: 7, last: 18 };
@@ -128,8 +128,7 @@ export function changeTitle(previousState, text, context) {
   if (state.isTextRefused) {
     return state;
   }
-  const isPasted =
-    !form.title || text.includes('\n') || text.length - form.title.length >= MIN_PASTE_LENGTH;
+  const isPasted = !form.title || text.length - form.title.length >= MIN_PASTE_LENGTH;
   if (isPasted && isMessage(text)) {
     return applyMessage(state, text, context);
   }
