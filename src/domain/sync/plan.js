@@ -1,5 +1,5 @@
 // Applies a comparison to the records as they are now. It runs inside the mutation queue.
-import { isCancelled, isPending, isSynced } from '../alarms/record';
+import { isCancelled, isMuted, isPending, isSynced } from '../alarms/record';
 import { getEventCopyKey, getRowKey, getSeriesKeys } from '../events/identity';
 import { planEvents } from '../events/plan';
 import { createEvent, getChoices, hasChoices, isImported } from '../events/record';
@@ -68,7 +68,7 @@ function countChanges({ upserts, removedIds }, alarmsById) {
   const changedAlarms = upserts.filter(alarm => isPending(alarm) && alarmsById[alarm.id]);
   const movedAlarms = changedAlarms.filter(alarm => alarm.fireAt !== alarmsById[alarm.id].fireAt);
   return {
-    added: upserts.filter(alarm => !alarmsById[alarm.id]).length,
+    added: upserts.filter(alarm => !alarmsById[alarm.id] && !isMuted(alarm)).length,
     moved: movedAlarms.length,
     updated: changedAlarms.length - movedAlarms.length,
     removed: removedIds.filter(id => !isCancelled(alarmsById[id])).length,
