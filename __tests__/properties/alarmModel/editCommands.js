@@ -135,7 +135,11 @@ async function saveEdit(simulation, alarm, payload) {
   if (await sendRowEdit(simulation, row, alarmSaveRequested(payload))) {
     row.meetings.forEach(meeting => recordEdit(simulation, meeting, alarm, { ...payload, values }));
     confirmManualAlarms(simulation, row);
-    const isMoved = isTimeChanged && isPending(alarm) && !ringTimes.includes(getFireTime(alarm));
+    // A detached late alarm does not ring at its timing, and stays as long as that does.
+    const keepsTime =
+      ringTimes.includes(getFireTime(alarm)) ||
+      (startAt === alarm.sourceStartAt && values.timings.includes(alarm.timing));
+    const isMoved = isTimeChanged && isPending(alarm) && !keepsTime;
     if (isMoved && alarm.source === 'manual') {
       simulation.model.cancelledKeys.add(getFiringKey(alarm.id, alarm.fireAt));
     }

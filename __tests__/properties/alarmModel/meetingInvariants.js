@@ -4,6 +4,7 @@ import { DAY_MS, MINUTE_MS } from '../../../src/constants/time';
 import { selectAlarmStatus } from '../../../src/store/events/selectors';
 import {
   getFireTime,
+  getFiringKey,
   isEvictable,
   isPending,
   isScheduled,
@@ -32,7 +33,7 @@ import { TIME_ZONES } from './simulation';
 const WINDOW_MS = 60 * DAY_MS;
 
 /** A fixed time that has passed may follow a move as the lead time that it had. */
-function listAllowedTimes(meeting, settings) {
+function listAllowedTimes({ id, fireAt }, meeting, settings) {
   const { start, rungStarts } = meeting;
   const timings = listTimings(meeting, settings).flatMap(timing =>
     timing.hasPassed ? [timing, timing.offset] : timing,
@@ -44,7 +45,9 @@ function listAllowedTimes(meeting, settings) {
     // An alarm whose time has passed in the new zone stays at its time in the previous one.
     return TIME_ZONES.flatMap(zone => timings.map(timing => getRingTime(start, timing, zone)));
   }
-  return hasMissedTime && !rungStarts.has(start) ? [...times, ...lateTimes] : times;
+  // A meeting that has rung gets no late alarm, but keeps one that it had.
+  const canBeLate = !rungStarts.has(start) || meeting.keysBeforeRing.has(getFiringKey(id, fireAt));
+  return hasMissedTime && canBeLate ? [...times, ...lateTimes] : times;
 }
 
 function assertNightRule(alarm, meeting, { timeZone }, status) {
@@ -70,7 +73,7 @@ function assertAlarmAllowed(simulation, alarm, meeting, settings) {
     return;
   }
   assert(
-    listAllowedTimes(meeting, settings).includes(getFireTime(alarm)),
+    listAllowedTimes(alarm, meeting, settings).includes(getFireTime(alarm)),
     `${name} has a time that the meeting does not ring at`,
   );
   assertNightRule(alarm, meeting, settings, status);

@@ -3,6 +3,7 @@
 import { buildCalendarEvent } from '../../../dev/sampleData/buildCalendarEvent';
 import { DAY_MS } from '../../../src/constants/time';
 import { createOccurrenceId } from '../../../src/domain/events/identity';
+import { getFiringKey, isPending } from './alarmStates';
 
 export const CALL_LINK = 'https://zoom.us/j/1234567890';
 
@@ -39,6 +40,8 @@ export function createMeeting(key, fields) {
     // The earliest start that the app may have stored, from which its retention counts.
     earliestStartTime: Date.parse(fields.start),
     rungStarts: new Set(),
+    // The firing keys of the alarms that were pending before the meeting rang for their start.
+    keysBeforeRing: new Set(),
     // When an overtaken alarm was set to ring at once, which is ahead after the clock is set back.
     moveSyncTimes: new Set(),
     // The ids of the skipped-series records that the user created for this meeting's series.
@@ -111,6 +114,15 @@ export function attributeAlarms({ model }, alarms) {
     model.meetingsByAlarmId.set(id, meeting);
     if (fireAt === updatedAt) {
       meeting.moveSyncTimes.add(Date.parse(fireAt));
+    }
+  }
+}
+
+export function recordAlarmsBeforeRing(simulation, alarms) {
+  for (const alarm of alarms.filter(isPending)) {
+    const meeting = findMeeting(simulation, alarm);
+    if (meeting && !meeting.rungStarts.has(alarm.sourceStartAt)) {
+      meeting.keysBeforeRing.add(getFiringKey(alarm.id, alarm.fireAt));
     }
   }
 }

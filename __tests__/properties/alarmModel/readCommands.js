@@ -1,10 +1,10 @@
 // Reads of the calendars that fail or mislead.
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
-import { DAY_MS } from '../../../src/constants/time';
-import { getFireTime, getRowKey, isScheduled, isUnfired } from './alarmStates';
+import { DAY_MS, MINUTE_MS } from '../../../src/constants/time';
+import { getFireTime, getRowKey, isScheduled, isSynced, isUnfired } from './alarmStates';
 import { isAtCapacity } from './invariants';
-import { isAllDay, publishRows } from './meetings';
+import { findMeeting, publishRows } from './meetings';
 import { getRingTime } from './ringTimes';
 import { CALENDARS } from './simulation';
 import { syncNow } from './syncCommands';
@@ -26,15 +26,34 @@ const DISRUPTIONS = {
   newRowIds: rows => rows.map(row => ({ ...row, id: `new-${row.id}` })),
 };
 
-/** An all-day alarm whose time has passed in the current zone cannot be derived a second time. */
-function isKeptFromPreviousZone(simulation, alarm) {
-  const { sourceStartAt: start, timing } = alarm;
+/** True for an alarm that stands in for an alert that has passed. */
+function isStandIn(simulation, alarm) {
+  const { sourceStartAt, timing, userEdited } = alarm;
+  const getAlertTime = () => getRingTime(sourceStartAt, timing, simulation.getTimeZone());
   return (
-    isUnfired(alarm) &&
-    isAllDay({ start }) &&
-    !alarm.userEdited &&
-    getRingTime(start, timing, simulation.getTimeZone()) <= simulation.getTime()
+    isSynced(alarm) && isUnfired(alarm) && !userEdited && getFireTime(alarm) !== getAlertTime()
   );
+}
+
+/**
+ * After an empty read a meeting is new, and gets a stand-in only as its one alarm, a minute before
+ * the start. Returns the meetings whose stand-in is another one, or that have an overdue alarm.
+ */
+function listMeetingsWithHistory(simulation) {
+  const alarms = simulation.getStoredAlarms();
+  const hasOtherRow = alarm =>
+    alarms.some(
+      other =>
+        findMeeting(simulation, other) === findMeeting(simulation, alarm) &&
+        other.sourceStartAt === alarm.sourceStartAt &&
+        other.fireAt !== alarm.fireAt,
+    );
+  const isOrdinary = alarm =>
+    getFireTime(alarm) === Date.parse(alarm.sourceStartAt) - MINUTE_MS && !hasOtherRow(alarm);
+  const isOverdue = alarm => isUnfired(alarm) && getFireTime(alarm) <= simulation.getTime();
+  return alarms
+    .filter(alarm => isOverdue(alarm) || (isStandIn(simulation, alarm) && !isOrdinary(alarm)))
+    .map(alarm => findMeeting(simulation, alarm));
 }
 
 async function disruptOneRead(simulation, { disruption }) {
@@ -47,6 +66,9 @@ async function disruptOneRead(simulation, { disruption }) {
       .getStoredAlarms()
       .filter(alarm => isScheduled(alarm) && getFireTime(alarm) > simulation.getTime());
   const alarmsBefore = listFutureAlarms();
+  const meetings = disruption === 'emptyRead' ? listMeetingsWithHistory(simulation) : [];
+  const mayChange = alarm =>
+    isStandIn(simulation, alarm) && meetings.includes(findMeeting(simulation, alarm));
   const { getEvents, setEvents } = simulation.device.calendarSource.controls;
   setEvents(DISRUPTIONS[disruption](getEvents()));
   simulation.model.calendarAccess = disruption === 'unparseableRows' ? 'failing' : 'disrupted';
@@ -60,7 +82,7 @@ async function disruptOneRead(simulation, { disruption }) {
     new Set(
       alarms
         .filter(alarm => getFireTime(alarm) <= simulation.getTime() + 60 * DAY_MS)
-        .filter(alarm => !(disruption === 'emptyRead' && isKeptFromPreviousZone(simulation, alarm)))
+        .filter(alarm => !mayChange(alarm))
         .map(alarm => `${getRowKey(alarm)} ${alarm.soundId}`),
     );
   if (!isAtCapacity(alarmsBefore) && !isAtCapacity(simulation.getStoredAlarms())) {

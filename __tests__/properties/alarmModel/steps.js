@@ -12,7 +12,7 @@ import {
 } from './invariants';
 import { LIST_COMMANDS } from './listCommands';
 import { assertSilencedMeetingsStaySilent } from './meetingInvariants';
-import { applyElapsedTime, attributeAlarms } from './meetings';
+import { applyElapsedTime, attributeAlarms, recordAlarmsBeforeRing } from './meetings';
 import { READ_COMMANDS } from './readCommands';
 import { RESPONSE_COMMANDS } from './responseCommands';
 import { allowRingingAgain } from './rows';
@@ -63,6 +63,7 @@ async function checkInvariants(simulation) {
   attributeAlarms(simulation, storedAlarms);
   applyElapsedTime(simulation);
   assertFiringsAllowed(simulation, storedAlarms);
+  recordAlarmsBeforeRing(simulation, storedAlarms);
   assertConfirmedChangesStored(simulation, storedAlarms);
   assertSilencedMeetingsStaySilent(simulation, storedAlarms);
   const isPermitted = (await simulation.device.alarmScheduler.getPermission()) === 'granted';
