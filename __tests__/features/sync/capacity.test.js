@@ -62,3 +62,28 @@ test('a manual event with two alarms evicts two', async () => {
   expect(app.getRows()).toHaveLength(200);
   expect(app.select(selectSetUntil)).toBe(getStart(198));
 });
+
+test('a sync that fails to mute an alarm does not give its slot away', async () => {
+  const [firstEvent, ...otherEvents] = EVENTS.slice(0, 199);
+  const invitation = {
+    id: 'invitation',
+    title: 'Invitation',
+    start: Date.parse('2027-01-12T02:00Z'),
+  };
+  const app = await startSyncedApp({
+    events: [firstEvent, ...otherEvents, buildEvent(invitation)],
+  });
+  const { keyValueStorage } = app.adapters;
+  const { setItem } = keyValueStorage;
+  jest
+    .spyOn(keyValueStorage, 'setItem')
+    .mockImplementation((key, value) =>
+      value.includes('"muted"') ? Promise.reject(new Error('Disk is full')) : setItem(key, value),
+    );
+  await app.syncEvents(
+    buildEvent({ id: firstEvent.id, title: firstEvent.title, offsets: [0, -5] }),
+    ...otherEvents,
+    buildEvent({ ...invitation, isUnanswered: true }),
+  );
+  expect(app.getTriggerTimes()).toHaveLength(200);
+});

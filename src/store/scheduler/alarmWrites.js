@@ -1,15 +1,17 @@
 // Three ways to apply `changes` (`{ upserts, removedIds }`) to storage, the system and the store.
 // They differ in what a failure does. Call them only from the mutation queue.
 import { call, put, select } from 'redux-saga/effects';
+import { isMuted } from '../../domain/alarms/record';
 import { RequestError } from '../core/requests';
 import { writeRecords } from '../storage/records';
 import { selectAlarmsById, selectUnsavedIds } from '../alarms/selectors';
 import { alarmsChanged, unsavedIdsChanged } from '../alarms/slice';
 import { refreshTriggers, updateTriggers } from './triggers';
 
-/** Removals come first, so that an interrupted write never exceeds the capacity. */
+/** What frees a slot comes first, so that an interrupted write never exceeds the capacity. */
 function getChangedIds({ upserts, removedIds }) {
-  return [...removedIds, ...upserts.map(alarm => alarm.id)];
+  const alarms = [...upserts.filter(isMuted), ...upserts.filter(alarm => !isMuted(alarm))];
+  return [...removedIds, ...alarms.map(alarm => alarm.id)];
 }
 
 function* getAlarmsAfter({ upserts, removedIds }) {
