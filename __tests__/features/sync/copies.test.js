@@ -1,6 +1,6 @@
 // Rows and meetings that stand for several alarms which differ in their alerts, source or state.
 import { PERSONAL_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
-import { HOUR_MS } from '../../../src/constants/time';
+import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
 import { BOTH_CALENDARS, startSyncedApp, subtractMinutes } from '../../support/eventSteps';
 
@@ -23,6 +23,15 @@ test("Open on one copy's alert ends the snooze of the other", async () => {
   await app.advanceClockTo(subtractMinutes(EVENT_START, 12));
   await app.pressOnAlertScreen('open');
   expect(app.getTriggerTimes()).toEqual([]);
+});
+
+test('a meeting rings once if one copy changes while they ring', async () => {
+  const app = await startWithAlerts([0], [0]);
+  await app.advanceClockTo(EVENT_START);
+  await app.syncEvents(buildEvent({ title: 'Renamed' }));
+  await app.advanceClock(MINUTE_MS);
+  await app.moveToForeground();
+  expect(app.getSoundingTitles()).toEqual(['Design review']);
 });
 
 test('renaming a row that only one copy has leaves their shared alert one row', async () => {

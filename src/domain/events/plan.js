@@ -6,6 +6,7 @@ import { isPending } from '../alarms/record';
 import { deriveAlarms } from './derivation';
 import { removeRedundantLateAlarms } from './lateAlarms';
 import { findUnneededEvents } from './retention';
+import { keepRingingRows } from './ringingRows';
 
 /**
  * @typedef {object} Records
@@ -60,7 +61,8 @@ export function planEvents(records, { events, editedAlarms = [], deletedAlarms =
     [...editedAlarms, ...previousAlarms.filter(alarm => !replacedIds.has(alarm.id))],
     { ...context, allAlarms: records.alarms },
   );
-  const neededAlarms = removeRedundantLateAlarms(derivedAlarms, events, alarmsById, context);
+  const keptAlarms = keepRingingRows(derivedAlarms, records);
+  const neededAlarms = removeRedundantLateAlarms(keptAlarms, events, alarmsById, context);
   const skippedAlarms = findExcessAlarms(neededAlarms, alarmsById);
   const fittingAlarms = removeExcessAlarms(neededAlarms, skippedAlarms, alarmsById);
 
