@@ -27,7 +27,9 @@ export function assertFiringsAllowed(simulation, storedAlarms) {
     const key = getFiringKey(trigger.alarmId, trigger.fireAt);
     const alarm = storedAlarms.find(({ id }) => id === trigger.alarmId);
     // The notes tell two meetings apart that a move gave one fire time, one after the other.
-    const rowKey = `${getRowKey(trigger)} ${alarm?.notes}`;
+    // The start tells two moves of one meeting apart, which can both ring at one simulated instant.
+    const meetingKey = alarm?.notes ? `${alarm.notes} ${alarm.sourceStartAt}` : alarm?.notes;
+    const rowKey = `${getRowKey(trigger)} ${meetingKey}`;
     assert(firedAt >= trigger.fireAt, `${key} fired early`);
     assert(!firedRowKeys.has(key), `${key} fired twice`);
     assert(![...firedRowKeys.values()].includes(rowKey), `Row ${rowKey} fired twice`);
