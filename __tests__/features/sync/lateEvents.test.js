@@ -153,3 +153,12 @@ test('alarms that a wrong clock skipped ring once it is corrected, although dism
 
   expect(app.getTriggerTimes()).toEqual([EVENT_START]);
 });
+
+test('a meeting that was missing at its fixed time rings a minute before the start', async () => {
+  const app = await startSyncedApp();
+  await app.editRow({ fireAt: subtractMinutes(EVENT_START, 60) });
+  await app.syncEvents();
+  await app.advanceClockTo(subtractMinutes(EVENT_START, 30));
+  await app.syncEvents(buildEvent());
+  expect(app.getTriggerTimes()).toEqual([subtractMinutes(EVENT_START, 1)]);
+});

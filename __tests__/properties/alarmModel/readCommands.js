@@ -29,10 +29,9 @@ const DISRUPTIONS = {
 /** True for an alarm that stands in for an alert that has passed. */
 function isStandIn(simulation, alarm) {
   const { sourceStartAt, timing, userEdited } = alarm;
-  const getAlertTime = () => getRingTime(sourceStartAt, timing, simulation.getTimeZone());
-  return (
-    isSynced(alarm) && isUnfired(alarm) && !userEdited && getFireTime(alarm) !== getAlertTime()
-  );
+  const getAlertTime = () =>
+    userEdited ? Date.parse(timing) : getRingTime(sourceStartAt, timing, simulation.getTimeZone());
+  return isSynced(alarm) && isUnfired(alarm) && getFireTime(alarm) !== getAlertTime();
 }
 
 /**

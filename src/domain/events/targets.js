@@ -55,7 +55,7 @@ function hasRungForStart(event, alarms, { allAlarms }) {
 function findLateTarget(event, timings, alarms, context) {
   const startTime = Date.parse(event.startAt);
   const earliestTime = getEarliestTime(event, context);
-  const timing = timings.find(candidate => !isFixedTiming(candidate));
+  const timing = timings.find(candidate => !isFixedTiming(candidate)) ?? timings[0];
   if (
     timing === undefined ||
     isManual(event) ||
