@@ -8,6 +8,7 @@ import { createImportDraft } from '../../../src/domain/import/items';
 import { alarmSaveRequested } from '../../../src/store/alarms/actions';
 import { selectAlarmEvent, selectEditorForm } from '../../../src/store/events/selectors';
 import { defaultSoundChangeRequested } from '../../../src/store/soundLibrary/actions';
+import { toIsoString } from '../../../src/utils/zonedTime';
 import { getFireTime, getFiringKey, isPending, isScheduled } from './alarmStates';
 import { getAlignedTime, indexArbitrary, pickItem } from './arbitraries';
 import { moveMeeting, startArbitrary } from './calendarCommands';
@@ -17,6 +18,9 @@ import { allowFiringAt, confirmManualAlarms, describeRow, sendRowEdit } from './
 import { syncNow } from './syncCommands';
 
 const EDITED_LINK = 'https://example.org/mine';
+
+const isTimeEdit = ({ changedFields }) =>
+  ['startAt', 'timings'].some(field => changedFields.includes(field));
 
 function openForm(simulation, options) {
   const newId = simulation.device.idGenerator.createId();
@@ -81,19 +85,31 @@ function recordConversionToImport(simulation, meeting, { eventId }) {
   }
 }
 
-function recordEdit(simulation, meeting, alarm, { values, changedFields, isDetached }) {
+/** The times of a manual form with another start become fixed times of a meeting in its row. */
+function getMeetingValues(simulation, { source, values }, { sourceStartAt: startAt }) {
+  if (source || values.startAt === startAt) {
+    return values;
+  }
+  const getTime = timing => getRingTime(values.startAt, timing, simulation.getTimeZone());
+  return { startAt, timings: values.timings.map(getTime).map(toIsoString) };
+}
+
+function recordEdit(simulation, meeting, { alarm, rowAlarms }, payload) {
+  const { values, changedFields, isDetached } = payload;
+  const ownAlarm = [alarm, ...rowAlarms].find(other => findMeeting(simulation, other) === meeting);
   const { editedFields, timings, isNightAllowed } = meeting.choices;
   const entries = ['title', 'link', 'soundId']
     .filter(field => changedFields.includes(field))
     .map(field => [field, values[field]]);
   updateChoices(meeting, { editedFields: { ...editedFields, ...Object.fromEntries(entries) } });
-  if (changedFields.includes('timings')) {
+  if (isTimeEdit(payload)) {
+    const meetingValues = getMeetingValues(simulation, payload, ownAlarm);
     updateChoices(meeting, {
-      timings: convertTimings(values, simulation.getTimeZone(), timings),
+      timings: convertTimings(meetingValues, simulation.getTimeZone(), timings),
       isNightAllowed: isNightAllowed || alarm.state === 'muted',
     });
     meeting.rungStarts.clear();
-    recordConversionToImport(simulation, meeting, alarm);
+    recordConversionToImport(simulation, meeting, ownAlarm);
   }
   if (isDetached) {
     updateChoices(meeting, { timings: [] });
@@ -128,12 +144,14 @@ async function saveEdit(simulation, alarm, payload) {
     : payload.values.startAt;
   const values = { ...payload.values, startAt };
   const ringTimes = listRingTimes(simulation, values);
-  const isTimeChanged = ['startAt', 'timings'].some(field => payload.changedFields.includes(field));
+  const isTimeChanged = isTimeEdit(payload);
   if (isTimeChanged) {
     ringTimes.forEach(time => allowFiringAt(simulation, time));
   }
   if (await sendRowEdit(simulation, row, alarmSaveRequested(payload))) {
-    row.meetings.forEach(meeting => recordEdit(simulation, meeting, alarm, { ...payload, values }));
+    row.meetings.forEach(meeting =>
+      recordEdit(simulation, meeting, { alarm, rowAlarms: row.alarms }, { ...payload, values }),
+    );
     confirmManualAlarms(simulation, row);
     // A detached late alarm does not ring at its timing, and stays as long as that does.
     const keepsTime =
