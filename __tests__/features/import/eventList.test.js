@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { PERSONAL_CALENDAR, WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { seedBusyCalendar } from '../../../dev/sampleData/busyCalendar';
 import { buildInvitation } from '../../../dev/sampleData/invitations';
-import * as eventContent from '../../../src/domain/events/content';
+import * as linkDetection from '../../../src/domain/links/detection';
 import { pressSave } from '../../support/editorSteps';
 import {
   buildEventIn,
@@ -72,12 +72,12 @@ test('times follow the phone to a new time zone', async () => {
 });
 
 test('links are detected only for the mounted rows of 5,000 events', async () => {
-  const extractContent = jest.spyOn(eventContent, 'extractSourceContent');
+  const detectLinks = jest.spyOn(linkDetection, 'detectLinks');
   await renderImport({ setUpDevice: adapters => seedBusyCalendar(adapters, 5000) });
 
   expect(getRowSummaries()).toHaveLength(11);
-  expect(extractContent).toHaveBeenCalledTimes(11);
-  extractContent.mockRestore();
+  expect(detectLinks).toHaveBeenCalledTimes(11);
+  detectLinks.mockRestore();
 });
 
 describe('an unusual event', () => {
