@@ -1,7 +1,10 @@
 // An event that is still ahead rings, although its alerts have passed.
 import { PERSONAL_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../src/constants/time';
-import { missedAlarmsDismissRequested } from '../../../src/store/alarms/actions';
+import {
+  alarmDeleteRequested,
+  missedAlarmsDismissRequested,
+} from '../../../src/store/alarms/actions';
 import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
 import { BOTH_CALENDARS, startSyncedApp, subtractMinutes } from '../../support/eventSteps';
 import { START_TIME } from '../../support/startTestProcess';
@@ -161,4 +164,14 @@ test('a meeting that was missing at its fixed time rings a minute before the sta
   await app.advanceClockTo(subtractMinutes(EVENT_START, 30));
   await app.syncEvents(buildEvent());
   expect(app.getTriggerTimes()).toEqual([subtractMinutes(EVENT_START, 1)]);
+});
+
+test('a deleted late alarm that a wrong clock skipped rings once the clock is corrected', async () => {
+  const app = await startSyncedApp({ events: [buildEventIn(8, [-10])] });
+  const [{ id }] = app.getRows();
+  await app.advanceClock(DAY_MS);
+  await app.dispatch(alarmDeleteRequested(id));
+  await app.advanceClock(-DAY_MS);
+  await app.moveToForeground();
+  expect(app.getTriggerTimes()).toEqual([START_TIME + 7 * MINUTE_MS]);
 });

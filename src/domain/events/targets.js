@@ -41,13 +41,14 @@ function findTarget(event, timing, alarms, context) {
 }
 
 /** An alarm of a copy counts. One for another start does not, so a postponed event rings again. */
-function hasRungForStart(event, alarms, { allAlarms }) {
+function hasRungForStart(event, alarms, { allAlarms, now }) {
+  const hasRung = alarm => hasFired(alarm) || (isCancelled(alarm) && getFireTime(alarm) <= now);
   const copyKey = getCopyKey(event.startAt, getEventContent(event));
   const isOfCopy = alarm =>
     alarm.sourceStartAt === event.startAt && getCopyKey(alarm.sourceStartAt, alarm) === copyKey;
   return (
-    alarms.some(alarm => !isPending(alarm) && alarm.sourceStartAt === event.startAt) ||
-    allAlarms.some(alarm => !isPending(alarm) && isOfCopy(alarm))
+    alarms.some(alarm => hasRung(alarm) && alarm.sourceStartAt === event.startAt) ||
+    allAlarms.some(alarm => hasRung(alarm) && isOfCopy(alarm))
   );
 }
 
