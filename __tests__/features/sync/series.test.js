@@ -1,10 +1,16 @@
 // Recurring events. `startWithSeries` uses the real adapter on raw payloads.
+import { PERSONAL_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { DAY_MS, HOUR_MS } from '../../../src/constants/time';
 import { alarmDeleteRequested, seriesSkipRequested } from '../../../src/store/alarms/actions';
 import { selectUpcomingAlarms } from '../../../src/store/alarms/selectors';
 import { startApp } from '../../support/alarmRequests';
 import { buildEvent, createSyncOptions, EVENT_START } from '../../support/calendarSyncSteps';
-import { buildOccurrence, startSyncedApp } from '../../support/eventSteps';
+import {
+  BOTH_CALENDARS,
+  buildOccurrence,
+  startSyncedApp,
+  subtractMinutes,
+} from '../../support/eventSteps';
 import { serializeEvent } from '../../support/native/fakeCalendarPayloads';
 
 const NEXT_START = EVENT_START + 7 * DAY_MS;
@@ -69,6 +75,20 @@ test('Skip series holds when the rows are re-inserted after the deletion', async
   const [{ id }] = app.getRows();
   await app.deleteRow();
   await app.syncEvents(...buildSeries('102'));
+  await app.dispatch(seriesSkipRequested(id));
+  expect(app.getTriggerTimes()).toEqual([]);
+});
+
+test('Skip series on the past row of a removed copy silences the remaining copy', async () => {
+  const buildSeries = (id, fields) =>
+    [EVENT_START, NEXT_START].map(start => buildOccurrence(id, start, fields));
+  const copies = buildSeries('202', { calendarId: PERSONAL_CALENDAR.id, offsets: [-5] });
+  const events = buildSeries('101');
+  const app = await startSyncedApp({ calendars: BOTH_CALENDARS, events: [...events, ...copies] });
+  const [{ id }] = app.getRows();
+  await app.advanceClockTo(subtractMinutes(EVENT_START, 5));
+  await app.syncEvents(...events);
+  await app.dispatch(alarmDeleteRequested(id));
   await app.dispatch(seriesSkipRequested(id));
   expect(app.getTriggerTimes()).toEqual([]);
 });

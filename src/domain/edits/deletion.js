@@ -1,7 +1,7 @@
 // Delete, and the two actions that the toast offers after it: Undo and Skip series.
 import { isPending, isSynced } from '../alarms/record';
 import { applyTransition } from '../alarms/transitions';
-import { getSeriesKeys } from '../events/identity';
+import { getEventCopyKey, getSeriesKeys } from '../events/identity';
 import { planEvents } from '../events/plan';
 import { getTimings } from '../events/ringRules';
 import { chooseTimings } from '../events/timings';
@@ -90,7 +90,10 @@ export function planUndo(records, deletion, context) {
  */
 export function createSkippedSeries(records, { events, alarms }, newId) {
   // A sync since the deletion can have given the events new row ids.
-  const seriesKeys = listSeriesKeys([...events, ...findEventsOf(records, alarms)]);
+  const rowEvents = [...events, ...findEventsOf(records, alarms)];
+  const copyKeys = rowEvents.filter(isSynced).map(getEventCopyKey);
+  const copies = records.events.filter(event => copyKeys.includes(getEventCopyKey(event)));
+  const seriesKeys = listSeriesKeys([...rowEvents, ...copies]);
   const record = records.series.find(other =>
     other.seriesKeys.some(key => seriesKeys.includes(key)),
   ) ?? { id: newId, title: events[0].content.title, seriesKeys: [] };
