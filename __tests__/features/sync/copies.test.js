@@ -3,6 +3,7 @@ import { PERSONAL_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
 import { BOTH_CALENDARS, startSyncedApp, subtractMinutes } from '../../support/eventSteps';
+import { readStoredRecords } from '../../support/startTestProcess';
 
 const LATER_START = EVENT_START + HOUR_MS;
 
@@ -32,6 +33,15 @@ test('a meeting rings once if one copy changes while they ring', async () => {
   await app.advanceClock(MINUTE_MS);
   await app.moveToForeground();
   expect(app.getSoundingTitles()).toEqual(['Design review']);
+});
+
+test('a new time on a ringing row leaves none of its alarms ringing', async () => {
+  const laterEvent = buildEvent({ id: '102', start: LATER_START, offsets: [-60] });
+  const app = await startSyncedApp({ events: [buildEvent(), laterEvent] });
+  const listAlarms = () => readStoredRecords(app.adapters).alarms;
+  await app.advanceClockTo(EVENT_START);
+  await app.editAlarm(listAlarms().find(({ timing }) => timing === -60).id, { timings: [0] });
+  expect(listAlarms().map(({ state }) => state)).not.toContain('alerting');
 });
 
 test('renaming a row that only one copy has leaves their shared alert one row', async () => {

@@ -103,21 +103,23 @@ function applyValues(event, payload, alarm, context) {
  * over: the opened row, and any alarm of the same events that rings or is snoozed.
  */
 function reopenReplacedAlarms({ alarms }, rowAlarms, events, { now, createId }) {
-  return events.flatMap(event =>
-    alarms
-      .filter(alarm => alarm.eventId === event.id && !isPending(alarm))
-      .filter(alarm => rowAlarms.includes(alarm) || !isFinished(alarm))
-      .filter(
-        alarm =>
-          alarm.sourceStartAt !== event.startAt || !event.chosenTimings.includes(alarm.timing),
-      )
-      .map(alarm =>
-        rescheduleAlarm(
-          { ...alarm, timing: null },
-          { fireAt: getFireTime(alarm), systemAlarmId: createId(), now },
-        ),
+  const eventsById = indexById(events);
+  const firedAlarms = alarms.filter(alarm => eventsById[alarm.eventId] && !isPending(alarm));
+  const hasOldTime = ({ eventId, sourceStartAt, timing }) =>
+    sourceStartAt !== eventsById[eventId].startAt ||
+    !eventsById[eventId].chosenTimings.includes(timing);
+  // The alarms of a row share one alert, so none of them can go on ringing without the others.
+  const isRowReplaced = firedAlarms.some(alarm => rowAlarms.includes(alarm) && hasOldTime(alarm));
+  return firedAlarms
+    .filter(alarm =>
+      rowAlarms.includes(alarm) ? isRowReplaced : !isFinished(alarm) && hasOldTime(alarm),
+    )
+    .map(alarm =>
+      rescheduleAlarm(
+        { ...alarm, timing: null },
+        { fireAt: getFireTime(alarm), systemAlarmId: createId(), now },
       ),
-  );
+    );
 }
 
 /** A pending alarm for the first new time to take over, so that it gets the Editor's id. */
