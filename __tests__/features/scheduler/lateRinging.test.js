@@ -84,3 +84,11 @@ test('nothing rings late while the stored presses cannot be read', async () => {
   rejectCalls(app.adapters.alarmScheduler, 'getPendingActions');
   expect(getSoundingTitles(await app.restart())).toEqual([]);
 });
+
+test('an alert from before the clock was set back leaves a new duplicate its trigger', async () => {
+  const app = await startWithRingingExam('android');
+  await app.advanceClock(-HOUR_MS);
+  await app.createAlarm('copy', { title: 'Exam', fireAt: START_TIME + HOUR_MS });
+  await app.moveToForeground();
+  expect(app.getTriggerTimes()).toEqual([START_TIME + HOUR_MS]);
+});

@@ -38,7 +38,9 @@ function applyClock(alarm, context) {
 function applyDelivery(alarmsById, trigger, context) {
   const { now, isPermitted } = context;
   const alarm = alarmsById.get(trigger.alarmId);
-  if (!isPermitted || alarm?.systemAlarmId !== trigger.id || now >= trigger.fireAt) {
+  // The alert of an alarm that has fired is ahead of its time only because the clock was set back.
+  const isNewAlert = alarm?.systemAlarmId === trigger.id && alarm.state === 'scheduled';
+  if (!isPermitted || !isNewAlert || now >= trigger.fireAt) {
     return [];
   }
   if (isEarlyDelivery(alarm, now)) {
