@@ -18,16 +18,12 @@ function getLicenseId({ name, license, licenses }) {
   return expression.match(/[\w.-]+/)[0];
 }
 
-/** The MIT packages that ship no licence file are Meta's, or name their author in the manifest. */
-function createMissingNotice({ name, author }, id) {
-  const metaNotice = readLicenseFile('node_modules/react-native/LICENSE');
-  if (/^(@react-native\/|metro-)/.test(name)) {
-    return metaNotice;
+/** The packages of React Native and Metro ship no licence file of their own. */
+function readSharedNotice(packageName) {
+  if (!/^(@react-native\/|metro-)/.test(packageName)) {
+    throw new Error(`Package ${packageName} has no licence file`);
   }
-  if (id !== 'MIT' || !author) {
-    throw new Error(`Package ${name} has no licence file, license=${id}, author=${author}`);
-  }
-  return { ...metaNotice, copyright: `Copyright (c) ${author.name ?? author}` };
+  return readLicenseFile('node_modules/react-native/LICENSE');
 }
 
 function readPackage(relativeDirectory) {
@@ -37,7 +33,7 @@ function readPackage(relativeDirectory) {
   const fileName = fs.readdirSync(directory).find(name => /^licen[cs]e/i.test(name));
   const { copyright, paragraphs } = fileName
     ? readLicenseFile(path.join(directory, fileName))
-    : createMissingNotice(manifest, id);
+    : readSharedNotice(manifest.name);
   // The Apache licence requires a copy of its terms, and package files only link to them.
   const terms =
     id === 'Apache-2.0' ? readLicenseFile(path.join(__dirname, 'Apache-2.0.txt')).paragraphs : [];

@@ -66,6 +66,13 @@ describe('an unanswered invitation', () => {
     return { ...app, mutedAlarm: app.select(selectMutedAlarms)[0] };
   }
 
+  test('at night is not counted as added', async () => {
+    const app = await startSyncedApp({ events: [] });
+    app.adapters.calendarSource.controls.setEvents([buildInvitation()]);
+    const { counts } = await app.dispatch(syncRequested());
+    expect([counts.added, app.select(selectMutedAlarms).length]).toEqual([0, 1]);
+  });
+
   test('does not ring at night, and its row says why', async () => {
     const app = await startWithInvitation();
     expect(app.getTriggerTimes()).toEqual([]);
