@@ -7,6 +7,7 @@ import { appLaunched } from '../../../src/store/device/actions';
 import { getFiringKey } from './alarmStates';
 import { pickItem } from './arbitraries';
 import { getDeviceSnapshot } from './invariants';
+import { isStandIn, readSettings } from './ringTimes';
 import { allowRingingAgain } from './rows';
 import { TIME_ZONES } from './simulation';
 import { checkSyncResult } from './syncCommands';
@@ -59,10 +60,13 @@ function setClockBack(simulation, { minutes }) {
 
 async function changeTimeZone(simulation, { timeZone }) {
   await openApp(simulation);
+  // A pause ends at midnight in the current zone, which decides whether a meeting needs a late alarm.
+  const isPauseSet = readSettings(simulation).pauseEnd > 0;
   const getFireTimes = () =>
     simulation
       .getStoredAlarms()
       .filter(({ sourceStartAt }) => sourceStartAt.includes('T'))
+      .filter(alarm => !(isPauseSet && isStandIn(simulation, alarm)))
       .map(({ id, fireAt }) => [id, fireAt]);
   const fireTimesBefore = new Map(getFireTimes());
   const wasReconciled = simulation.model.isReconciled;

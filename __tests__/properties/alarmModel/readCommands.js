@@ -2,10 +2,10 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { DAY_MS, MINUTE_MS } from '../../../src/constants/time';
-import { getFireTime, getRowKey, isScheduled, isSynced, isUnfired } from './alarmStates';
+import { getFireTime, getRowKey, isScheduled, isUnfired } from './alarmStates';
 import { isAtCapacity } from './invariants';
 import { findMeeting, publishRows } from './meetings';
-import { getRingTime } from './ringTimes';
+import { isStandIn } from './ringTimes';
 import { CALENDARS } from './simulation';
 import { syncNow } from './syncCommands';
 
@@ -25,14 +25,6 @@ const DISRUPTIONS = {
   unparseableRows: rows => rows.map(row => ({ ...row, startDate: 'unparseable' })),
   newRowIds: rows => rows.map(row => ({ ...row, id: `new-${row.id}` })),
 };
-
-/** True for an alarm that stands in for an alert that has passed. */
-function isStandIn(simulation, alarm) {
-  const { sourceStartAt, timing, userEdited } = alarm;
-  const getAlertTime = () =>
-    userEdited ? Date.parse(timing) : getRingTime(sourceStartAt, timing, simulation.getTimeZone());
-  return isSynced(alarm) && isUnfired(alarm) && getFireTime(alarm) !== getAlertTime();
-}
 
 /**
  * After an empty read a meeting is new, and gets a stand-in only as its one alarm, a minute before

@@ -2,6 +2,7 @@
 import { fromZonedTime, getTimezoneOffset } from 'date-fns-tz';
 import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { getOrCreateEntry } from '../../../src/utils/mapEntries';
+import { getFireTime, isSynced, isUnfired } from './alarmStates';
 import { CALL_LINK, isAllDay, isFixed } from './meetings';
 
 const allDayTimes = new Map();
@@ -63,4 +64,12 @@ export function getRingTime(start, timing, timeZone) {
 export function isNight(time, timeZone) {
   const hour = new Date(time + getTimezoneOffset(timeZone, time)).getUTCHours();
   return hour >= 22 || hour < 7;
+}
+
+/** True for an alarm that stands in for an alert that has passed. */
+export function isStandIn(simulation, alarm) {
+  const { sourceStartAt, timing, userEdited } = alarm;
+  const getAlertTime = () =>
+    userEdited ? Date.parse(timing) : getRingTime(sourceStartAt, timing, simulation.getTimeZone());
+  return isSynced(alarm) && isUnfired(alarm) && getFireTime(alarm) !== getAlertTime();
 }
