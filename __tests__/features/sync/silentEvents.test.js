@@ -2,6 +2,7 @@
 import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { alarmDeleteRequested, alarmUnmuteRequested } from '../../../src/store/alarms/actions';
 import { selectMutedAlarms } from '../../../src/store/alarms/selectors';
+import { syncRequested } from '../../../src/store/calendars/actions';
 import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
 import { startSyncedApp, subtractMinutes } from '../../support/eventSteps';
 
