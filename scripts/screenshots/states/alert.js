@@ -36,6 +36,19 @@ module.exports = [
     },
   },
   {
+    name: 'alert-open-failed',
+    scenario: 'alerting',
+    platform: 'android',
+    async prepare(page) {
+      await page.evaluate(() => {
+        window.preview.adapters.lockScreen.requestUnlock = async () => false;
+      });
+      await lockPhone(page);
+      await page.locator('#alert-root').getByRole('button', { name: /^Open/ }).click();
+      await page.getByRole('heading', { name: "The link didn't open" }).waitFor();
+    },
+  },
+  {
     name: 'alert-crash',
     scenario: 'default',
     expectedError: /createId failed/,
