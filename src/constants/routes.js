@@ -20,5 +20,8 @@ export const ROUTES_WITH_TAB_BAR = [
   ROUTES.settingsHome,
 ];
 
-/** The parameters with which the Settings tab opens Calendar sync, above its home screen. */
-export const CALENDAR_SYNC_PARAMS = { screen: ROUTES.calendarSync, initial: false };
+/**
+ * Returns the parameters with which the Settings tab opens Calendar sync, above its home screen.
+ * React Navigation applies an object with `screen` only once, so it must never be a constant.
+ */
+export const createCalendarSyncParams = () => ({ screen: ROUTES.calendarSync, initial: false });

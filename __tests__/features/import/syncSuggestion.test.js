@@ -1,7 +1,7 @@
 import { buildCalendarRecord, WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { getCalendarSwitch } from '../../support/calendarSyncSteps';
 import { buildEventIn, renderImport } from '../../support/importSteps';
-import { pressButton, queryButton } from '../../support/screenSteps';
+import { openTab, pressButton, queryButton } from '../../support/screenSteps';
 
 const SUGGESTION = /^Ring for every meeting/;
 const events = [buildEventIn(1, 'Stand-up')];
@@ -13,6 +13,17 @@ test('the suggestion opens Calendar sync, above Settings', async () => {
 
   await pressButton('Back');
   expect(queryButton('Calendar sync, Off')).toBeOnTheScreen();
+});
+
+test('the suggestion opens Calendar sync a second time', async () => {
+  await renderImport({ events });
+  await pressButton(SUGGESTION);
+  await pressButton('Back');
+  await openTab('Import');
+
+  await pressButton(SUGGESTION);
+
+  expect(getCalendarSwitch('Work')).toBeOnTheScreen();
 });
 
 test('there is no suggestion once a calendar is on', async () => {

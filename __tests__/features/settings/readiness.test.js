@@ -52,6 +52,16 @@ test.each([
   expect(screen.getByText("1 calendar can't sync")).toBeOnTheScreen();
 });
 
+test('a problem leads to Calendar sync a second time', async () => {
+  await renderSettingsWithCalendar(controls => controls.setCalendars([PERSONAL_CALENDAR]));
+  await pressButton('Review calendars');
+  await pressButton('Back');
+
+  await pressButton('Review calendars');
+
+  expect(screen.getByText("1 calendar can't sync")).toBeOnTheScreen();
+});
+
 test('a scheduling failure can be retried', async () => {
   let failingCall;
   await renderApp({

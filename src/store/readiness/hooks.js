@@ -15,7 +15,7 @@ import { faVolumeXmark } from '@fortawesome/free-solid-svg-icons/faVolumeXmark';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { CALENDAR_SYNC_PARAMS, ROUTES } from '../../constants/routes';
+import { createCalendarSyncParams, ROUTES } from '../../constants/routes';
 import { createTimeFormat } from '../../utils/timeFormat';
 import { getDateKey } from '../../utils/zonedTime';
 import { calendarAccessRequested, syncRequested } from '../calendars/actions';
@@ -26,12 +26,12 @@ import { reconcileRequested } from '../scheduler/actions';
 import { loadRetryRequested } from '../storage/actions';
 import { selectProblems } from './selectors';
 
-const ALARMS_TAB = { screen: ROUTES.alarms };
-const CALENDAR_SYNC = { screen: ROUTES.settings, params: CALENDAR_SYNC_PARAMS };
+const createAlarmsTabParams = () => ({ screen: ROUTES.alarms });
+const createSyncTabParams = () => ({ screen: ROUTES.settings, params: createCalendarSyncParams() });
 
 const describeCheck = icon => ({ icon, createAction: readinessSettingsRequested });
 
-// The fix is one of `createAction(id)`, `createRequest()`, whose error is shown, and `destination`.
+// The fix is `createAction(id)`, `createRequest()`, whose error is shown, or `createTabParams()`.
 const DEFINITIONS_BY_ID = {
   permission: { icon: faBellSlash, createAction: () => alarmPermissionRequested() },
   schedulingFailed: {
@@ -51,12 +51,12 @@ const DEFINITIONS_BY_ID = {
     tone: 'danger',
     createRequest: loadRetryRequested,
   },
-  damagedRecords: { icon: faFileCircleExclamation, destination: ALARMS_TAB },
-  newerRecords: { icon: faCircleUp, destination: ALARMS_TAB },
+  damagedRecords: { icon: faFileCircleExclamation, createTabParams: createAlarmsTabParams },
+  newerRecords: { icon: faCircleUp, createTabParams: createAlarmsTabParams },
   calendarAccess: { icon: faLock, createRequest: calendarAccessRequested },
   syncFailed: { icon: faRotate, createRequest: syncRequested },
-  calendarHidden: { icon: faEyeSlash, destination: CALENDAR_SYNC },
-  calendarGone: { icon: faCalendarXmark, destination: CALENDAR_SYNC },
+  calendarHidden: { icon: faEyeSlash, createTabParams: createSyncTabParams },
+  calendarGone: { icon: faCalendarXmark, createTabParams: createSyncTabParams },
 };
 
 function formatSyncDate(lastSyncAt, locale) {
@@ -76,13 +76,13 @@ export function useProblems() {
   const locale = useSelector(selectDeviceLocale);
 
   function fixProblem(id) {
-    const { createAction, createRequest, destination } = DEFINITIONS_BY_ID[id];
+    const { createAction, createRequest, createTabParams } = DEFINITIONS_BY_ID[id];
     if (createAction) {
       dispatch(createAction(id));
     } else if (createRequest) {
       sendRequest(createRequest());
     } else {
-      navigation.navigate(ROUTES.tabs, destination, { pop: true });
+      navigation.navigate(ROUTES.tabs, createTabParams(), { pop: true });
     }
   }
 

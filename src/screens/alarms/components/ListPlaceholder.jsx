@@ -11,7 +11,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { LoadingState } from '../../../components/LoadingState';
 import { RowGroup } from '../../../components/RowGroup';
-import { CALENDAR_SYNC_PARAMS, ROUTES } from '../../../constants/routes';
+import { createCalendarSyncParams, ROUTES } from '../../../constants/routes';
 import { selectEnabledCalendarCount } from '../../../store/calendars/selectors';
 import { loadRetryRequested } from '../../../store/storage/actions';
 import { selectStorageStatus } from '../../../store/storage/selectors';
@@ -47,7 +47,7 @@ function SyncSuggestion() {
         icon={faArrowsRotate}
         title={t('alarms.empty.sync')}
         subtitle={t('alarms.empty.syncHint')}
-        onPress={() => navigation.navigate(ROUTES.settings, CALENDAR_SYNC_PARAMS)}
+        onPress={() => navigation.navigate(ROUTES.settings, createCalendarSyncParams())}
       />
     </RowGroup>
   );

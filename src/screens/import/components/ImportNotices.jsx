@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner';
-import { CALENDAR_SYNC_PARAMS, ROUTES } from '../../../constants/routes';
+import { createCalendarSyncParams, ROUTES } from '../../../constants/routes';
 import { selectShouldSuggestSync } from '../../../store/import/selectors';
 import { importRefreshRequested } from '../../../store/import/slice';
 import { useProblems } from '../../../store/readiness/hooks';
@@ -42,7 +42,7 @@ export function ImportNotices({ source, isStale }) {
           icon={faArrowsRotate}
           title={t('import.syncSuggestion.title')}
           message={t('import.syncSuggestion.message')}
-          onPress={() => navigation.navigate(ROUTES.settings, CALENDAR_SYNC_PARAMS)}
+          onPress={() => navigation.navigate(ROUTES.settings, createCalendarSyncParams())}
         />
       )}
     </>
