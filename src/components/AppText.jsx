@@ -21,7 +21,7 @@ const MAX_FONT_SCALE_BY_SIZE = { display: 1.5, hero: LIMITED_FONT_SCALE, clock: 
 /**
  * `color` is a palette key. Use `className` for layout only. `isTight` narrows the letter spacing and
  * `isCapitalized` sets spaced capitals, each only in a language whose script allows it.
- * `writingDirection` is for digits without letters, which iOS orders by the app's direction.
+ * `direction` is for digits without letters, which both systems order by the app's direction.
  */
 export function AppText({
   size = 'body',
@@ -29,7 +29,7 @@ export function AppText({
   color = 'text',
   isTight = false,
   isCapitalized = false,
-  writingDirection,
+  direction,
   className = '',
   ...textProps
 }) {
@@ -48,7 +48,8 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE_BY_SIZE[size] ?? 2}
       className={classes.filter(Boolean).join(' ')}
-      style={{ color: palette[color], writingDirection }}
+      // Android ignores `writingDirection` and takes the direction of the view.
+      style={{ color: palette[color], direction, writingDirection: direction }}
       {...textProps}
     />
   );

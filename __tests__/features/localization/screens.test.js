@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { PanResponder } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { buildAlarm } from '../../../dev/sampleData/buildAlarm';
 import { HOUR_MS } from '../../../src/constants/time';
@@ -55,6 +56,32 @@ test('the lock-screen alert is translated', async () => {
   await launchAlertApp(app.adapters);
 
   expect(screen.getByText(germanAlert.holdToStop)).toBeOnTheScreen();
+});
+
+test('the groups of a passcode stay in order in Arabic', async () => {
+  const alarms = [{ ...ALARM, link: 'https://zoom.us/j/1', passcode: '480213' }];
+  const app = await startApp({ ...createOptions('ar-EG'), alarms });
+  await app.advanceClock(HOUR_MS);
+  app.kill();
+
+  await launchAlertApp(app.adapters);
+
+  expect(getDirection(screen.getByText('480 213'))).toBe('ltr');
+});
+
+test.each([
+  ['de-DE', germanAlarms.add, -80, 'Februar 2027'],
+  ['ar-EG', arabicAlarms.add, 80, 'فبراير 2027'],
+])('a swipe against the direction of %s shows the next month', async (tag, label, dx, month) => {
+  const createResponder = jest.spyOn(PanResponder, 'create');
+  await renderApp(createOptions(tag));
+  await pressButton(label);
+  await pressButton(/2027/);
+  const [{ onPanResponderRelease }] = createResponder.mock.lastCall;
+
+  act(() => onPanResponderRelease({}, { dx }));
+
+  expect(screen.getByText(month)).toBeOnTheScreen();
 });
 
 describe('in Arabic', () => {

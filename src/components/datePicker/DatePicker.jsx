@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { PanResponder, View } from 'react-native';
 import { SPACING } from '../../constants/designTokens';
 import { useClock } from '../../context/ClockContext';
+import { useConventions } from '../../context/ConventionsContext';
 import { getLatestFireTime } from '../../domain/alarms/validation';
 import { getDateKey } from '../../utils/zonedTime';
 import { addMonths, clampMonth, getMonth } from './calendarMonths';
@@ -25,14 +26,16 @@ export function DatePicker({ selectedDateKey, minDateKey, timeZone, onSelect }) 
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
   const month = clampMonth(requestedMonth, range.minMonth, range.maxMonth);
 
+  const nextMonthSwipeSign = useConventions().direction === 'rtl' ? 1 : -1;
   const { panHandlers } = useMemo(
     () =>
       PanResponder.create({
         onMoveShouldSetPanResponder: (_, { dx, dy }) =>
           Math.abs(dx) > Math.max(SWIPE_DISTANCE, 2 * Math.abs(dy)),
-        onPanResponderRelease: (_, { dx }) => setRequestedMonth(addMonths(month, -Math.sign(dx))),
+        onPanResponderRelease: (_, { dx }) =>
+          setRequestedMonth(addMonths(month, nextMonthSwipeSign * Math.sign(dx))),
       }),
-    [month],
+    [month, nextMonthSwipeSign],
   );
 
   function selectMonth(selectedMonth) {

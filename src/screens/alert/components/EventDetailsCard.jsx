@@ -33,13 +33,7 @@ export function EventDetailsCard({ location, passcode, notes }) {
       {passcode && (
         <DetailRow icon={faKey}>
           <AppText color="white">{t('alert.passcode')}</AppText>
-          <AppText
-            selectable
-            writingDirection="ltr"
-            weight="bold"
-            color="white"
-            className="max-w-full"
-          >
+          <AppText selectable direction="ltr" weight="bold" color="white" className="max-w-full">
             {formatPasscode(passcode)}
           </AppText>
         </DetailRow>
