@@ -1,18 +1,18 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
-import { useIsAlertPresented } from '../context/AlertPresentedContext';
+import { useIsInterrupted } from '../context/InterruptionContext';
 import { useIsMotionReduced } from '../context/ReducedMotionContext';
 import { PaletteScope } from './PaletteScope';
 
-/** Android draws a Modal above the alert, and iOS dismisses it without calling `onClose`. */
-function useCloseForAlert(isVisible, onClose) {
-  const isBlockingAlert = useIsAlertPresented() && isVisible;
+/** Android draws a Modal above a screen that opens, and iOS dismisses it without calling `onClose`. */
+function useCloseOnInterruption(isVisible, onClose) {
+  const shouldClose = useIsInterrupted() && isVisible;
   const closeModal = useEffectEvent(onClose);
   useEffect(() => {
-    if (isBlockingAlert) {
+    if (shouldClose) {
       closeModal();
     }
-  }, [isBlockingAlert]);
+  }, [shouldClose]);
 }
 
 /** Modal does not call `onDismiss` on Android. */
@@ -28,12 +28,12 @@ function useAndroidDismissEvent(isVisible, onDismiss) {
 }
 
 /**
- * A dimmed window above the screen. The scrim, Android's Back, VoiceOver's escape and the in-app
- * alert call `onClose`. `onDismiss` follows once the window is dismissed.
+ * A dimmed window above the screen. The scrim, Android's Back, VoiceOver's escape, the in-app alert
+ * and a shared text call `onClose`. `onDismiss` follows once the window is dismissed.
  */
 export function ModalLayer({ isVisible, title, onClose, onDismiss, className, children }) {
   const isMotionReduced = useIsMotionReduced();
-  useCloseForAlert(isVisible, onClose);
+  useCloseOnInterruption(isVisible, onClose);
   useAndroidDismissEvent(isVisible, onDismiss);
   return (
     <Modal

@@ -9,11 +9,12 @@ import { useEffect, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ROUTES } from '../constants/routes';
-import { AlertPresentedContext } from '../context/AlertPresentedContext';
 import { useConventions } from '../context/ConventionsContext';
+import { InterruptionContext } from '../context/InterruptionContext';
 import { usePalette } from '../hooks/usePalette';
 import { selectIsAlertPresented } from '../store/alert/selectors';
 import { selectIsOnboardingDone } from '../store/settings/selectors';
+import { selectPendingSharedTexts } from '../store/sharedText/slice';
 import { selectStorageStatus } from '../store/storage/selectors';
 import { ScreenLayout } from './components/ScreenLayout';
 import { ToastHost } from './components/ToastHost';
@@ -45,6 +46,7 @@ export function RootStack() {
   );
 
   const isLoading = useSelector(state => selectStorageStatus(state) === 'loading');
+  const hasSharedText = useSelector(selectPendingSharedTexts).length > 0;
   useSharedTextEditors(containerRef, isReady && !isLoading && !isFirstRun && !isAlertPresented);
 
   // The alert route exists only while the alert is presented, so the navigator closes it by itself.
@@ -61,7 +63,7 @@ export function RootStack() {
       direction={direction}
       onReady={() => setIsReady(true)}
     >
-      <AlertPresentedContext value={isAlertPresented}>
+      <InterruptionContext value={isAlertPresented || hasSharedText}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {isFirstRun ? (
             <Stack.Screen
@@ -97,7 +99,7 @@ export function RootStack() {
             />
           )}
         </Stack.Navigator>
-      </AlertPresentedContext>
+      </InterruptionContext>
       <ToastHost containerRef={containerRef} />
     </NavigationContainer>
   );

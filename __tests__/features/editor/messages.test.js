@@ -155,6 +155,16 @@ describe('shared text', () => {
     expect(app.readAlarms()).toMatchObject([{ title: 'Call mum' }]);
   });
 
+  test('closes an open dialog, which would cover its Editor', async () => {
+    const app = await renderNewAlarm();
+    enterText('Title', 'Half-written');
+    await pressButton('Close');
+
+    await shareText(app, 'Call mum at 3');
+
+    expect(screen.queryByText('Discard', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('waits for the end of the first run', async () => {
     const app = await renderApp({ settings: { onboardingDone: false } });
     await shareText(app, 'Call mum at 3');

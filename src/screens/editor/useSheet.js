@@ -1,10 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-/** The state of a BottomSheet. It hides while another screen, such as a second Editor, is on top. */
+/** The state of a BottomSheet. Opening it dismisses the keyboard. */
 export function useSheet() {
-  const isFocused = useIsFocused();
   const [isOpen, setIsOpen] = useState(false);
 
   function openSheet() {
@@ -19,6 +17,6 @@ export function useSheet() {
   return {
     openSheet,
     closeSheet,
-    sheetProps: { isVisible: isOpen && isFocused, onClose: closeSheet },
+    sheetProps: { isVisible: isOpen, onClose: closeSheet },
   };
 }
