@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform, ScrollView } from 'react-native';
 import { openNewAlarm } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/screenSteps';
@@ -21,6 +21,18 @@ test('Save stays above the keyboard as it opens and closes', async () => {
   expect(screen.getByTestId('editor-footer')).toHaveStyle({ paddingBottom: 312 });
   emitKeyboardEvent('Hide', 300);
   expect(screen.getByTestId('editor-footer')).toHaveStyle({ paddingBottom: 16 });
+});
+
+test('the keyboard does not cover the time that is being typed', async () => {
+  await openEditor();
+  await pressButton('Type the time');
+  const input = screen.getByLabelText('Time, as digits');
+  input.parent.instance.isFocused = () => true;
+  input.parent.instance.measureLayout = (_ancestor, onMeasured) => onMeasured(0, 216);
+
+  fireEvent(input, 'layout', { nativeEvent: { layout: { height: 220 } } });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 200, animated: true });
 });
 
 test('the title is focused on opening', async () => {

@@ -2,6 +2,9 @@ import { createRef, useRef, useState } from 'react';
 import { SPACING } from '../../constants/designTokens';
 import { useIsMotionReduced } from '../../context/ReducedMotionContext';
 
+// `timeInput` is mounted only while the time is typed.
+const LOWER_INPUT_FIELDS = ['timeInput', 'link', 'notes'];
+
 /** Returns refs for the form's ScrollView, its content and its fields, and scrolls to a field. */
 export function useFieldScrolling() {
   const isMotionReduced = useIsMotionReduced();
@@ -10,6 +13,7 @@ export function useFieldScrolling() {
   const [fieldRefs] = useState(() => ({
     title: createRef(),
     time: createRef(),
+    timeInput: createRef(),
     link: createRef(),
     notes: createRef(),
   }));
@@ -23,7 +27,7 @@ export function useFieldScrolling() {
 
   /** iOS leaves a focused input behind the footer when the keyboard shrinks the ScrollView. */
   function scrollToFocusedField() {
-    const focusedField = ['link', 'notes'].find(field => fieldRefs[field].current.isFocused());
+    const focusedField = LOWER_INPUT_FIELDS.find(field => fieldRefs[field].current?.isFocused());
     if (focusedField) {
       scrollToField(focusedField);
     }

@@ -42,6 +42,7 @@ export function AlarmFields({ alarmForm, draft, errorMessages, fieldRefs }) {
       <TimeSuggestions state={state} actions={actions} />
       <TimeCard
         ref={fieldRefs.time}
+        inputRef={fieldRefs.timeInput}
         alarmId={form.alarmId}
         schedule={schedule}
         isTimeChanged={isTimeChanged(payload)}

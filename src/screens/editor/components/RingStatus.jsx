@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { DAY_MS } from '../../../constants/time';
 import { useClockValue } from '../../../context/ClockContext';
 import { useTimeFormat } from '../../../context/TimeFormatContext';
-import { getFireTime } from '../../../domain/alarms/record';
+import { getFireTime, isSnoozed } from '../../../domain/alarms/record';
 import { validateFireTime } from '../../../domain/alarms/validation';
 import { getRingTimes, getValidatedTime } from '../../../domain/editor/form';
 import { selectAlarmById } from '../../../store/alarms/selectors';
@@ -52,7 +52,7 @@ function RingTimeList({ ringTimes, timeZone }) {
 
 function selectSnoozeTime(state, alarmId) {
   const alarm = selectAlarmById(state, alarmId);
-  return alarm?.state === 'scheduled' && alarm.snoozeCount > 0 ? getFireTime(alarm) : null;
+  return alarm && isSnoozed(alarm) ? getFireTime(alarm) : null;
 }
 
 /** When the alarms of `schedule` ring, or the reason why none would. */

@@ -22,6 +22,7 @@ export const TimeCard = memo(function MemoizedTimeCard({
   error,
   actions,
   ref,
+  inputRef,
 }) {
   const { t } = useTranslation();
   const { time, source } = schedule;
@@ -33,7 +34,7 @@ export const TimeCard = memo(function MemoizedTimeCard({
     <Card hasRows ref={ref}>
       <DateRow time={time} onSelect={actions.pickDate} />
       <Divider />
-      <TimeWheel hour={hour} minute={minute} onChange={actions.pickClock} />
+      <TimeWheel hour={hour} minute={minute} inputRef={inputRef} onChange={actions.pickClock} />
       <TimeNotes time={time} onPick={actions.pickTime} />
       <Divider />
       <View className="min-h-10 flex-row items-center justify-between gap-3">

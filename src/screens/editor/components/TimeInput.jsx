@@ -10,7 +10,7 @@ import { foldDigits } from '../../../utils/textFolding';
  * Takes the time as digits. `onChange` runs for each, and a digit that no time has is ignored, so
  * Save always takes the visible value. `periodStartHour` is that of `parseTypedTime`.
  */
-export function TimeInput({ initialClock, placeholder, periodStartHour, onChange, onEnd }) {
+export function TimeInput({ initialClock, placeholder, periodStartHour, onChange, onEnd, ref }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const [text, setText] = useState('');
@@ -27,6 +27,7 @@ export function TimeInput({ initialClock, placeholder, periodStartHour, onChange
   return (
     <TextInput
       autoFocus
+      ref={ref}
       aria-label={t('editor.wheel.input')}
       inputMode="numeric"
       enterKeyHint="done"

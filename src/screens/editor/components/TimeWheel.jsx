@@ -36,7 +36,7 @@ function createTwelveHourOptions(periodOptions) {
 }
 
 /** `onChange` receives `hour` (0 to 23), `minute` or both. A tap on the digits starts typing. */
-export function TimeWheel({ hour, minute, onChange }) {
+export function TimeWheel({ hour, minute, inputRef, onChange }) {
   const { t } = useTranslation();
   const { uses24HourClock } = useTimeFormat();
   const rowClass = useConventions().isPeriodFirst ? 'flex-row-reverse' : 'flex-row';
@@ -66,6 +66,7 @@ export function TimeWheel({ hour, minute, onChange }) {
       <View className="absolute inset-x-0 rounded-segment bg-primary-tint" style={BAND_STYLE} />
       {isTyping ? (
         <TimeInput
+          ref={inputRef}
           initialClock={wheelClock}
           placeholder={`${options.hours[wheelClock.hour].text}:${padTwoDigits(wheelClock.minute)}`}
           periodStartHour={uses24HourClock ? null : wheelClock.hour - (wheelClock.hour % 12)}
