@@ -18,9 +18,10 @@ export const selectUnsavedEventIds = state => state.events.unsavedIds;
 /** The Deletion that Undo and Skip series refer to, or null. */
 export const selectLastDeletion = state => state.events.lastDeletion;
 
-export const selectSkippedSeries = createSelector(
-  state => state.events.seriesById,
-  seriesById => Object.values(seriesById),
+export const selectSeriesById = state => state.events.seriesById;
+
+export const selectSkippedSeries = createSelector(selectSeriesById, seriesById =>
+  Object.values(seriesById),
 );
 
 /** Includes the events that are recovered from their alarms. The next sync stores those. */

@@ -4,9 +4,9 @@ import { call, put, select } from 'redux-saga/effects';
 import { indexById } from '../../utils/grouping';
 import { RequestError } from '../core/requests';
 import { writeAlarmsOrRollBack, writeAlarmsUntilFailure } from '../scheduler/alarmWrites';
-import { writeRecord, writeRecords } from '../storage/records';
+import { writeRecordOrRollBack, writeRecords } from '../storage/records';
 import { reconcileDueAlarms } from './planning';
-import { selectStoredEventsById, selectUnsavedEventIds } from './selectors';
+import { selectSeriesById, selectStoredEventsById, selectUnsavedEventIds } from './selectors';
 import { eventsChanged, seriesSaved, unsavedEventIdsChanged } from './slice';
 
 const listIds = ({ upserts, removedIds }) => [...upserts.map(event => event.id), ...removedIds];
@@ -67,6 +67,6 @@ export function* writePlanUntilFailure({ eventChanges, alarmChanges }) {
 }
 
 export function* saveSeries(record) {
-  yield call(writeRecord, 'series', record);
+  yield call(writeRecordOrRollBack, 'series', record, (yield select(selectSeriesById))[record.id]);
   yield put(seriesSaved(record));
 }

@@ -1,14 +1,14 @@
 import { call, put, putResolve, select, takeEvery } from 'redux-saga/effects';
 import { alarmPermissionRequested } from '../device/actions';
 import { respondWith } from '../core/requests';
-import { writeRecord } from '../storage/records';
+import { writeRecordOrRollBack } from '../storage/records';
 import { onboardingCompleted, settingsUpdateRequested } from './actions';
 import { selectSettings } from './selectors';
 import { settingsChanged } from './slice';
 
 export function* updateSettings(changes) {
   const settings = yield select(selectSettings);
-  yield call(writeRecord, 'settings', { ...settings, ...changes });
+  yield call(writeRecordOrRollBack, 'settings', { ...settings, ...changes }, settings);
   yield put(settingsChanged(changes));
 }
 

@@ -9,7 +9,7 @@ import { refreshTriggers } from '../scheduler/triggers';
 import { RequestError } from '../core/requests';
 import { updateSettings } from '../settings/sagas';
 import { selectDefaultSoundId } from '../settings/selectors';
-import { removeRecord, writeRecord } from '../storage/records';
+import { removeRecordOrRollBack, writeRecordOrRollBack } from '../storage/records';
 import {
   defaultSoundChangeRequested,
   missingSoundsUpdateRequested,
@@ -25,7 +25,8 @@ import {
 import { missingSoundsChanged, soundChosen, soundRemoved, soundSaved } from '../sounds/slice';
 
 function* saveSound(sound) {
-  yield call(writeRecord, 'sound', sound);
+  const previousSound = yield select(selectSoundRecordById, sound.id);
+  yield call(writeRecordOrRollBack, 'sound', sound, previousSound);
   yield put(soundSaved(sound));
 }
 
@@ -66,7 +67,7 @@ function* deleteSound(id) {
   });
   yield call(writePlanUntilFailure, plan);
 
-  yield call(removeRecord, 'sound', id);
+  yield call(removeRecordOrRollBack, 'sound', sound);
   yield put(soundRemoved(id));
   // After a failure, the next file scan removes the file.
   yield attemptAdapterCall(({ soundFiles }) => soundFiles.removeFile(sound.fileUri));

@@ -1,6 +1,7 @@
 import { call, put, select, take } from 'redux-saga/effects';
 import { getRecordKey } from '../../domain/storage/encoding';
 import { parseEntries, serializeRecord } from '../../domain/storage/entries';
+import { SCHEMAS } from '../../domain/storage/schema';
 import { callAdapter } from '../core/adapters';
 import { RequestError } from '../core/requests';
 import {
@@ -72,7 +73,7 @@ function* writeAfterMigration(key, value) {
   }
 }
 
-export function* writeRecord(kind, record) {
+function* writeRecord(kind, record) {
   const [key, value] = serializeRecord(kind, record);
   const unreadableRecords = yield select(selectUnreadableRecords);
   if (unreadableRecords.some(unreadableRecord => unreadableRecord.key === key)) {
@@ -103,4 +104,27 @@ export function* writeRecords(kind, recordsById, ids) {
     }
   }
   return ids.length;
+}
+
+/** On iOS a rejected write stays in AsyncStorage's manifest, which the next write persists. */
+function* rollBackOnFailure(writeEffect, kind, id, previousRecord) {
+  try {
+    yield writeEffect;
+  } catch (error) {
+    if (error.code === 'writeFailed') {
+      yield call(writeRecords, kind, { [id]: previousRecord }, [id]);
+    }
+    throw error;
+  }
+}
+
+/** `previousRecord` is undefined for a new record. A failure restores it and throws. */
+export function* writeRecordOrRollBack(kind, record, previousRecord) {
+  const id = SCHEMAS[kind].getId(record);
+  yield call(rollBackOnFailure, call(writeRecord, kind, record), kind, id, previousRecord);
+}
+
+export function* removeRecordOrRollBack(kind, record) {
+  const id = SCHEMAS[kind].getId(record);
+  yield call(rollBackOnFailure, call(removeRecord, kind, id), kind, id, record);
 }

@@ -15,16 +15,17 @@ import { calendarRecordSaved } from '../calendars/slice';
 import { getTime } from '../core/adapters';
 import { runPlanner } from '../events/planning';
 import { applyRingRules } from '../events/ringRules';
+import { selectSeriesById } from '../events/selectors';
 import { seriesRemoved } from '../events/slice';
 import { saveSeries, writePlanUntilFailure } from '../events/writes';
 import { updateSettings } from '../settings/sagas';
-import { removeRecord, writeRecord } from '../storage/records';
+import { removeRecordOrRollBack, writeRecordOrRollBack } from '../storage/records';
 import { notifyOfChanges } from './changeNotices';
 
 function* updateCalendarRecord(changes) {
   const storedRecord = (yield select(selectCalendarsById))[changes.calendarId];
   const record = createRecord('calendar', { ...storedRecord, ...changes });
-  yield call(writeRecord, 'calendar', record);
+  yield call(writeRecordOrRollBack, 'calendar', record, storedRecord);
   yield put(calendarRecordSaved(record));
 }
 
@@ -73,9 +74,12 @@ function* changePause(pausedUntil) {
 }
 
 function* restoreSeries(id) {
-  yield call(removeRecord, 'series', id);
-  yield put(seriesRemoved(id));
-  yield call(applyRingRules);
+  const record = (yield select(selectSeriesById))[id];
+  if (record) {
+    yield call(removeRecordOrRollBack, 'series', record);
+    yield put(seriesRemoved(id));
+    yield call(applyRingRules);
+  }
 }
 
 export const syncMutationHandlers = {
