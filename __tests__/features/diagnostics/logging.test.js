@@ -1,9 +1,15 @@
 import { WORK_CALENDAR, buildCalendarRecord } from '../../../dev/sampleData/buildCalendarEvent';
-import { HOUR_MS } from '../../../src/constants/time';
+import { HOUR_MS, SECOND_MS } from '../../../src/constants/time';
 import { syncRequested } from '../../../src/store/calendars/actions';
 import { diagnosticsShareRequested } from '../../../src/store/diagnostics/actions';
+import { importListShown } from '../../../src/store/import/slice';
 import { startApp } from '../../support/alarmRequests';
-import { buildEvent, createSyncOptions, EVENT_START } from '../../support/calendarSyncSteps';
+import {
+  buildEvent,
+  createSyncOptions,
+  EVENT_START,
+  mockHangingCalendarCall,
+} from '../../support/calendarSyncSteps';
 import { pressOnSystemAlert } from '../../support/examAlarm';
 import { START_TIME } from '../../support/startTestProcess';
 
@@ -77,6 +83,15 @@ test('an adapter failure is logged with its cause', async () => {
   expect(await shareReport(app)).toMatch(
     /adapterFailed adapterName=alarmScheduler methodName=registerTrigger .*"Cannot schedule alarm".* cause: .*"java.lang.SecurityException permission denied"/,
   );
+});
+
+test('a calendar read that hangs is logged, also when no request fails', async () => {
+  const app = await startApp(createSyncOptions({ calendars: [] }));
+  mockHangingCalendarCall(app, 'getCalendars');
+  await app.dispatch(importListShown('calendar'));
+  await app.run(() => jest.advanceTimersByTimeAsync(30 * SECOND_MS));
+
+  expect(await shareReport(app)).toContain('readTimedOut timeoutMs=30000');
 });
 
 test('the report holds no private text, even when errors quote it', async () => {

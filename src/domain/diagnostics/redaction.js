@@ -1,4 +1,5 @@
 // No pattern recognizes a title, so redaction keeps only what is known to be technical.
+import { SCHEMAS } from '../storage/schema';
 import { ERROR_VOCABULARY } from './errorVocabulary';
 
 const REDACTED = '*';
@@ -17,7 +18,7 @@ const PATTERNS_BY_PREVIOUS_WORD = new Map([
   ['status', NUMBER],
   ['within', NUMBER],
   ['property', /^[a-z]\w*$/],
-  ['invalid', /^(alarm|calendar|settings|sound)\.[a-zA-Z]+$/],
+  ['invalid', new RegExp(`^(${Object.keys(SCHEMAS).join('|')})\\.[a-zA-Z]+$`)],
 ]);
 
 // An id, an enum string, an action type, a version or an ISO time.

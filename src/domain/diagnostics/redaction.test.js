@@ -16,6 +16,7 @@ test.each([
   ['The file “Grandma Rose.m4a” couldn’t be read.', "The file * couldn't be read"],
   ['Cannot decode uri=file:///sounds/alarm.mp3: timeout', 'Cannot decode uri=* timeout'],
   ['Invalid alarm.notes: Biopsy, ward 7\nPIN 4821 pwd=99', 'Invalid alarm.notes *'],
+  ['Invalid event.startAt: Biopsy', 'Invalid event.startAt *'],
   ['Cannot open code=482913', 'Cannot open code=*'],
   ['Cannot open status 07700900123', 'Cannot open status *'],
   ['Cannot open property Smithfield', 'Cannot open property *'],
