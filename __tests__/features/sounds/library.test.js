@@ -91,6 +91,16 @@ describe('deletion', () => {
     expect(screen.getByText(/^2 alarms use this sound/)).toBeVisible();
   });
 
+  test('the confirmation counts duplicates once, as the list shows them', async () => {
+    const duplicates = [1, 1, 2].map(hourCount =>
+      buildAlarmInHours(hourCount, { title: 'Exam', soundId: bell.id }),
+    );
+    await renderSoundLibrary({ sounds: [bell], alarms: duplicates });
+    await pressButton('Delete Bell');
+
+    expect(screen.getByText(/^2 alarms use this sound/)).toBeVisible();
+  });
+
   test('the confirmation for the default sound also counts the alarms without a sound', async () => {
     await renderWithDefault(bell.id);
     await pressButton('Delete Bell');

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { DEFAULT_SOUND_ID, SYSTEM_SOUNDS } from '../../constants/systemSounds';
-import { isFinished } from '../../domain/alarms/record';
+import { isFinished, removeDuplicates } from '../../domain/alarms/record';
 import { i18n } from '../../localization/i18n';
 import { selectAllAlarms } from '../alarms/selectors';
 import { selectDefaultSoundId } from '../settings/selectors';
@@ -55,12 +55,13 @@ export const selectDefaultSound = state =>
   selectPlayableSound(state, selectDefaultSoundId(state)) ??
   selectPlayableSound(state, DEFAULT_SOUND_ID);
 
-/** Counts the alarms that can still ring with the sound, by their own choice or as the default. */
+/** Counts the rows that can still ring with the sound, by their own choice or as the default. */
 export function selectSoundAlarmCount(state, soundId) {
   const isDefault = selectDefaultSoundId(state) === soundId;
   const usesSound = alarm =>
     alarm.soundId === soundId || (isDefault && !selectPlayableSound(state, alarm.soundId));
-  return selectAllAlarms(state).filter(alarm => !isFinished(alarm) && usesSound(alarm)).length;
+  const alarms = selectAllAlarms(state).filter(alarm => !isFinished(alarm) && usesSound(alarm));
+  return removeDuplicates(alarms).length;
 }
 
 export const selectDefaultSoundName = state => selectDefaultSound(state).name;
