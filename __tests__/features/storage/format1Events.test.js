@@ -79,3 +79,18 @@ test('an imported alarm follows its event', async () => {
   await app.syncEvents(buildReview({ start: EVENT_START + DAY_MS }));
   expect(app.getTriggerTimes()).toEqual([subtractMinutes(EVENT_START + DAY_MS, 15)]);
 });
+
+test('the lead time of an import that rang for an earlier start adds no alarm', async () => {
+  const importedAlarm = { ...REVIEW, source: 'calendar' };
+  const earlierStart = EVENT_START - 7 * DAY_MS;
+  const pastAlarm = {
+    ...importedAlarm,
+    id: 'past',
+    state: 'stopped',
+    fireAt: toIsoString(subtractMinutes(earlierStart, 60)),
+    sourceStartAt: toIsoString(earlierStart),
+    sourceAlertOffsetMin: -60,
+  };
+  const app = await upgradeStorage({ [REVIEW_KEY]: importedAlarm, 'alarm:past': pastAlarm });
+  expect(app.getTriggerTimes()).toEqual([subtractMinutes(EVENT_START, 15)]);
+});

@@ -55,7 +55,9 @@ function recoverEvent(id, unsortedAlarms) {
     deletedOffsets: listOffsets(alarms.filter(other => isCancelled(other) && !other.alertedAt)),
     soundId: visibleAlarms.find(other => other.soundId)?.soundId ?? null,
   });
-  const timings = listTimings(visibleAlarms);
+  // The timing of an alarm that fired for another start was not chosen for this one.
+  const isCurrent = other => isPending(other) || other.sourceStartAt === event.startAt;
+  const timings = listTimings(visibleAlarms.filter(isCurrent));
   return isSynced(event) && !timings.some(isFixedTiming) ? event : chooseTimings(event, timings);
 }
 
