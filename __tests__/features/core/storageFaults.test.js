@@ -89,6 +89,17 @@ describe('after a failed load', () => {
     expect(app.getAlarm('exam').snoozeCount).toBe(1);
     expect(app.getTriggerTimes()).toEqual([FIRE_AT + 5 * MINUTE_MS, FIRE_AT + HOUR_MS]);
   });
+
+  test('a second snooze is recorded by a later process', async () => {
+    const app = await startWithFailedLoad();
+    await app.advanceClock(HOUR_MS);
+    await app.pressOnAlertScreen('snooze');
+    await app.advanceClock(5 * MINUTE_MS);
+    await app.pressOnAlertScreen('snooze');
+    getStorage(app).setFailure(null);
+    expect((await app.restart()).getAlarm('exam').snoozeCount).toBe(2);
+    expect(app.getTriggerTimes()).toEqual([FIRE_AT + 10 * MINUTE_MS, FIRE_AT + HOUR_MS]);
+  });
 });
 
 describe.each([
