@@ -19,7 +19,7 @@ export function findExcessAlarms(alarms, previousAlarmsById) {
   if (excessCount <= 0) {
     return [];
   }
-  // An existing alarm wins a tie, so that a repeated sync changes nothing.
+  // At equal `fireAt` an existing alarm ranks first, so that a repeated sync changes nothing.
   const compareByRank = (first, second) =>
     (first.fireAt === second.fireAt && isNew(first) - isNew(second)) ||
     compareByFireTime(first, second);

@@ -3,7 +3,14 @@ import { EARLY_DELIVERY_TOLERANCE_MS, SNOOZE_MINUTES } from '../../constants/lim
 import { MINUTE_MS, SECOND_MS } from '../../constants/time';
 import { isDateKey } from '../../utils/zonedTime';
 import { findCopyAlarms } from './copies';
-import { findDuplicates, getFireTime, isFinished, isUnfired, rescheduleAlarm } from './record';
+import {
+  findDuplicates,
+  getFireTime,
+  isFinished,
+  isSnoozed,
+  isUnfired,
+  rescheduleAlarm,
+} from './record';
 import { applyTransition } from './transitions';
 
 const SNOOZE_MS = SNOOZE_MINUTES * MINUTE_MS;
@@ -43,7 +50,7 @@ export function findActiveEventAlarms(alarms, alarm) {
     other =>
       other.eventId &&
       eventIds.includes(other.eventId) &&
-      (other.state === 'alerting' || (other.state === 'scheduled' && !isUnfired(other))),
+      (other.state === 'alerting' || isSnoozed(other)),
   );
 }
 

@@ -20,7 +20,7 @@ export function createEditorState(form) {
     entryKey: null,
     // `{ times, urls, isTruncated }` of a pasted or shared message.
     message: null,
-    isTextRefused: false,
+    isTextTooLong: false,
   };
 }
 

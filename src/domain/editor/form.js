@@ -4,11 +4,16 @@
 import isEqual from 'fast-deep-equal';
 import { MIN_LEAD_TIME_MS } from '../../constants/limits';
 import { DAY_MINUTES } from '../../constants/time';
-import { isDateKey, isSupportedTimeZone, toIsoString } from '../../utils/zonedTime';
+import { toIsoString } from '../../utils/zonedTime';
 import { getFireTime } from '../alarms/record';
 import { normalizeAlarmText, validateAlarm } from '../alarms/validation';
 import { isManual } from '../events/record';
-import { createTimingResolver, EVENING_BEFORE, isFixedTiming } from '../events/timings';
+import {
+  createTimingResolver,
+  EVENING_BEFORE,
+  getEventTimeZone,
+  isFixedTiming,
+} from '../events/timings';
 import { createDefaultTime, createFormTime } from './formTime';
 
 const TIMING_PRESETS = [
@@ -64,7 +69,6 @@ export function createImportForm({ source }, { newId, timings, now, deviceTimeZo
 
 /** `timings` are those of `event`, which is the event of `alarm`. */
 export function createEditForm(alarm, { event, timings, deviceTimeZone }) {
-  const hasOwnZone = !isDateKey(event.startAt) && isSupportedTimeZone(event.timeZone);
   const shownTime = isManual(event) ? Date.parse(event.startAt) : getFireTime(alarm);
   return createForm({
     alarmId: alarm.id,
@@ -74,7 +78,7 @@ export function createEditForm(alarm, { event, timings, deviceTimeZone }) {
     soundId: alarm.soundId,
     source: isManual(event) ? null : event,
     timings: [...new Set([alarm.timing, ...timings])],
-    time: createFormTime(shownTime, hasOwnZone ? event.timeZone : deviceTimeZone),
+    time: createFormTime(shownTime, getEventTimeZone(event, deviceTimeZone)),
   });
 }
 

@@ -13,7 +13,7 @@ import { createFormTime, setWallClock } from './formTime';
 
 // A keyboard inserts at most a word at a time.
 const MIN_PASTE_LENGTH = 20;
-// With a date, an hour without its half of the day lies in this range.
+// Once a date is picked, an hour without AM or PM resolves into this range.
 const DAYTIME_HOURS = { first: 7, last: 18 };
 
 function getParserOptions({ baseTime }, { now, locale }) {
@@ -67,7 +67,7 @@ function swapHalfOfDay(entry) {
 function readEntry(state, context) {
   const text = state.form.title;
   const result = parseQuickEntry(text, getParserOptions(state, context));
-  // Typed text does not go to the notes, so the short title of a message would lose the rest of it.
+  // Only a pasted message is copied to the notes, so a typed one keeps its whole text as the title.
   const entry = isMessage(text) ? { ...result, title: text } : result;
   if (!entry.hasTime) {
     return entry.hasDate ? entry : null;
@@ -84,7 +84,7 @@ function getEntryKey(entry, now) {
   return isDelay ? String(getDelayMinutes(entry, now)) : [startAt, dateKey, timeZone].join();
 }
 
-/** While the text names the same time, a rejection or a correction of that time stays in force. */
+/** While `entryKey` is unchanged, the result of `rejectEntry` or `pickOtherHalfOfDay` is kept. */
 function recognizeTime(state, context) {
   const entry = readEntry(state, context);
   const entryKey = entry && getEntryKey(entry, context.now);
@@ -124,8 +124,8 @@ function applyMessage(state, text, context) {
 
 export function changeTitle(previousState, text, context) {
   const { form } = previousState;
-  const state = { ...previousState, isTextRefused: text.length > MAX_MESSAGE_LENGTH };
-  if (state.isTextRefused) {
+  const state = { ...previousState, isTextTooLong: text.length > MAX_MESSAGE_LENGTH };
+  if (state.isTextTooLong) {
     return state;
   }
   const isPasted = !form.title || text.length - form.title.length >= MIN_PASTE_LENGTH;
@@ -144,7 +144,7 @@ export function pickOtherHalfOfDay(state, _value, { now }) {
   return applyEntry(state, swapHalfOfDay(state.entry), now);
 }
 
-/** Returns the instant that `pickOtherHalfOfDay` would set, or null when it is not on offer. */
+/** Returns the instant that `pickOtherHalfOfDay` would set, or null when it is unavailable. */
 export function getAlternativeTime({ entry, pickedParts }) {
   return pickedParts.clock ? null : (entry?.alternativeStartAt ?? null);
 }

@@ -18,9 +18,14 @@ export const isFixedTiming = timing => typeof timing === 'string' && timing !== 
 
 export const getOffsetMinutes = (fireAt, startTime) => Math.round((fireAt - startTime) / MINUTE_MS);
 
-function getEveningBefore({ startAt, timeZone: eventTimeZone }, deviceTimeZone) {
-  const hasOwnZone = !isDateKey(startAt) && isSupportedTimeZone(eventTimeZone);
-  const timeZone = hasOwnZone ? eventTimeZone : deviceTimeZone;
+/** An all-day event, and one whose zone the device does not know, uses `deviceTimeZone`. */
+export function getEventTimeZone({ startAt, timeZone }, deviceTimeZone) {
+  return !isDateKey(startAt) && isSupportedTimeZone(timeZone) ? timeZone : deviceTimeZone;
+}
+
+function getEveningBefore(event, deviceTimeZone) {
+  const { startAt } = event;
+  const timeZone = getEventTimeZone(event, deviceTimeZone);
   const startKey = isDateKey(startAt) ? startAt : getDateKey(Date.parse(startAt), timeZone);
   const dateKey = addDaysToDateKey(startKey, -1);
   return resolveWallClock({ dateKey, hour: EVENING_HOUR, minute: 0 }, timeZone);

@@ -21,7 +21,7 @@ import { changeTitle, pickOtherHalfOfDay, rejectEntry } from '../../domain/edito
 import { MAX_MESSAGE_LENGTH } from '../../domain/quickEntry/parseMessage';
 import { selectAlarmEvent, selectEditorForm } from '../../store/events/selectors';
 
-const TEXT_REFUSED_ERROR = { code: 'textTooLong', count: MAX_MESSAGE_LENGTH };
+const TEXT_TOO_LONG_ERROR = { code: 'textTooLong', count: MAX_MESSAGE_LENGTH };
 
 /** The value of each field in the form of a save payload, whose change clears that field's error. */
 function getFieldValues({ title, link, notes, startAt, timings }) {
@@ -89,7 +89,7 @@ export function useAlarmForm({ alarmId, draft, sharedText }) {
     errors: {
       ...Object.fromEntries(saveErrors),
       ...validateTextLengths(payload.values),
-      ...(state.isTextRefused && { title: TEXT_REFUSED_ERROR }),
+      ...(state.isTextTooLong && { title: TEXT_TOO_LONG_ERROR }),
     },
     setSaveErrors: errors => setRejectedSave({ errors, fieldValues }),
   };

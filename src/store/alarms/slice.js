@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { indexById } from '../../utils/grouping';
 import { storageLoaded } from '../storage/slice';
 
 const slice = createSlice({
@@ -21,7 +22,7 @@ const slice = createSlice({
   },
   extraReducers: builder => {
     builder.addCase(storageLoaded, (state, { payload }) => {
-      state.alarmsById = Object.fromEntries(payload.alarms.map(alarm => [alarm.id, alarm]));
+      state.alarmsById = indexById(payload.alarms);
     });
   },
 });

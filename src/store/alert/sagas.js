@@ -57,7 +57,7 @@ function* handleSystemEvent({ type, trigger, action }) {
   }
 }
 
-function createAction({ kind, alarm, link }, pressedAt) {
+function convertPressToAction({ kind, alarm, link }, pressedAt) {
   const action = { kind, trigger: convertAlarmToTrigger(alarm), pressedAt, link };
   return kind === 'ringAtStart'
     ? { ...action, kind: 'snooze', snoozeUntil: Date.parse(alarm.sourceStartAt) }
@@ -78,7 +78,7 @@ function* handleScreenAction({ kind, alarm, link = alarm.link }) {
 }
 
 function* answerAlarm(press) {
-  const { error } = yield call(handlePress, createAction(press, yield getTime()));
+  const { error } = yield call(handlePress, convertPressToAction(press, yield getTime()));
   // A rejected snooze reports itself.
   if (error && error !== 'schedulingFailed') {
     yield put(createErrorNotice(error));
