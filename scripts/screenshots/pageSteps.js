@@ -27,10 +27,10 @@ function callCalendarControls(page, controlCalls) {
 
 /** Drags the row that starts with `title` to the left and leaves the pointer down. */
 async function dragRow(page, title) {
-  const { x, y, width } = await page
-    .getByRole('button', { name: new RegExp(`^${title}`) })
-    .first()
-    .boundingBox();
+  const row = page.getByRole('button', { name: new RegExp(`^${title}`) }).first();
+  // Unlike `page.mouse`, `hover` waits until the row has stopped moving and receives touches.
+  await row.hover();
+  const { x, y, width } = await row.boundingBox();
   await page.mouse.move(x + width / 2, y + 40);
   await page.mouse.down();
   await page.mouse.move(x + width / 2 - 110, y + 40, { steps: 8 });

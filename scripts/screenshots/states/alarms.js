@@ -1,8 +1,8 @@
 const { dragRow, hideSystemAlerts, openDeleteDialog, openTab } = require('../pageSteps');
 
 const SCROLL_STEP = 350;
-const MAX_SCROLL_STEP_COUNT = 80;
 const SCROLL_PAUSE_MS = 300;
+const LONG_SCROLL_TIMEOUT_MS = 5 * 60 * 1000;
 
 const getButton = (page, name) => page.getByRole('button', { name });
 
@@ -16,18 +16,29 @@ async function scrollList(page, distance) {
   }
 }
 
+/**
+ * Scrolls until the row that starts with `text` is centred and at rest. The list mounts rows by
+ * their estimated heights and can unmount one again, so each poll looks the row up anew.
+ */
 async function scrollToText(page, text) {
-  const target = page.getByText(text);
-  await page.getByRole('heading', { name: 'Upcoming' }).waitFor();
-  for (let step = 0; step < MAX_SCROLL_STEP_COUNT && (await target.count()) === 0; step += 1) {
-    await page.getByTestId('alarm-list').evaluate(list => list.scrollBy(0, list.clientHeight));
-    await page.waitForTimeout(SCROLL_PAUSE_MS);
-  }
-  // The first scroll ends early, because the list's height grows as it measures its rows.
-  for (let step = 0; step < 3; step += 1) {
-    await target.evaluate(element => element.scrollIntoView({ block: 'center' }));
-    await page.waitForTimeout(SCROLL_PAUSE_MS);
-  }
+  const scrollOneStep = ([list, prefix]) => {
+    const previousOffset = list.scrollTop;
+    const row = [...list.querySelectorAll('*')].find(({ textContent }) =>
+      textContent.startsWith(prefix),
+    );
+    if (!row) {
+      list.scrollBy(0, list.clientHeight);
+      return false;
+    }
+    row.scrollIntoView({ block: 'center' });
+    const isAnimating = list.getAnimations({ subtree: true }).length > 0;
+    return !isAnimating && list.scrollTop === previousOffset;
+  };
+  const list = await page.getByTestId('alarm-list').elementHandle();
+  await page.waitForFunction(scrollOneStep, [list, text], {
+    polling: SCROLL_PAUSE_MS,
+    timeout: LONG_SCROLL_TIMEOUT_MS,
+  });
 }
 
 /** Lets the remote worker's first alarm ring, a minute before the stand-up. */
@@ -109,12 +120,7 @@ module.exports = [
     scenario: 'manyMissed',
     prepare: page => getButton(page, 'Show all').click(),
   },
-  {
-    name: 'alarms-set-until',
-    scenario: 'manyAlarms',
-    platform: 'iosLegacy',
-    prepare: page => scrollToText(page, /^Alarms are set until/),
-  },
+  createBusyState('alarms-set-until', page => scrollToText(page, 'Alarms are set until')),
   { name: 'alarms-set-until-soon', scenario: 'remoteWorker', platform: 'iosLegacy' },
   { name: 'alarms-empty', scenario: 'empty' },
   { name: 'alarms-loading', scenario: 'slowLoad' },
