@@ -23,7 +23,8 @@ function createPlatformTests(platform, otherPlatform) {
 }
 
 module.exports = {
-  testTimeout: 60000,
+  // A test that requires the whole app also transforms it when Jest's cache is empty.
+  testTimeout: 3 * 60 * 1000,
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: '100%',
   projects: [
