@@ -54,11 +54,11 @@ function buildStartingItems({ starting }) {
   return items.length > 0 ? [createHeading('starting'), ...items] : [];
 }
 
-/** The next alarm has a card of its own only when nothing else asks for attention. */
+/** The next alarm has a card of its own only with permission and no section above Upcoming. */
 function findNextRow({ ringing, missed, starting, upcoming, isAlarmPermitted }) {
   const nextRow = upcoming.find(({ alarm }) => !isMuted(alarm));
-  const isCalm = isAlarmPermitted && ringing.length + missed.length + starting.length === 0;
-  return isCalm && nextRow?.status === 'scheduled' ? nextRow : undefined;
+  const canShowCard = isAlarmPermitted && ringing.length + missed.length + starting.length === 0;
+  return canShowCard && nextRow?.status === 'scheduled' ? nextRow : undefined;
 }
 
 function buildUpcomingItems(sections, { isUpcomingExpanded, timeZone, todayKey }) {

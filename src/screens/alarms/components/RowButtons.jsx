@@ -36,7 +36,7 @@ function OpenChipButton({ alarm, tone }) {
           weight="medium"
           color={color}
           numberOfLines={1}
-          // The end of a host says whose it is.
+          // A long host is truncated at its start, to keep its domain visible.
           ellipsizeMode={kind === 'web' ? 'head' : 'tail'}
           className="shrink"
         >

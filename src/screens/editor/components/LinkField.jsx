@@ -12,7 +12,7 @@ import { LinkChoices } from './LinkChoices';
 function LinkSummary({ label, host }) {
   return (
     <>
-      {/* The end of a host is the part that says whose it is. */}
+      {/* A long `host` is truncated at its start, to keep its domain visible. */}
       <AppText
         size="row"
         weight="medium"

@@ -7,7 +7,7 @@ import { MessageSummary } from './MessageSummary';
 import { QuickTimeChips } from './QuickTimeChips';
 import { RecognizedEntry } from './RecognizedEntry';
 
-/** What lies between the title and the pickers. The chips give way to a time that has an origin. */
+/** Shown below the title. The chips are hidden when the title, a message or an event gives a time. */
 export function TimeSuggestions({ state, actions }) {
   const { form, entry, message } = state;
   const hasUpcomingSource = useClockValue(now => Boolean(form.source) && getStartTime(form) > now);
