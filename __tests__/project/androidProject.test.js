@@ -11,6 +11,7 @@ import {
   MODULE_DIRECTORY,
   readElements,
   readKotlin,
+  readKotlinString,
 } from '../support/androidSource';
 import { listFiles, readText } from '../support/projectFiles';
 import { findCaptures } from '../support/swiftSource';
@@ -39,6 +40,20 @@ describe('components', () => {
 
     expect(findClassPath(application['android:appComponentFactory'])).toBeDefined();
     expect(application['tools:replace']).toContain('android:appComponentFactory');
+  });
+
+  test("the component factory replaces each React activity in Auto Backup's process", () => {
+    const constantNames = findCaptures(
+      readKotlin('AlarmComponentFactory'),
+      /className == (\w+_ACTIVITY)/g,
+    );
+    const replacedPaths = constantNames.map(name =>
+      findClassPath(readKotlinString('AlarmIntents', name)),
+    );
+
+    expect(replacedPaths.sort()).toEqual(
+      KOTLIN_PATHS.filter(filePath => readText(filePath).includes(': SharedHostActivity()')).sort(),
+    );
   });
 
   test('each Kotlin file declares the package of its directory', () => {
