@@ -175,6 +175,16 @@ test('the Podfile unsets each variable with which the CLI makes React Native ski
   expect(findCaptures(podfileHeader, /^ENV\.delete\('(\w+)'\)/gm)).toEqual(variableNames);
 });
 
+test('the Podfile pins a TSBackgroundFetch version that react-native-background-fetch accepts', () => {
+  const podspec = readText('node_modules/react-native-background-fetch/RNBackgroundFetch.podspec');
+  const acceptedMinorVersions = findCaptures(podspec, /'TSBackgroundFetch', '~> (\d+\.\d+)\.0'/g);
+  const [, pinnedMinorVersion] = readText('ios/Podfile').match(
+    /pod 'TSBackgroundFetch', '(\d+\.\d+)\.\d+'/,
+  );
+
+  expect(acceptedMinorVersions).toEqual([pinnedMinorVersion]);
+});
+
 test('the installed notifee builds a one-time trigger with a time zone', () => {
   const source = readText('node_modules/@notifee/react-native/ios/NotifeeCore/NotifeeCoreUtil.m');
   expect(source).toContain('NSCalendarUnitTimeZone');
