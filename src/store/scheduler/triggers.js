@@ -101,15 +101,19 @@ function* createPlan(alarmsById, triggers, triggerLimit) {
 
 /**
  * Rolling back a move cancels its new trigger. If the system cannot cancel, both times would stay
- * registered, so this throws before the first registration. An unknown id cancels nothing.
+ * registered, so this throws before the first registration. It cancels a trigger that an earlier
+ * rollback left, or else an unknown id, which removes nothing and does not reach AlarmKit.
  */
 function* assertCanRollBack(operations, requiredAlarmIds) {
-  const types = operations
-    .filter(({ alarmId }) => requiredAlarmIds.includes(alarmId))
-    .map(({ type }) => type);
-  if (types.includes('register') && types.includes('cancel')) {
-    const { createId } = yield getPlanContext();
-    yield callAdapter(({ alarmScheduler }) => alarmScheduler.cancelTrigger(createId()));
+  const requiredOperations = operations.filter(({ alarmId }) => requiredAlarmIds.includes(alarmId));
+  const cancellations = requiredOperations.filter(({ type }) => type === 'cancel');
+  if (cancellations.length > 0 && requiredOperations.some(({ type }) => type === 'register')) {
+    const previousAlarmsById = yield select(selectAlarmsById);
+    const orphan = cancellations.find(
+      ({ alarmId, triggerId }) => previousAlarmsById[alarmId]?.systemAlarmId !== triggerId,
+    );
+    const triggerId = orphan?.triggerId ?? (yield getPlanContext()).createId();
+    yield callAdapter(({ alarmScheduler }) => alarmScheduler.cancelTrigger(triggerId));
   }
 }
 
