@@ -6,7 +6,7 @@ import { selectResponseFailure, selectRingingAlerts } from '../../../src/store/a
 import { alertLinkRetryRequested } from '../../../src/store/links/actions';
 import { FALLBACK_DELAY_MS } from '../../support/native/android/fakeTriggerRegistry';
 import { createAndroidPhone } from '../../support/startAndroidPhone';
-import { START_TIME } from '../../support/startTestProcess';
+import { START_TIME, waitUntilIdle } from '../../support/startTestProcess';
 
 const FIRE_TIME = START_TIME + HOUR_MS;
 const LATE_TIME = FIRE_TIME + 3 * MINUTE_MS;
@@ -133,6 +133,21 @@ test.each([
   expect(app.getAlarm(flight.id).state).toBe('stopped');
   expect(phone.system.startedSoundIds).toHaveLength(1);
   expect(phone.system.getRingingSounds()).toEqual([]);
+});
+
+test('Stop in the app holds when the process dies before its record is written', async () => {
+  await phone.advanceTo(FIRE_TIME);
+  const writing = jest
+    .spyOn(phone.nativeModules.RNCAsyncStorage, 'multiSet')
+    .mockImplementation(() => {});
+  app.pressOnAlertScreen('stop');
+  await waitUntilIdle();
+  writing.mockRestore();
+
+  await phone.startProcess('foreground');
+
+  expect(phone.system.startedSoundIds).toHaveLength(1);
+  expect(phone.readAlarms()).toMatchObject([{ state: 'stopped' }]);
 });
 
 describe.each([

@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
+import { alarmActionRequested } from '../../../src/store/alert/actions';
 import { selectResponseFailure } from '../../../src/store/alert/selectors';
 import { alertLinkRetryRequested } from '../../../src/store/links/actions';
 import { selectUnscheduledAlarmIds } from '../../../src/store/scheduler/selectors';
@@ -100,6 +101,22 @@ test.each(['cancelTrigger', 'registerTrigger'])(
     expect([error, app.getTriggerTimes()]).toEqual(['schedulingFailed', [FIRE_AT]]);
   },
 );
+
+test.each(FAKE_PLATFORMS)('Stop right after Snooze leaves the snooze on %s', async platform => {
+  const app = await startWithRingingExam(platform);
+  const alarm = app.getAlarm('exam');
+  await Promise.all(
+    ['snooze', 'stop'].map(kind => app.dispatch(alarmActionRequested({ kind, alarm }))),
+  );
+  expect(app.getTriggerTimes()).toEqual([FIRE_AT + 5 * MINUTE_MS]);
+});
+
+test('Stop silences and is written when native code cannot store it', async () => {
+  const app = await startWithRingingExam('android');
+  rejectCalls(app.adapters.alarmScheduler, 'storeAction');
+  await app.pressOnAlertScreen('stop');
+  expect([app.getAlarm('exam').state, getSoundingTitles(app)]).toEqual(['stopped', []]);
+});
 
 test('Snooze after Stop on an alarm with a damaged record registers nothing', async () => {
   const previousApp = await startWithRingingExam('android');

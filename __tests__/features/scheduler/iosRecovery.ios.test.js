@@ -129,6 +129,19 @@ describe.each(['ios', 'iosLegacy'])('%s', platform => {
     expect(getButton(/^Review, .*Stopped/)).toBeOnTheScreen();
   });
 
+  test('Stop in the app holds when the process dies before its record is written', async () => {
+    await renderRingingAlarm();
+    const writing = jest
+      .spyOn(app.adapters.keyValueStorage, 'setItem')
+      .mockReturnValue(new Promise(() => {}));
+    await pressButton('Stop Review');
+
+    await app.restart(() => writing.mockRestore());
+
+    expect(await readAlertIds()).toEqual([]);
+    expect(app.getStoredAlarms()).toMatchObject([{ state: 'stopped' }]);
+  });
+
   describe('a move whose cancellation the system refuses', () => {
     async function moveAlarm(injectFailure) {
       const alarm = buildAlarmIn(60);

@@ -5,6 +5,8 @@ import { convertTriggerToAlarm } from '../../domain/triggers/payload';
 import { selectAlarmsAwaitingResponse } from '../alarms/selectors';
 import { attemptAdapterCall } from '../core/adapters';
 import { reconcileRequested, responseRequested } from '../scheduler/actions';
+import { storePendingAction } from '../scheduler/responses';
+import { selectSilencedTriggerIds } from '../scheduler/selectors';
 import { triggersSilenced } from '../scheduler/slice';
 import { selectAlertsWithoutRecord } from '../scheduler/withoutRecord';
 import { selectStorageStatus } from '../storage/selectors';
@@ -26,12 +28,20 @@ function selectDuplicateTriggerIds(state, trigger) {
   return [...new Set([trigger.id, ...duplicates.map(alarm => alarm.systemAlarmId)])];
 }
 
-/** Silences outside the mutation queue, so that neither storage nor a running sync delays it. */
+/** A stored action precedes the queued ones, so a Stop after another press must not be stored. */
+const selectIsFirstStop = (state, { kind, trigger }) =>
+  kind === 'stop' && !selectSilencedTriggerIds(state).includes(trigger.id);
+
+/**
+ * Silences outside the mutation queue, so that neither storage nor a running sync delays it. Native
+ * code stores a Stop at once, so that it holds if the process dies while the response is queued.
+ */
 export function* handlePress(action) {
   const triggerIds = yield select(selectDuplicateTriggerIds, action.trigger);
+  const isFirstStop = yield select(selectIsFirstStop, action);
   yield put(alarmActionStarted());
   yield put(triggersSilenced(triggerIds));
-  yield call(silenceTriggers, triggerIds);
+  yield all([call(silenceTriggers, triggerIds), isFirstStop && call(storePendingAction, action)]);
   if ((yield select(selectStorageStatus)) === 'failed') {
     // Retries the load, so that the response can be stored.
     yield put(reconcileRequested());

@@ -130,7 +130,7 @@ export function* applyPendingActions() {
 }
 
 /** Leaves a response that storage lacks with native code, from where the next process reads it. */
-function* storePendingAction({ kind, trigger, pressedAt, nextTrigger }) {
+export function* storePendingAction({ kind, trigger, pressedAt, nextTrigger }) {
   yield attemptAdapterCall(({ alarmScheduler }) =>
     alarmScheduler.storeAction({ kind, trigger, pressedAt, nextTrigger }),
   );
