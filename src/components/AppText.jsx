@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { PixelRatio, Text } from 'react-native';
 import { LIMITED_FONT_SCALE } from '../constants/designTokens';
 import { useConventions } from '../context/ConventionsContext';
 import { useFontClass } from '../hooks/useFontClass';
@@ -16,7 +16,13 @@ const CLASS_BY_SIZE = {
   hero: 'text-hero',
   clock: 'text-clock',
 };
-const MAX_FONT_SCALE_BY_SIZE = { display: 1.5, hero: LIMITED_FONT_SCALE, clock: 1 };
+const MAX_FONT_SCALE_BY_SIZE = { display: LIMITED_FONT_SCALE, hero: LIMITED_FONT_SCALE, clock: 1 };
+
+/** Large text gets more lines, so that a limit truncates no more of it than of regular text. */
+function scaleLineLimit(numberOfLines, maxFontScale) {
+  const fontScale = Math.min(Math.max(PixelRatio.getFontScale(), 1), maxFontScale);
+  return Math.round(numberOfLines * fontScale);
+}
 
 /**
  * `color` is a palette key. Use `className` for layout only. `isTight` narrows the letter spacing and
@@ -30,11 +36,15 @@ export function AppText({
   isTight = false,
   isCapitalized = false,
   direction,
+  maxFontSizeMultiplier = MAX_FONT_SCALE_BY_SIZE[size] ?? 2,
+  numberOfLines,
   className = '',
   ...textProps
 }) {
   const palette = usePalette();
   const { hasAppFont, canCapitalize } = useConventions();
+  // Android truncates at the head only in a single line.
+  const hasScalableLimit = numberOfLines > 0 && textProps.ellipsizeMode !== 'head';
   const classes = [
     CLASS_BY_SIZE[size],
     useFontClass(weight),
@@ -46,7 +56,10 @@ export function AppText({
   ];
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_SIZE[size] ?? 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      numberOfLines={
+        hasScalableLimit ? scaleLineLimit(numberOfLines, maxFontSizeMultiplier) : numberOfLines
+      }
       className={classes.filter(Boolean).join(' ')}
       // Android ignores `writingDirection` and takes the direction of the view.
       style={{ color: palette[color], direction, writingDirection: direction }}

@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
 import { TONES } from './tones';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useHasRoomForIcons } from '../hooks/useHasRoomForIcons';
 
 /** A notice, and a button when it has `onPress`. A 'danger' banner is announced when it appears. */
 export function Banner({
@@ -17,13 +18,14 @@ export function Banner({
   className = '',
 }) {
   const { background, color } = TONES[tone];
+  const hasRoomForIcons = useHasRoomForIcons();
   const summary = [title, message].filter(Boolean).join('. ');
   useAnnouncement(tone === 'danger' ? summary : null);
 
   const boxClass = `min-h-12 flex-row items-center gap-3 rounded-field px-4 py-3.5 ${background} ${className}`;
   const content = (
     <>
-      <Icon icon={icon} size={18} color={color} />
+      {hasRoomForIcons && <Icon icon={icon} size={18} color={color} />}
       <View className="flex-1 gap-0.5">
         {title ? (
           <AppText size="label" weight="bold" color={color}>

@@ -1,4 +1,5 @@
 import { ActivityIndicator } from 'react-native';
+import { useHasRoomForIcons } from '../hooks/useHasRoomForIcons';
 import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -42,6 +43,7 @@ export function Button({
   ...pressableProps
 }) {
   const palette = usePalette();
+  const hasRoomForIcons = useHasRoomForIcons();
   const { background, color } = VARIANTS[variant];
   const { box, textSize, iconSize, hitSlop } = SIZES[size];
   return (
@@ -54,9 +56,9 @@ export function Button({
       {...pressableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={palette[color]} />}
-      {icon && !isLoading && <Icon icon={icon} size={iconSize} color={color} />}
+      {icon && hasRoomForIcons && !isLoading && <Icon icon={icon} size={iconSize} color={color} />}
       <AppText
-        size={textSize}
+        size={hasRoomForIcons ? textSize : 'label'}
         weight="bold"
         color={color}
         maxFontSizeMultiplier={maxFontScale}

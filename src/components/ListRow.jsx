@@ -1,6 +1,7 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { View } from 'react-native';
 import { useHasLargeText } from '../hooks/useHasLargeText';
+import { useHasRoomForIcons } from '../hooks/useHasRoomForIcons';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -25,7 +26,7 @@ function RowText({ title, subtitle, value }) {
         ) : null}
       </View>
       {value ? (
-        <AppText size="label" color="textSecondary" numberOfLines={1} className="max-w-full">
+        <AppText size="label" color="textSecondary" numberOfLines={2} className="max-w-full">
           {value}
         </AppText>
       ) : null}
@@ -49,10 +50,11 @@ export function ListRow({
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
   ...pressableProps
 }) {
+  const hasRoomForIcons = useHasRoomForIcons();
   const chevron = onPress ? <Icon icon={faChevronRight} size={12} color="textMuted" /> : null;
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {hasRoomForIcons && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <RowText {...{ title, subtitle, value }} />
       {trailing === undefined ? chevron : trailing}
     </>

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { SHADOW } from '../constants/designTokens';
+import { LIMITED_FONT_SCALE, SHADOW } from '../constants/designTokens';
 import { AppText } from './AppText';
 import { PressableSurface } from './PressableSurface';
 
@@ -23,14 +23,14 @@ export function SegmentedControl({ options, value, onChange }) {
             aria-selected={isSelected}
             hitSlop={HIT_SLOP}
             onPress={() => onChange(option.value)}
-            className={`min-h-10 flex-1 items-center justify-center overflow-hidden rounded-segment px-2 ${isSelected ? 'bg-primary' : ''}`}
+            className={`min-h-10 flex-1 items-center justify-center overflow-hidden rounded-segment px-1 ${isSelected ? 'bg-primary' : ''}`}
           >
             <AppText
               size="row"
               weight={isSelected ? 'bold' : 'medium'}
               color={isSelected ? 'onPrimary' : 'textSecondary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             >
               {option.label}
             </AppText>

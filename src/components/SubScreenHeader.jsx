@@ -3,12 +3,14 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LIMITED_FONT_SCALE } from '../constants/designTokens';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 /** Shows Back, or Close when `isModal`. */
 export function SubScreenHeader({ title, onBack, isModal = false }) {
   const { t } = useTranslation();
+  const isTitleCentered = !useHasLargeText();
   return (
     <View className="flex-row items-center gap-3 px-5 py-3">
       <IconButton
@@ -20,13 +22,13 @@ export function SubScreenHeader({ title, onBack, isModal = false }) {
         role="heading"
         size="title"
         weight="bold"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        className="flex-1 text-center"
+        className={`flex-1 ${isTitleCentered ? 'text-center' : ''}`}
       >
         {title}
       </AppText>
-      <View className="w-10.5" />
+      {isTitleCentered && <View className="w-10.5" />}
     </View>
   );
 }

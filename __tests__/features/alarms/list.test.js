@@ -92,6 +92,15 @@ test('the heading of the topmost day stays above the list', async () => {
   ).toHaveTextContent('Tomorrow');
 });
 
+test('a day heading at the top of the list is not repeated above it', async () => {
+  await renderApp({ alarms: [buildAlarmIn(5), buildAlarmIn(DAY_MINUTES)] });
+  const { data, onViewableItemsChanged } = screen.getByTestId('alarm-list').props;
+
+  act(() => onViewableItemsChanged({ viewableItems: data.slice(-2).map(item => ({ item })) }));
+
+  expect(screen.queryByTestId('sticky-day-heading', { includeHiddenElements: true })).toBeNull();
+});
+
 test('the countdowns follow the clock', async () => {
   const app = await renderApp({ alarms: [buildAlarmIn(60)] });
 

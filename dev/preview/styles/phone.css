@@ -99,7 +99,7 @@ body > div:not(#system-root) :is(input, textarea) {
 }
 
 /* The defaults of a native view, which react-native-web omits for these elements. */
-body > div:not(#system-root) :is(input, textarea, svg) {
+:where(body > div:not(#system-root) :is(input, textarea, svg)) {
   position: relative;
 }
 body > div:not(#system-root) svg {

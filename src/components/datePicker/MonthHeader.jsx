@@ -8,6 +8,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { PressableSurface } from '../PressableSurface';
+import { LIMITED_FONT_SCALE } from '../../constants/designTokens';
 import { useTimeFormat } from '../../context/TimeFormatContext';
 
 export function MonthHeader({ month, minMonth, maxMonth, isExpanded, onToggle, onStep }) {
@@ -22,7 +23,13 @@ export function MonthHeader({ month, minMonth, maxMonth, isExpanded, onToggle, o
         onPress={onToggle}
         className="min-h-12 flex-1 flex-row items-center gap-2"
       >
-        <AppText size="headline" weight="bold" color="primary" className="shrink">
+        <AppText
+          size="headline"
+          weight="bold"
+          color="primary"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          className="shrink"
+        >
           {monthText}
         </AppText>
         <Icon icon={isExpanded ? faChevronUp : faChevronDown} size={12} color="primary" />

@@ -12,7 +12,8 @@ import {
 import { selectPauseEnd, selectSetUntil } from '../../store/calendars/selectors';
 import { selectIsAlarmPermitted } from '../../store/device/selectors';
 import { selectAlarmStatus, selectStartingAlarms } from '../../store/events/selectors';
-import { selectRegisteredUntil, selectUnscheduledAlarmIds } from '../../store/scheduler/selectors';
+import { selectSilenceReason } from '../../store/readiness/selectors';
+import { selectRegisteredUntil } from '../../store/scheduler/selectors';
 
 const CAPACITY_WARNING_MS = 7 * DAY_MS;
 const STABLE_RESULT = {
@@ -40,10 +41,8 @@ const selectFutureAlarms = createSelector(
 );
 
 function selectFutureStatus(state, alarm) {
-  if (selectUnscheduledAlarmIds(state).includes(alarm.id)) {
-    return 'unscheduled';
-  }
-  return isSnoozed(alarm) ? 'snoozed' : (selectAlarmStatus(state, alarm.id) ?? 'scheduled');
+  const status = isSnoozed(alarm) ? 'snoozed' : selectAlarmStatus(state, alarm.id);
+  return selectSilenceReason(state, alarm.id) ?? status ?? 'scheduled';
 }
 
 const selectFutureStatuses = createSelector(

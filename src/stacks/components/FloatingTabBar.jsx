@@ -4,7 +4,7 @@ import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { GradientFill } from '../../components/GradientFill';
@@ -25,6 +25,9 @@ const TAB_BY_ROUTE = {
 const FADE_COLORS = ['backgroundBottom', 'backgroundBottom', 'backgroundBottom'];
 const FADE_OPACITIES = [0, 1, 1];
 
+// The longest labels fill the bar at this screen width, so they scale only with the width beyond it.
+const MIN_SCREEN_WIDTH = 320;
+
 function ProblemBadge({ count }) {
   return (
     <View className="absolute start-1/2 top-0.5 ms-0.5 h-5 min-w-5 items-center justify-center rounded-full border-2 border-card bg-accent px-0.5">
@@ -42,6 +45,7 @@ function TabButton({ route, isSelected, navigation }) {
   const count = useSelector(state =>
     route.name === ROUTES.settings ? selectProblemCount(state) : 0,
   );
+  const widthRatio = Math.max(useWindowDimensions().width / MIN_SCREEN_WIDTH, 1);
   const tab = t(labelKey);
 
   function selectTab() {
@@ -63,7 +67,7 @@ function TabButton({ route, isSelected, navigation }) {
         weight={isSelected ? 'bold' : 'medium'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        maxFontSizeMultiplier={Math.min(widthRatio, LIMITED_FONT_SCALE)}
       >
         {tab}
       </AppText>

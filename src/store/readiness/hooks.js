@@ -66,9 +66,9 @@ function formatSyncDate(lastSyncAt, locale) {
 
 /**
  * Returns each Problem as `{ id, scope, icon, tone, title, noticeTitle, message, actionLabel, fix }`.
- * `noticeTitle` is the title for a place that shows no action button.
+ * `noticeTitle` is the title for a place that shows no action button. `selector` returns the Problems.
  */
-export function useProblems() {
+export function useProblems(selector = selectProblems) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -86,7 +86,7 @@ export function useProblems() {
     }
   }
 
-  return useSelector(selectProblems).map(({ id, scope, count, name, lastSyncAt }) => {
+  return useSelector(selector).map(({ id, scope, count, name, lastSyncAt }) => {
     const { icon, tone = 'warning' } = DEFINITIONS_BY_ID[id];
     const key = `settings.problems.${id}`;
     const values = { count, name: name || t('sync.calendar.untitled') };

@@ -1,5 +1,7 @@
 // The answer to "will it ring?". Every screen that shows that answer reads `selectProblems`.
 import { createSelector } from '@reduxjs/toolkit';
+import { isMuted } from '../../domain/alarms/record';
+import { selectAlarmById } from '../alarms/selectors';
 import {
   selectCalendarGroups,
   selectCalendarListStatus,
@@ -13,7 +15,7 @@ import {
   selectIsAlarmPermitted,
   selectReadinessChecks,
 } from '../device/selectors';
-import { selectHasSchedulingFailure } from '../scheduler/selectors';
+import { selectHasSchedulingFailure, selectUnscheduledAlarmIds } from '../scheduler/selectors';
 import {
   selectDamagedRecordCount,
   selectNewerRecordCount,
@@ -23,9 +25,10 @@ import {
 /**
  * @typedef {object} Problem
  * @property {string} id
- * @property {'device' | 'storage' | 'calendar'} scope 'device' affects every alarm.
+ * @property {'device' | 'storage' | 'calendar'} scope Where the cause is.
  * @property {number} [count] The number of affected records or calendars.
  * @property {string} [name] The title of the first affected calendar.
+ * @property {object[]} [calendars] The affected calendars. Without it, all are affected.
  * @property {?string} [lastSyncAt]
  */
 
@@ -57,7 +60,7 @@ const selectStorageProblems = createSelector(
 );
 
 const describeCalendars = (id, calendars) =>
-  calendars.length > 0 && { id, count: calendars.length, name: calendars[0].title };
+  calendars.length > 0 && { id, count: calendars.length, name: calendars[0].title, calendars };
 
 const selectUnsyncedCalendarProblems = createSelector(
   selectCalendarListStatus,
@@ -95,6 +98,45 @@ export const selectProblems = createSelector(
   selectCalendarProblems,
   (...problemLists) => problemLists.flat(),
 );
+
+/** Returns `problem` as it affects the alarms of one event, or false if it does not. */
+function narrowProblem(problem, { hasUnscheduledAlarm, followedCalendarId }) {
+  const { id, scope, calendars } = problem;
+  if (calendars) {
+    const ownCalendars = calendars.filter(({ calendarId }) => calendarId === followedCalendarId);
+    return ownCalendars.length > 0 && { ...describeCalendars(id, ownCalendars), scope };
+  }
+  const isAffectedByScope = {
+    device: id !== 'schedulingFailed' || hasUnscheduledAlarm,
+    storage: false,
+    calendar: followedCalendarId !== null,
+  };
+  return isAffectedByScope[scope] && problem;
+}
+
+/**
+ * Returns those of `selectProblems` that affect the alarms of the event `eventId`.
+ * `followedCalendarId` is null unless the event follows a calendar.
+ */
+export const selectEventProblems = createSelector(
+  selectProblems,
+  (state, eventId) =>
+    selectUnscheduledAlarmIds(state).some(id => selectAlarmById(state, id)?.eventId === eventId),
+  (state, eventId, followedCalendarId) => followedCalendarId,
+  (problems, hasUnscheduledAlarm, followedCalendarId) =>
+    problems
+      .map(problem => narrowProblem(problem, { hasUnscheduledAlarm, followedCalendarId }))
+      .filter(Boolean),
+);
+
+/** Why the alarm `alarmId` is not set: 'unscheduled' or 'notAccepted'. Otherwise null. */
+export function selectSilenceReason(state, alarmId) {
+  if (selectUnscheduledAlarmIds(state).includes(alarmId)) {
+    return 'unscheduled';
+  }
+  const alarm = selectAlarmById(state, alarmId);
+  return alarm && isMuted(alarm) ? 'notAccepted' : null;
+}
 
 export const selectProblemCount = state => selectProblems(state).length;
 

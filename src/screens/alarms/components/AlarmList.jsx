@@ -22,6 +22,9 @@ const RINGING_BAR_MIN_OFFSET = 220;
 // The sticky heading hides about half a row, and must not name the day of a row that it hides.
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 
+/** A day's heading that is itself the top item needs no copy above it. */
+const getStickyDateKey = item => (item?.type === 'dayHeading' ? undefined : item?.dateKey);
+
 export function AlarmList({ onEdit, onDelete }) {
   const sections = useClockSelector(selectListSections);
   const [firstRingingAlarm] = useSelector(selectRingingAlerts);
@@ -35,7 +38,7 @@ export function AlarmList({ onEdit, onDelete }) {
   const [isScrolledDown, setIsScrolledDown] = useState(false);
   const [topDateKey, setTopDateKey] = useState();
   const trackTopItem = useCallback(
-    ({ viewableItems }) => setTopDateKey(viewableItems[0]?.item.dateKey),
+    ({ viewableItems }) => setTopDateKey(getStickyDateKey(viewableItems[0]?.item)),
     [],
   );
   const listRef = useRef(null);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { TouchDelay } from '../../../components/TouchDelay';
+import { LIMITED_FONT_SCALE } from '../../../constants/designTokens';
 import { SNOOZE_MINUTES } from '../../../constants/limits';
 import { useClockValue } from '../../../context/ClockContext';
 import { canRingAtStart } from '../../../domain/alarms/responses';
@@ -21,6 +22,8 @@ export function AlertActions({ alarm }) {
   const postponeButtonProps = {
     variant: 'plainOnDark',
     size: isCompact ? 'small' : 'medium',
+    // Like Open and Stop, so that the pinned buttons leave the title in view.
+    maxFontScale: LIMITED_FONT_SCALE,
     className: 'max-w-full grow',
   };
   const requestAction = kind => dispatch(alarmActionRequested({ kind, alarm }));

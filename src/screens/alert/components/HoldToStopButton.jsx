@@ -66,7 +66,7 @@ export function HoldToStopButton({ onStop }) {
         weight="bold"
         color="white"
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        className="shrink"
+        className="shrink text-center"
       >
         {label}
       </AppText>

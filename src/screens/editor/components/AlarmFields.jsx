@@ -44,6 +44,8 @@ export function AlarmFields({ alarmForm, draft, errorMessages, fieldRefs }) {
         ref={fieldRefs.time}
         inputRef={fieldRefs.timeInput}
         alarmId={form.alarmId}
+        eventId={form.eventId}
+        followedCalendarId={source && !form.isDetached ? source.calendarId : null}
         schedule={schedule}
         isTimeChanged={isTimeChanged(payload)}
         error={errorMessages.time}

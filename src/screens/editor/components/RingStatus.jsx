@@ -9,6 +9,7 @@ import { getFireTime, isSnoozed } from '../../../domain/alarms/record';
 import { validateFireTime } from '../../../domain/alarms/validation';
 import { getRingTimes, getValidatedTime } from '../../../domain/editor/form';
 import { selectAlarmById } from '../../../store/alarms/selectors';
+import { selectSilenceReason } from '../../../store/readiness/selectors';
 import { formatTimeSpan } from '../../../utils/timeSpanFormat';
 import { getDateKey } from '../../../utils/zonedTime';
 
@@ -59,12 +60,16 @@ function selectSnoozeTime(state, alarmId) {
 export function RingStatus({ alarmId, schedule, isTimeChanged }) {
   const { t } = useTranslation();
   const snoozeTime = useSelector(state => selectSnoozeTime(state, alarmId));
+  const silenceReason = useSelector(state => selectSilenceReason(state, alarmId));
   const allTimes = useMemo(() => getRingTimes(schedule, -Infinity), [schedule]);
   const validatedTime = useMemo(() => getValidatedTime(schedule), [schedule]);
   const pastCount = useClockValue(now => allTimes.filter(fireAt => fireAt <= now).length);
   const errorCode = useClockValue(now => isTimeChanged && validateFireTime(validatedTime, now));
   const ringTimes = allTimes.slice(pastCount);
 
+  if (silenceReason && !isTimeChanged) {
+    return <StatusText isWarning>{t(`alarms.states.${silenceReason}`)}</StatusText>;
+  }
   if (snoozeTime !== null && !isTimeChanged) {
     return <Countdown fireAt={snoozeTime} />;
   }

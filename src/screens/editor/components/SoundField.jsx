@@ -9,6 +9,7 @@ import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { PlayingBars } from '../../../components/sounds/PlayingBars';
 import { SoundPicker } from '../../../components/sounds/SoundPicker';
+import { useHasRoomForIcons } from '../../../hooks/useHasRoomForIcons';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useSoundPicker, useSoundPreview } from '../../../store/soundLibrary/hooks';
 import { selectDefaultSoundName, selectPlayableSound } from '../../../store/sounds/selectors';
@@ -24,6 +25,7 @@ export function SoundField({ soundId, onChange }) {
   const { t } = useTranslation();
   const { openSheet, closeSheet, sheetProps } = useSheet();
   const isCompact = useIsCompactLayout();
+  const indentClass = useHasRoomForIcons() ? 'ms-12' : '';
   const sound = useSelector(state => selectPlayableSound(state, soundId));
   const defaultSoundName = useSelector(selectDefaultSoundName);
   const preview = useSoundPreview();
@@ -52,7 +54,7 @@ export function SoundField({ soundId, onChange }) {
         icon={isPlaying ? faStop : faPlay}
         variant={isPlaying ? 'primary' : 'secondary'}
         size="small"
-        className={isCompact ? 'mb-3.5 ms-12 self-start' : ''}
+        className={isCompact ? `mb-3.5 self-start ${indentClass}` : ''}
         onPress={() => preview.togglePreview(selectedId)}
       />
       <BottomSheet title={t('sounds.field.title')} {...sheetProps}>

@@ -7,7 +7,7 @@ import { Divider } from '../../../components/Divider';
 import { FieldError } from '../../../components/FieldError';
 import { isAllDay } from '../../../domain/events/record';
 import { DateRow } from './DateRow';
-import { DeviceProblem } from './DeviceProblem';
+import { RingProblems } from './RingProblems';
 import { RingStatus } from './RingStatus';
 import { TimeNotes } from './TimeNotes';
 import { TimeWheel } from './TimeWheel';
@@ -17,6 +17,8 @@ import { TimingChips } from './TimingChips';
 /** `schedule` holds the form's `time`, `timings` and `source`. */
 export const TimeCard = memo(function MemoizedTimeCard({
   alarmId,
+  eventId,
+  followedCalendarId,
   schedule,
   isTimeChanged,
   error,
@@ -50,7 +52,7 @@ export const TimeCard = memo(function MemoizedTimeCard({
         ) : (
           <RingStatus alarmId={alarmId} schedule={schedule} isTimeChanged={isTimeChanged} />
         )}
-        <DeviceProblem />
+        <RingProblems eventId={eventId} followedCalendarId={followedCalendarId} />
       </View>
     </Card>
   );

@@ -6,6 +6,7 @@ import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { DatePicker } from '../../../components/datePicker/DatePicker';
 import { FieldError } from '../../../components/FieldError';
+import { LIMITED_FONT_SCALE } from '../../../constants/designTokens';
 import { useTimeFormat, useTodayKey } from '../../../context/TimeFormatContext';
 import { pauseChangeRequested } from '../../../store/calendars/actions';
 import { addDaysToDateKey } from '../../../utils/zonedTime';
@@ -40,7 +41,12 @@ export function PauseSheet({ resumeDateKey, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <AppText size="label" weight="bold" color="primary">
+          <AppText
+            size="label"
+            weight="bold"
+            color="primary"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {t('sync.pause.ringsAgain', { date: formatDateKey(dateKey) })}
           </AppText>
           <FieldError message={errorText} />

@@ -9,6 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { TEST_ALARM_DELAY_MS } from '../../../constants/limits';
 import { SECOND_MS } from '../../../constants/time';
+import { useHasRoomForIcons } from '../../../hooks/useHasRoomForIcons';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { testAlarmRequested } from '../../../store/alarms/actions';
 import { selectCapabilities, selectIsAlarmPermitted } from '../../../store/device/selectors';
@@ -61,9 +62,10 @@ function ReadyCard() {
 }
 
 function ProblemCard({ problem: { icon, tone, title, message, actionLabel, fix } }) {
+  const hasRoomForIcons = useHasRoomForIcons();
   return (
     <View className="flex-row gap-3 rounded-field bg-card p-3.5">
-      <IconTile icon={icon} tone={tone} />
+      {hasRoomForIcons && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1">
         <AppText weight="bold">{title}</AppText>
         <AppText size="label" color="textSecondary">

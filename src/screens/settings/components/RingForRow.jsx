@@ -4,17 +4,19 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { PressableSurface } from '../../../components/PressableSurface';
+import { useHasRoomForIcons } from '../../../hooks/useHasRoomForIcons';
 import { formatCalendarTitle, formatRingChoice } from '../calendarFormat';
 
-/** A choice that does not fit beside the title wraps below it, where a ListRow would truncate it. */
+/** Aligned with the title of its calendar's row. A choice that does not fit wraps below the title. */
 export function RingForRow({ calendar, onPress }) {
   const { t } = useTranslation();
   const choice = formatRingChoice(calendar);
+  const indentClass = useHasRoomForIcons() ? 'ps-12' : '';
   return (
     <PressableSurface
       accessibilityLabel={t('sync.ringFor.label', { title: formatCalendarTitle(calendar), choice })}
       onPress={onPress}
-      className="min-h-12 flex-row items-center gap-3 py-2.5 ps-12"
+      className={`min-h-12 flex-row items-center gap-3 py-2.5 ${indentClass}`}
     >
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <AppText size="row" weight="medium">

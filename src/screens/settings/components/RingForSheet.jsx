@@ -9,6 +9,7 @@ import { Chip } from '../../../components/Chip';
 import { Divider } from '../../../components/Divider';
 import { FieldError } from '../../../components/FieldError';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { LIMITED_FONT_SCALE } from '../../../constants/designTokens';
 import { useClockValue } from '../../../context/ClockContext';
 import { useTimeFormat, useTodayKey } from '../../../context/TimeFormatContext';
 import {
@@ -79,7 +80,13 @@ function NextAlarmText({ next }) {
 
   const color = next && !resumeDateKey ? 'primary' : 'warningText';
   return (
-    <AppText size="label" weight="bold" color={color} numberOfLines={2}>
+    <AppText
+      size="label"
+      weight="bold"
+      color={color}
+      numberOfLines={2}
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+    >
       {formatText()}
     </AppText>
   );

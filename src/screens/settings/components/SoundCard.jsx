@@ -58,8 +58,8 @@ export const SoundCard = memo(function SoundCardContent({
         <SoundSummary name={name} detail={detail} isPlaying={isPlaying} isEmphasized />
       </View>
       <Divider />
-      <View className="flex-row items-center gap-3 py-2.5">
-        <View className="flex-1 items-start">
+      <View className="flex-row flex-wrap items-center gap-3 py-2.5">
+        <View className="max-w-full grow items-start">
           <SoundStatus sound={sound} isDefault={isDefault} onSetDefault={onSetDefault} />
         </View>
         <IconButton

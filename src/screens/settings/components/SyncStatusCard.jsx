@@ -14,6 +14,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { TONES } from '../../../components/tones';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useHasRoomForIcons } from '../../../hooks/useHasRoomForIcons';
 import { useTimeFormat, useTodayKey } from '../../../context/TimeFormatContext';
 import { syncRequested } from '../../../store/calendars/actions';
 import {
@@ -94,6 +95,7 @@ export function SyncStatusCard({ onEditRingFor }) {
   const status = useStatus(calendarsWithoutAlerts);
   const unsyncedCount = useSelector(selectUnsyncedCalendarCount);
   const outcomeText = useOutcomeText(status, calendarsWithoutAlerts);
+  const hasRoomForIcons = useHasRoomForIcons();
   const lastSyncText = useLastSyncText();
   // Only the outcome of a sync that the user requested is announced.
   const [shouldAnnounceOutcome, setShouldAnnounceOutcome] = useState(false);
@@ -116,11 +118,11 @@ export function SyncStatusCard({ onEditRingFor }) {
 
   return (
     <Card className="gap-4">
-      <View accessible className="flex-row items-center gap-3.5">
+      <View accessible className={`gap-3.5 ${hasRoomForIcons ? 'flex-row items-center' : ''}`}>
         <View className={`h-12 w-12 items-center justify-center rounded-full ${background}`}>
           <Icon icon={icon} size={20} color={color} />
         </View>
-        <View className="flex-1">
+        <View className={hasRoomForIcons ? 'flex-1' : ''}>
           <AppText size="headline" weight="bold">
             {t(titleKey, titleValues)}
           </AppText>
