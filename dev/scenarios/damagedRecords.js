@@ -1,10 +1,10 @@
 import { getRecordKey } from '../../src/domain/storage/encoding';
-import { seedTypicalWeek } from '../sampleData/typicalWeek';
+import { seedRemoteWorkerMonday } from '../sampleData/remoteWorkerMonday';
 
 export const scenario = {
   description: 'Two stored alarms are damaged, and a newer version of the app wrote a third.',
-  setUp(adapters) {
-    seedTypicalWeek(adapters);
+  async setUp(adapters) {
+    await seedRemoteWorkerMonday(adapters);
     adapters.keyValueStorage.controls.addEntries([
       [getRecordKey('alarm', 'truncated'), '{"schemaVersion":1,"id":"truncated","title":"Boa'],
       [getRecordKey('alarm', 'incomplete'), '{"schemaVersion":1,"id":"incomplete"}'],

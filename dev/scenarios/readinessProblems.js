@@ -1,10 +1,10 @@
-import { seedTypicalWeek } from '../sampleData/typicalWeek';
+import { seedRemoteWorkerMonday } from '../sampleData/remoteWorkerMonday';
 
 export const scenario = {
   description: 'Three system settings keep alarms from ringing properly. See the Settings tab.',
   platform: 'android',
-  setUp(adapters) {
-    seedTypicalWeek(adapters);
+  async setUp(adapters) {
+    await seedRemoteWorkerMonday(adapters);
     for (const checkId of ['fullScreen', 'alarmVolume', 'hibernation']) {
       adapters.alarmReadiness.controls.setCheck(checkId, false);
     }

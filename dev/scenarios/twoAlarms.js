@@ -1,4 +1,4 @@
-import { createScenarioTimes } from '../sampleData/scenarioTimes';
+import { seedRemoteWorkerMonday } from '../sampleData/remoteWorkerMonday';
 import { seedRingingAlarms } from '../sampleData/seedAlarms';
 import { buildQuarterlyReviewFields } from '../sampleData/typicalWeek';
 
@@ -6,7 +6,8 @@ export const scenario = {
   description: 'Two alarms ring at once, one with a link and one without.',
   platform: 'android',
   async setUp(adapters) {
-    const review = buildQuarterlyReviewFields(createScenarioTimes(adapters), 1);
+    const { times } = await seedRemoteWorkerMonday(adapters);
+    const review = buildQuarterlyReviewFields(times, 1);
     await seedRingingAlarms(adapters, [
       review,
       { title: 'Take the antibiotics', fireAt: review.fireAt },

@@ -1,20 +1,9 @@
 const { dragRow, hideSystemAlerts, openDeleteDialog, openTab } = require('../pageSteps');
 
-const SCROLL_STEP = 350;
-const SCROLL_PAUSE_MS = 300;
+const SCROLL_POLL_INTERVAL_MS = 300;
 const LONG_SCROLL_TIMEOUT_MS = 5 * 60 * 1000;
 
 const getButton = (page, name) => page.getByRole('button', { name });
-
-async function scrollList(page, distance) {
-  await hideSystemAlerts(page);
-  await page.mouse.move(100, 300);
-  // The list grows as it renders more rows.
-  for (let offset = 0; offset < distance; offset += SCROLL_STEP) {
-    await page.mouse.wheel(0, SCROLL_STEP);
-    await page.waitForTimeout(SCROLL_PAUSE_MS);
-  }
-}
 
 /**
  * Scrolls until the row that starts with `text` is centred and at rest. The list mounts rows by
@@ -36,7 +25,7 @@ async function scrollToText(page, text) {
   };
   const list = await page.getByTestId('alarm-list').elementHandle();
   await page.waitForFunction(scrollOneStep, [list, text], {
-    polling: SCROLL_PAUSE_MS,
+    polling: SCROLL_POLL_INTERVAL_MS,
     timeout: LONG_SCROLL_TIMEOUT_MS,
   });
 }
@@ -69,7 +58,7 @@ module.exports = [
   { name: 'onboarding-notifications-only', scenario: 'firstRun', platform: 'iosLegacy' },
   { name: 'alarms-default', scenario: 'default' },
   createBusyState('alarms-busy'),
-  createBusyState('alarms-sticky-heading', page => scrollList(page, 700)),
+  createBusyState('alarms-sticky-heading', page => scrollToText(page, 'Dentist')),
   createBusyState('alarms-past', page => getButton(page, 'Show past alarms').click()),
   createBusyState(
     'alarms-starting',
@@ -110,7 +99,7 @@ module.exports = [
   {
     name: 'alarms-row-states-later',
     scenario: 'rowStates',
-    prepare: page => scrollList(page, 350),
+    prepare: page => scrollToText(page, 'Pay the rent'),
   },
   { name: 'alarms-unscheduled', scenario: 'failedScheduling' },
   { name: 'alarms-paused', scenario: 'pausedCalendars' },
@@ -126,7 +115,7 @@ module.exports = [
   { name: 'alarms-loading', scenario: 'slowLoad' },
   { name: 'alarms-failed-load', scenario: 'failedLoad' },
   { name: 'alarms-permission-denied', scenario: 'permissionDenied' },
-  { name: 'alarms-alerting', scenario: 'alerting', prepare: hideSystemAlerts },
+  createBusyState('alarms-alerting', ringStandUp),
   { name: 'alarms-two-alerting', scenario: 'twoAlarms', prepare: hideSystemAlerts },
   { name: 'alarms-missed', scenario: 'missed' },
   { name: 'alarms-long-text', scenario: 'longText', prepare: hideSystemAlerts },
@@ -137,20 +126,11 @@ module.exports = [
     scenario: 'damagedRecords',
     prepare: page => getButton(page, /damaged/).click(),
   },
-  { name: 'alarms-pinned-bar', scenario: 'alerting', prepare: page => scrollList(page, 700) },
-  {
-    name: 'alarms-swipe',
-    scenario: 'remoteWorker',
-    prepare: page => dragRow(page, '1:1 with Priya'),
-  },
-  {
-    name: 'alarms-delete-dialog',
-    scenario: 'default',
-    prepare: page => openDeleteDialog(page, 'Interview'),
-  },
-  {
-    name: 'alarms-deleted-toast',
-    scenario: 'default',
-    prepare: page => deleteRow(page, 'Interview'),
-  },
+  createBusyState(
+    'alarms-pinned-bar',
+    runAfterRinging(page => scrollToText(page, 'Dentist')),
+  ),
+  createBusyState('alarms-swipe', page => dragRow(page, '1:1 with Priya')),
+  createBusyState('alarms-delete-dialog', page => openDeleteDialog(page, '1:1 with Priya')),
+  createBusyState('alarms-deleted-toast', page => deleteRow(page, 'Customer call')),
 ];

@@ -1,4 +1,4 @@
-const { openTab } = require('../pageSteps');
+const { callCalendarControls, openTab } = require('../pageSteps');
 
 function clickButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
@@ -18,13 +18,19 @@ async function fillNewAlarm(page) {
   await clickButton(page, 'Tomorrow');
 }
 
-function setBritishLocale(page) {
-  return page.evaluate(`
-    const { deviceLocale, appLifecycle } = window.preview.adapters;
-    deviceLocale.controls.set({ uses24HourClock: true, languageTag: 'en-GB' });
-    appLifecycle.controls.setActive(false);
-    appLifecycle.controls.setActive(true);
-  `);
+function returnToApp(page) {
+  return page.evaluate(async () => {
+    const { controls } = window.preview.adapters.appLifecycle;
+    await controls.setActive(false);
+    await controls.setActive(true);
+  });
+}
+
+async function setBritishLocale(page) {
+  await page.evaluate(
+    "preview.adapters.deviceLocale.controls.set({ uses24HourClock: true, languageTag: 'en-GB' })",
+  );
+  await returnToApp(page);
 }
 
 async function enterLine(page, line) {
@@ -51,17 +57,26 @@ async function searchTimeZones(page, query) {
 
 async function openImportedEvent(page) {
   await openTab(page, 'Import');
-  await clickButton(page, /^Add alarm.*Design review/);
+  await page
+    .getByRole('button', { name: /^Add alarm.*Customer call/ })
+    .first()
+    .click();
 }
 
 function openStoredAlarm(page) {
-  return clickButton(page, /^Interview with the design team/);
+  return page
+    .getByRole('button', { name: /^Team stand-up/ })
+    .first()
+    .click();
 }
+
+const scrollToButton = (page, name) =>
+  page.getByRole('button', { name }).last().scrollIntoViewIfNeeded();
 
 module.exports = [
   { name: 'editor-new', scenario: 'empty', prepare: openNewAlarm },
   { name: 'editor-filled', scenario: 'empty', prepare: fillNewAlarm },
-  { name: 'editor-recent-titles', scenario: 'default', prepare: openNewAlarm },
+  { name: 'editor-recent-titles', scenario: 'remoteWorker', prepare: openNewAlarm },
   { name: 'editor-permission-denied', scenario: 'permissionDenied', prepare: fillNewAlarm },
   {
     name: 'editor-one-line',
@@ -108,7 +123,7 @@ module.exports = [
   {
     name: 'editor-message-links',
     scenario: 'sharedMessage',
-    prepare: page => page.getByRole('button', { name: 'Preview sound' }).scrollIntoViewIfNeeded(),
+    prepare: page => scrollToButton(page, 'Preview sound'),
   },
   {
     name: 'editor-text-refused',
@@ -188,18 +203,38 @@ module.exports = [
       await page.getByRole('radio', { name: /^Tokyo/ }).click();
     },
   },
-  { name: 'editor-imported', scenario: 'acceptance', prepare: openImportedEvent },
+  { name: 'editor-imported', scenario: 'remoteWorkerUnsynced', prepare: openImportedEvent },
   {
     name: 'editor-synced',
-    scenario: 'default',
+    scenario: 'remoteWorker',
     async prepare(page) {
       await openStoredAlarm(page);
-      await page.getByRole('button', { name: 'Delete alarm' }).scrollIntoViewIfNeeded();
+      await scrollToButton(page, 'Delete alarm');
+    },
+  },
+  {
+    name: 'editor-calendar-hidden',
+    scenario: 'remoteWorker',
+    async prepare(page) {
+      await openStoredAlarm(page);
+      await callCalendarControls(page, {
+        setCalendars: [{ id: '1', title: 'Work', isVisible: false }],
+      });
+      await returnToApp(page);
+      await scrollToButton(page, /^“Work” is hidden/);
+    },
+  },
+  {
+    name: 'editor-unscheduled',
+    scenario: 'failedScheduling',
+    async prepare(page) {
+      await openStoredAlarm(page);
+      await scrollToButton(page, /^Some alarms may not ring/);
     },
   },
   {
     name: 'editor-delete',
-    scenario: 'default',
+    scenario: 'remoteWorker',
     async prepare(page) {
       await openStoredAlarm(page);
       await clickButton(page, 'Delete alarm');

@@ -20,9 +20,10 @@ const openReminders = page => openImport(page, 'Reminders');
 
 module.exports = [
   { name: 'import-calendar', scenario: 'default', prepare: openImport },
+  { name: 'import-synced', scenario: 'remoteWorker', prepare: openImport },
   { name: 'import-unusual', scenario: 'importUnusual', prepare: openImport },
   { name: 'import-storage-unreadable', scenario: 'failedLoad', prepare: openImport },
-  { name: 'import-sync-suggestion', scenario: 'acceptance', prepare: openImport },
+  { name: 'import-sync-suggestion', scenario: 'remoteWorkerUnsynced', prepare: openImport },
   { name: 'import-busy', scenario: 'importBusy', prepare: openImport },
   {
     name: 'import-later',

@@ -4,7 +4,7 @@ const openSettings = page => openTab(page, 'Settings');
 const openAbout = page => openSettingsRow(page, /^On the Dot/);
 
 module.exports = [
-  { name: 'settings-ready', scenario: 'default', platform: 'android', prepare: openSettings },
+  { name: 'settings-ready', scenario: 'remoteWorker', platform: 'android', prepare: openSettings },
   {
     name: 'settings-notifications-only',
     scenario: 'empty',

@@ -16,6 +16,11 @@ const setControls = controlCalls => page => callCalendarControls(page, controlCa
 const openScreen = page => openSettingsRow(page, /^Calendar sync/);
 const syncNow = page => page.getByRole('button', { name: 'Sync now' }).click();
 const toggleWork = page => page.getByRole('switch', { name: /^Work/ }).click();
+const scrollToCapacity = page =>
+  page
+    .getByText(/^Alarms are set until/)
+    .last()
+    .scrollIntoViewIfNeeded();
 const scrollToEnd = page => page.getByText('Updates by itself').scrollIntoViewIfNeeded();
 
 const pressButton = name => page => page.getByRole('button', { name }).first().click();
@@ -41,7 +46,8 @@ function createState(name, scenario, steps) {
 const grantAccess = controlCalls => setControls({ setPermission: 'granted', ...controlCalls });
 
 module.exports = [
-  createState('on', 'sync', [openScreen]),
+  createState('on', 'remoteWorker', [openScreen]),
+  createState('accounts', 'sync', [openScreen]),
   createState('no-alerts', 'syncWithoutAlerts', [openScreen]),
   createState('ring-for-alerts', 'syncWithoutAlerts', [openScreen, openRingFor]),
   createState('ring-for-calls', 'syncWithoutAlerts', [
@@ -66,11 +72,19 @@ module.exports = [
   createState('pause-resume', 'remoteWorker', [...pauseForWeek, openPause]),
   createState('skipped-series', 'syncSkippedSeries', [openScreen, scrollToSeries]),
   createState('guide', 'sync', [openScreen, scrollToEnd]),
-  createState('off', 'acceptance', [openScreen]),
-  createState('running', 'sync', [openScreen, setControls({ setReadMode: 'hang' }), syncNow]),
-  createState('failed', 'sync', [openScreen, setControls({ setReadMode: 'fail' }), syncNow]),
-  createState('turn-off', 'sync', [openScreen, toggleWork]),
-  createState('capacity', 'syncCapacity', [openScreen]),
+  createState('off', 'remoteWorkerUnsynced', [openScreen]),
+  createState('running', 'remoteWorker', [
+    openScreen,
+    setControls({ setReadMode: 'hang' }),
+    syncNow,
+  ]),
+  createState('failed', 'remoteWorker', [
+    openScreen,
+    setControls({ setReadMode: 'fail' }),
+    syncNow,
+  ]),
+  createState('turn-off', 'remoteWorker', [openScreen, toggleWork]),
+  createState('capacity', 'remoteWorker', [openScreen, scrollToCapacity]),
   createState('partial', 'sync', [
     openScreen,
     setControls({ setCalendars: LONG_CALENDARS }),

@@ -9,13 +9,13 @@ export function RingProblems({ eventId, followedCalendarId }) {
   const problems = useProblems(state => selectEventProblems(state, eventId, followedCalendarId));
   return problems
     .filter(isFirstOfScope)
-    .map(({ id, scope, icon, tone, noticeTitle, message, fix }) => (
+    .map(({ id, scope, icon, tone, title, message, actionLabel, fix }) => (
       <Banner
         key={id}
         icon={icon}
         tone={tone}
-        title={noticeTitle}
-        message={scope === 'calendar' ? message : null}
+        title={title}
+        message={scope === 'calendar' ? message : actionLabel}
         className="mt-1"
         onPress={fix}
       />
