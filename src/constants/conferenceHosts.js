@@ -150,33 +150,35 @@ export const CONFERENCE_SERVICES = [
   { name: 'Dialpad', hosts: ['meetings.dialpad.com'] },
 ];
 
-// Servers that run on an organization's own host. `joinAddress` is tested against the host followed
-// by the path, and the matched text identifies the meeting.
+// Servers that run on an organization's own host. `host` is tested where `joinPath` alone is too
+// common to identify the product.
 export const SELF_HOSTED_SERVERS = [
   {
     name: 'Jitsi',
-    joinAddress: /^(?:jitsi|meet|visio|webconf)[\d-]*\.[^/.]+\.[^/]+\/[\w%-]+(?=\/?(?:$|[?#]))/,
+    host: /^(?:jitsi|meet|visio|webconf)[\d-]*\.[^.]+\./,
+    joinPath: /^\/[\w%-]+(?=\/?(?:$|[?#]))/,
   },
   {
     name: 'Skype',
-    joinAddress: /^(?:meet|join|lync|skype)\.[^/]+(?:\/[\w.-]+){1,2}\/[A-Z\d]{8}\b/,
+    host: /^(?:meet|join|lync|skype)\./,
+    joinPath: /^(?:\/[\w.-]+){1,2}\/[A-Z\d]{8}\b/,
   },
   {
     name: 'Nextcloud',
-    joinAddress: /^[^/]+(?:\/nextcloud)?(?:\/index\.php)?\/call\/[a-z\d]{8,10}(?=$|[?#])/,
+    joinPath: /^(?:\/nextcloud)?(?:\/index\.php)?\/call\/[a-z\d]{8,10}(?=$|[?#])/,
   },
   {
     name: 'BigBlueButton BBB',
-    joinAddress:
-      /^[^/]+\/(?:(?:b|rooms)\/\w{3}(?:-\w{3}){2,3}\b|bigbluebutton\/api\/join\?.+|mod\/bigbluebuttonbn\/view\.php\?id=\d+)/,
+    joinPath:
+      /^\/(?:(?:b|rooms)\/\w{3}(?:-\w{3}){2,3}\b|bigbluebutton\/api\/join\?.+|mod\/bigbluebuttonbn\/view\.php\?id=\d+)/,
   },
   {
     name: 'Pexip',
-    joinAddress: /^[^/]+\/webapp\d?\/(?:(?:m|conference)\/[^/?#]+|.*[?&]conference=[^&#]+)/,
+    joinPath: /^\/webapp\d?\/(?:(?:m|conference)\/[^/?#]+|.*[?&]conference=[^&#]+)/,
   },
   {
     name: 'Cisco Meeting Server',
-    joinAddress: /^[^/]+\/(?:invited\.sf\?.+|meeting\/\d+(?=\?secret=))/,
+    joinPath: /^\/(?:invited\.sf\?.+|meeting\/\d+(?=\?secret=))/,
   },
 ];
 

@@ -1,5 +1,6 @@
 // Calendar notes are plain text or HTML, and nothing says which. Plain text has angle brackets
 // too (<https://…>, <name@host>), which an HTML parser would drop as tags.
+import { replaceText } from './textReplacement';
 
 const BLOCK_NAMES = 'p|div|li|ul|ol|tr|table|h1|h2|h3|h4|h5|h6|blockquote|section|body|pre';
 const OTHER_NAMES = 'br|hr|a|b|i|u|em|strong|span|font|img|wbr|td|html|html-blob|style|script';
@@ -43,12 +44,8 @@ function closeAnchor(output) {
 
 // A browser encodes a space in a URL and ignores a tab or a line break.
 function encodeHref(href) {
-  return href
-    .trim()
-    .replaceAll(' ', '%20')
-    .replaceAll('\r', '')
-    .replaceAll('\n', '')
-    .replaceAll('\t', '');
+  const url = replaceText(href.trim(), ' ', '%20');
+  return ['\r', '\n', '\t'].reduce((result, character) => replaceText(result, character, ''), url);
 }
 
 function openAnchor(output, tag) {

@@ -6,7 +6,8 @@ const TRAILING_PUNCTUATION = ".,;:!?'*~([–";
 // Chinese, Japanese, Korean and Thai put no space after a link. A path segment in those scripts
 // starts after a delimiter, whereas the next word of the sentence follows a letter or a digit.
 const LINK_BEFORE_UNSPACED_TEXT = /^[!-~]*[a-z\d](?=[\u0e00-\u0e7f\u2e80-\ud7ff])/i;
-const UNSPACED_SCRIPT_OR_BRACKET = /[)\]\u0e00-\u0e7f\u2e80-\ud7ff]/;
+// Most links have none of the characters at which prose can resume.
+const WITHOUT_INNER_BOUNDARY = /^[^,;(|)\]\u0e00-\ud7ff]*$/;
 const PUNCTUATION_BEFORE_WORD = /[,;(|][a-zA-Z]/;
 
 function cutAtUnmatchedBracket(text) {
@@ -33,12 +34,14 @@ function cutAfterJoinLink(text) {
   return link && findMeeting(link) ? text.slice(0, index) : text;
 }
 
+function cutAtInnerBoundary(candidate) {
+  const text = cutAfterJoinLink(candidate);
+  return cutAtUnmatchedBracket(LINK_BEFORE_UNSPACED_TEXT.exec(text)?.[0] ?? text);
+}
+
 /** Returns `candidate` without the text at its end that belongs to the sentence around it. */
 export function trimSurroundingText(candidate, precedingCharacter) {
-  let text = cutAfterJoinLink(candidate);
-  if (UNSPACED_SCRIPT_OR_BRACKET.test(text)) {
-    text = cutAtUnmatchedBracket(LINK_BEFORE_UNSPACED_TEXT.exec(text)?.[0] ?? text);
-  }
+  const text = WITHOUT_INNER_BOUNDARY.test(candidate) ? candidate : cutAtInnerBoundary(candidate);
   // A passcode can end in '_', which is Markdown emphasis only when it also opens the link.
   const punctuation =
     precedingCharacter === '_' ? `${TRAILING_PUNCTUATION}_` : TRAILING_PUNCTUATION;

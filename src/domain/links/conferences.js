@@ -6,14 +6,10 @@ import {
   SELF_HOSTED_SERVERS,
 } from '../../constants/conferenceHosts';
 import { decodePercentEscapes, isWebScheme, removeWwwPrefix } from './parsing';
-import { combinePatterns } from './patterns';
 
 const PATH_WITHOUT_QUERY = /^\/[^?#]+/;
 const PASSCODE = /[?&#](?:p|pw|pwd|passcode|password|pin|wpk|tk)[=-][^&#]/i;
 
-const ANY_SELF_HOSTED_ADDRESS = combinePatterns(
-  SELF_HOSTED_SERVERS.map(({ joinAddress }) => joinAddress),
-);
 // 'meet.google.com.example.org' imitates a service.
 const EMBEDDED_DOMAIN = /\.(?:com|si)\.[^.]+\./;
 
@@ -52,14 +48,13 @@ export function isNonJoinPage({ host, path }) {
 
 // The host is the meeting's name, because anyone can put any product's path on any host.
 function findSelfHostedMeeting(host, path) {
-  const address = host + path;
-  const server =
-    ANY_SELF_HOSTED_ADDRESS.test(address) &&
-    SELF_HOSTED_SERVERS.find(({ joinAddress }) => joinAddress.test(address));
+  const server = SELF_HOSTED_SERVERS.find(
+    ({ host: hostPattern, joinPath }) => (hostPattern?.test(host) ?? true) && joinPath.test(path),
+  );
   if (!server || EMBEDDED_DOMAIN.test(host)) {
     return null;
   }
-  const id = server.joinAddress.exec(address)[0];
+  const id = host + server.joinPath.exec(path)[0];
   return { name: host, id, serviceHint: `${server.name} ${host}`, isStandingRoom: false };
 }
 

@@ -1,5 +1,6 @@
-import { decodeHTMLStrict } from 'entities/decode';
+import { decodeCharacterReferences } from '../../utils/characterReferences';
 import { convertHtmlToText, isHtml } from '../../utils/htmlText';
+import { replaceText } from '../../utils/textReplacement';
 import { classifyFieldLink, classifyLinks } from './classification';
 import { getLocationQuery } from './locationQuery';
 import { createMapSearchUrl } from './maps';
@@ -9,8 +10,7 @@ import { normalizeLink } from './validation';
 const MAX_FIELD_LENGTH = 200000;
 const INLINE_IMAGE = /data:[\w+./-]{1,60};base64,[\w+/=]*(?:\r?\n[\w+/=]{40}[\w+/=]*)*/g;
 // Mail programs wrap long lines, and only angle brackets show that a link continues.
-const WRAPPED_LINK = /<https?:\/\/[^<>\s]+(?:\r?\n ?[^<>\s]+)+>/g;
-const LONE_CARRIAGE_RETURN = /\r(?!\n)/g;
+const WRAPPED_LINK = /<https?:\/\/[^<>\s]+(?:\n ?[^<>\s]+)+>/g;
 const INVISIBLE_BREAKS = ['\u00ad', '\u200b', '\u2060'];
 // In 'Crypto.com Arena', the domain is part of the venue's name.
 const DOMAIN_IN_VENUE_NAME = /^[A-Z][a-z]+\.com [A-Z]/;
@@ -37,8 +37,12 @@ function joinWrappedLinks(text) {
     : text;
 }
 
+function normalizeLineBreaks(text) {
+  return replaceText(replaceText(text, '\r\n', '\n'), '\r', '\n');
+}
+
 function removeInvisibleBreaks(text) {
-  return INVISIBLE_BREAKS.reduce((result, character) => result.replaceAll(character, ''), text);
+  return INVISIBLE_BREAKS.reduce((result, character) => replaceText(result, character, ''), text);
 }
 
 function parseTextField(value) {
@@ -48,9 +52,8 @@ function parseTextField(value) {
   }
   const text = isHtml(rawText)
     ? convertHtmlToText(rawText)
-    : joinWrappedLinks(rawText.replace(LONE_CARRIAGE_RETURN, '\n'));
-  // Strict decoding needs the semicolon, so a query parameter such as '&copy=1' is kept.
-  return parsePlainText(removeInvisibleBreaks(decodeHTMLStrict(text)));
+    : joinWrappedLinks(normalizeLineBreaks(rawText));
+  return parsePlainText(removeInvisibleBreaks(decodeCharacterReferences(text)));
 }
 
 // The URL field holds one link and no prose, so its last characters are not punctuation.

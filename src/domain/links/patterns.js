@@ -1,9 +1,11 @@
+import { replaceText } from '../../utils/textReplacement';
+
 // Arabic and Chinese are absent, because their words take prefixes or have no spaces between them.
 const WORD_START = '(?<![a-zß-ɏəа-я])(?=[a-zß-\\uffff])';
 
 /** Returns `text` in lower case and with the same length, which 'İ' would otherwise change. */
 export function foldCase(text) {
-  return text.replaceAll('İ', 'i').toLowerCase();
+  return replaceText(text, 'İ', 'i').toLowerCase();
 }
 
 /** Returns the pattern source for any entry of `wordList` from constants/invitationWords.js. */

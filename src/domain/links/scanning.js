@@ -5,9 +5,10 @@ import { parseLink } from './parsing';
 import { foldCase } from './patterns';
 
 // Every link has a period or a colon before two letters or a slash. Matching that character first and
-// then widening to the whole word skips ordinary prose, where most of the time would go.
-const WORD_WITH_LINK_HINT = /[.:](?=[a-zA-Z]{2}|\/)(?<=(\S*))(\S*)/g;
-const WORD_WITH_SLASH = /\/(?<=(\S*))(\S*)/g;
+// then widening to the whole word skips ordinary prose, where most of the time would go. A sticky
+// pattern skips it in one loop, which is faster on Hermes than a new attempt at each character.
+const WORD_WITH_LINK_HINT = /(?:[^.:]*[.:])+?(?=[a-zA-Z]{2}|\/)(?<=(\S*))(\S*)/y;
+const WORD_WITH_SLASH = /[^/]*\/(?<=(\S*))(\S*)/y;
 const SEPARATOR_BEFORE_LINK = /[,;(|\u2e80-\ud7ff](?=https?:\/\/)/g;
 
 // Letters of other scripts. Typographic and CJK punctuation, symbols and emoji end a link.
@@ -55,9 +56,9 @@ function separateUrls(word) {
 }
 
 // String.prototype.matchAll compiles a copy of the pattern on each call.
-function findMatchFrom(text, globalPattern, index) {
-  globalPattern.lastIndex = index;
-  return index < text.length ? globalPattern.exec(text) : null;
+function findMatchFrom(text, pattern, index) {
+  pattern.lastIndex = index;
+  return index < text.length ? pattern.exec(text) : null;
 }
 
 function getForm({ 1: absoluteUrl, 2: bareDomain }) {
@@ -89,7 +90,7 @@ export function scanLinks(text) {
   let match = findMatchFrom(text, WORD_WITH_LINK_HINT, 0);
   while (match && scan.remainingCounts.url > 0) {
     const word = match[1] + match[2];
-    const wordStart = match.index + 1 - match[1].length;
+    const wordStart = match.index + match[0].length - word.length;
     const isEmailAddress = word.includes('@') && !word.includes('/');
     if (!isEmailAddress) {
       scanWord(separateUrls(word), wordStart, scan);

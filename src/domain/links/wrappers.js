@@ -43,8 +43,9 @@ function decodeSophos(encodedUrl) {
  * which value of a repeated parameter it uses is unknown.
  */
 function createParameterPattern(name, pathPrefix = '[^?#]*') {
-  const isNotRepeated = `(?![^#]*?[?&]${name}=[^#]*&${name}=)`;
-  return new RegExp(`^${isNotRepeated}${pathPrefix}\\?(?:[^#]*?&)??${name}=([^&#]+)`);
+  const otherParameters = `(?:(?!${name}=)[^&#]*&)*`;
+  const restOfQuery = `(?:&(?!${name}=)[^&#]*)*(?:$|#)`;
+  return new RegExp(`^${pathPrefix}\\?${otherParameters}${name}=([^&#]+)${restOfQuery}`);
 }
 
 const PROOFPOINT_HOST = /^urldefense\.(?:com|us|proofpoint\.com)$/;
