@@ -185,7 +185,7 @@ export const SELF_HOSTED_SERVERS = [
 // Subdomains and first path segments that never lead into a meeting, whatever the service.
 export const NON_JOIN_SUBDOMAIN = /^(?:help|support|dialin|downloads?|docs|status|blog)\./;
 export const NON_JOIN_PATH =
-  /^\/(?:help|support|downloads?|install|apps|dial-?in\w*|teleconference|rec|recordings?|information|pricing|privacy|terms|legal|playback|(?:[^/?#]+\/)?(?:static|regist(?:er|ration)))(?:$|[/?#.])/i;
+  /^\/(?:help|support|downloads?|install|apps|dial-?in\w*|teleconference|rec|recordings?|information|pricing|privacy|terms|legal|playback|cancel|unsubscribe|(?:[^/?#]+\/)?(?:static|regist(?:er|ration)))(?:$|[/?#.])/i;
 
 const ZOOM_APP = { name: 'Zoom', joinPath: /^\/join\?(?:[^#]*confno=\d+|.+)/, hosts: ZOOM_HOSTS };
 

@@ -38,16 +38,16 @@ export const LINK_WORDS = String.raw`
   链接 地址 入口`;
 
 export const CALL_WORDS = String.raw`
-  meeting call\b conference webinar webcast session class(?:room)?\b lesson lecture visit\b consult interview room\b stream broadcast live\b video virtual online hearing town_?hall
+  meeting call\b conference webinar webcast session class(?:room)?\b lesson lecture visit\b consult interview room\b stream broadcast live\b video virtual online hearing town_?hall remotely
   besprechung konferenz sitzung [a-z]*raum\b sprechstunde vorlesung gespräch übertragung
-  r[eé]uni[oó]n appel\b conférence webinaire séance salle\b salon\b cours\b entretien vidéo en_ligne direct\b
-  llamada conferencia sesi[oó]n sala\b clase\b aula\b entrevista transmisi[oó]n en_línea
-  riunione chiamata conferenza incontro lezione stanza colloquio diretta visita
-  встреч звон созвон конференц собрани совещани вебинар трансляц заняти урок комнат консультац собеседован эфир онлайн видео
-  toplantı görüşme ders oda yayın mülakat
+  r[eé]uni[oó]n appel\b conférence webinaire séance salle\b salon\b cours\b entretien vidéo en_ligne direct\b à_distance
+  llamada conferencia sesi[oó]n sala\b clase\b aula\b entrevista transmisi[oó]n en_línea a_distancia
+  riunione chiamata conferenza incontro lezione stanza colloquio diretta visita da_remoto
+  встреч звон созвон конференц собрани совещани вебинар трансляц заняти урок комнат консультац собеседован эфир онлайн видео удал[её]нно дистанционно
+  toplantı görüşme ders oda yayın mülakat uzaktan
   görüş iclas zəng konfrans vebinar dərs otağ otaq onlayn
-  جتماع مكالمة ندوة جلسة محاضرة غرفة لقاء بث مقابلة استشارة
-  会议 通话 直播 课堂 上课 面试 研讨会 问诊`;
+  جتماع مكالمة ندوة جلسة محاضرة غرفة لقاء بث مقابلة استشارة عن_بعد
+  会议 通话 直播 课堂 上课 面试 研讨会 问诊 远程`;
 
 // Each of these names a call without any other word.
 export const VIDEO_CALL_WORDS = String.raw`
@@ -103,7 +103,7 @@ export const LABEL_FILLER_WORDS = String.raw`
 
 export const PASSCODE_WORDS = String.raw`
   pass_?code password pin\b
-  kenncode kennwort passwort kennung
+  kenncode kennwort passwort kennung zugangscode
   code_secret mot_de_passe
   código_de_acceso contraseña clave\b
   codice_d.accesso

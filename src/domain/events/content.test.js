@@ -117,6 +117,8 @@ test.each([
   ['Kenncode: aB3$x9', 'aB3$x9'],
   ['Code secret\u00a0: 480213', '480213'],
   ['会议密码：4802', '4802'],
+  ['Meeting ID - 0005550001, Password - Tq72Lp', 'Tq72Lp'],
+  ['Zugangscode 440918', '440918'],
   ['The PIN is 4802, see you.', '4802'],
   ['Vergadering-id: 000 555 0001\nWachtwoordcode: aB3dx9', 'aB3dx9'],
   ['Host PIN: 1111\nGuest PIN: 2222', '2222'],
@@ -135,6 +137,7 @@ test.each([
   ['Café Example, https://maps.app.goo.gl/Example1', 'Café Example'],
   ['Zoom: https://zoom.us/j/1', null],
   ['Online', null],
+  ['See below', null],
 ])('the location %j is shown as %j', (location, expectedLocation) => {
   expect(extractSourceContent({ location }).location).toBe(expectedLocation);
 });

@@ -2,20 +2,23 @@
 import { MAX_NOTES_LENGTH } from '../../constants/limits';
 import { replaceLinks } from '../links/fields';
 import { findGeneratedBlocks } from '../links/generatedBlocks';
-import { findServiceNames, isAuxiliaryLabel, isCallLabel, isGenericLabel } from '../links/labels';
-import { findCallLink, isAuxiliaryLine, isSeparatorLine, splitLines } from '../links/lines';
+import { findServiceNames, isCallLabel, isGenericLabel } from '../links/labels';
+import {
+  findCallLink,
+  getLineLabel,
+  isHelpLine,
+  isSeparatorLine,
+  splitLines,
+} from '../links/lines';
 import { foldCase } from '../links/patterns';
 
 // Mail programs write an image as '[cid:…]' or as its address in square brackets.
 const IMAGE_PLACEHOLDER =
   /\[(?:cid:[^\s[\]]*|https?:\/\/[^\s[\]]*)?\]|<(?:mailto|tel|sip):[^<>\s]*>/g;
 const ONLY_PUNCTUATION = /^[\s.,:;|•*<>()[\]-]*$/;
-const MAX_HELP_LABEL_LENGTH = 24;
 const MAX_LINK_LABEL_LENGTH = 60;
 // A code point takes up to two characters, and no more than the limit is stored.
 const MAX_WRITTEN_LENGTH = 2 * MAX_NOTES_LENGTH;
-
-const getLabel = ({ text, links }) => replaceLinks(text, links, () => '').trim();
 
 // "Join Zoom Meeting", "Zoom:" and the like say nothing that the Open button does not.
 function isRedundantLinkLabel(label) {
@@ -26,22 +29,13 @@ function isRedundantLinkLabel(label) {
   );
 }
 
-// The address alone does not decide: "Review new terms:" before a legal page is a person's request.
-function isHelpLine(line, label) {
-  const isShortAnchor = line.text.endsWith('>') && label.length <= MAX_HELP_LABEL_LENGTH;
-  return (
-    isAuxiliaryLine(line) &&
-    (isShortAnchor || (isAuxiliaryLabel(foldCase(label)) && isGenericLabel(label)))
-  );
-}
-
 /** Returns how many lines are generated, counting back from `line`: 0, 1, or 2 with its heading. */
 function countGeneratedLines(line, previousLine) {
   if (line.links.length === 0) {
     return isSeparatorLine(line) ? 1 : 0;
   }
   const heading = previousLine?.links.length === 0 ? previousLine.text : '';
-  const label = getLabel(line);
+  const label = getLineLabel(line);
   const isBareLink = ONLY_PUNCTUATION.test(label);
   if (isHelpLine(line, isBareLink ? heading : label)) {
     return /[?？:：]$/.test(heading) ? 2 : 1;

@@ -53,12 +53,16 @@ test.each([
   'Case number: 123456789',
   'Door code: 4821#',
   'Restart 192.0.2.12 before we start',
+  'Cancel gym: https://gym.example.org/cancel',
+  'Cancel gym:\nhttps://gym.example.org/cancel',
+  'Review new terms: https://example.org/terms',
 ])('%j below a join link is kept', text => {
   expect(extractNotes(`${ZOOM}\n${text}`)).toBe(text);
 });
 
 describe.each([
   'Prepare Zoom budget',
+  'We meet online this term. Get Zoom from https://zoom.us/download first.',
   'Ask Sam to join the call',
   'Invite Sam to the meeting',
   'Попроси Олега подключиться',
@@ -75,6 +79,12 @@ describe.each([
 
 test("a person's question above a legal page is kept", () => {
   expect(extractNotes('Did you sign it?\nhttps://example.org/terms')).toBe('Did you sign it?');
+});
+
+test("a service's help link with a label in an unlisted language is removed", () => {
+  expect(extractNotes(`Hei\n${ZOOM}\nID: 000 555 0001\nEtsi numerosi: https://zoom.us/u/a`)).toBe(
+    'Hei',
+  );
 });
 
 test('a meeting id with a label in an unlisted language is removed', () => {

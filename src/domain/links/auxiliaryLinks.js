@@ -1,7 +1,7 @@
 // An auxiliary link is one that nobody wants to open when the alarm rings: help, dial-in numbers,
 // cancellation, legal pages and the links in a signature.
 import { CLOSING_WORDS } from '../../constants/invitationWords';
-import { isServiceHost } from './conferences';
+import { isServiceHost, isServiceSite } from './conferences';
 import { removeWwwPrefix } from './parsing';
 import { combinePatterns, joinWords } from './patterns';
 
@@ -44,6 +44,12 @@ export function isAuxiliaryAddress(link, target) {
     (isServiceHost(host) ? SERVICE_HELP_PATH : AUXILIARY_PATH).test(target.path.toLowerCase()) ||
     SIGNATURE_SERVICE_HOST.test(link.host)
   );
+}
+
+/** True if the parsed link leads to a call service's own site, help pages or app. */
+export function isProviderPage({ host, path }) {
+  const site = removeWwwPrefix(host);
+  return isServiceSite(site) || PROVIDER_PAGE.test(site + path);
 }
 
 export function isCancellationUrl(url) {

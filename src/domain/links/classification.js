@@ -5,11 +5,14 @@ import {
   isInSignature,
 } from './auxiliaryLinks';
 import { findMeeting, hasPasscode, isNonJoinPage, isServiceHost } from './conferences';
-import { getLinkLabel, isAuxiliaryLabel, isCallLabel, isMaterialLabel } from './labels';
+import { getLinkLabel, isAuxiliaryLabel, isCallLabel, isMaterialLabel, namesCall } from './labels';
 import { isMapLink } from './maps';
 import { decodePercentEscapes, removeWwwPrefix } from './parsing';
 import { scanLinks } from './scanning';
 import { getHiddenTargetHost, unwrapLink } from './wrappers';
+
+// "Join the club" leads to such a page, whose address identifies no meeting.
+const MEMBERSHIP_PATH = /\/(?:join(?:-us)?|sign-?up|members(?:hip)?|subscribe)\/?(?:$|\?utm_)/i;
 
 // Copies that differ only in scheme, 'www.', a default port, percent-encoding or a trailing slash
 // open the same page.
@@ -49,6 +52,14 @@ function resolveLinks(text) {
   return links;
 }
 
+function isLabelledCall(label, target) {
+  return (
+    isCallLabel(label) &&
+    !isNonJoinPage(target) &&
+    (!MEMBERSHIP_PATH.test(target.path) || namesCall(label))
+  );
+}
+
 /** Returns 'call', 'auxiliary' or 'page' for a link whose address is not a join link. */
 function getRoleOfPage({ link, target, start }, text, getLabel) {
   if (isAuxiliaryAddress(link, target)) {
@@ -58,7 +69,7 @@ function getRoleOfPage({ link, target, start }, text, getLabel) {
   if (isAuxiliaryLabel(label)) {
     return 'auxiliary';
   }
-  if (isCallLabel(label) && !isNonJoinPage(target)) {
+  if (isLabelledCall(label, target)) {
     return 'call';
   }
   if (isGeneralPage(target) && isInSignature(text, start)) {
@@ -84,6 +95,7 @@ function createClassifiedLink({ link, target, meeting, start, end }, role, getLa
     key: meeting?.id ?? getPageKey(target),
     // The wrapper stays on other links, because it is the organization's check of an unknown site.
     url: isCall ? target.url : link.url,
+    target,
     role,
     isStandingRoom: Boolean(meeting?.isStandingRoom),
     serviceHint: isCall ? (meeting?.serviceHint ?? `${getLabel()} ${target.url}`) : '',
@@ -94,8 +106,8 @@ function createClassifiedLink({ link, target, meeting, start, end }, role, getLa
 
 /**
  * Returns the links of the plain `text` in order, with repeats. `role` is 'call', 'map', 'page' or
- * 'auxiliary', `key` is equal for copies of one link, `serviceHint` is text that names a call's
- * service, and `start` and `end` are indexes into `text`.
+ * 'auxiliary', `key` is equal for copies of one link, `target` is the parsed destination,
+ * `serviceHint` is text that names a call's service, and `start` and `end` are indexes into `text`.
  */
 export function classifyLinks(text) {
   return resolveLinks(text).map((link, index, links) => {

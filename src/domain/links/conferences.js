@@ -36,6 +36,11 @@ function findHostEntry(host) {
   return entry;
 }
 
+/** True if `host` belongs to a known call service. */
+export function isServiceSite(host) {
+  return findHostEntry(host.replace(NON_JOIN_SUBDOMAIN, '')) !== undefined;
+}
+
 /** True if `host` belongs to a known call service and is not one of its help sites. */
 export function isServiceHost(host) {
   return findHostEntry(host) !== undefined && !NON_JOIN_SUBDOMAIN.test(host);

@@ -76,10 +76,15 @@ function isJoinLabel(label) {
 
 /** True if the lower-case `label` presents its link as the way into a call. */
 export function isCallLabel(label) {
-  const namesCall = CALL.test(label)
+  const leadsIntoCall = namesCall(label)
     ? JOIN.test(label) || ENTRY_OR_LINK.test(label)
     : isJoinLabel(label);
-  return (namesCall || VIDEO_CALL.test(label)) && !isMaterialLabel(label);
+  return (leadsIntoCall || VIDEO_CALL.test(label)) && !isMaterialLabel(label);
+}
+
+/** True if the lower-case `label` has a word for a call or the name of a call service. */
+export function namesCall(label) {
+  return CALL.test(label);
 }
 
 /** True if the lower-case `label` names an agenda, a recording, a form or the like. */
@@ -108,5 +113,5 @@ export function findServiceNames(text) {
 /** True if `text` mentions joining, a call or a call service. */
 export function hasCallWord(text) {
   const lowerCaseText = foldCase(text);
-  return CALL.test(lowerCaseText) || JOIN.test(lowerCaseText);
+  return namesCall(lowerCaseText) || JOIN.test(lowerCaseText);
 }

@@ -24,6 +24,8 @@ test.each([
   `İclas linki: ${URL}`,
   `Görüşə qoşulun: ${URL}`,
   `للانضمام إلى الاجتماع: ${URL}`,
+  `رابط الحضور عن بعد:\n${URL}`,
+  `Attend remotely: ${URL}`,
   `入会链接：${URL}`,
 ])('%j is the call', notes => {
   expect(getLinkBesideRoom(notes)).toBe(URL);
@@ -34,6 +36,8 @@ test.each([
   `Recording of the last call: ${URL}`,
   `Fill in the form before you join the meeting: ${URL}`,
   `Join our mailing list: ${URL}`,
+  'Join the club: https://runners.example.org/join',
+  'You can cancel at any time: https://attendee.gotowebinar.com/cancel/1/2',
   `Trouble joining the call? Get help: ${URL}`,
   `Link zur Aufzeichnung der Besprechung: ${URL}`,
   `会议议程链接：${URL}`,

@@ -1,8 +1,14 @@
 // Sorts the lines of an invitation by their form, which is the same in every language.
-import { hasCallWord } from './labels';
+import { isProviderPage } from './auxiliaryLinks';
+import { replaceLinks } from './fields';
+import { hasCallWord, isAuxiliaryLabel, isGenericLabel } from './labels';
 import { isPasscodeLine } from './passcodes';
+import { foldCase } from './patterns';
 
 const MAX_TECHNICAL_LINE_LENGTH = 160;
+const MAX_HELP_ANCHOR_LENGTH = 24;
+// The period of an abbreviation such as 'Tel.' ends no sentence.
+const COMPLETE_STATEMENT = /[^\s.]{4}\.\s|。./;
 const SEPARATOR = /^(?:[-_─━—=~:.*•·#+] ?){3,}$|^-{3,}\(.*\)-{3,}$|^--$/;
 // An id or a phone number of nine digits or more.
 const LONG_NUMBER = String.raw`[\s\u202a]*\+?\(?(\d(?:[\s().-]{0,2}\d){8})`;
@@ -40,15 +46,30 @@ export function findCallLink({ links }) {
   return links.find(({ role }) => role === 'call');
 }
 
-function getProseLength({ text, links }) {
-  return links.reduce((length, { start, end }) => length - (end - start), text.length);
+/** Returns the text of the line without its links. */
+export function getLineLabel({ text, links }) {
+  return replaceLinks(text, links, () => '').trim();
 }
 
-export function isAuxiliaryLine(line) {
+export function isAuxiliaryLine({ links }) {
+  return links.length > 0 && links.every(({ role }) => role === 'auxiliary');
+}
+
+/** True for "Need help? …". The address alone does not decide: "Cancel gym: …" is a person's. */
+export function isHelpLine(line, label) {
+  const isShortAnchor = line.text.endsWith('>') && label.length <= MAX_HELP_ANCHOR_LENGTH;
   return (
-    line.links.length > 0 &&
-    line.links.every(({ role }) => role === 'auxiliary') &&
-    getProseLength(line) <= MAX_TECHNICAL_LINE_LENGTH
+    isAuxiliaryLine(line) &&
+    (isShortAnchor || (isAuxiliaryLabel(foldCase(label)) && isGenericLabel(label)))
+  );
+}
+
+// The service's own host identifies its help link in a language without listed words.
+function isProviderLine(line, label) {
+  return (
+    isAuxiliaryLine(line) &&
+    line.links.every(({ target }) => isProviderPage(target)) &&
+    !COMPLETE_STATEMENT.test(label)
   );
 }
 
@@ -76,11 +97,11 @@ export function repeatsCall(line, call) {
 
 /** True for a meeting id, a passcode, a dial string, a room system's address or a help link. */
 export function isTechnicalLine(line) {
-  const { text, links } = line;
-  if (links.length > 0) {
-    return isAuxiliaryLine(line);
+  const label = getLineLabel(line);
+  if (label.length > MAX_TECHNICAL_LINE_LENGTH) {
+    return false;
   }
-  return (
-    text.length <= MAX_TECHNICAL_LINE_LENGTH && (hasDialInDetails(text) || isPasscodeLine(text))
-  );
+  return line.links.length > 0
+    ? isHelpLine(line, label) || isProviderLine(line, label)
+    : hasDialInDetails(label) || isPasscodeLine(label);
 }

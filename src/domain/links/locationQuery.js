@@ -11,14 +11,14 @@ const PLACEHOLDER_WORDS = createWordSet(`zoom zoomgov teams meet hangout hangout
   facetime whereby jitsi chime discord slack huddle gotomeeting gotowebinar goto ringcentral whatsapp
   voov online virtual virtually remote remotely video videocall videoconference teleconference
   webinar phone telephone call telehealth livestream tbd tba tbc confirmed determined announced n/a
-  none description web person hybrid ligne línea virtuell videokonferenz visioconférence
+  none description below above web person hybrid ligne línea virtuell videokonferenz visioconférence
   videollamada visio videochiamata videoconferencia videoconferenza videosprechstunde telefon telefonisch
   telefonat téléphone teléfono telefono distanciel remoto webinaire bigbluebutton bbb nextcloud
   signal zoho calendly telemost телемост онлайн дистанционно видеозвонок видеоконференция телефон
   çevrimiçi çevrim uzaktan onlayn الإنترنت أونلاين افتراضي 在线 线上会议 视频会议 飞书 钉钉 オンライン 线上 線上 腾讯会议 온라인`);
 const FILLER_WORDS = createWordSet(`microsoft ms google cisco amazon apple meeting meetings
   conference event session class appointment visit room personal only for business via on by over in
-  at the a an or and to be will see below above follow sent provided notes id passcode
+  at the a an or and to be will see follow sent provided notes id passcode
   password code pin join dial besprechung réunion reunión reunião riunione vergadering möte møde
   møte talk server waiting attendee konferenz raum per à distance par llamada a da конференция встреча собрание iclası
   звонок по яндекс içi cal toplantı toplantısı görüş عبر اجتماع kokous spotkanie de di do en 会議 会议 會議 모임`);

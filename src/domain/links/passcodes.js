@@ -9,7 +9,7 @@ const VALUE = String.raw`(\d{3,4}(?: \d{3,4}){1,2}|[!-'*+\--~]{3,32}?)(?=[.,]?(?
 const NUMERIC_VALUE = String.raw`([a-z]*\d[a-z\d]{3,15})(?![\w#@]| \d)`;
 const LABELLED_PASSCODE = new RegExp(
   `(?:${createWordPattern(PASSCODE_WORDS).source}|^code)` +
-    String.raw`(?:[^:：\n\d]{0,24}[:：]\s*${VALUE}|(?: is)?[ :：]+${NUMERIC_VALUE})`,
+    String.raw`(?:[^:：\n\d]{0,24}[:：]\s*${VALUE}|(?: is| [-–])?[ :：]+${NUMERIC_VALUE})`,
   'gim',
 );
 // In a language without listed words, the passcode is the single value below the meeting id.
