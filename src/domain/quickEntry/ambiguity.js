@@ -4,6 +4,7 @@ import { getWallClock, isSupportedTimeZone } from '../../utils/zonedTime';
 import { findPlaceZone } from '../timeZones/placeIndex';
 import { joinAlternatives, LETTER, WORD_END, WORD_START } from './lexicon';
 import { getDurationSource } from './tokens/delays';
+import { listNumberEntries } from './tokens/entries';
 import { findMatches } from './tokens/scanner';
 
 const MIN_NAME_LENGTH = 5;
@@ -14,9 +15,14 @@ const FOLLOWING_NAME = new RegExp(
 );
 
 function compilePatterns(grammar) {
-  const { collect, getWords } = grammar;
+  const { collect, getWords, getLexicon } = grammar;
   const offset = getWords('clockOffsets').replaceAll('DURATION', () => getDurationSource(grammar));
+  const unreadMinutes = getWords('unreadMinutes')
+    .replaceAll('NUMBER', () => `(?:[0-5]?\\d(?![\\d:])|${getLexicon(listNumberEntries).source})`)
+    .replaceAll('MINUTE_UNIT', () => joinAlternatives(collect(({ units }) => units.minute)));
   return {
+    unreadMinutes: new RegExp(`^${unreadMinutes}${WORD_END}`),
+    placeHomonym: new RegExp(`^${getWords('placeHomonyms')}$`),
     offset: new RegExp(`${WORD_START}${offset}${WORD_END}`, 'g'),
     secondaryCue: new RegExp(`${WORD_START}${getWords('secondaryCues')}${WORD_END}`),
     dateNames: collect(({ weekdays, days, otherDateNames }) => [
@@ -40,21 +46,32 @@ function hasOffset({ anchor }, sentence, { foldedText, grammar }) {
   });
 }
 
+/** True for 'a las 3 y 20', of which only the hour was read. */
+function hasUnreadMinutes({ anchor, end }, sentence, { foldedText, grammar }) {
+  const isWholeHour =
+    anchor.minute === 0 && !anchor.hasMinutes && !anchor.period && anchor.end === end;
+  return (
+    isWholeHour &&
+    grammar.compile(compilePatterns).unreadMinutes.test(foldedText.slice(end, sentence.end))
+  );
+}
+
 function isMisspelling(word, name) {
   const maxDistance = name.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
   return word !== name && word[0] === name[0] && getEditDistance(word, name) <= maxDistance;
 }
 
-function hasMisspeltDate(sentence, grammar) {
+function hasMisspeltDate({ start, end }, { remainingText, grammar }) {
   const { dateNames } = grammar.compile(compilePatterns);
-  const words = sentence.text.match(WORD) ?? [];
+  const words = remainingText.slice(start, end).match(WORD) ?? [];
   return words.some(word => dateNames.some(name => isMisspelling(word, name)));
 }
 
 /** In '3pm Sydney', the name is a zone, a destination or a person, which matters if the clocks differ. */
-function precedesOtherZone(phrase, startAt, { foldedText, timeZone }) {
+function precedesOtherZone(phrase, startAt, { foldedText, grammar, timeZone }) {
   const name = FOLLOWING_NAME.exec(foldedText.slice(phrase.end))?.[1];
-  const placeZone = name && findPlaceZone(name);
+  const isPlaceName = name && !grammar.compile(compilePatterns).placeHomonym.test(name);
+  const placeZone = isPlaceName && findPlaceZone(name);
   if (!placeZone || !isSupportedTimeZone(placeZone)) {
     return false;
   }
@@ -66,7 +83,8 @@ function precedesOtherZone(phrase, startAt, { foldedText, timeZone }) {
 export function isAmbiguous({ phrase, sentence, startAt, hasDate, hasZone }, context) {
   return (
     hasOffset(phrase, sentence, context) ||
-    (!hasDate && hasMisspeltDate(sentence, context.grammar)) ||
+    hasUnreadMinutes(phrase, sentence, context) ||
+    (!hasDate && hasMisspeltDate(sentence, context)) ||
     (!hasZone && startAt !== null && precedesOtherZone(phrase, startAt, context))
   );
 }

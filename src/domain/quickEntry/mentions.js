@@ -11,7 +11,8 @@ import { tokenize } from './tokens/tokenize';
 
 const MAX_ANCHOR_COUNT = 12;
 const LAST_NIGHT_HOUR = 2;
-const FIRST_MORNING_HOUR = 7;
+// Where people write 17:30, '5:30' is an early start, but '3:30' and '5h' can be the afternoon.
+const FIRST_MORNING_HOUR = { withMinutes: 5, withoutMinutes: 7 };
 
 function compileHints({ getLexicon }) {
   const hints = getLexicon(({ periodHints }) => listKeyedEntries(periodHints));
@@ -82,13 +83,14 @@ function completeClock(anchor, periodPhrases, sentence, grammar) {
     periodToken.period === 'evening' &&
     (anchor.isLiteral || anchor.hour <= LAST_NIGHT_HOUR) &&
     periodPhrases.some(({ tokens }) => tokens[0] === periodToken);
+  const firstMorningHour = FIRST_MORNING_HOUR[anchor.hasMinutes ? 'withMinutes' : 'withoutMinutes'];
   return {
     ...anchor,
     period: anchor.period ?? (isNightInTitle ? 'night' : periodToken?.period),
     periodHint: hintMatch && hints.read('hint', hintMatch),
     isNightly: ['evening', 'night'].includes(periodToken?.period),
     prefersMorning:
-      grammar.has24HourNotation && anchor.isDigital && anchor.hour >= FIRST_MORNING_HOUR,
+      grammar.has24HourNotation && anchor.isDigital && anchor.hour >= firstMorningHour,
   };
 }
 
@@ -160,8 +162,8 @@ function resolveDatePhrase(phrase, { now, timeZone }) {
  * `{ startAt, alternativeStartAt, timeZone, hasDate, isDelay, phrases }`.
  */
 export function findMentions(text, grammar, { now, timeZone }) {
-  const { tokens, foldedText } = tokenize(text, grammar, timeZone);
-  const context = { foldedText, grammar, now, timeZone };
+  const { tokens, foldedText, remainingText } = tokenize(text, grammar, timeZone);
+  const context = { foldedText, remainingText, grammar, now, timeZone };
   const phrases = groupPhrases({ tokens, foldedText }, grammar).map(phrase => ({
     ...phrase,
     ...rankPhrase(phrase, foldedText, grammar),

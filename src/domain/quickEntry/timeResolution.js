@@ -13,7 +13,7 @@ const HOUR_BY_PERIOD = {
 };
 
 /** Returns the hours from midnight that `clock` can mean, the usual one first. */
-function listHours({ hour, isLiteral, period, periodHint }, hasDate) {
+function listHours({ hour, isLiteral, period, periodHint, prefersMorning }, hasDate) {
   const halfDayHour = hour % 12;
   if (
     hour === 0 ||
@@ -26,7 +26,8 @@ function listHours({ hour, isLiteral, period, periodHint }, hasDate) {
     return [HOUR_BY_PERIOD[period](halfDayHour)];
   }
   const hasHint = hasDate && periodHint && hour !== 12;
-  const isAfternoon = hasHint ? periodHint === 'evening' : halfDayHour <= LAST_AFTERNOON_HOUR;
+  const isUsuallyAfternoon = hour === 12 || (!prefersMorning && hour <= LAST_AFTERNOON_HOUR);
+  const isAfternoon = hasHint ? periodHint === 'evening' : isUsuallyAfternoon;
   return isAfternoon ? [halfDayHour + 12, halfDayHour] : [halfDayHour, halfDayHour + 12];
 }
 

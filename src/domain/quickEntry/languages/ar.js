@@ -65,7 +65,8 @@ export const vocabulary = {
   periods: {
     morning: `صباح(?:${AN})?|الصباح|الصبح|فجر${AN}|(?<=[\\d\\0] ?)(?:ص|الفجر)`,
     afternoon: `(?:بعد )?الظهر|ظهر(?:${AN})?|عصر(?:${AN})?|العصر`,
-    evening: `مساء(?:${AN}|ً)?|المساء?|(?<=[\\d\\0] ?)م`,
+    // These words stand for p.m., so 1:40 with them is in the afternoon and not in the night.
+    pm: `مساء(?:${AN}|ً)?|المساء?|(?<=[\\d\\0] ?)م`,
     night: `ليل${AN}|بالليل`,
   },
   todayPeriods: { evening: 'الليلة|هذا المساء' },
@@ -75,6 +76,7 @@ export const vocabulary = {
     '(?<=(?:الأحد|الاثنين|الثلاثاء|الأربعاء|الخميس|الجمعة|السبت) )(?:القادم|المقبل|الجاي)ة?',
   clockOffsets: 'DURATION (?:قبل|بعد)',
   unresolvedDates: 'أمس|البارحة|الماضية?|الشهر (?:القادم|المقبل)|بعد (?:شهر|شهرين|سنة)',
+  unreadMinutes: ' (?:و|إلا) ?NUMBER',
   fillers: 'يوم|في|الموافق|بتاريخ|من',
   rangeSeparator: 'إلى|حتى|و',
   wordsAfterHour: 'مع|في',

@@ -1,6 +1,8 @@
+const MONTHS = 'yanvar|fevral|mart|aprel|may|iyun|iyul|avqust|sentyabr|oktyabr|noyabr|dekabr';
+
 export const vocabulary = {
   has24HourNotation: true,
-  months: 'yanvar|fevral|mart|aprel|may|iyun|iyul|avqust|sentyabr|oktyabr|noyabr|dekabr',
+  months: MONTHS,
   amounts: {
     'on beş': 15,
     yarım: 0.5,
@@ -45,6 +47,8 @@ export const vocabulary = {
   nextWeek: 'gələn həftə',
   clockOffsets: 'DURATION (?:əvvəl|qabaq)',
   unresolvedDates: 'dünən|keçən|gələn ay|həftə sonu',
+  datesInAddresses: String.raw`\d\d? (?:${MONTHS}) (?:küç|metro|prospekt|meydan)[a-z]*`,
+  unreadMinutes: "[-']?[a-z]{1,3} (?:NUMBER|yarısı(?:nda)?)",
   fillers: 'günü|bu|tarixində|tarixli',
   labels: 'otaq|zal|qapı|səhifə|reys',
   quantities: 'azn|manat|nəfər',

@@ -72,6 +72,9 @@ export const vocabulary = {
   unresolvedDates:
     '(?:vor)?gestern|letzte[nr]? [a-z]+|nächste[ns] (?:monat|jahr)|wochenende|übernächste[nr]?',
   dayOfMonth: String.raw`(?<=am |den )\d{1,2}\.(?!\d)`,
+  datesInAddresses: String.raw`(?:stra(?:ße|sse)|str\.|platz) des \d\d?\. ?[a-z]+`,
+  unreadMinutes: ' (?:vor|nach) (?:halb )?NUMBER',
+  placeHomonyms: 'essen',
   fillers: 'am|den|dem|der|diesen|um|vom|jeden|für',
   rangeSeparator: 'bis|und',
   wordsAfterHour:

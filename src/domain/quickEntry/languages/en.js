@@ -88,6 +88,10 @@ export const vocabulary = {
     '(?:in|next) (?:january|february|march|april|may|june|july|august|september|october|november|december)',
   // "Sam's 21st" is a birthday.
   dayOfMonth: String.raw`(?:the |(?<!'s |my |his |her ))(?:[0-2]?\d|3[01])(?:st|nd|rd|th)(?= ?(?:[^a-z ]|$|at |by |from ))`,
+  // Text directly after a whole hour that probably gives its minutes.
+  unreadMinutes: ' NUMBER(?: ?MINUTE_UNIT|$)',
+  // In a title, these are ordinary words and not places.
+  placeHomonyms: 'reunion|turkey|sale|sam',
   fillers: 'on|the|this|coming|of|at|for|by|from|every|starting|due',
   rangeSeparator: 'to|until|till?|and|through',
   wordsAfterHour:

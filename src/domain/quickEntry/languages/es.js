@@ -62,6 +62,8 @@ export const vocabulary = {
   unresolvedDates:
     '(?:ante)?ayer|anoche|(?:[a-z]+es|sábado|domingo) pasado|próximo (?:mes|año)|(?:mes|año) que viene|fin de semana',
   dayOfMonth: String.raw`(?<=el |día )\d{1,2}(?= ?(?:[,\0]|a la))`,
+  datesInAddresses: String.raw`(?:calle|avenida|av(?:da)?\.?|plaza|colonia) (?:del? )?\d\d? de [a-z]{4,}`,
+  unreadMinutes: ' (?:y|menos) NUMBER',
   fillers: 'el|este|del?|día|para',
   rangeSeparator: 'a|y|hasta',
   wordsAfterHour: 'sin|por|al?|del?|que|[a-z]+[aei]r|con|en|para|y|o',

@@ -52,6 +52,8 @@ export const vocabulary = {
   unresolvedDates:
     '(?:avant-)?hier|(?:[a-z]+di|dimanche) dernier|(?:mois|an|année) prochaine?|ce week-?end',
   dayOfMonth: String.raw`(?<=le )\d{1,2}(?:er)?(?= ?(?:[,\0]|à ))`,
+  datesInAddresses: String.raw`(?:rue|avenue|av\.?|place|boulevard|bd|allée|quai) du \d\d?(?:er)? [a-z]+(?: 1\d{3})?`,
+  unreadMinutes: ' moins NUMBER',
   fillers: 'le|ce|du|de|à|pour',
   rangeSeparator: "à|et|jusqu'à",
   wordsAfterHour: 'avec|chez|pour|au|et|ou',

@@ -71,6 +71,9 @@ export const vocabulary = {
   unresolvedDates:
     'ieri|[a-z]+ scors[oa]|prossimo (?:mese|anno)|(?:mese|anno) prossimo|fine settimana',
   dayOfMonth: String.raw`(?<=il |giorno )\d{1,2}(?= ?(?:[,\0]|alle ))`,
+  datesInAddresses: String.raw`(?:via|viale|piazza|largo) \d\d? [a-z]{5,}`,
+  unreadMinutes: ' (?:e|meno) NUMBER',
+  placeHomonyms: 'riunione',
   fillers: 'il|del|di|questo|per|giorno',
   rangeSeparator: 'e|fino',
   wordsAfterHour: 'dal|dalla|alla|a|di|nel|presso|[a-z]+[aei]re|con|da|in|per|al|e|o',

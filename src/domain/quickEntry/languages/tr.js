@@ -1,6 +1,8 @@
+const MONTHS = 'ocak|şubat|mart|nisan|mayıs|haziran|temmuz|ağustos|eylül|ekim|kasım|aralık';
+
 export const vocabulary = {
   has24HourNotation: true,
-  months: 'ocak|şubat|mart|nisan|mayıs|haziran|temmuz|ağustos|eylül|ekim|kasım|aralık',
+  months: MONTHS,
   amounts: {
     'bir buçuk': 1.5,
     'on beş': 15,
@@ -40,6 +42,8 @@ export const vocabulary = {
   nextWeek: 'haftaya|(?:gelecek|önümüzdeki) hafta',
   clockOffsets: 'DURATION önce',
   unresolvedDates: 'dün|geçen|gelecek ay|hafta sonu',
+  datesInAddresses: String.raw`\d\d? (?:${MONTHS}) (?:cad|mah|sok|bulvar|meydan|stad)[a-z]*`,
+  unreadMinutes: "'?y?[aeiu] (?:NUMBER|çeyrek)",
   fillers: 'günü|bu|tarihinde|tarihli',
   labels: 'oda|salon|kapı|sayfa|uçuş',
   quantities: 'tl|lira|kişi',

@@ -11,7 +11,7 @@ function spellNumber(value) {
 // In descending order, so that 十五 is tried before 十.
 const NUMBERS = Array.from({ length: 59 }, (_, index) => [spellNumber(59 - index), 59 - index]);
 // A numeral is an hour, a minute or an amount only next to its unit.
-const NUMBER_CONTEXT = '(?<!(?:星期|周|礼拜).)(?=[点分个小天周秒]|$)|(?<=点零?..?.?)';
+const NUMBER_CONTEXT = '(?<!(?:星期|周|礼拜).)(?=[点分个小天周秒]|$)|(?<=点(?:零.|.?十.?))';
 
 export const vocabulary = {
   chrono: strict,
@@ -19,7 +19,7 @@ export const vocabulary = {
     ...Object.fromEntries(
       NUMBERS.map(([word, value]) => [`(?<!星期|周|礼拜)${word}(?:${NUMBER_CONTEXT})`, value]),
     ),
-    两: 2,
+    [`两(?:${NUMBER_CONTEXT})`]: 2,
     '零(?=点)': 0,
   },
   amounts: { 半: 0.5 },
@@ -52,7 +52,7 @@ export const vocabulary = {
   periodHints: { morning: '起床|早[饭餐]', evening: '晚[饭餐]' },
   weekdays: ['[日天]', ...'一二三四五六'].map(name => `${WEEK}${name}`),
   nextWeek: `下个?(?=${WEEK}[一二三四五六日天])|下个?${WEEK}`,
-  clockOffsets: '(?<!提)前DURATION',
+  clockOffsets: '(?<!提)前DURATION|(?<!出)差(?:DURATION|一刻)',
   unresolvedDates: `昨[天晚日]|前天|(?<![早晚马])上个?${WEEK}|下下个?${WEEK}|下个?月|周末|月底`,
   dayOfMonth: String.raw`\d{1,2}[号日](?![线楼门房厅])`,
   fillers: '在|于|的|这个?|本',
@@ -64,7 +64,7 @@ export const vocabulary = {
     '美西时间|太平洋时间': 'America/Los_Angeles',
   },
   labels: '房间|航班|版本|比分|第',
-  quantities: '元|块|号[线楼门房厅]|室',
+  quantities: '元|块|个|位|人|号[线楼门房厅]|室',
   ignored:
     '(?<![午晨早晚上天日号十一二三四五六])一点(?![半钟\\d])|[\\d两三]点(?:建议|意见|要求)|(?:早上|下午|晚上)好',
   changeWords: '改|推迟|延期|调整|提前到',

@@ -5,6 +5,8 @@ import { getContext } from './scanner';
 const PERIOD_BY_MERIDIEM = { a: 'am', p: 'pm' };
 const NEXT_TO_TOKEN = { before: /\0[ ,.]{0,2}$/, after: /^ ?\0/ };
 const BARE_RANGE_START = /\0,? (?:at )?\d{1,2} ?- ?$/;
+const COMING_YEAR = /^20(?!30|45)[2-9]/;
+const PAST_YEAR = /^19[4-9]/;
 const AT_SENTENCE_START = /(?:^|[\n.!?]) ?$/;
 
 function compilePatterns({ getWords, getLexicon }) {
@@ -16,7 +18,8 @@ function compilePatterns({ getWords, getLexicon }) {
   const prefix = `(?:(?:(?<prefix>${getWords('clockPrefix')})|(?<weakPrefix>${getWords('weakClockPrefix')})) ?)?`;
   const digits = String.raw`(?<!\d|\d[.,:/])(?<digits>\d{1,2})(?:(?<separator>[:.h]|${getWords('minuteSeparator')}|)(?<minute>[0-5]\d)(?<seconds>:[0-5]\d(?:\.\d+)?)?)?(?!\d|[.:/]\d)`;
   const named = `(?<noon>${getWords('noon')})|(?<midnight>${getWords('midnight')})`;
-  const lateMinute = String.raw`(?:(?:(?<lateMinute>[0-5]?\d| [0-5][05])(?![\d.:/])|零?${numbers.capture('minuteWord')})${getWords('minuteSuffix')}?)`;
+  const minuteSuffix = getWords('minuteSuffix');
+  const lateMinute = String.raw`(?:(?:(?<lateMinute>[0-5]\d| [0-5][05]|\d(?=${minuteSuffix}))(?![\d.:/])|零?${numbers.capture('minuteWord')})(?! ?${getWords('quantities')})${minuteSuffix}?)`;
   const suffix = `(?: ?(?<suffix>${getWords('clockSuffix')})${WORD_END}${lateMinute}?| ?(?<weakSuffix>${getWords('weakClockSuffix')})${WORD_END})?`;
   const meridiem = String.raw`(?:(?!${getWords('notMeridiem')}) ?(?<meridiem>[ap])(?:\. ?m\.?|m)|(?<shortMeridiem>[ap]))?`;
   const hour = `(?:${named}|${digits}|${numbers.capture('hourWord')})`;
@@ -65,6 +68,7 @@ function readClock(match, { numbers, minutesBefore, minutesAfter }) {
       Boolean(digits?.startsWith('0') && !period) ||
       Boolean(seconds && !period) ||
       (separator === '' && digits.length === 2 && !period),
+    hasMinutes: Boolean(minute),
     isDigital: Boolean(minute) || suffix === 'h',
   };
 }
@@ -96,6 +100,14 @@ function isCertain({ groups }) {
   );
 }
 
+/** True for '0852', '1420' and '930'. Without 'at', '850' is an amount and '1945' is a year. */
+function isCompactTime({ weakPrefix, digits, minute }) {
+  const text = digits + minute;
+  const isYear = COMING_YEAR.test(text) || (!weakPrefix && PAST_YEAR.test(text));
+  const minuteStep = weakPrefix || digits.length === 2 ? 5 : 15;
+  return /^0\d{3}/.test(text) || (minute % minuteStep === 0 && !isYear);
+}
+
 /** Decides by its surroundings whether a number such as '3', '9.30' or '0930' is a clock time. */
 function isProbable(match, { phraseEnd, rangeStart, bareRange }) {
   const {
@@ -112,10 +124,7 @@ function isProbable(match, { phraseEnd, rangeStart, bareRange }) {
   const precedesToken = NEXT_TO_TOKEN.after.test(after);
   const endsPhrase = phraseEnd.test(after);
   if (separator === '') {
-    const hasLeadingZero = digits.length === 2 && digits.startsWith('0');
-    const isYear = /^20[2-9]/.test(digits + minute) && minute !== '30' && minute !== '45';
-    const isRound = minute % 5 === 0 && !isYear;
-    return endsPhrase && (weakPrefix || followsToken) && (hasLeadingZero || isRound);
+    return endsPhrase && (weakPrefix || followsToken) && isCompactTime(match.groups);
   }
   if (weakPrefix) {
     const isInFixedPosition = followsToken || AT_SENTENCE_START.test(before);

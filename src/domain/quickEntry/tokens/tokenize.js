@@ -21,6 +21,7 @@ function compileIgnoredPatterns({ getWords }) {
     new RegExp(`${WORD_START}${getWords('openingHours')}(?:[^\\n.。]|\\.(?! ))*`, 'g'),
     new RegExp(`^${getWords('headerLines')} ?:.*(?:[@_].*|20\\d\\d.*)(?:\\ndate:.*)?`, 'gm'),
     new RegExp(`${WORD_START}${getWords('ignored')}${WORD_END}(?!\\d)`, 'g'),
+    new RegExp(`${WORD_START}${getWords('datesInAddresses')}${WORD_END}`, 'g'),
     new RegExp(`\\b[1-3]/[2-48] ?${getWords('quantities')}${WORD_END}`, 'g'),
     // 'Version 2.10' and 'Room 12 Jan 18'. The 3 of 'Flight 3 September' is left for the date.
     new RegExp(
@@ -38,8 +39,9 @@ function compileQuantityPattern({ getWords }) {
 }
 
 /**
- * Returns `{ tokens, foldedText }`: the dates, clock times, periods, delays and zones of `text` in
- * order. Each step reads what the earlier ones left, so the unambiguous forms come first.
+ * Returns `{ tokens, foldedText, remainingText }`. `tokens` are the dates, clock times, periods,
+ * delays and zones of `text` in order. Each step reads what the earlier ones left, so the
+ * unambiguous forms come first.
  */
 export function tokenize(text, grammar, deviceTimeZone) {
   const scanner = createScanner(text);
@@ -57,5 +59,5 @@ export function tokenize(text, grammar, deviceTimeZone) {
   scanShortDates(scanner, grammar);
   scanProbableClocks(scanner, grammar);
   const tokens = scanner.tokens.sort((first, second) => first.start - second.start);
-  return { tokens, foldedText: scanner.foldedText };
+  return { tokens, foldedText: scanner.foldedText, remainingText: scanner.remainingText };
 }
