@@ -13,6 +13,7 @@ test.each([
   [`Hello\nJoin: ${ZOOM}\nBring a pen`, 'Hello\nBring a pen'],
   [`Hello\nJoin Zoom Meeting\n${ZOOM}`, 'Hello'],
   [`Hello\rJoin Zoom Meeting\r${ZOOM}`, 'Hello'],
+  [`<b>Hello</b>\rJoin Zoom Meeting\r${ZOOM}`, 'Hello'],
   [`Hello\n${PAGE}`, 'Hello'],
   [`Read the agenda<${PAGE}> first`, 'Read the agenda first'],
   ['One\n----------\nTwo [cid:image001.png@01DA]', 'One\nTwo'],

@@ -1,7 +1,7 @@
 // An auxiliary link is one that nobody wants to open when the alarm rings: help, dial-in numbers,
 // cancellation, legal pages and the links in a signature.
 import { CLOSING_WORDS } from '../../constants/invitationWords';
-import { isServiceHost, isServiceSite } from './conferences';
+import { isServiceHost, isServiceOrHelpHost } from './conferences';
 import { removeWwwPrefix } from './parsing';
 import { combinePatterns, joinWords } from './patterns';
 
@@ -49,7 +49,7 @@ export function isAuxiliaryAddress(link, target) {
 /** True if the parsed link leads to a call service's own site, help pages or app. */
 export function isProviderPage({ host, path }) {
   const site = removeWwwPrefix(host);
-  return isServiceSite(site) || PROVIDER_PAGE.test(site + path);
+  return isServiceOrHelpHost(site) || PROVIDER_PAGE.test(site + path);
 }
 
 export function isCancellationUrl(url) {

@@ -36,8 +36,8 @@ function findHostEntry(host) {
   return entry;
 }
 
-/** True if `host` belongs to a known call service. */
-export function isServiceSite(host) {
+/** True if `host` belongs to a known call service or is one of its help sites. */
+export function isServiceOrHelpHost(host) {
   return findHostEntry(host.replace(NON_JOIN_SUBDOMAIN, '')) !== undefined;
 }
 

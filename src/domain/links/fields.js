@@ -1,5 +1,6 @@
 import { decodeCharacterReferences } from '../../utils/characterReferences';
 import { convertHtmlToText, isHtml } from '../../utils/htmlText';
+import { normalizeLineBreaks } from '../../utils/textNormalization';
 import { replaceText } from '../../utils/textReplacement';
 import { classifyFieldLink, classifyLinks } from './classification';
 import { getLocationQuery } from './locationQuery';
@@ -37,22 +38,16 @@ function joinWrappedLinks(text) {
     : text;
 }
 
-function normalizeLineBreaks(text) {
-  return replaceText(replaceText(text, '\r\n', '\n'), '\r', '\n');
-}
-
 function removeInvisibleBreaks(text) {
   return INVISIBLE_BREAKS.reduce((result, character) => replaceText(result, character, ''), text);
 }
 
 function parseTextField(value) {
-  const rawText = readField(value);
+  const rawText = normalizeLineBreaks(readField(value));
   if (!rawText) {
     return EMPTY_FIELD;
   }
-  const text = isHtml(rawText)
-    ? convertHtmlToText(rawText)
-    : joinWrappedLinks(normalizeLineBreaks(rawText));
+  const text = isHtml(rawText) ? convertHtmlToText(rawText) : joinWrappedLinks(rawText);
   return parsePlainText(removeInvisibleBreaks(decodeCharacterReferences(text)));
 }
 

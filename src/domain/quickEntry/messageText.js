@@ -1,5 +1,5 @@
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
-import { normalizePastedText } from '../../utils/textNormalization';
+import { normalizeLineBreaks, normalizePastedText } from '../../utils/textNormalization';
 import { findMentions } from './mentions';
 import { createMessageTitle } from './titles';
 
@@ -15,8 +15,7 @@ const EMPHASIS = /(?<!\S)([*_])([^\s*_][^\n*_]{0,80})\1(?!\w)/g;
 
 /** Returns `text` with single spaces, with LF line breaks and without emphasis markers. */
 export function normalizeEntryText(text) {
-  return normalizePastedText(text)
-    .replace(/\r\n?/g, '\n')
+  return normalizeLineBreaks(normalizePastedText(text))
     .replace(/[ \t]+/g, ' ')
     .replace(EMPHASIS, '$2');
 }
@@ -26,7 +25,7 @@ export function isMessage(text) {
   const trimmedText = text.trim();
   return (
     trimmedText.length > MAX_TITLE_LENGTH ||
-    trimmedText.includes('\n') ||
+    normalizeLineBreaks(trimmedText).includes('\n') ||
     /https?:\/\//i.test(trimmedText)
   );
 }

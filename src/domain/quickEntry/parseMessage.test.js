@@ -72,6 +72,8 @@ test('a text over 20,000 characters is refused', () => {
 test.each([
   ['Call mum at 3\n', false],
   ['Dentist\nFriday 3pm', true],
+  ['Dentist\rFriday 3pm', true],
+  ['Dentist\u2028Friday 3pm', true],
   ['Review 3pm https://meet.google.com/abc-defg-hij', true],
   ['word '.repeat(30), true],
 ])('isMessage(%p) is %p', (text, expected) => {
