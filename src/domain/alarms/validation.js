@@ -4,13 +4,13 @@ import {
   MAX_YEARS_AHEAD,
   MIN_LEAD_TIME_MS,
 } from '../../constants/limits';
+import { normalizeLineBreaks } from '../../utils/textNormalization';
 import { normalizeLink } from '../links/validation';
 
 // Pasted text can hold control characters, and zero-width characters that trim() keeps.
 // eslint-disable-next-line no-control-regex
 const TITLE_SEPARATORS = /[\s\u0000-\u001f\u007f-\u009f]+/g;
 const VISIBLE_CHARACTER = /[^\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/;
-const LINE_BREAKS = /\r\n?|[\v\u2028\u2029]/g;
 
 function trimToNull(text) {
   return VISIBLE_CHARACTER.test(text) ? text.trim() : null;
@@ -23,7 +23,7 @@ export function normalizeTitle(title) {
 
 /** Returns `notes` with '\n' for each line break, or null when it has no visible character. */
 export function normalizeNotes(notes) {
-  return trimToNull(notes.replace(LINE_BREAKS, '\n'));
+  return trimToNull(normalizeLineBreaks(notes));
 }
 
 /**
