@@ -134,6 +134,13 @@ describe('after the alarm of a meeting was stopped', () => {
       'a copy in another calendar',
       [EVENT, { ...EVENT, id: '202', calendarId: PERSONAL_CALENDAR.id }],
     ],
+    [
+      'a copy that appears with a changed link',
+      [EVENT, { ...EVENT, id: '202', calendarId: PERSONAL_CALENDAR.id }].map(event => ({
+        ...event,
+        url: 'https://zoom.us/j/0005550002',
+      })),
+    ],
     ['a changed alert that has passed', [buildEvent({ offsets: [-30] })]],
   ])('%s does not ring again', async (_description, events) => {
     const app = await stopAlarm();

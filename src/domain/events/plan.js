@@ -56,13 +56,13 @@ export function planEvents(records, { events, editedAlarms = [], deletedAlarms =
     alarm =>
       alarm.state === 'scheduled' || eventIds.has(alarm.eventId) || replacedIds.has(alarm.id),
   );
-  const derivedAlarms = deriveAllAlarms(
-    events,
-    [...editedAlarms, ...previousAlarms.filter(alarm => !replacedIds.has(alarm.id))],
-    { ...context, allAlarms: records.alarms },
-  );
+  const inputAlarms = [...editedAlarms, ...previousAlarms.filter(({ id }) => !replacedIds.has(id))];
+  const derivedAlarms = deriveAllAlarms(events, inputAlarms, {
+    ...context,
+    allAlarms: records.alarms,
+  });
   const keptAlarms = keepRingingRows(derivedAlarms, records);
-  const neededAlarms = removeRedundantLateAlarms(keptAlarms, events, alarmsById, context);
+  const neededAlarms = removeRedundantLateAlarms(keptAlarms, events, inputAlarms, context);
   const skippedAlarms = findExcessAlarms(neededAlarms, alarmsById);
   const fittingAlarms = removeExcessAlarms(neededAlarms, skippedAlarms, alarmsById);
 

@@ -13,7 +13,7 @@ import { isInSkippedSeries, isSilenced } from './ringRules';
  * would miss the user's next edit.
  */
 function needsOwnChoices(event, copies, context) {
-  if (!hasChoices(event)) {
+  if (!hasChoices(event) && event.suspendedAlarms.length === 0) {
     return copies.some(hasChoices);
   }
   const canStandIn = copy =>
@@ -22,8 +22,8 @@ function needsOwnChoices(event, copies, context) {
 }
 
 /**
- * Returns those of `events` that have neither an alarm nor a choice whose retention still runs.
- * `alarmsByEventId` is a Map.
+ * Returns those of `events` that have no alarm, and no choice or suspended alarm whose retention
+ * still runs. `alarmsByEventId` is a Map.
  */
 export function findUnneededEvents(events, alarmsByEventId, context) {
   const copiesByKey = groupBy(

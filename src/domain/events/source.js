@@ -107,6 +107,7 @@ export function followSource(event, source, context) {
     ...source,
     timeZone: source.startAt === event.startAt ? event.timeZone : context.timeZone,
     isMissing: false,
+    suspendedAlarms: [],
     isRecovered: false,
     deletedOffsets: followDeletedOffsets(event, source.alertOffsets),
   };

@@ -15,7 +15,8 @@ const isForCurrentStart = (alarm, event) =>
   alarm.sourceStartAt === event.startAt || isFixedTiming(alarm.timing);
 
 /** Deleting the row of an alarm that a wrong clock skipped does not keep it from ringing. */
-const hasFired = alarm => !isPending(alarm) && !(isCancelled(alarm) && alarm.alertedAt === null);
+export const hasFired = alarm =>
+  !isPending(alarm) && !(isCancelled(alarm) && alarm.alertedAt === null);
 
 function findTarget(event, timing, alarms, context) {
   const ownAlarms = alarms.filter(alarm => alarm.timing === timing);

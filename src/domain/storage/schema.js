@@ -11,6 +11,7 @@ import {
   isDate,
   isPartialContent,
   isString,
+  isSuspendedAlarm,
   isTime,
   isTimeOrDate,
   isTiming,
@@ -77,6 +78,7 @@ export const SCHEMAS = {
       sameTitleStarts: { isValid: allowArrayOf(isTimeOrDate), defaultValue: [] },
       isUnanswered: { isValid: isBoolean, defaultValue: false },
       isMissing: { isValid: isBoolean, defaultValue: false },
+      suspendedAlarms: { isValid: allowArrayOf(isSuspendedAlarm), defaultValue: [] },
       isRecovered: { isValid: isBoolean, defaultValue: false },
       isTest: { isValid: isBoolean, defaultValue: false },
       // The user's choices.

@@ -23,3 +23,9 @@ export const isPartialContent = value =>
   value.title !== null;
 
 export const isContent = value => isPartialContent(value) && isString(value.title);
+
+export const isSuspendedAlarm = value =>
+  isString(value?.id) &&
+  isTiming(value.timing) &&
+  isTime(value.fireAt) &&
+  isBoolean(value.isOverdue);

@@ -1,16 +1,29 @@
 // Applies a comparison to the records as they are now. It runs inside the mutation queue.
+import { groupBy } from '../../utils/grouping';
 import { isCancelled, isMuted, isPending, isSynced } from '../alarms/record';
 import { getEventCopyKey, getRowKey, getSeriesKeys } from '../events/identity';
 import { planEvents } from '../events/plan';
 import { createEvent, getChoices, hasChoices, isImported } from '../events/record';
 import { getSkippedSeriesKeys } from '../events/ringRules';
 import { followSource } from '../events/source';
+import { markEventMissing, restoreSuspendedAlarms } from '../events/suspension';
 
-function followComparison(event, { sourcesByEventId, missingIds }, context) {
+function followComparison(event, alarmsByEventId, { sourcesByEventId, missingIds }, context) {
   if (sourcesByEventId.has(event.id)) {
     return followSource(event, sourcesByEventId.get(event.id), context);
   }
-  return missingIds.has(event.id) ? { ...event, isMissing: true } : event;
+  if (event.isMissing || !missingIds.has(event.id)) {
+    return event;
+  }
+  return markEventMissing(event, alarmsByEventId.get(event.id) ?? [], context);
+}
+
+/** After an interrupted write, a suspended alarm can still have its record. */
+function listRestoredAlarms({ events, alarmsById }, { sourcesByEventId }, context) {
+  return events
+    .filter(event => event.isMissing && sourcesByEventId.has(event.id))
+    .flatMap(event => restoreSuspendedAlarms(event, context))
+    .filter(alarm => !alarmsById[alarm.id]);
 }
 
 /** A further copy of a meeting starts with the choices that the user made for the first. */
@@ -83,11 +96,17 @@ function countChanges({ upserts, removedIds }, alarmsById) {
  */
 export function planSync(records, comparison, context) {
   const series = records.series.map(record => followSeries(record, records.events, comparison));
-  const followedEvents = records.events.map(event => followComparison(event, comparison, context));
+  const alarmsByEventId = groupBy(records.alarms.filter(isPending), alarm => alarm.eventId);
+  const followedEvents = records.events.map(event =>
+    followComparison(event, alarmsByEventId, comparison, context),
+  );
   const newEvents = createSyncedEvents(comparison.newSources, followedEvents, context);
   const plan = planEvents(
     records,
-    { events: [...followedEvents, ...newEvents] },
+    {
+      events: [...followedEvents, ...newEvents],
+      editedAlarms: listRestoredAlarms(records, comparison, context),
+    },
     { ...context, skippedSeriesKeys: getSkippedSeriesKeys(series) },
   );
   return {
