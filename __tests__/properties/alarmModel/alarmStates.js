@@ -10,6 +10,10 @@ export const isUnfired = alarm => isScheduled(alarm) && alarm.snoozeCount === 0;
 export const isPending = alarm =>
   isUnfired(alarm) || (alarm.state === 'muted' && alarm.snoozeCount === 0);
 
+/** True for a snooze until the start of its event, as Ring at start sets. */
+export const isStartSnooze = alarm =>
+  isScheduled(alarm) && alarm.snoozeCount > 0 && alarm.fireAt === alarm.sourceStartAt;
+
 export const isEvictable = alarm => isUnfired(alarm) && !alarm.isCustomized;
 
 /** Equal for the alarms and triggers that are one row and ring once. */

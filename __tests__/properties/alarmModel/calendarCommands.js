@@ -13,6 +13,7 @@ import {
   publishRows,
   updateChoices,
 } from './meetings';
+import { deleteConfirmedFieldsAt } from './rows';
 import { CALENDARS, TIME_ZONES } from './simulation';
 import { calendarArbitrary } from './syncCommands';
 
@@ -38,7 +39,12 @@ function changeMeetings(simulation, meetings, kind, getChanges) {
     return !(hasNewIdentity && (kinds.includes('row') || kinds.includes('split')));
   };
   for (const meeting of meetings.every(isIdentifiable) ? meetings : []) {
-    Object.assign(meeting, getChanges(meeting));
+    const changes = getChanges(meeting);
+    if ('start' in changes) {
+      // A snooze until the start follows the move.
+      deleteConfirmedFieldsAt(simulation, Date.parse(meeting.start));
+    }
+    Object.assign(meeting, changes);
     meeting.unsyncedChanges.add(kind);
     meeting.earliestStartTime = Math.min(meeting.earliestStartTime, Date.parse(meeting.start));
   }

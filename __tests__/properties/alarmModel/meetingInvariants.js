@@ -8,6 +8,7 @@ import {
   isEvictable,
   isPending,
   isScheduled,
+  isStartSnooze,
   isSynced,
   isUnfired,
 } from './alarmStates';
@@ -154,6 +155,13 @@ export function assertAlarmsMatchMeetings(simulation, storedAlarms) {
       assert(!followedAlarms.some(isSnoozed), `The snooze of ${meeting.key} outlives it`);
     }
     if (meeting.choices.isImported ? !isGone : isSyncable(meeting, settings)) {
+      for (const { fireAt } of followedAlarms.filter(isStartSnooze)) {
+        assert.equal(
+          fireAt,
+          meeting.start,
+          `${meeting.key} rings at a start that it no longer has`,
+        );
+      }
       assertMeetingRings(meeting, alarms, settings, fullFrom);
     }
   }

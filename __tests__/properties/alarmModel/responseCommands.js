@@ -9,19 +9,11 @@ import { toIsoString } from '../../../src/utils/zonedTime';
 import { getFireTime, getFiringKey, isScheduled, isUnfired } from './alarmStates';
 import { indexArbitrary, pickItem } from './arbitraries';
 import { getDeviceSnapshot } from './invariants';
-import { allowFiringAt } from './rows';
+import { findMeeting } from './meetings';
+import { allowFiringAt, deleteConfirmedFieldsAt } from './rows';
 import { syncNow } from './syncCommands';
 
 const SYSTEM_KINDS = ['stop', 'open', 'snooze'];
-
-/** Stops checking the alarms that are due at `fireAt`, because a response can change that time. */
-function deleteConfirmedFieldsAt({ model }, fireAt) {
-  for (const [id, fields] of model.confirmedFieldsById) {
-    if (getFireTime(fields) === fireAt) {
-      model.confirmedFieldsById.delete(id);
-    }
-  }
-}
 
 /** Returns when the alarm rings again after a press of `kind`, or null. */
 function getNextFireTime(simulation, kind, alarm) {
@@ -44,8 +36,16 @@ function assertOpenEndedSnoozes(simulation, { eventId }) {
   assert(!alarms.some(isActive), `Open left an alarm of event ${eventId} ringing or snoozed`);
 }
 
-async function pressInApp(simulation, { index, kind }) {
-  const alarm = pickItem(simulation.select(selectRingingAlerts), index);
+/** A snooze until the start keeps its time only while the app knows no other start. */
+function confirmSnooze(simulation, alarm, fireAt) {
+  const meeting = findMeeting(simulation, alarm);
+  const isStartCurrent = meeting?.start === fireAt && meeting.unsyncedChanges.size === 0;
+  if (!meeting || fireAt !== alarm.sourceStartAt || isStartCurrent) {
+    simulation.model.confirmedFieldsById.set(alarm.id, { fireAt });
+  }
+}
+
+export async function pressButton(simulation, alarm, kind) {
   const nextFireTime = alarm && getNextFireTime(simulation, kind, alarm);
   const canRingAtStart =
     alarm?.sourceStartAt.includes('T') && nextFireTime >= simulation.getTime() + 5 * SECOND_MS;
@@ -63,11 +63,14 @@ async function pressInApp(simulation, { index, kind }) {
   }
   recordResponse(simulation, alarm.id, getFireTime(alarm), nextFireTime);
   if (nextFireTime) {
-    simulation.model.confirmedFieldsById.set(alarm.id, { fireAt: toIsoString(nextFireTime) });
+    confirmSnooze(simulation, alarm, toIsoString(nextFireTime));
   } else if (kind === 'open' && alarm.source === 'manual') {
     assertOpenEndedSnoozes(simulation, alarm);
   }
 }
+
+const pressInApp = (simulation, { index, kind }) =>
+  pressButton(simulation, pickItem(simulation.select(selectRingingAlerts), index), kind);
 
 async function pressSystemAlert(simulation, { index, kind }) {
   const alert = pickItem(simulation.system.getAlerts(), index);

@@ -58,6 +58,15 @@ export function confirmManualAlarms(simulation, row) {
   }
 }
 
+/** Stops checking the alarms that are due at `fireAt`, which a response or a move can change. */
+export function deleteConfirmedFieldsAt({ model }, fireAt) {
+  for (const [id, fields] of model.confirmedFieldsById) {
+    if (getFireTime(fields) === fireAt) {
+      model.confirmedFieldsById.delete(id);
+    }
+  }
+}
+
 /** Lets every alarm fire at `fireAt`, which can equal an earlier fire time of the same alarm. */
 export function allowFiringAt({ model }, fireAt) {
   const isAtTime = key => key.endsWith(getFiringKey('', fireAt));

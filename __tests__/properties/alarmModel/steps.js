@@ -16,9 +16,15 @@ import { applyElapsedTime, attributeAlarms, recordAlarmsBeforeRing } from './mee
 import { READ_COMMANDS } from './readCommands';
 import { RESPONSE_COMMANDS } from './responseCommands';
 import { allowRingingAgain } from './rows';
+import { SNOOZE_COMMANDS } from './snoozeCommands';
 import { SYNC_COMMANDS, syncNow } from './syncCommands';
 
-const USER_COMMANDS = { ...EDIT_COMMANDS, ...LIST_COMMANDS, ...RESPONSE_COMMANDS };
+const USER_COMMANDS = {
+  ...EDIT_COMMANDS,
+  ...LIST_COMMANDS,
+  ...RESPONSE_COMMANDS,
+  ...SNOOZE_COMMANDS,
+};
 const SYNCED_COMMANDS = {
   ...EDIT_COMMANDS,
   ...LIST_COMMANDS,

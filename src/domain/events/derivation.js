@@ -6,12 +6,12 @@ import {
   isCancelled,
   isMuted,
   isPending,
-  isSynced,
   rescheduleAlarm,
 } from '../alarms/record';
 import { applyTransition } from '../alarms/transitions';
 import { getEventContent, hasEditedContent, isAllDay, isCustomized, isManual } from './record';
 import { shouldMute } from './ringRules';
+import { updateSnoozes } from './snoozes';
 import { listTargets } from './targets';
 import { isFixedTiming } from './timings';
 
@@ -74,29 +74,16 @@ function derivePendingAlarms(event, alarms, context) {
   );
 }
 
-/** The snooze of a synced event that is gone is muted, so that it survives one empty read. */
-function updateSnoozeMuting(event, alarm, { now, createId }) {
-  if (isSynced(event) && event.isMissing) {
-    return applyTransition(alarm, 'mute', now);
-  }
-  const fireAt = getFireTime(alarm);
-  const { snoozeCount } = alarm;
-  return isMuted(alarm) && fireAt > now
-    ? rescheduleAlarm(alarm, { fireAt, systemAlarmId: createId(), snoozeCount, now })
-    : alarm;
-}
-
-function deriveFiredAlarm(event, alarm, context) {
-  return isCancelled(alarm)
-    ? alarm
-    : updateSnoozeMuting(event, updateFields(alarm, getSharedFields(event), context.now), context);
+function deriveFiredAlarm(event, alarm, { now }) {
+  return isCancelled(alarm) ? alarm : updateFields(alarm, getSharedFields(event), now);
 }
 
 /**
- * Returns the alarms that `event` should have, given the `alarms` that it has. An alarm that needs
- * no change is returned as the same object.
+ * Returns the alarms that `event` should have, given the `previousAlarms` that it has. An alarm
+ * that needs no change is returned as the same object.
  */
-export function deriveAlarms(event, alarms, context) {
+export function deriveAlarms(event, previousAlarms, context) {
+  const alarms = updateSnoozes(event, previousAlarms, context);
   const firedAlarms = alarms.filter(alarm => !isPending(alarm));
   return [
     ...firedAlarms.map(alarm => deriveFiredAlarm(event, alarm, context)),
