@@ -2,8 +2,11 @@
 // so it ends where the capacity does. The generators yield wherever the caller may pause them.
 import { MAX_SCHEDULED_ALARMS } from '../../constants/limits';
 import { isDateKey, toIsoString } from '../../utils/zonedTime';
-import { getCalendarOffsets, isInSkippedSeries } from '../events/ringRules';
+import { isSynced } from '../alarms/record';
+import { createEvent } from '../events/record';
+import { getCalendarOffsets, getTimings, isInSkippedSeries, shouldMute } from '../events/ringRules';
 import { getWindowEnd } from '../events/targets';
+import { isFixedTiming } from '../events/timings';
 
 const getCalendar = ({ calendarId }, { calendarsById }) => calendarsById[calendarId];
 
@@ -49,21 +52,48 @@ export function* findNewSources(listings, context) {
   return sources;
 }
 
-/** Returns the number of `listings` that start during the pause and would otherwise ring. */
-export function* countPausedEvents(listings, context) {
-  const { now, syncedAfter, resolveTiming } = context;
-  let pausedCount = 0;
+/** True if the pause is all that keeps `event` from ringing. A fixed time rings despite it. */
+function wouldRingWithoutPause(event, context) {
+  const { now, resolveTiming } = context;
+  // The start stands for the late alarm that replaces a passed timing.
+  const getFireTime = timing =>
+    resolveTiming(event, resolveTiming(event, timing) > now ? timing : 0);
+  return (
+    isSynced(event) &&
+    !isInSkippedSeries(event, context) &&
+    getTimings(event, context).some(
+      timing =>
+        !isFixedTiming(timing) &&
+        !shouldMute(event, { timing, fireAt: getFireTime(timing) }, context),
+    )
+  );
+}
+
+/**
+ * Returns the number of meetings among `listings` that start during the pause and would otherwise
+ * ring. `eventsByListing` is a Map to the stored events, which hold the user's choices.
+ */
+export function* countPausedEvents(listings, eventsByListing, context) {
+  const { now, syncedAfter, resolveTiming, timeZone } = context;
+  const meetingKeys = new Set();
   for (const listing of syncedAfter > now ? listings : []) {
     const calendar = getCalendar(listing, context);
     const startTime = resolveTiming(listing, 0);
-    const isPaused = calendar?.enabled && startTime > now && startTime <= syncedAfter;
-    if (isPaused && !isInSkippedSeries(listing, context)) {
-      const event = calendar.ringFor === 'calls' ? context.readSource(listing) : listing;
-      pausedCount += getCalendarOffsets(event, calendar).length > 0 ? 1 : 0;
+    if (calendar?.enabled && startTime > now && startTime <= syncedAfter) {
+      const source = calendar.ringFor === 'calls' ? context.readSource(listing) : listing;
+      const event = createEvent({
+        source: 'calendarSync',
+        timeZone,
+        ...eventsByListing.get(listing),
+        ...source,
+      });
+      if (wouldRingWithoutPause(event, context)) {
+        meetingKeys.add(`${listing.startAt}\n${listing.title}`);
+      }
     }
     yield;
   }
-  return pausedCount;
+  return meetingKeys.size;
 }
 
 /** Returns the ids of the calendars that have timed events ahead, and no alert on any event. */

@@ -68,8 +68,8 @@ export function* compareWithRead(events, { deviceEvents, calendarIds }, readCont
   const sourcedEvents = events.filter(event => event.sourceId);
   const matches = yield* matchEvents(sourcedEvents, listings, context);
   const sourcesByEventId = new Map();
-  for (const [eventId, listing] of matches.listingsByEventId) {
-    sourcesByEventId.set(eventId, readSource(listing));
+  for (const [listing, event] of matches.eventsByListing) {
+    sourcesByEventId.set(event.id, readSource(listing));
     yield;
   }
   const unreadableEvents = deviceEvents.filter(deviceEvent => deviceEvent.isUnreadable);
@@ -82,7 +82,7 @@ export function* compareWithRead(events, { deviceEvents, calendarIds }, readCont
     sourcesByEventId,
     missingIds,
     newSources: yield* findNewSources(matches.unmatchedListings, context),
-    pausedCount: yield* countPausedEvents(listings, context),
+    pausedCount: yield* countPausedEvents(listings, matches.eventsByListing, context),
     calendarIdsWithoutAlerts: findCalendarsWithoutAlerts(listings, context.now),
   };
 }

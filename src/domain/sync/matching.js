@@ -65,7 +65,7 @@ function findPairs({ getKey, accepts = () => true, mustBeUnique }, events, listi
       );
       const isAmbiguous = mustBeUnique && (keyEvents.length > 1 || matches.length > 1);
       if (matches.length > 0 && !isAmbiguous) {
-        pairs.set(event.id, matches[0]);
+        pairs.set(matches[0], event);
         freeListings.delete(matches[0]);
       }
     }
@@ -81,11 +81,11 @@ export function getOccurrenceDayKey(item, getDayIndex) {
 }
 
 /**
- * Returns `listingsByEventId` and the `unmatchedListings`. Each listing has a `dayKey`.
+ * Returns the Map `eventsByListing` and the `unmatchedListings`. Each listing has a `dayKey`.
  * The generator yields wherever the caller may pause it.
  */
 export function* matchEvents(events, listings, context) {
-  const listingsByEventId = new Map();
+  const eventsByListing = new Map();
   let unmatchedEvents = events.map(event => {
     const titledEvent = { ...event, title: event.content.title };
     return { ...titledEvent, dayKey: getOccurrenceDayKey(titledEvent, context.getDayIndex) };
@@ -94,12 +94,12 @@ export function* matchEvents(events, listings, context) {
   for (const rule of MATCH_RULES) {
     if (unmatchedEvents.length > 0) {
       const pairs = findPairs(rule, unmatchedEvents, unmatchedListings, context);
-      const matchedListings = new Set(pairs.values());
-      pairs.forEach((listing, eventId) => listingsByEventId.set(eventId, listing));
-      unmatchedEvents = unmatchedEvents.filter(event => !pairs.has(event.id));
-      unmatchedListings = unmatchedListings.filter(listing => !matchedListings.has(listing));
+      const matchedEvents = new Set(pairs.values());
+      pairs.forEach((event, listing) => eventsByListing.set(listing, event));
+      unmatchedEvents = unmatchedEvents.filter(event => !matchedEvents.has(event));
+      unmatchedListings = unmatchedListings.filter(listing => !pairs.has(listing));
       yield;
     }
   }
-  return { listingsByEventId, unmatchedListings };
+  return { eventsByListing, unmatchedListings };
 }
