@@ -3,6 +3,7 @@ import { PERSONAL_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { DAY_MS, HOUR_MS } from '../../../src/constants/time';
 import { alarmDeleteRequested, seriesSkipRequested } from '../../../src/store/alarms/actions';
 import { selectUpcomingAlarms } from '../../../src/store/alarms/selectors';
+import { selectSkippedSeries } from '../../../src/store/events/selectors';
 import { startApp } from '../../support/alarmRequests';
 import { buildEvent, createSyncOptions, EVENT_START } from '../../support/calendarSyncSteps';
 import {
@@ -91,4 +92,52 @@ test('Skip series on the past row of a removed copy silences the remaining copy'
   await app.dispatch(alarmDeleteRequested(id));
   await app.dispatch(seriesSkipRequested(id));
   expect(app.getTriggerTimes()).toEqual([]);
+});
+
+describe('Skip series on a row that sync no longer reads', () => {
+  const getDayStart = dayCount => EVENT_START + dayCount * DAY_MS;
+  const buildSeries = (id, dayCounts, fields) =>
+    dayCounts.map(dayCount => buildOccurrence(id, getDayStart(dayCount), fields));
+
+  async function skipSeries(app, alarmId) {
+    await app.dispatch(alarmDeleteRequested(alarmId));
+    await app.dispatch(seriesSkipRequested(alarmId));
+  }
+
+  /** `pastAlarmId` is the alarm of day 0, and the clock is at day 5. */
+  async function startWithPastRow(events) {
+    const app = await startSyncedApp({ calendars: BOTH_CALENDARS, events });
+    const pastAlarmId = app.getRows()[0].id;
+    await app.advanceClockTo(getDayStart(5));
+    return { ...app, pastAlarmId };
+  }
+
+  test.each([
+    ['in its calendar', {}],
+    ['in another calendar', { calendarId: PERSONAL_CALENDAR.id }],
+  ])('silences the series that was re-inserted %s', async (_description, fields) => {
+    const app = await startWithPastRow(buildSeries('101', [0, 7, 14]));
+    await app.syncEvents();
+    await app.syncEvents(...buildSeries('102', [0, 7, 14], fields));
+    await skipSeries(app, app.pastAlarmId);
+    expect(app.getTriggerTimes()).toEqual([]);
+  });
+
+  test('lists a re-inserted series that is already skipped once', async () => {
+    const app = await startWithPastRow(buildSeries('101', [0, 7, 14]));
+    await app.syncEvents(...buildSeries('102', [0, 7, 14]));
+    await skipSeries(app, app.getRows()[0].id);
+    await skipSeries(app, app.pastAlarmId);
+    expect(app.select(selectSkippedSeries)).toHaveLength(1);
+  });
+
+  test.each([
+    ['ran at the same time', [0, 2], buildSeries('other', [1, 8])],
+    ['follows one that has not ended', [0, 7], buildSeries('other', [8])],
+    ['has another link', [0], buildSeries('other', [8], { url: 'https://zoom.us/j/0005550002' })],
+  ])('leaves a series with the same title that %s', async (_description, dayCounts, others) => {
+    const app = await startWithPastRow([...buildSeries('101', dayCounts), ...others]);
+    await skipSeries(app, app.pastAlarmId);
+    expect(app.getTriggerTimes()).toEqual([getDayStart(8)]);
+  });
 });

@@ -14,7 +14,7 @@ import { selectAlarmStatus, selectLastDeletion } from '../../../src/store/events
 import { getFireTime, getFiringKey, isPending, isSynced } from './alarmStates';
 import { indexArbitrary, pickItem } from './arbitraries';
 import { isAtCapacity } from './invariants';
-import { findMeeting, isFixed, listSeriesMeetings, updateChoices } from './meetings';
+import { findMeeting, isFixed, isInReadRange, listSeriesMeetings, updateChoices } from './meetings';
 import {
   getRingTime,
   listCalendarOffsets,
@@ -108,11 +108,20 @@ async function skipSeries(simulation, row, alarm) {
     meeting.isIndeterminate || meeting.skipIds.some(id => previousIds.includes(id));
   assert(!isConfirmed || wasSkipped || newIds.length === 1, 'The skip is not stored');
   listSeriesMeetings(simulation, meeting).forEach(other => other.skipIds.push(...newIds));
-  // The app takes the parts of a split that it has not read yet for one series.
+  // The app takes the parts of a split for one series if it has not read the split yet, or if it no
+  // longer reads this part.
   const parts = simulation.model.meetings.filter(
     other => other.seriesTitle === meeting.seriesTitle,
   );
-  if (parts.some(other => other.unsyncedChanges.has('split'))) {
+  const isListed = other =>
+    other.status === 'confirmed' && isInReadRange(other, simulation.getTime());
+  const isUnread =
+    !meeting.hasStableId && !parts.some(other => other.uid === meeting.uid && isListed(other));
+  if (
+    parts.some(
+      other => other.unsyncedChanges.has('split') || (isUnread && other.uid !== meeting.uid),
+    )
+  ) {
     parts.forEach(other => Object.assign(other, { isIndeterminate: true }));
   }
   return isConfirmed;

@@ -5,6 +5,7 @@ import { getEventCopyKey, getSeriesKeys } from '../events/identity';
 import { planEvents } from '../events/plan';
 import { getTimings } from '../events/ringRules';
 import { chooseTimings } from '../events/timings';
+import { findReinsertedOccurrence } from '../sync/reinsertion';
 import { findEventsOf, findRowAlarms } from './rows';
 
 /**
@@ -88,14 +89,17 @@ export function planUndo(records, deletion, context) {
  * Returns the record that silences the series of the occurrence in `deletion`. A past row outlives
  * a skip, so `records.series` can hold that record already.
  */
-export function createSkippedSeries(records, { events, alarms }, newId) {
+export function createSkippedSeries(records, { events, alarms }, context) {
   // A sync since the deletion can have given the events new row ids.
-  const rowEvents = [...events, ...findEventsOf(records, alarms)];
-  const copyKeys = rowEvents.filter(isSynced).map(getEventCopyKey);
+  const rowEvents = [...events, ...findEventsOf(records, alarms)].filter(isSynced);
+  const reinsertedEvents = rowEvents.flatMap(
+    event => findReinsertedOccurrence(event, records.events, context) ?? [],
+  );
+  const copyKeys = [...rowEvents, ...reinsertedEvents].map(getEventCopyKey);
   const copies = records.events.filter(event => copyKeys.includes(getEventCopyKey(event)));
   const seriesKeys = listSeriesKeys([...rowEvents, ...copies]);
   const record = records.series.find(other =>
     other.seriesKeys.some(key => seriesKeys.includes(key)),
-  ) ?? { id: newId, title: events[0].content.title, seriesKeys: [] };
+  ) ?? { id: context.createId(), title: events[0].content.title, seriesKeys: [] };
   return { ...record, seriesKeys: [...new Set([...record.seriesKeys, ...seriesKeys])] };
 }

@@ -24,11 +24,10 @@ import {
 } from '../alarms/actions';
 import { selectUpcomingAlarms } from '../alarms/selectors';
 import { syncRequested } from '../calendars/actions';
-import { getPlanContext } from '../core/adapters';
 import { RequestError } from '../core/requests';
 import { runPlanner } from '../events/planning';
 import { applyRingRules } from '../events/ringRules';
-import { selectLastDeletion, selectRecords } from '../events/selectors';
+import { selectLastDeletion } from '../events/selectors';
 import { lastDeletionChanged } from '../events/slice';
 import { saveSeries, writePlanOrRollBack } from '../events/writes';
 import { reconcileRequested } from '../scheduler/actions';
@@ -100,8 +99,10 @@ function* undoDeletion(alarmId) {
 function* skipSeries(alarmId) {
   const deletion = yield call(findDeletion, alarmId);
   if (deletion?.canSkipSeries) {
-    const { createId } = yield getPlanContext();
-    yield call(saveSeries, createSkippedSeries(yield select(selectRecords), deletion, createId()));
+    const series = yield call(runPlanner, (records, context) =>
+      createSkippedSeries(records, deletion, context),
+    );
+    yield call(saveSeries, series);
     yield call(applyRingRules);
     yield call(commitEdit, (records, context) =>
       planUndo(records, { ...deletion, alarms: [] }, context),
