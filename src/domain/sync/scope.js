@@ -7,12 +7,12 @@ import { getWindowEnd } from '../events/targets';
 
 // The window applies to the alert, which can be four weeks before its event or follow its start.
 const READ_BEFORE_MS = 2 * DAY_MS;
-const ALERT_REACH_MS = 28 * DAY_MS;
+const MAX_ALERT_LEAD_MS = 28 * DAY_MS;
 
 export function getReadRange({ now, syncedAfter }) {
   return {
     startAt: now - READ_BEFORE_MS,
-    endAt: getWindowEnd(syncedAfter) + ALERT_REACH_MS,
+    endAt: getWindowEnd(syncedAfter) + MAX_ALERT_LEAD_MS,
   };
 }
 
@@ -23,7 +23,7 @@ export const isBeyondReadRange = (event, context) =>
 /** The range that is read for an imported event beyond the read range. */
 export function getRangeAround({ startAt }) {
   const startTime = Date.parse(startAt);
-  return { startAt: startTime - ALERT_REACH_MS, endAt: startTime + ALERT_REACH_MS };
+  return { startAt: startTime - MAX_ALERT_LEAD_MS, endAt: startTime + MAX_ALERT_LEAD_MS };
 }
 
 /** Returns the calendars whose events are followed. Null stands for the reminders. */
@@ -36,7 +36,7 @@ export function listFollowedCalendarIds(events, enabledCalendarIds) {
  * False for an event that started before the read range. Also false for a synced occurrence beyond
  * it, as when the clock is set back, because an occurrence has no lookup by id.
  */
-function isInReach(event, context) {
+function isCoveredByRead(event, context) {
   return (
     Date.parse(event.startAt) >= getReadRange(context).startAt &&
     (!isBeyondReadRange(event, context) || isImported(event) || !isOccurrenceId(event.sourceId))
@@ -46,7 +46,8 @@ function isInReach(event, context) {
 /** Returns the `events` whose absence from a read of `calendarIds` means that they are gone. */
 export function findVerifiableEvents(events, calendarIds, context) {
   return events.filter(
-    event => event.sourceId && calendarIds.includes(event.calendarId) && isInReach(event, context),
+    event =>
+      event.sourceId && calendarIds.includes(event.calendarId) && isCoveredByRead(event, context),
   );
 }
 

@@ -57,7 +57,7 @@ export const selectEnabledCalendarCount = state => selectEnabledCalendars(state)
 const selectIsAccessMissing = state => (selectCalendarPermission(state) ?? 'granted') !== 'granted';
 
 /** True when alarms have stopped following their events because access was revoked. */
-export const selectIsSyncPaused = state =>
+export const selectIsSyncAccessRevoked = state =>
   selectIsAccessMissing(state) && selectEnabledCalendarCount(state) > 0;
 
 /** 'loading', 'ready', or why there is no list: 'denied', 'blocked', 'failed' or 'empty'. */

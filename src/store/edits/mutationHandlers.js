@@ -34,7 +34,7 @@ import { reconcileRequested } from '../scheduler/actions';
 import { settingsUpdateRequested } from '../settings/actions';
 import { createDeletionNotice } from './deletionNotice';
 
-function* commitPlan(plan) {
+function* writePlanWithinCapacity(plan) {
   if (plan.skippedAlarms.some(alarm => alarm.isCustomized)) {
     throw new RequestError('capacityReached');
   }
@@ -45,13 +45,13 @@ function* commitPlan(plan) {
   }
 }
 
-function* commitEdit(createPlan) {
-  yield call(commitPlan, yield call(runPlanner, createPlan));
+function* planAndWriteEdit(createPlan) {
+  yield call(writePlanWithinCapacity, yield call(runPlanner, createPlan));
 }
 
 /** Returns the handler of a request whose payload is an alarm id. */
 const handleRowAction = planAction => alarmId =>
-  commitEdit((records, context) => planAction(records, alarmId, context));
+  planAndWriteEdit((records, context) => planAction(records, alarmId, context));
 
 function* saveAlarm(payload) {
   const { plan, nextFireAt, ...rejection } = yield call(runPlanner, (records, context) =>
@@ -60,7 +60,7 @@ function* saveAlarm(payload) {
   if (!plan) {
     return rejection;
   }
-  yield call(commitPlan, plan);
+  yield call(writePlanWithinCapacity, plan);
   const importTimings = payload.values.timings.filter(timing => !isFixedTiming(timing));
   if (payload.isNew && payload.source && importTimings.length > 0) {
     yield put(settingsUpdateRequested({ importTimings }));
@@ -88,7 +88,7 @@ function* findDeletion(alarmId) {
 function* undoDeletion(alarmId) {
   const deletion = yield call(findDeletion, alarmId);
   if (deletion) {
-    yield call(commitEdit, (records, context) => planUndo(records, deletion, context));
+    yield call(planAndWriteEdit, (records, context) => planUndo(records, deletion, context));
     yield put(lastDeletionChanged(null));
     // The deletion silenced a ringing alarm, and a reconcile rings it again.
     yield put(reconcileRequested());
@@ -104,7 +104,7 @@ function* skipSeries(alarmId) {
     );
     yield call(saveSeries, series);
     yield call(applyRingRules);
-    yield call(commitEdit, (records, context) =>
+    yield call(planAndWriteEdit, (records, context) =>
       planUndo(records, { ...deletion, alarms: [] }, context),
     );
     yield put(lastDeletionChanged(null));
@@ -113,7 +113,7 @@ function* skipSeries(alarmId) {
 
 function createTestAlarm() {
   const title = i18n.t('notification.testAlarmTitle');
-  return commitEdit((records, context) => planTestAlarm(records, title, context));
+  return planAndWriteEdit((records, context) => planTestAlarm(records, title, context));
 }
 
 export const alarmMutationHandlers = {
@@ -124,6 +124,6 @@ export const alarmMutationHandlers = {
   [alarmUpdateRequested.type]: handleRowAction(planUpdate),
   [alarmUnmuteRequested.type]: handleRowAction(planUnmute),
   [alarmDismissRequested.type]: handleRowAction(planDismissal),
-  [missedAlarmsDismissRequested.type]: () => commitEdit(planDismissalOfAll),
+  [missedAlarmsDismissRequested.type]: () => planAndWriteEdit(planDismissalOfAll),
   [testAlarmRequested.type]: createTestAlarm,
 };

@@ -6,7 +6,7 @@ import {
   selectCalendarGroups,
   selectCalendarListStatus,
   selectEnabledCalendarCount,
-  selectIsSyncPaused,
+  selectIsSyncAccessRevoked,
   selectLastSyncAt,
   selectSyncError,
 } from '../calendars/selectors';
@@ -78,7 +78,7 @@ const selectUnsyncedCalendarProblems = createSelector(
 
 // Each launch and foreground starts a sync, and each read has a timeout, so a stale sync has an error.
 const selectCalendarProblems = createSelector(
-  selectIsSyncPaused,
+  selectIsSyncAccessRevoked,
   state => selectEnabledCalendarCount(state) > 0 && Boolean(selectSyncError(state)),
   selectLastSyncAt,
   selectUnsyncedCalendarProblems,
