@@ -3,35 +3,16 @@ import { DAY_MS } from '../../../src/constants/time';
 import { toIsoString } from '../../../src/utils/zonedTime';
 import storedValues from '../../fixtures/storage-format-1.json';
 import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
-import { startSyncedApp, subtractMinutes } from '../../support/eventSteps';
-import { toStorageEntries } from '../../support/storageFixtures';
+import { subtractMinutes } from '../../support/eventSteps';
+import {
+  buildReview,
+  CALENDAR_VALUES,
+  REVIEW,
+  REVIEW_KEY,
+  upgradeStorage,
+} from '../../support/format1Review';
 
-const [REVIEW_KEY, REVIEW] = Object.entries(storedValues).find(
-  ([, { sourceId }]) => sourceId === 'review',
-);
 const NEW_LINK = 'https://zoom.us/j/0005550002';
-
-const buildReview = fields =>
-  buildEvent({
-    id: 'review',
-    calendarId: 'work',
-    title: 'Review',
-    url: REVIEW.link,
-    offsets: [-15],
-    ...fields,
-  });
-
-async function upgradeStorage(values, event = buildReview()) {
-  const app = await startSyncedApp({
-    calendars: [],
-    events: [event],
-    setUpCalendar(calendar, { keyValueStorage }) {
-      calendar.setCalendars([{ id: 'work', title: 'Work', color: null }]);
-      keyValueStorage.controls.addEntries(toStorageEntries(values));
-    },
-  });
-  return app.restart();
-}
 
 test('an edited alarm keeps the field that differed from its event, and the others follow', async () => {
   const app = await upgradeStorage(storedValues);
@@ -55,8 +36,7 @@ describe('an event whose only alarm was deleted', () => {
       sourceStartAt: toIsoString(start),
       sourceAlertOffsetMin: deletedOffset,
     };
-    const calendarEntries = Object.entries(storedValues).filter(([, value]) => value.calendarId);
-    const values = { ...Object.fromEntries(calendarEntries), [REVIEW_KEY]: alarm };
+    const values = { ...CALENDAR_VALUES, [REVIEW_KEY]: alarm };
     return upgradeStorage(values, buildReview({ start, offsets }));
   }
 

@@ -46,6 +46,11 @@ export function isSynced(alarm) {
   return alarm.source === 'calendarSync';
 }
 
+/** True for an edited synced alarm, and for an import, which can be edited before its first Save. */
+export function hasUserContent(alarm) {
+  return alarm.source !== 'manual' && (alarm.contentEdited || !isSynced(alarm));
+}
+
 /** True for the hidden record that the deletion of a fired alarm leaves. */
 export function isCancelled(alarm) {
   return alarm.state === 'cancelled';

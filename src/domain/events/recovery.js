@@ -3,7 +3,7 @@
 import { groupBy } from '../../utils/grouping';
 import { compareNewestFirst } from '../../utils/sorting';
 import { EDITABLE_FIELDS, getAlarmContent } from '../alarms/content';
-import { isCancelled, isPending, isSynced } from '../alarms/record';
+import { hasUserContent, isCancelled, isPending, isSynced } from '../alarms/record';
 import { createEvent } from './record';
 import { chooseTimings, isFixedTiming } from './timings';
 
@@ -24,13 +24,11 @@ function sortByRelevance(alarms) {
 }
 
 /**
- * An alarm does not tell which field was edited, nor whether an import was edited before its first
- * Save. All fields count as edited until the first read shows which equal the source's.
+ * An alarm does not tell which field was edited. All fields count as edited until the first read
+ * shows which equal the source's.
  */
 function recoverEditedContent(visibleAlarms) {
-  const editedAlarm = visibleAlarms.find(
-    alarm => alarm.source !== 'manual' && (alarm.contentEdited || !isSynced(alarm)),
-  );
+  const editedAlarm = visibleAlarms.find(hasUserContent);
   return editedAlarm
     ? Object.fromEntries(EDITABLE_FIELDS.map(field => [field, editedAlarm[field]]))
     : {};

@@ -1,5 +1,6 @@
 import { inferEventFields } from '../../alarms/record';
 import { isFormat1Record } from './format1';
+import { detachConflictingAlarms } from './format1Conflicts';
 
 /**
  * @typedef {object} Migration
@@ -9,17 +10,21 @@ import { isFormat1Record } from './format1';
  * @property {(storedRecords: StoredRecord[]) => StoredRecord[]} migrate Receives the intact records
  *   of the previous version and returns their replacements as `{ kind, id, record }`, of any kinds.
  *   An input whose key it does not return is removed. After an interruption it runs again on the
- *   inputs that remain, so the key of an output must not depend on the clock, on a random value or
- *   on which other inputs are present.
+ *   inputs that remain, so an output must not depend on the clock or on a random value, and must
+ *   precede the replacement of any other input that it depends on.
  */
 
 /** The event records are then recovered from the alarms, and the first sync stores them. */
 function addEventFields(storedRecords) {
-  return storedRecords.map(({ kind, id, record }) => ({
-    kind,
-    id,
-    record: kind === 'alarm' ? { ...record, ...inferEventFields(record) } : record,
-  }));
+  const alarms = storedRecords.filter(({ kind }) => kind === 'alarm').map(({ record }) => record);
+  return [
+    ...detachConflictingAlarms(alarms).map(alarm => ({
+      kind: 'alarm',
+      id: alarm.id,
+      record: { ...alarm, ...inferEventFields(alarm) },
+    })),
+    ...storedRecords.filter(({ kind }) => kind !== 'alarm'),
+  ];
 }
 
 /** @type {Migration[]} In ascending order of `toVersion`. */
