@@ -2,6 +2,7 @@ import { Linking, Platform } from 'react-native';
 import { AlarmSystem } from '../../../../modules/alarm-system';
 import { createNotificationScheduler } from '../ios/notificationScheduler';
 import { acknowledgeActions, getPendingActions, storeAction } from '../ios/pendingActions';
+import { mergeTriggerLists } from '../triggerLists';
 import { cancelAlarm, listAlarms, registerAlarm, ringAlarm, silenceAlarm } from './alarms';
 
 export function isAlarmKitAvailable() {
@@ -19,8 +20,7 @@ export function createAlarmKitScheduler() {
 
   async function listTriggers() {
     const triggerLists = await Promise.all([notificationScheduler.listTriggers(), listAlarms()]);
-    const triggersById = new Map(triggerLists.flat().map(trigger => [trigger.id, trigger]));
-    return [...triggersById.values()];
+    return mergeTriggerLists(...triggerLists);
   }
 
   async function scheduleTrigger(trigger, scheduleAlarm, scheduleNotification) {

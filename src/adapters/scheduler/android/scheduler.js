@@ -6,6 +6,7 @@ import { getTriggerPayload } from '../../../domain/triggers/payload';
 import { i18n } from '../../../localization/i18n';
 import { createLimitError } from '../limitError';
 import { parseTriggers } from '../notifee/payload';
+import { mergeTriggerLists } from '../triggerLists';
 import { subscribeToEvents } from './events';
 import { getPendingActions, listNativeTriggers, storeAction } from './nativeRecords';
 import { buildChannels, buildNotifeeRequest, serializeNativeTrigger } from './payload';
@@ -20,8 +21,7 @@ async function listTriggers() {
     ...getTriggerPayload(trigger),
     isDelivered: false,
   }));
-  const triggers = [...notifeeTriggers, ...(await listNativeTriggers())];
-  return [...new Map(triggers.map(trigger => [trigger.id, trigger])).values()];
+  return mergeTriggerLists(notifeeTriggers, await listNativeTriggers());
 }
 
 /** Creating an existing id replaces it. Cancelling first is a race that can lose the alarm. */

@@ -6,6 +6,7 @@ import { isTimedOut } from '../../../domain/alarms/timeout';
 import { getTriggerPayload } from '../../../domain/triggers/payload';
 import { createLimitError } from '../limitError';
 import { parseTriggers } from '../notifee/payload';
+import { mergeTriggerLists } from '../triggerLists';
 import { createFollowUps, getFollowUpIds, isInitialRequest, REQUEST_LIMIT } from './followUps';
 import { getAvailableSince, readLedger, removeLedgerEntry, writeLedgerEntry } from './ledger';
 import { buildNotification } from './notificationPayload';
@@ -57,14 +58,12 @@ export async function listNotifications() {
   const requests = await readRequests();
   const deliveredTriggers = await listDeliveredTriggers(requests);
 
-  const triggersById = new Map();
-  for (const { trigger } of requests.filter(isInitialRequest)) {
-    triggersById.set(trigger.id, { ...getTriggerPayload(trigger), isDelivered: false });
-  }
-  for (const trigger of deliveredTriggers) {
-    triggersById.set(trigger.id, { ...trigger, isDelivered: true });
-  }
-  return [...triggersById.values()];
+  return mergeTriggerLists(
+    requests
+      .filter(isInitialRequest)
+      .map(({ trigger }) => ({ ...getTriggerPayload(trigger), isDelivered: false })),
+    deliveredTriggers.map(trigger => ({ ...trigger, isDelivered: true })),
+  );
 }
 
 export async function registerNotification(trigger) {
