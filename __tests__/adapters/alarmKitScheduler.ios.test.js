@@ -33,10 +33,7 @@ function createDriver() {
 }
 
 // The list comes from AlarmKit itself, so it cannot hold an unscheduled trigger.
-describeSchedulerContract('AlarmKit', createDriver, {
-  listsUnscheduledTriggers: false,
-  reportsDelivery: true,
-});
+describeSchedulerContract('AlarmKit', createDriver, { listsUnscheduledTriggers: false });
 
 describe('AlarmKit scheduler', () => {
   const trigger = buildTrigger(1);

@@ -84,15 +84,18 @@ test.each([
   ['Xiaomi', 'Xiaomi'],
   ['Xiaomi', 'Redmi'],
   ['unknown', 'POCO'],
-])('a %s %s phone fails a check until its permission page is opened', async (maker, brand) => {
-  setBrand(maker, brand);
-  expect(await getFailedCheckIds()).toEqual(['xiaomiPermissions']);
+])(
+  'a %s %s phone fails a check until its permission page is opened',
+  async (manufacturer, brand) => {
+    setBrand(manufacturer, brand);
+    expect(await getFailedCheckIds()).toEqual(['xiaomiPermissions']);
 
-  await readiness.openSettings('xiaomiPermissions');
+    await readiness.openSettings('xiaomiPermissions');
 
-  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
-  expect(await readiness.getChecks()).toContainEqual({ id: 'xiaomiPermissions', isOk: true });
-});
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+    expect(await readiness.getChecks()).toContainEqual({ id: 'xiaomiPermissions', isOk: true });
+  },
+);
 
 test.each(['batteryRestriction', 'hibernation'])('%s opens the page of the app', async checkId => {
   await readiness.openSettings(checkId);

@@ -33,7 +33,4 @@ function createAndroidDriver() {
   };
 }
 
-describeSchedulerContract('Android', createAndroidDriver, {
-  listsUnscheduledTriggers: true,
-  reportsDelivery: true,
-});
+describeSchedulerContract('Android', createAndroidDriver, { listsUnscheduledTriggers: true });

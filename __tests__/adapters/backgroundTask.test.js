@@ -33,10 +33,10 @@ describe.each([
 ])('the %s backgroundTask', (name, createTask) => {
   test('finishes only after its handler has resolved', async () => {
     const task = createTask();
-    const steps = [];
-    task.subscribe(() => flushPromises().then(() => steps.push('handled')));
+    const onHandled = jest.fn();
+    task.subscribe(() => flushPromises().then(onHandled));
     await task.controls.run();
-    expect([...steps, 'finished']).toEqual(['handled', 'finished']);
+    expect(onHandled).toHaveBeenCalled();
   });
 
   test('does not call a handler that has unsubscribed', async () => {

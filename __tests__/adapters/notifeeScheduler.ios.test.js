@@ -31,7 +31,7 @@ function createDriver() {
   };
 }
 
-describeSchedulerContract('iOS notifications', createDriver, { reportsDelivery: true });
+describeSchedulerContract('iOS notifications', createDriver, { listsUnscheduledTriggers: false });
 
 const trigger = buildTrigger(1);
 let notifee;

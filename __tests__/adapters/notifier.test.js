@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createAlarmScheduler } from '../../src/adapters/scheduler/alarmScheduler';
 import { createNotifier } from '../../src/adapters/scheduler/notifier';
 import { DAY_MS } from '../../src/constants/time';
+import { START_TIME } from './buildTrigger';
 
 const NOTICE = { id: 'runOut', title: 'R&D <sync>', body: 'Moved to <b>Thursday' };
 
@@ -10,6 +11,7 @@ let notifee;
 let notifier;
 
 beforeEach(() => {
+  jest.useFakeTimers({ now: START_TIME });
   ({ notifee } = createNotifeeDevice());
   notifier = createNotifier();
 });
@@ -27,19 +29,19 @@ test("a notice shows the user's text as text", async () => {
 });
 
 test('a scheduled notice replaces the one with its id', async () => {
-  const fireAt = Date.now() + 2 * DAY_MS;
+  const fireAt = START_TIME + 2 * DAY_MS;
   await scheduleNotice(fireAt - DAY_MS);
   await scheduleNotice(fireAt);
   expect(notifee.getScheduledRequests()).toMatchObject([{ trigger: { timestamp: fireAt } }]);
 });
 
 test('a cancelled notice is no longer scheduled', async () => {
-  await scheduleNotice(Date.now() + DAY_MS);
+  await scheduleNotice(START_TIME + DAY_MS);
   await notifier.cancelNotice(NOTICE.id);
   expect(notifee.getScheduledRequests()).toEqual([]);
 });
 
 test('the alarm scheduler does not list a notice', async () => {
-  await scheduleNotice(Date.now() + DAY_MS);
+  await scheduleNotice(START_TIME + DAY_MS);
   expect(await createAlarmScheduler().listTriggers()).toEqual([]);
 });

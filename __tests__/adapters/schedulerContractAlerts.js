@@ -151,6 +151,7 @@ export function describeActions(device) {
       await device.fireTrigger(trigger);
       await device.driver.pressAction(trigger.id, 'stop');
       const actions = await device.scheduler.getPendingActions();
+      expect(actions).toHaveLength(1);
       await device.restartProcess();
       expect(await device.scheduler.getPendingActions()).toEqual(actions);
 

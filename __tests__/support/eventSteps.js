@@ -16,6 +16,7 @@ import { importListHidden, importListShown } from '../../src/store/import/slice'
 import { toIsoString } from '../../src/utils/zonedTime';
 import { launchProcess, startApp } from './alarmRequests';
 import { buildEvent, createSyncOptions } from './calendarSyncSteps';
+import { getSoundingTitles } from './examAlarm';
 
 export const BOTH_CALENDARS = [WORK_CALENDAR, PERSONAL_CALENDAR].map(calendar =>
   buildCalendarRecord(calendar),
@@ -52,11 +53,7 @@ function addEventSteps(app) {
     },
     advanceClockTo: timestamp => app.advanceClock(timestamp - app.adapters.clock.getTime()),
     getStatus: alarm => app.select(state => selectAlarmStatus(state, alarm.id)),
-    getSoundingTitles: () =>
-      app.system
-        .getAlerts()
-        .filter(alert => alert.isSounding)
-        .map(alert => alert.trigger.title),
+    getSoundingTitles: () => getSoundingTitles(app),
     deleteRow: (index = 0) => app.dispatch(alarmDeleteRequested(getRows()[index].id)),
     editRow: (changes, index = 0) =>
       app.saveForm(app.openEditor({ alarmId: getRows()[index].id }), changes),

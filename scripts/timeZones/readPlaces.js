@@ -93,14 +93,14 @@ function listCities(settlements) {
       population >= minPopulation
         ? city.alternateNames.filter(alias => ALIAS_FORM.test(alias))
         : [];
-    const hasNamesake = cities.some(
+    const isNameAmbiguous = cities.some(
       other =>
         other.name === name && other.countryCode === countryCode && other.timeZone !== timeZone,
     );
     return {
       kind: 'city',
       name,
-      label: hasNamesake && regionName ? `${name}, ${regionName}` : name,
+      label: isNameAmbiguous && regionName ? `${name}, ${regionName}` : name,
       aliases: [...aliases, ...((countryCode === 'US' && CITY_ALIASES[name]) || [])],
       timeZone,
       countryCode,

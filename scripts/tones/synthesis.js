@@ -36,7 +36,7 @@ function addNote(samples, instrument, { pitch, startSec, durationSec, gain }) {
   }
 }
 
-const getLarger = (first, second) => Math.max(first, second);
+const getMaximum = (first, second) => Math.max(first, second);
 
 /**
  * Lowers the gain around each peak above `threshold`. The gain changes over several milliseconds,
@@ -47,7 +47,7 @@ function limitPeaks(samples, threshold) {
   const getWindow = (values, index) => values.subarray(Math.max(index - radius, 0), index + radius);
   const magnitudes = samples.map(Math.abs);
   const gains = magnitudes.map(
-    (_, index) => threshold / getWindow(magnitudes, index).reduce(getLarger, threshold),
+    (_, index) => threshold / getWindow(magnitudes, index).reduce(getMaximum, threshold),
   );
   return samples.map((sample, index) => {
     const window = getWindow(gains, index);
@@ -56,7 +56,7 @@ function limitPeaks(samples, threshold) {
 }
 
 function scaleToPeak(samples, peakAmplitude) {
-  const peak = samples.map(Math.abs).reduce(getLarger);
+  const peak = samples.map(Math.abs).reduce(getMaximum);
   return samples.map(sample => (sample * peakAmplitude) / peak);
 }
 

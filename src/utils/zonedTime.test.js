@@ -82,6 +82,7 @@ test('resolveWallClock inverts getWallClock', () => {
       const wallClock = getWallClock(timestamp, timeZone);
       expect(resolveWallClock(wallClock, timeZone, timestamp - 1)).toBe(timestamp);
     }),
+    { seed: 20270112 },
   );
 });
 

@@ -32,7 +32,7 @@ test('stop needs no hold', async () => {
   expect(getButton(/^Review, .*Stopped/)).toBeOnTheScreen();
 });
 
-test('snooze', async () => {
+test('Snooze is a labelled button, and the row then names the new time', async () => {
   await renderRingingAlarms();
   await openFullScreenAlert();
 
@@ -41,7 +41,7 @@ test('snooze', async () => {
   expect(getButton(/^Review, Today, 10:07 AM, Snoozed/)).toBeOnTheScreen();
 });
 
-test('open', async () => {
+test('Open is a labelled button on the ringing card', async () => {
   const { adapters } = await renderRingingAlarms();
 
   await pressButton('Open the link of Review');

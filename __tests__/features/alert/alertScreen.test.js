@@ -181,7 +181,6 @@ test('an all-day event has no start label', async () => {
 });
 
 describe('with two alarms', () => {
-  // The list shows the latest alarm first.
   test.each([
     [0, 'First'],
     [1, 'Second'],

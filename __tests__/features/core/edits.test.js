@@ -3,6 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { alarmDeleteRequested } from '../../../src/store/alarms/actions';
 import { selectAllAlarms } from '../../../src/store/alarms/selectors';
 import { startApp } from '../../support/alarmRequests';
+import { rejectCalls } from '../../support/examAlarm';
 import { readStoredRecords, START_TIME } from '../../support/startTestProcess';
 
 const FIRE_AT = START_TIME + HOUR_MS;
@@ -10,10 +11,6 @@ const SYNC_KEY = { source: 'calendarSync', sourceId: 'event', sourceCalendarId: 
 
 function startWithAlarm(fields) {
   return startApp({ alarms: [buildAlarm({ id: 'exam', fireAt: FIRE_AT, ...fields })] });
-}
-
-function failScheduler(app, methodName) {
-  return jest.spyOn(app.adapters.alarmScheduler, methodName).mockRejectedValue(new Error('Busy'));
 }
 
 test('an edit keeps a field that changed while the Editor was open', async () => {
@@ -44,7 +41,7 @@ describe('a failure', () => {
   test('to schedule an edit restores the previous record and trigger', async () => {
     const app = await startWithAlarm();
     const previousAlarm = app.getAlarm('exam');
-    failScheduler(app, 'registerTrigger');
+    rejectCalls(app.adapters.alarmScheduler, 'registerTrigger');
     const result = await app.editAlarm('exam', { fireAt: FIRE_AT + HOUR_MS });
     expect(result).toEqual({ error: 'schedulingFailed' });
     expect(readStoredRecords(app.adapters).alarms).toEqual([previousAlarm]);
@@ -63,7 +60,7 @@ describe('a failure', () => {
 
   test('to cancel the trigger refuses the deletion', async () => {
     const app = await startWithAlarm();
-    failScheduler(app, 'cancelTrigger');
+    rejectCalls(app.adapters.alarmScheduler, 'cancelTrigger');
     expect(await app.dispatch(alarmDeleteRequested('exam'))).toEqual({
       error: 'cancellationFailed',
     });

@@ -8,10 +8,9 @@ import { buildAlarmIn } from '../../support/alertSteps';
 import { buildEvent, renderSyncApp } from '../../support/calendarSyncSteps';
 import { enterText, openAlarm, openNewAlarm, setTime } from '../../support/editorSteps';
 import { renderApp } from '../../support/renderApp';
-import { getButton, pressButton } from '../../support/screenSteps';
+import { getButton, pressButton, queryButton } from '../../support/screenSteps';
 
 const hideCalendar = calendar => ({ ...calendar, isVisible: false });
-const queryButton = name => screen.queryByRole('button', { name });
 
 /** Syncs "Review" from Work, then calls `changeCalendars(controls)` and syncs again. */
 async function renderAfterCalendarChange(changeCalendars) {

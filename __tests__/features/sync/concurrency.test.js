@@ -1,8 +1,8 @@
 import { WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
-import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
+import { HOUR_MS, SECOND_MS } from '../../../src/constants/time';
 import { alarmDeleteRequested } from '../../../src/store/alarms/actions';
 import { selectAllAlarms } from '../../../src/store/alarms/selectors';
-import { calendarToggleRequested, syncRequested } from '../../../src/store/calendars/actions';
+import { syncRequested } from '../../../src/store/calendars/actions';
 import { loadRetryRequested } from '../../../src/store/storage/actions';
 import { startApp } from '../../support/alarmRequests';
 import {
@@ -11,15 +11,10 @@ import {
   deferNextRead,
   EVENT_START,
 } from '../../support/calendarSyncSteps';
+import { startSyncedApp } from '../../support/eventSteps';
 import { waitUntilIdle } from '../../support/startTestProcess';
 
 const LATER_START = EVENT_START + HOUR_MS;
-
-async function startSyncedApp() {
-  const app = await startApp(createSyncOptions());
-  await app.dispatch(syncRequested());
-  return { ...app, calendar: app.adapters.calendarSource.controls };
-}
 
 /** Starts a sync that reads `events` and then waits. The returned function lets it finish. */
 async function startSlowSync(app, events) {
@@ -65,8 +60,8 @@ test('a slow read does not overwrite a newer one', async () => {
 test('a calendar that is turned off during the read stays off and empty', async () => {
   const app = await startSyncedApp();
   const finishSync = await startSlowSync(app, [buildEvent()]);
-  const { id: calendarId, title, color } = WORK_CALENDAR;
-  await app.dispatch(calendarToggleRequested({ calendarId, title, color, enabled: false }));
+
+  await app.toggleCalendar(WORK_CALENDAR, false);
   await finishSync();
   expect(app.select(selectAllAlarms)).toEqual([]);
 });
@@ -95,11 +90,11 @@ test('an alarm that becomes due during the read counts as fired', async () => {
   expect(app.select(selectAllAlarms).map(alarm => alarm.state)).toEqual(['alerting', 'scheduled']);
 });
 
-test('a read that never ends fails after a minute and blocks no later sync', async () => {
+test('a read that never ends fails after 30 seconds and blocks no later sync', async () => {
   const app = await startSyncedApp();
   deferNextRead(app.adapters);
   const response = app.dispatch(syncRequested());
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(30 * SECOND_MS);
   expect(await response).toEqual({ error: 'readFailed' });
   expect(await app.dispatch(syncRequested())).toMatchObject({ error: null });
 });

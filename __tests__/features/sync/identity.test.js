@@ -101,10 +101,10 @@ describe('an occurrence that vanishes passes no choice to', () => {
   });
 
   test('one that an earlier read listed beside it', async () => {
-    const namesake = buildOccurrence('other', LATER_START, { offsets: [] });
-    const app = await startSyncedApp({ events: [OCCURRENCE, namesake] });
+    const sameTitleEvent = buildOccurrence('other', LATER_START, { offsets: [] });
+    const app = await startSyncedApp({ events: [OCCURRENCE, sameTitleEvent] });
     await app.editRow({ timings: [-5] });
-    await app.syncEvents(namesake);
+    await app.syncEvents(sameTitleEvent);
     expect(app.getTriggerTimes()).toEqual([]);
   });
 });

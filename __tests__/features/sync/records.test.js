@@ -4,10 +4,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { getRecordKey } from '../../../src/domain/storage/encoding';
 import { alarmDeleteRequested } from '../../../src/store/alarms/actions';
 import { selectUpcomingAlarms } from '../../../src/store/alarms/selectors';
-import { calendarToggleRequested } from '../../../src/store/calendars/actions';
 import { damagedRecordsDiscardRequested } from '../../../src/store/storage/actions';
-import { startApp } from '../../support/alarmRequests';
-import { buildEvent, createSyncOptions, EVENT_START } from '../../support/calendarSyncSteps';
+import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
+import { startSyncedApp } from '../../support/eventSteps';
 import { START_TIME } from '../../support/startTestProcess';
 
 const LATER_START = EVENT_START + HOUR_MS;
@@ -19,19 +18,10 @@ function syncEvent(app, fields) {
   return app.moveToForeground();
 }
 
-function toggleWorkCalendar(app, enabled) {
-  const { id, title, color } = WORK_CALENDAR;
-  return app.dispatch(calendarToggleRequested({ calendarId: id, title, color, enabled }));
-}
-
-async function startSyncedApp() {
-  const app = await startApp(createSyncOptions({ isNative: true }));
-  await app.moveToForeground();
-  return app;
-}
+const startWithRealAdapter = () => startSyncedApp({ isNative: true });
 
 async function startWithDamagedRecord(getKey) {
-  const previousApp = await startSyncedApp();
+  const previousApp = await startWithRealAdapter();
   previousApp.adapters.keyValueStorage.controls.addEntries([[getKey(previousApp), '{']]);
   const app = await previousApp.restart();
   await app.moveToForeground();
@@ -39,13 +29,13 @@ async function startWithDamagedRecord(getKey) {
 }
 
 test('a changed alert offset rings only at the new offset', async () => {
-  const app = await startSyncedApp();
+  const app = await startWithRealAdapter();
   await syncEvent(app, { offsets: [-30] });
   expect(app.getTriggerTimes()).toEqual([EVENT_START - 30 * MINUTE_MS]);
 });
 
 test('an event that leaves the read range and returns keeps its sound', async () => {
-  const app = await startSyncedApp();
+  const app = await startWithRealAdapter();
   await app.editAlarm(getAlarmId(app), { soundId: 'harp' });
   await syncEvent(app, { start: EVENT_START + 120 * DAY_MS });
   await syncEvent(app, { start: LATER_START });
@@ -55,10 +45,10 @@ test('an event that leaves the read range and returns keeps its sound', async ()
 });
 
 test('a deleted alarm stays deleted when its calendar is turned off and on', async () => {
-  const app = await startSyncedApp();
+  const app = await startWithRealAdapter();
   await app.dispatch(alarmDeleteRequested(getAlarmId(app)));
-  await toggleWorkCalendar(app, false);
-  await toggleWorkCalendar(app, true);
+  await app.toggleCalendar(WORK_CALENDAR, false);
+  await app.toggleCalendar(WORK_CALENDAR, true);
   expect(app.getTriggerTimes()).toEqual([]);
 });
 
@@ -82,7 +72,7 @@ describe('a damaged alarm record', () => {
 test('a calendar with a damaged record resumes its alarms when it is turned on again', async () => {
   const app = await startWithDamagedRecord(() => getRecordKey('calendar', WORK_CALENDAR.id));
   await app.dispatch(damagedRecordsDiscardRequested());
-  await toggleWorkCalendar(app, true);
+  await app.toggleCalendar(WORK_CALENDAR, true);
   await syncEvent(app, { start: LATER_START });
   expect(app.getTriggerTimes()).toEqual([LATER_START]);
 });

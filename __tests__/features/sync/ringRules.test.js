@@ -55,7 +55,7 @@ describe('Ring for', () => {
     });
 
     test('counts the events of this week', async () => {
-      const laterEvent = { ...EVENTS[1], ...buildEvent({ id: 'later', start: getDayStart(8) }) };
+      const laterEvent = buildEvent({ id: 'later', start: getDayStart(8), url: EVENTS[1].url });
       const app = await startSyncedApp({ events: [...EVENTS, laterEvent] });
       expect(await summarizeWeek(app, ringFor)).toMatchObject({
         count: expectedTimes.length,

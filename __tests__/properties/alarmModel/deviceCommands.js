@@ -7,7 +7,7 @@ import { appLaunched } from '../../../src/store/device/actions';
 import { getFiringKey } from './alarmStates';
 import { pickItem } from './arbitraries';
 import { getDeviceSnapshot } from './invariants';
-import { isStandIn, readSettings } from './ringTimes';
+import { isLateAlarm, readSettings } from './ringTimes';
 import { allowRingingAgain } from './rows';
 import { TIME_ZONES } from './simulation';
 import { checkSyncResult } from './syncCommands';
@@ -66,7 +66,7 @@ async function changeTimeZone(simulation, { timeZone }) {
     simulation
       .getStoredAlarms()
       .filter(({ sourceStartAt }) => sourceStartAt.includes('T'))
-      .filter(alarm => !(isPauseSet && isStandIn(simulation, alarm)))
+      .filter(alarm => !(isPauseSet && isLateAlarm(simulation, alarm)))
       .map(({ id, fireAt }) => [id, fireAt]);
   const fireTimesBefore = new Map(getFireTimes());
   const wasReconciled = simulation.model.isReconciled;

@@ -91,11 +91,11 @@ const hasFired = (alarm, now) =>
   !isPending(alarm) &&
   (!['missed', 'cancelled'].includes(alarm.state) || alarm.alertedAt || getFireTime(alarm) <= now);
 
-function assertMeetingRings(meeting, alarms, settings, fullFrom) {
+function assertMeetingRings(meeting, alarms, settings, capacityCutoff) {
   const { key, start, choices } = meeting;
   const { now, timeZone } = settings;
   const earliestTime = choices.isImported ? now + 1 : Math.max(now + 1, settings.pauseEnd);
-  const isInWindow = time => time <= now + WINDOW_MS && time < fullFrom;
+  const isInWindow = time => time <= now + WINDOW_MS && time < capacityCutoff;
   const isAhead = (time, timing) => (isFixed(timing) ? time > now : time >= earliestTime);
   const timings = listTimings(meeting, settings);
   const times = timings.map(timing => getRingTime(start, timing, timeZone));
@@ -125,7 +125,7 @@ function assertMeetingRings(meeting, alarms, settings, fullFrom) {
 }
 
 /** Returns the time from which the capacity may leave an alarm out. */
-function getFullFrom(alarms, now) {
+function getCapacityCutoff(alarms, now) {
   return wasPlannedAtCapacity(alarms, now)
     ? Math.max(0, ...alarms.filter(isEvictable).map(getFireTime))
     : Infinity;
@@ -135,7 +135,7 @@ function getFullFrom(alarms, now) {
 export function assertAlarmsMatchMeetings(simulation, storedAlarms) {
   const settings = readSettings(simulation);
   const { now } = settings;
-  const fullFrom = getFullFrom(storedAlarms, now);
+  const capacityCutoff = getCapacityCutoff(storedAlarms, now);
   // An occurrence has no lookup by id, so one that sync does not list counts as deleted until it does.
   const isCheckable = meeting =>
     !meeting.isIndeterminate &&
@@ -162,7 +162,7 @@ export function assertAlarmsMatchMeetings(simulation, storedAlarms) {
           `${meeting.key} rings at a start that it no longer has`,
         );
       }
-      assertMeetingRings(meeting, alarms, settings, fullFrom);
+      assertMeetingRings(meeting, alarms, settings, capacityCutoff);
     }
   }
 }

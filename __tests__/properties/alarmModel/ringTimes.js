@@ -66,8 +66,8 @@ export function isNight(time, timeZone) {
   return hour >= 22 || hour < 7;
 }
 
-/** True for an alarm that stands in for an alert that has passed. */
-export function isStandIn(simulation, alarm) {
+/** True for an alarm that replaces an alert whose time has passed. */
+export function isLateAlarm(simulation, alarm) {
   const { sourceStartAt, timing, userEdited } = alarm;
   const getAlertTime = () =>
     userEdited ? Date.parse(timing) : getRingTime(sourceStartAt, timing, simulation.getTimeZone());

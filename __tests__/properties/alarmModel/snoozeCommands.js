@@ -8,7 +8,7 @@ import { moveMeeting, startArbitrary } from './calendarCommands';
 import { isAtCapacity } from './invariants';
 import { findMeeting, publishRows } from './meetings';
 import { pressButton } from './responseCommands';
-import { isStandIn, isSyncable, listTimings, readSettings } from './ringTimes';
+import { isLateAlarm, isSyncable, listTimings, readSettings } from './ringTimes';
 import { syncNow } from './syncCommands';
 
 const listAlarms = (simulation, meeting) =>
@@ -28,7 +28,7 @@ function assertSnoozeFollowed(simulation, meeting, alarmsBefore) {
   const willRing = alarm => isPending(alarm) || isScheduled(alarm) || alarm.state === 'alerting';
   assert(!mustRing || alarms.some(willRing), `${meeting.key} lost its ring at the start`);
   const isNewLateAlarm = alarm =>
-    isStandIn(simulation, alarm) && !alarmsBefore.some(({ id }) => id === alarm.id);
+    isLateAlarm(simulation, alarm) && !alarmsBefore.some(({ id }) => id === alarm.id);
   const ringsTwice = alarms.some(isStartSnooze) && alarms.some(isNewLateAlarm);
   assert(!ringsTwice, `${meeting.key} has a late alarm beside its snooze`);
 }

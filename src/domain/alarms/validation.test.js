@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../constants/limits';
 import { normalizeAlarmText, validateAlarm, validateFireTime } from './validation';
 
+fc.configureGlobal({ seed: 20270113 });
+
 const NOW = Date.parse('2027-01-10T10:00Z');
 const VALID_TEXT = { title: 'Exam', link: '', notes: '' };
 
@@ -73,7 +75,8 @@ test('the time limits do not apply to an unchanged time', () => {
 });
 
 describe('for any text', () => {
-  const fragments = fc.constantFrom(' ', '\r\n', '\u200b', '\0', '🎓', 'a', '<', '>', '/', '.org');
+  const FRAGMENTS = [' ', '\r\n', '\u200b', '\0', '🎓', 'a', '<', '>', '/', '.org'];
+  const fragments = fc.constantFrom(...FRAGMENTS);
   const texts = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: fragments }));
   const schemes = fc.constantFrom('', 'https://', ' JavaScript:', 'data:', 'file://', 'intent://');
   const links = fc.tuple(schemes, fc.oneof(texts, fc.domain())).map(parts => parts.join(''));
@@ -110,13 +113,9 @@ describe('for any text', () => {
   });
 
   // A pattern with quadratic run time needs minutes for this input.
-  test('half a million repeated characters are validated', () => {
-    fc.assert(
-      fc.property(fragments, fragment => {
-        const text = `a${fragment.repeat(500_000)}a`;
-        expect(validateText({ title: text, link: text, notes: text })).toHaveProperty('link');
-      }),
-      { numRuns: 10 },
-    );
+  test.each(FRAGMENTS)('half a million repetitions of %j are validated', fragment => {
+    const text = `a${fragment.repeat(500_000)}a`;
+
+    expect(validateText({ title: text, link: text, notes: text })).toHaveProperty('link');
   });
 });
