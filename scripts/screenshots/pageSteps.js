@@ -42,6 +42,17 @@ async function openDeleteDialog(page, title) {
   await page.getByRole('heading', { name: 'Delete this alarm?' }).waitFor();
 }
 
+/** Lets the remote worker's first alarm ring, a minute before the stand-up. */
+async function ringStandUp(page) {
+  await page
+    .getByRole('button', { name: /^Team stand-up/ })
+    .first()
+    .waitFor();
+  await page.evaluate('preview.adapters.clock.controls.advance(24 * 60 * 1000)');
+  await page.getByRole('button', { name: 'Stop Team stand-up' }).first().waitFor();
+  await hideSystemAlerts(page);
+}
+
 module.exports = {
   callCalendarControls,
   dragRow,
@@ -50,4 +61,5 @@ module.exports = {
   openDeleteDialog,
   openSettingsRow,
   openTab,
+  ringStandUp,
 };

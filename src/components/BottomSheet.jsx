@@ -5,7 +5,9 @@ import { Animated, PanResponder, ScrollView, StyleSheet, View } from 'react-nati
 import { LIMITED_FONT_SCALE } from '../constants/designTokens';
 import { useIsMotionReduced } from '../context/ReducedMotionContext';
 import { useBottomPadding } from '../hooks/useBottomPadding';
+import { useScrollOverflow } from '../hooks/useScrollOverflow';
 import { AppText } from './AppText';
+import { Divider } from './Divider';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 
@@ -29,6 +31,7 @@ function SheetPanel({ title, onClose, isScrollable, isTall, footer, children }) 
   const isMotionReduced = useIsMotionReduced();
   const paddingBottom = useBottomPadding();
   const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET));
+  const { isOverflowing, overflowProps } = useScrollOverflow();
 
   useEffect(() => animateOffsetToZero(offset), [offset]);
 
@@ -73,12 +76,17 @@ function SheetPanel({ title, onClose, isScrollable, isTall, footer, children }) 
           </View>
         </View>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-6 pb-2">
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="px-6 pb-2"
+            {...overflowProps}
+          >
             {children}
           </ScrollView>
         ) : (
           <View className="shrink grow px-6">{children}</View>
         )}
+        {footer && <Divider className={isOverflowing ? '' : 'opacity-0'} />}
         {footer && <View className="gap-2 px-6 pt-2">{footer}</View>}
       </View>
     </Animated.View>

@@ -2,11 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 import { PanResponder } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { buildAlarm } from '../../../dev/sampleData/buildAlarm';
+import { WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { HOUR_MS } from '../../../src/constants/time';
 import arabicAlarms from '../../../src/localization/ar/alarms.json';
 import arabicEditor from '../../../src/localization/ar/editor.json';
 import germanAlarms from '../../../src/localization/de/alarms.json';
 import germanAlert from '../../../src/localization/de/alert.json';
+import { renderSyncApp } from '../../support/calendarSyncSteps';
 import { getWheel } from '../../support/editorSteps';
 import { launchAlertApp, renderApp, START_TIME } from '../../support/renderApp';
 import { getButton, pressButton } from '../../support/screenSteps';
@@ -30,6 +32,17 @@ test('a German phone shows German text and dates', async () => {
 
   expect(screen.getByRole('heading', { name: germanAlarms.title })).toBeOnTheScreen();
   expect(screen.getByText('Sonntag, 10. Januar')).toBeOnTheScreen();
+});
+
+test.each(['ru-RU', 'zh-CN'])('a single hidden calendar is named in %s', async languageTag => {
+  await renderSyncApp({
+    setUpCalendar(controls, { deviceLocale }) {
+      controls.setCalendars([{ ...WORK_CALENDAR, isVisible: false }]);
+      deviceLocale.controls.set({ languageTag });
+    },
+  });
+
+  expect(getButton(new RegExp(WORK_CALENDAR.title))).toBeOnTheScreen();
 });
 
 test('a Hebrew phone shows English text and dates, left to right', async () => {

@@ -1,4 +1,10 @@
-const { dragRow, hideSystemAlerts, openDeleteDialog, openTab } = require('../pageSteps');
+const {
+  dragRow,
+  hideSystemAlerts,
+  openDeleteDialog,
+  openTab,
+  ringStandUp,
+} = require('../pageSteps');
 
 const SCROLL_POLL_INTERVAL_MS = 300;
 const LONG_SCROLL_TIMEOUT_MS = 5 * 60 * 1000;
@@ -28,16 +34,6 @@ async function scrollToText(page, text) {
     polling: SCROLL_POLL_INTERVAL_MS,
     timeout: LONG_SCROLL_TIMEOUT_MS,
   });
-}
-
-/** Lets the remote worker's first alarm ring, a minute before the stand-up. */
-async function ringStandUp(page) {
-  await getButton(page, /^Team stand-up/)
-    .first()
-    .waitFor();
-  await page.evaluate('preview.adapters.clock.controls.advance(24 * 60 * 1000)');
-  await getButton(page, 'Stop Team stand-up').first().waitFor();
-  await hideSystemAlerts(page);
 }
 
 const runAfterRinging = step => async page => {

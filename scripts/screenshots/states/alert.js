@@ -1,4 +1,4 @@
-const { hideSystemAlerts, lockPhone } = require('../pageSteps');
+const { hideSystemAlerts, lockPhone, ringStandUp } = require('../pageSteps');
 
 async function openInAppAlert(page) {
   await hideSystemAlerts(page);
@@ -8,6 +8,15 @@ async function openInAppAlert(page) {
 module.exports = [
   { name: 'alert-lock-screen', scenario: 'alerting', prepare: lockPhone },
   { name: 'alert-two-alarms', scenario: 'twoAlarms', platform: 'android', prepare: lockPhone },
+  {
+    name: 'alert-long-notes',
+    scenario: 'remoteWorker',
+    platform: 'android',
+    async prepare(page) {
+      await ringStandUp(page);
+      await page.getByRole('button', { name: 'Show full screen' }).click();
+    },
+  },
   { name: 'alert-two-calls', scenario: 'twoCalls', prepare: openInAppAlert },
   {
     name: 'alert-long-text',

@@ -16,11 +16,6 @@ const setControls = controlCalls => page => callCalendarControls(page, controlCa
 const openScreen = page => openSettingsRow(page, /^Calendar sync/);
 const syncNow = page => page.getByRole('button', { name: 'Sync now' }).click();
 const toggleWork = page => page.getByRole('switch', { name: /^Work/ }).click();
-const scrollToCapacity = page =>
-  page
-    .getByText(/^Alarms are set until/)
-    .last()
-    .scrollIntoViewIfNeeded();
 const scrollToEnd = page => page.getByText('Updates by itself').scrollIntoViewIfNeeded();
 
 const pressButton = name => page => page.getByRole('button', { name }).first().click();
@@ -84,7 +79,6 @@ module.exports = [
     syncNow,
   ]),
   createState('turn-off', 'remoteWorker', [openScreen, toggleWork]),
-  createState('capacity', 'remoteWorker', [openScreen, scrollToCapacity]),
   createState('partial', 'sync', [
     openScreen,
     setControls({ setCalendars: LONG_CALENDARS }),

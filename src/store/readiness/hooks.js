@@ -86,11 +86,11 @@ export function useProblems(selector = selectProblems) {
     }
   }
 
-  return useSelector(selector).map(({ id, scope, count, name, lastSyncAt }) => {
+  return useSelector(selector).map(({ id, scope, count, calendars, lastSyncAt }) => {
     const { icon, tone = 'warning' } = DEFINITIONS_BY_ID[id];
     const key = `settings.problems.${id}`;
-    const values = { count, name: name || t('sync.calendar.untitled') };
-    const title = t(`${key}.title`, values);
+    const values = { count, name: calendars?.[0].title || t('sync.calendar.untitled') };
+    const title = t(`${key}.${calendars?.length === 1 ? 'titleNamed' : 'title'}`, values);
     return {
       id,
       scope,

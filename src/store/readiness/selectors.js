@@ -27,7 +27,6 @@ import {
  * @property {string} id
  * @property {'device' | 'storage' | 'calendar'} scope Where the cause is.
  * @property {number} [count] The number of affected records or calendars.
- * @property {string} [name] The title of the first affected calendar.
  * @property {object[]} [calendars] The affected calendars. Without it, all are affected.
  * @property {?string} [lastSyncAt]
  */
@@ -60,7 +59,7 @@ const selectStorageProblems = createSelector(
 );
 
 const describeCalendars = (id, calendars) =>
-  calendars.length > 0 && { id, count: calendars.length, name: calendars[0].title, calendars };
+  calendars.length > 0 && { id, count: calendars.length, calendars };
 
 const selectUnsyncedCalendarProblems = createSelector(
   selectCalendarListStatus,

@@ -37,8 +37,8 @@ export function AlarmRow({ type, alarm, status, todayKey, isFirst, isLast, onEdi
   const isCompact = useIsCompactLayout(MIN_TIME_COLUMN_SCREEN_WIDTH);
   const hasButtonsBelow = useHasLargeText();
   // '下午 12:45' is wider than '12:45 PM'.
-  const columnClass =
-    useConventions().isPeriodFirst && !timeFormat.uses24HourClock ? 'w-20' : 'w-17';
+  const periodColumnClass = useConventions().isPeriodFirst ? 'w-20' : 'me-1 w-17';
+  const columnClass = timeFormat.uses24HourClock ? 'w-17' : periodColumnClass;
   const timestamp = type === 'starting' ? Date.parse(alarm.sourceStartAt) : getFireTime(alarm);
   const showsStart = type === 'upcoming' && status !== 'eventMoved';
   const startLabel = showsStart ? formatStartLabel(alarm, MIN_SHOWN_LEAD_MS, timeFormat) : null;

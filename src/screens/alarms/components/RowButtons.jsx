@@ -12,7 +12,7 @@ import { alarmUnmuteRequested, alarmUpdateRequested } from '../../../store/alarm
 import { alarmActionRequested } from '../../../store/alert/actions';
 import { RequestButton, ResponseButton } from './AlarmActionButtons';
 
-/** Open, with the link's service, place or host as its second line. */
+/** Open, with the link's service, host, or place up to its first comma, as its second line. */
 function OpenChipButton({ alarm, tone }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -40,7 +40,7 @@ function OpenChipButton({ alarm, tone }) {
           ellipsizeMode={kind === 'web' ? 'head' : 'tail'}
           className="shrink"
         >
-          {label}
+          {kind === 'location' ? label.split(',')[0] : label}
         </AppText>
       </View>
     </PressableSurface>

@@ -32,7 +32,9 @@ export function AlertDetails({ alarm, isInApp }) {
   return (
     <ScrollView
       indicatorStyle="white"
-      contentContainerClassName="grow items-center justify-center px-5 pb-6"
+      // The clipped end of a long details card has the card's corners.
+      className="mx-5 mb-1 rounded-b-card"
+      contentContainerClassName="grow items-center justify-center pb-5"
     >
       {isBellVisible && <PulsingBell diameter={isBellLarge ? SPACING[48] : SPACING[28]} />}
       <ClockTime

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Divider } from '../../../components/Divider';
+import { useScrollOverflow } from '../../../hooks/useScrollOverflow';
 
 /** Shows a divider at each edge that clips content. `fieldScrolling` is from `useFieldScrolling`. */
 export function FormScrollView({ fieldScrolling, children }) {
   const [isScrolled, setIsScrolled] = useState(false);
-  const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
+  const { isOverflowing, overflowProps } = useScrollOverflow();
 
-  function handleLayout({ nativeEvent }) {
-    setViewportHeight(nativeEvent.layout.height);
+  function handleLayout(event) {
+    overflowProps.onLayout(event);
     fieldScrolling.scrollToFocusedField();
   }
 
@@ -22,14 +22,14 @@ export function FormScrollView({ fieldScrolling, children }) {
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         onScrollBeginDrag={() => Keyboard.dismiss()}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onContentSizeChange={overflowProps.onContentSizeChange}
         onLayout={handleLayout}
       >
         <View ref={fieldScrolling.contentRef} collapsable={false} className="gap-3 px-5 py-1">
           {children}
         </View>
       </ScrollView>
-      <Divider className={contentHeight > viewportHeight ? '' : 'opacity-0'} />
+      <Divider className={isOverflowing ? '' : 'opacity-0'} />
     </>
   );
 }

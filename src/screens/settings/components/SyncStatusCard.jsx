@@ -103,13 +103,18 @@ export function SyncStatusCard({ onEditRingFor }) {
 
   const { icon, tone, titleKey } = APPEARANCE_BY_STATUS[status];
   const { background, color } = TONES[tone];
-  const titleValues =
-    status === 'noAlerts'
-      ? {
-          count: calendarsWithoutAlerts.length,
+
+  function formatTitle() {
+    if (status !== 'noAlerts') {
+      return t(titleKey, { count: unsyncedCount });
+    }
+    const count = calendarsWithoutAlerts.length;
+    return count === 1
+      ? t('sync.status.noAlertsTitleNamed', {
           title: formatCalendarTitle(calendarsWithoutAlerts[0]),
-        }
-      : { count: unsyncedCount };
+        })
+      : t(titleKey, { count });
+  }
 
   function handleSyncNow() {
     dispatch(syncRequested());
@@ -124,7 +129,7 @@ export function SyncStatusCard({ onEditRingFor }) {
         </View>
         <View className={hasRoomForIcons ? 'flex-1' : ''}>
           <AppText size="headline" weight="bold">
-            {t(titleKey, titleValues)}
+            {formatTitle()}
           </AppText>
           {status !== 'off' && (
             <AppText size="label" weight="medium" color={status === 'done' ? 'primary' : color}>
