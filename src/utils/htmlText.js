@@ -10,8 +10,6 @@ const TAG_NAME = /^(?:\/?[a-z][a-z\d-]*(?::[a-z]+)?(?=\s|\/?$)|[!?])/i;
 const COMMENT = /<!--[^]*?(?:-->|$)/g;
 const HREF = /\s(?:href|HREF)\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]+))/;
 const ALT = /\salt="([^"]*)"/i;
-// It repeats the break that the tag before it has made.
-const LEADING_LINE_BREAK = /^\r?\n/;
 const INVISIBLE_TEXT = /^(?:[\s\u200b]|&nbsp;)*$/;
 
 export function isHtml(text) {
@@ -27,7 +25,8 @@ function writeText(output, text) {
   } else if (output.hasOpenLine) {
     output.text += visibleText;
   } else if (visibleText.trim() !== '') {
-    output.text += output.bullet + visibleText.replace(LEADING_LINE_BREAK, '');
+    // A leading line break repeats the one that the tag before it has made.
+    output.text += output.bullet + (visibleText[0] === '\n' ? visibleText.slice(1) : visibleText);
     output.bullet = '';
     output.hasOpenLine = true;
   }
@@ -44,8 +43,8 @@ function closeAnchor(output) {
 
 // A browser encodes a space in a URL and ignores a tab or a line break.
 function encodeHref(href) {
-  const url = replaceText(href.trim(), ' ', '%20');
-  return ['\r', '\n', '\t'].reduce((result, character) => replaceText(result, character, ''), url);
+  const oneLineHref = replaceText(replaceText(href.trim(), '\n', ''), '\t', '');
+  return replaceText(oneLineHref, ' ', '%20');
 }
 
 function openAnchor(output, tag) {
@@ -125,7 +124,7 @@ function findHandler(tag) {
 
 /**
  * Returns `html` as mail programs write it in plain text: one line per block, and each visible
- * anchor as `text<href>`. Character references stay encoded.
+ * anchor as `text<href>`. Character references stay encoded. The line breaks of `html` must be LF.
  */
 export function convertHtmlToText(html) {
   const output = {
