@@ -117,6 +117,16 @@ describe('an unanswered invitation', () => {
     expect([...app.getSoundingTitles(), ...app.getTriggerTimes()]).toEqual([]);
   });
 
+  test('that is moved to a few minutes from now at night shows the time at which Ring rings it', async () => {
+    const app = await startSyncedApp({ events: [buildInvitation({ start: EVENT_START })] });
+    await app.advanceClockTo(subtractMinutes(NIGHT_START, 5));
+    await app.syncEvents(buildInvitation());
+    const [{ id, fireAt }] = app.select(selectMutedAlarms);
+    await app.dispatch(alarmUnmuteRequested(id));
+    expect(Date.parse(fireAt)).toBe(subtractMinutes(NIGHT_START, 1));
+    expect(app.getTriggerTimes()).toEqual([Date.parse(fireAt)]);
+  });
+
   test('has no row after it is deleted', async () => {
     const app = await startWithInvitation();
     await app.dispatch(alarmDeleteRequested(app.mutedAlarm.id));

@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS } from '../../constants/time';
 import { getFireTime, isCancelled, isPending, isSynced, isUnfired } from '../alarms/record';
 import { getCopyKey } from './identity';
 import { getEventContent, isAllDay, isManual } from './record';
-import { getTimings, isSilenced } from './ringRules';
+import { getTimings, isSilenced, shouldMute } from './ringRules';
 import { isFixedTiming } from './timings';
 
 export const getWindowEnd = windowStart => windowStart + CALENDAR_WINDOW_DAYS * DAY_MS;
@@ -69,8 +69,9 @@ function findLateTarget(event, timings, alarms, context) {
     return null;
   }
   const isOvertaken = alarms.some(alarm => isUnfired(alarm) && !isForCurrentStart(alarm, event));
-  if (isOvertaken && earliestTime === context.now) {
-    return { timing, fireAt: context.now };
+  const immediateTarget = { timing, fireAt: context.now };
+  if (isOvertaken && earliestTime === context.now && !shouldMute(event, immediateTarget, context)) {
+    return immediateTarget;
   }
   if (alarms.some(alarm => !isPending(alarm) && alarm.sourceStartAt > event.startAt)) {
     return null;
