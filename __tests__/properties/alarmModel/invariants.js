@@ -116,6 +116,12 @@ export function assertDueAlarmsRing(simulation, storedAlarms) {
   }
 }
 
+export function recordDueAlarms({ model, getTime }, alarms) {
+  for (const { id, fireAt } of alarms.filter(alarm => getFireTime(alarm) <= getTime())) {
+    model.dueKeys.add(getFiringKey(id, fireAt));
+  }
+}
+
 /** Sync stays within the capacity, changes no manual alarm, and sets no time that has passed. */
 export function assertSyncPreservedAlarms(simulation, alarmsBefore, alarmsAfter) {
   const now = simulation.getTime();
@@ -132,9 +138,11 @@ export function assertSyncPreservedAlarms(simulation, alarmsBefore, alarmsAfter)
     alarmsBefore.filter(isFutureManual),
     'Sync changed a manual alarm',
   );
+  recordDueAlarms(simulation, alarmsBefore);
   for (const alarm of alarmsAfter.filter(other => getFireTime(other) < now)) {
-    const previousAlarm = alarmsBefore.find(({ id }) => id === alarm.id);
-    assert.equal(alarm.fireAt, previousAlarm?.fireAt, `Sync set alarm ${alarm.id} in the past`);
+    // An overdue alarm returns with its meeting, so it can be absent from `alarmsBefore`.
+    const wasDue = simulation.model.dueKeys.has(getFiringKey(alarm.id, alarm.fireAt));
+    assert(wasDue, `Sync set alarm ${alarm.id} in the past`);
   }
 }
 

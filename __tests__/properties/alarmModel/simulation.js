@@ -31,6 +31,8 @@ function createModel() {
     deletedIds: new Set(),
     // The row key of each firing, by firing key.
     firedRowKeys: new Map(),
+    // The firing keys of the alarms that were stored at or after their fire time.
+    dueKeys: new Set(),
     // The firing keys that a Stop, Delete or time edit has cancelled.
     cancelledKeys: new Set(),
     // Presses on the system alert that the app has handled, for replay as duplicates.

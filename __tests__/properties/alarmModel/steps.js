@@ -9,6 +9,7 @@ import {
   assertDueAlarmsRing,
   assertFiringsAllowed,
   assertTriggersMatch,
+  recordDueAlarms,
 } from './invariants';
 import { LIST_COMMANDS } from './listCommands';
 import { assertSilencedMeetingsStaySilent } from './meetingInvariants';
@@ -70,6 +71,7 @@ async function checkInvariants(simulation) {
   applyElapsedTime(simulation);
   assertFiringsAllowed(simulation, storedAlarms);
   recordAlarmsBeforeRing(simulation, storedAlarms);
+  recordDueAlarms(simulation, storedAlarms);
   assertConfirmedChangesStored(simulation, storedAlarms);
   assertSilencedMeetingsStaySilent(simulation, storedAlarms);
   const isPermitted = (await simulation.device.alarmScheduler.getPermission()) === 'granted';
