@@ -61,13 +61,17 @@ function applyTarget(event, target, alarm, context) {
   return isMutedTarget ? applyTransition(scheduledAlarm, 'mute', now) : scheduledAlarm;
 }
 
+/** A corrected clock can schedule a second alarm of one timing, for an earlier start. */
+function findOwnAlarm({ timing, fireAt }, pendingAlarms) {
+  const alarms = pendingAlarms.filter(alarm => alarm.timing === timing);
+  return alarms.find(alarm => getFireTime(alarm) === fireAt) ?? alarms[0];
+}
+
 /** A target keeps the alarm of its timing, or else takes over one whose timing is gone. */
 function derivePendingAlarms(event, alarms, context) {
   const targets = listTargets(event, alarms, context);
   const pendingAlarms = alarms.filter(isPending);
-  const ownAlarms = targets.map(({ timing }) =>
-    pendingAlarms.find(alarm => alarm.timing === timing),
-  );
+  const ownAlarms = targets.map(target => findOwnAlarm(target, pendingAlarms));
   const spareAlarms = pendingAlarms.filter(alarm => !ownAlarms.includes(alarm));
   return targets.map((target, index) =>
     applyTarget(event, target, ownAlarms[index] ?? spareAlarms.shift(), context),
