@@ -75,9 +75,12 @@ function applyEdit(simulation, form, meeting, { minutes, timing, ...fields }) {
   return { ...form, ...fields, ...(title && { title }) };
 }
 
+const findStoredEvent = (simulation, eventId) =>
+  simulation.getStoredRecords('event').find(({ id }) => id === eventId);
+
 /** A new time on a synced meeting that would not ring makes it an imported one, which does. */
 function recordConversionToImport(simulation, meeting, { eventId }) {
-  const event = simulation.getStoredRecords('event').find(({ id }) => id === eventId);
+  const event = findStoredEvent(simulation, eventId);
   if (event?.source === 'calendar' && !meeting.choices.isImported) {
     updateChoices(meeting, { isImported: true });
     // An import is not followed into a calendar that is off.
@@ -86,9 +89,10 @@ function recordConversionToImport(simulation, meeting, { eventId }) {
 }
 
 /** The times of a manual form with another start become fixed times of a meeting in its row. */
-function getMeetingValues(simulation, { source, values }, { sourceStartAt: startAt }) {
+function getMeetingValues(simulation, { source, values }, { eventId, sourceStartAt: startAt }) {
   if (source || values.startAt === startAt) {
-    return values;
+    // The row can hold another occurrence, whose fixed time counts from its own start.
+    return { ...values, startAt: findStoredEvent(simulation, eventId)?.startAt ?? values.startAt };
   }
   const getTime = timing => getRingTime(values.startAt, timing, simulation.getTimeZone());
   return { startAt, timings: values.timings.map(getTime).map(toIsoString) };
