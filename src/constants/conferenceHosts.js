@@ -113,7 +113,7 @@ export const CONFERENCE_SERVICES = [
   {
     name: 'Livestorm',
     hosts: ['app.livestorm.com', 'app.livestorm.co'],
-    joinPath: /^\/p\/[^/?#]+/,
+    joinPath: /^\/(?:p\/[^/?#]+|[^/?#]+\/[^/?#]+\/live\b)/,
   },
   { name: 'Tuple', hosts: ['tuple.app'], joinPath: /^\/c\/[^/?#]+/ },
   { name: 'Pumble', hosts: ['meet.pumble.com'], joinPath: /^\/[a-z-]+(?=$|[/?#])/i },
@@ -180,12 +180,18 @@ export const SELF_HOSTED_SERVERS = [
     name: 'Cisco Meeting Server',
     joinPath: /^\/(?:invited\.sf\?.+|meeting\/\d+(?=\?secret=))/,
   },
+  // Any other product: both the subdomain and the path name a call.
+  {
+    name: '',
+    host: /^(?:call|meet(?:ing)?|video|vc)s?\.[^.]+\./,
+    joinPath: /^\/(?:rooms?|join|j)\/(?:#\/)?[^/?#]+/,
+  },
 ];
 
-// Subdomains and first path segments that never lead into a meeting, whatever the service.
+// Subdomains and first path segments of a service's pages that are not meetings.
 export const NON_JOIN_SUBDOMAIN = /^(?:help|support|dialin|downloads?|docs|status|blog)\./;
 export const NON_JOIN_PATH =
-  /^\/(?:help|support|downloads?|install|apps|dial-?in\w*|teleconference|rec|recordings?|information|pricing|privacy|terms|legal|playback|cancel|unsubscribe|(?:[^/?#]+\/)?(?:static|regist(?:er|ration)))(?:$|[/?#.])/i;
+  /^\/(?:help|support|downloads?|install|apps|dial-?in\w*|teleconference|international|rec|recordings?|information|pricing|privacy|terms|legal|playback|cancel|unsubscribe|(?:[^/?#]+\/)?(?:static|regist(?:er|ration)))(?:$|[/?#.])/i;
 
 const ZOOM_APP = { name: 'Zoom', joinPath: /^\/join\?(?:[^#]*confno=\d+|.+)/, hosts: ZOOM_HOSTS };
 

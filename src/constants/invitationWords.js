@@ -14,21 +14,23 @@ export const JOIN_WORDS = String.raw`
   نضم لتحاق
   加入 入会 参会`;
 
-// These words lead into a call only together with one of CALL_WORDS.
+// These words lead into a call only together with one of CALL_WORDS or LINK_WORDS.
 export const ENTRY_WORDS = String.raw`
-  enter\b attend\b connect\b access start\b launch watch tune_in go_to
-  zugang betret starten zum\b zur\b
-  acc[eéè][ds] connexion connecte entre[rz]\b suivre
-  entra ingres con[eé]ct conexi[oó]n
-  collegamento
-  войти вход перейти смотреть участ
-  giriş girmek
-  daxil_ol iştirak
-  دخول حضور
-  进入 参加 观看`;
+  enter\b attend\b connect\b access start\b launch watch listen tune_in go_to
+  zugang betret starten zuhören
+  acc[eéè][ds] connexion connecte entre[rz]\b suivre écoute[rz] assiste[rz]
+  entra ingres con[eé]ct conexi[oó]n escucha asistir
+  collegamento ascolta seguire
+  войти вход перейти смотреть слушать участ
+  giriş girmek izle dinle
+  daxil_ol iştirak izlə dinlə
+  دخول حضور مشاهدة ستماع
+  进入 参加 观看 收听`;
 
+// These words only point to a link, so they need one of CALL_WORDS or ENTRY_WORDS.
 export const LINK_WORDS = String.raw`
   [a-z]*link\b url\b
+  zum\b zur\b
   lien\b
   enlace v[ií]nculo liga\b
   ссылк
@@ -64,16 +66,16 @@ export const VIDEO_CALL_WORDS = String.raw`
 
 // A label with one of these words describes something that accompanies a call.
 export const MATERIAL_WORDS = String.raw`
-  agenda slides? notes\b minutes\b record replay doc(?:s|uments?)?\b materials? papers?\b read\b forms?\b survey feedback regist sign_?up rsvp before\b guide instruction tips test\b check\b mailing newsletter wait_?list community group\b channel workspace program book(?:ing)?\b pay ticket directions map\b
-  tagesordnung folien protokoll aufzeichnung unterlagen dokument formular fragebogen umfrage anmeld anleitung vorab technik_?(?:test|check) anfahrt buch(?:en|ung)
-  ordre_du_jour compte_rendu enregistrement diapo supports\b questionnaire sondage inscri avant\b
-  orden_del_día acta\b grabaci presentaci cuestionario encuesta antes\b guía prueba
-  ordine_del_giorno verbale modulo iscri prima\b istruzioni
-  повестк протокол запис(?:ь|и) материал презентац документ анкет опрос регистрац инструкц провер
-  gündem kayıt kaydı sunum belge anket kılavuz
-  gündəlik qeydiyyat təqdimat sənəd sorğu təlimat
-  جدول_(?:ال)?أعمال تسجيل(?!_الدخول) مستند ستبيان محضر دليل
-  议程 纪要 录制 录像 回放 资料 材料 文档 问卷 报名 注册 指南`;
+  agenda slides? notes\b minutes\b record replay doc(?:s|uments?)?\b materials? papers?\b read\b forms?\b survey feedback regist sign_?up rsvp before\b guide instruction tips test\b check\b mailing newsletter wait(?:ing)?_?list community group\b channel workspace program book(?:ing)?\b pay ticket directions map\b
+  tagesordnung folien protokoll aufzeichnung unterlagen dokument formular fragebogen umfrage anmeld anleitung vorab technik_?(?:test|check) anfahrt buch(?:en|ung) warteliste
+  ordre_du_jour compte_rendu enregistrement diapo supports\b questionnaire sondage inscri avant\b liste_d.attente
+  orden_del_día acta\b grabaci presentaci cuestionario encuesta antes\b guía prueba lista_de_espera
+  ordine_del_giorno verbale modulo iscri prima\b istruzioni lista_d.attesa
+  повестк протокол запис(?:ь|и) материал презентац документ анкет опрос регистрац инструкц провер (?:лист|спис)[а-я]*_ожидания
+  gündem kayıt kaydı sunum belge anket kılavuz bekleme_liste
+  gündəlik qeydiyyat təqdimat sənəd sorğu təlimat gözləmə_siyahı
+  جدول_(?:ال)?أعمال تسجيل(?!_الدخول) مستند ستبيان محضر دليل قائمة_الانتظار
+  议程 纪要 录制 录像 回放 资料 材料 文档 问卷 报名 注册 指南 候补`;
 
 // Labels of help, dial-in, cancellation and legal links.
 export const AUXILIARY_WORDS = String.raw`
@@ -87,6 +89,19 @@ export const AUXILIARY_WORDS = String.raw`
   kömək:?\s*$ ləğv abunə məxfilik
   مساعدة لغاء إعادة_(?:ال)?جدولة خصوصية
   帮助 取消 改期 退订 隐私`;
+
+// Labels of the link that a service adds for the meeting's host.
+export const HOST_LINK_WORDS = String.raw`
+  you(?:_are|.re)_(?:an?|the)_host\b for_(?:the_)?hosts?\b hosts?_(?:link|information|only)
+  gastgeber_sind für_gastgeber gastgeber_?(?:link|information)
+  êtes_(?:un_|l.)?(?:hôte|organisateur)
+  es_(?:el_|un_)?(?:anfitrión|organizador)
+  (?:sei|è)_(?:un_|l.)organizzatore
+  (?:вы|являетесь|для)_организатор
+  toplantı_sahibi(?:yseniz|_için)
+  təşkilatçı(?:sınızsa|_üçün)
+  كنت_(?:ال)?مضيف
+  是主持人 主持人(?:链接|信息)`;
 
 // Whole words that a generated label has beside those of the lists above.
 export const LABEL_FILLER_WORDS = String.raw`

@@ -7,7 +7,7 @@ import { combinePatterns, joinWords } from './patterns';
 
 // The first three patterns are tested against the host, without 'www.', followed by the path.
 const PROVIDER_PAGE =
-  /^(?:aka\.ms|g\.co\/(?:calendar|meet)|tel\.meet|go\.microsoft\.com|support\.(?:google|microsoft|office|apple)\.com|microsoft\.com\/.*(?:teams|skype)|(?:dialin|mysettings)\.|collaborationhelp\.cisco\.com|apps\.apple\.com|play\.google\.com\/store|(?:gsuite|workspace)\.google\.com|calendly\.com\/?$)/;
+  /^(?:aka\.ms|g\.co\/(?:calendar|meet)|tel\.meet|go\.microsoft\.com|support\.(?:google|microsoft|office|apple)\.com|microsoft\.com\/.*(?:teams|skype)|(?:dialin|mysettings)\.|collaborationhelp\.cisco\.com|apps\.apple\.com|play\.google\.com\/store|(?:gsuite|workspace)\.google\.com|(?:calendly\.com|calendar\.google\.com(?:\/calendar)?)\/?$)/;
 const SOCIAL_PROFILE =
   /^(?:(?:\w+\.)?linkedin\.com\/(?:in|company|school)\/|(?:facebook|twitter|x|instagram|tiktok|vk|weibo|threads)\.(?:com|net)\/[^/]*\/?$|youtube\.com\/(?:@|c\/|user\/|channel\/)[^/]*\/?$|xing\.com\/|bsky\.app\/profile\/)/;
 const HELP_SITE = /^(?:help|support)\.(?!.*\/(?:ticket|case|request|issue)s?\b)/;
@@ -20,7 +20,7 @@ const AUXILIARY_PATH = combinePatterns([
   /\/(?:privacy|terms|legal|disclaimer|impressum|datenschutz|help|hilfe|faq|dial-?in\w*)(?:$|[/?#._-])/,
 ]);
 const SERVICE_HELP_PATH = combinePatterns([
-  /^\/?$|\/(?:u|skype|test|download|install|static|tel|teleconference|meetingoptions|usp|invitations|ics|system-?check|globalcallin)(?:$|[/?#.])/,
+  /^\/?$|\/(?:u|skype|test|download|install|static|tel|teleconference|international|meetingoptions|usp|invitations|ics|system-?check|globalcallin)(?:$|[/?#.])/,
   AUXILIARY_PATH,
 ]);
 const SIGNATURE_SERVICE_HOST =

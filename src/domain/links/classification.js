@@ -5,7 +5,14 @@ import {
   isInSignature,
 } from './auxiliaryLinks';
 import { findMeeting, hasPasscode, isNonJoinPage, isServiceHost } from './conferences';
-import { getLinkLabel, isAuxiliaryLabel, isCallLabel, isMaterialLabel, namesCall } from './labels';
+import {
+  getLinkLabel,
+  isAuxiliaryLabel,
+  isCallLabel,
+  isHostLabel,
+  isMaterialLabel,
+  namesCall,
+} from './labels';
 import { isMapLink } from './maps';
 import { decodePercentEscapes, removeWwwPrefix } from './parsing';
 import { scanLinks } from './scanning';
@@ -79,14 +86,20 @@ function getRoleOfPage({ link, target, start }, text, getLabel) {
   return hiddenHost && isServiceHost(hiddenHost) && !isMaterialLabel(label) ? 'call' : 'page';
 }
 
-function getRole(resolvedLink, text, getLabel) {
+// Webex follows the attendees' link with one of the same form but another id for the host.
+function isHostLink({ target, meeting }, links, getLabel) {
+  const firstLink = links.find(link => link.meeting && link.target.host === target.host);
+  return firstLink.meeting.id !== meeting.id && isHostLabel(getLabel());
+}
+
+function getRole(resolvedLink, links, text, getLabel) {
   const { target, meeting, start } = resolvedLink;
   if (!meeting) {
     return isMapLink(target) ? 'map' : getRoleOfPage(resolvedLink, text, getLabel);
   }
   const isSignature =
     meeting.isStandingRoom && isInSignature(text, start) && !isCallLabel(getLabel());
-  return isSignature ? 'auxiliary' : 'call';
+  return isSignature || isHostLink(resolvedLink, links, getLabel) ? 'auxiliary' : 'call';
 }
 
 function createClassifiedLink({ link, target, meeting, start, end }, role, getLabel) {
@@ -99,6 +112,7 @@ function createClassifiedLink({ link, target, meeting, start, end }, role, getLa
     role,
     isStandingRoom: Boolean(meeting?.isStandingRoom),
     serviceHint: isCall ? (meeting?.serviceHint ?? `${getLabel()} ${target.url}`) : '',
+    getLabel,
     start,
     end,
   };
@@ -107,7 +121,8 @@ function createClassifiedLink({ link, target, meeting, start, end }, role, getLa
 /**
  * Returns the links of the plain `text` in order, with repeats. `role` is 'call', 'map', 'page' or
  * 'auxiliary', `key` is equal for copies of one link, `target` is the parsed destination,
- * `serviceHint` is text that names a call's service, and `start` and `end` are indexes into `text`.
+ * `serviceHint` is text that names a call's service, `getLabel()` returns the link's label, and
+ * `start` and `end` are indexes into `text`.
  */
 export function classifyLinks(text) {
   return resolveLinks(text).map((link, index, links) => {
@@ -116,7 +131,7 @@ export function classifyLinks(text) {
         text.slice(links[index - 1]?.end ?? 0, link.start),
         text.slice(link.end, links[index + 1]?.start),
       );
-    return createClassifiedLink(link, getRole(link, text, getLabel), getLabel);
+    return createClassifiedLink(link, getRole(link, links, text, getLabel), getLabel);
   });
 }
 
@@ -133,5 +148,5 @@ function getFieldRole({ target, meeting }) {
 /** Classifies the parsed `link` that fills a field, where a help page or a profile is the subject. */
 export function classifyFieldLink(link) {
   const resolvedLink = resolveLink({ link, start: 0, end: 0 });
-  return createClassifiedLink(resolvedLink, getFieldRole(resolvedLink));
+  return createClassifiedLink(resolvedLink, getFieldRole(resolvedLink), () => '');
 }

@@ -8,6 +8,7 @@ import {
 import { decodePercentEscapes, isWebScheme, removeWwwPrefix } from './parsing';
 
 const PATH_WITHOUT_QUERY = /^\/[^?#]+/;
+const MEETING_NUMBER_PATH = /^\/j\/\d{9}/;
 const PASSCODE = /[?&#](?:p|pw|pwd|passcode|password|pin|wpk|tk)[=-][^&#]/i;
 
 // 'meet.google.com.example.org' imitates a service.
@@ -48,7 +49,9 @@ export function isServiceHost(host) {
 
 /** True if the parsed link is a page about a call, such as its recording or its registration. */
 export function isNonJoinPage({ host, path }) {
-  return NON_JOIN_SUBDOMAIN.test(host) || NON_JOIN_PATH.test(path);
+  // A service's support staff hold their meetings on its support subdomain.
+  const isHelpSite = NON_JOIN_SUBDOMAIN.test(host) && !MEETING_NUMBER_PATH.test(path);
+  return isHelpSite || NON_JOIN_PATH.test(path);
 }
 
 // The host is the meeting's name, because anyone can put any product's path on any host.

@@ -12,6 +12,7 @@ const JOIN_LINKS = [
   ['Zoom', 'https://example.zoom.com.cn/s/0005550001'],
   ['Zoom', 'https://uni-example.zoom-x.de/w/0005550001?tk=a_b-'],
   ['Zoom', 'https://app.zoom.us/wc/0005550001/join?fromPWA=1'],
+  ['Zoom', 'https://support.zoom.us/j/0005550001'],
   ['Zoom', 'https://zoom.de/wc/join/0005550001'],
   ['Zoom', 'zoommtg://example.zoom.us/join?action=join&confno=0005550001&pwd=Ex4'],
   ['Zoom', 'zoomus://zoom.us/join?confno=0005550001'],
@@ -69,6 +70,7 @@ const JOIN_LINKS = [
   ['Chorus', 'https://go.chorus.ai/000555001'],
   ['Gong', 'https://join.gong.io/example/mira'],
   ['Livestorm', 'https://app.livestorm.com/p/0000-1111/live?s=2'],
+  ['Livestorm', 'https://app.livestorm.co/example/launch/live?s=2'],
   ['Tuple', 'https://tuple.app/c/Ex4mp1'],
   ['Pumble', 'https://meet.pumble.com/exa-mple-aaa'],
   ['Suit Conference', 'https://example.conference.istesuit.com/room1'],
@@ -107,6 +109,8 @@ const JOIN_LINKS = [
   ['learn.example.edu', 'https://learn.example.edu/b/mir-a1b-c2d'],
   ['vc.example.org', 'https://vc.example.org/webapp/#/?conference=board'],
   ['join.example.org', 'https://join.example.org/meeting/000555?secret=a1'],
+  ['call.example.org', 'https://call.example.org/room/#/board?password=a1'],
+  ['video.example.org', 'https://video.example.org/join/a1b2'],
 ];
 
 const OTHER_PAGES = [
@@ -144,6 +148,8 @@ const OTHER_PAGES = [
   'https://calendly.com/mira/30min',
   'https://chat.whatsapp.com/Example1',
   'https://example.org/call/for-papers',
+  'https://hotel.example.org/rooms/double',
+  'https://video.example.org/watch/a1b2',
 ];
 
 const LOOK_ALIKES = [

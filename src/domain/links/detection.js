@@ -2,7 +2,7 @@ import { isCancellationUrl } from './auxiliaryLinks';
 import { hasPasscode } from './conferences';
 import { parseFields } from './fields';
 import { findGeneratedBlocks } from './generatedBlocks';
-import { findServiceNames } from './labels';
+import { findServiceNames, hasCallWord, isMaterialLabel } from './labels';
 import { splitLines } from './lines';
 
 const KIND_BY_ROLE = { call: 'video', map: 'location', page: 'web', auxiliary: 'web' };
@@ -70,6 +70,15 @@ function getPageRank({ role, firstOrigin }) {
   return role === 'map' || firstOrigin === 'location' ? 1 : 2;
 }
 
+// An online event without a recognized call most likely has its call among the other pages.
+function getLabelRank({ getLabel }) {
+  const label = getLabel();
+  if (isMaterialLabel(label)) {
+    return 2;
+  }
+  return hasCallWord(label) ? 0 : 1;
+}
+
 /**
  * Returns the links of the parsed `fields` without duplicates, best first: calls, the event's URL,
  * its location, other pages, then auxiliary links.
@@ -77,9 +86,16 @@ function getPageRank({ role, firstOrigin }) {
 export function rankLinks(fields) {
   const links = mergeCopies(fields);
   const calls = links.filter(({ role }) => role === 'call');
+  const { location } = fields;
+  const isCallMissing =
+    calls.length === 0 && location.text !== '' && !location.query && location.links.length === 0;
   const pages = links
     .filter(({ role }) => role !== 'call')
-    .sort((first, second) => getPageRank(first) - getPageRank(second));
+    .sort(
+      (first, second) =>
+        getPageRank(first) - getPageRank(second) ||
+        (isCallMissing ? getLabelRank(first) - getLabelRank(second) : 0),
+    );
   return [...(calls.length > 1 ? rankCalls(calls, fields) : calls), ...pages];
 }
 

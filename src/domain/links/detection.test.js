@@ -88,6 +88,40 @@ describe('different calls', () => {
   });
 });
 
+describe('a second join link on one host', () => {
+  const ATTENDEE_URL = 'https://example.webex.com/example/j.php?MTID=m1';
+  const SECOND_URL = 'https://example.webex.com/example/j.php?MTID=m2';
+
+  test.each([
+    [`If you are a host, click here<${SECOND_URL}> to view host information.`, []],
+    [`Wenn Sie Gastgeber sind, klicken Sie hier<${SECOND_URL}>.`, []],
+    [`Если вы организатор, нажмите здесь<${SECOND_URL}>.`, []],
+    [`Second session (host: Mira): ${SECOND_URL}`, [SECOND_URL]],
+  ])('%j adds the choices %j', (line, expectedUrls) => {
+    const notes = `Join meeting<${ATTENDEE_URL}>\n${line}`;
+    const links = detectLinks({ notes }, { isLimitedToChoices: true });
+
+    expect(links.map(link => link.url)).toEqual([ATTENDEE_URL, ...expectedUrls]);
+  });
+
+  test('a link for the host is the call when it is the only one', () => {
+    expect(detectLinks({ notes: `Host link: ${SECOND_URL}` })[0].kind).toBe('video');
+  });
+});
+
+describe('pages without a call', () => {
+  const [FORM, OTHER, SESSION] = ['a', 'b', 'c'].map(path => `https://example.org/${path}`);
+  const notes = `Form: ${FORM}\nMira: ${OTHER}\nOur session: ${SESSION}`;
+
+  test('an online event has likely calls first and materials last', () => {
+    expect(detectUrls({ location: 'Online', notes })).toEqual([SESSION, OTHER, FORM]);
+  });
+
+  test('an event without a location keeps their order', () => {
+    expect(detectUrls({ notes })).toEqual([FORM, OTHER, SESSION]);
+  });
+});
+
 describe('duplicates', () => {
   test.each([
     [`${ZOOM} ${ZOOM}?pwd=a`, `${ZOOM}?pwd=a`],
@@ -125,6 +159,7 @@ describe('location', () => {
     'The Link, 12 High Street',
     'Main Hall, 1 High Street, or Microsoft Teams',
     'Meeting room 2',
+    'Salle visio 2',
     'Riverside',
     'Room:4',
     '48.8584, 2.2945',
@@ -158,6 +193,9 @@ describe('location', () => {
     'Online',
     'Собрание Skype',
     'Çevrim içi',
+    'عن بعد',
+    'Consultation vidéo',
+    'Livestorm',
     'integrations:zoom',
     'Virtual - see notes',
     'Cisco Webex Meeting',

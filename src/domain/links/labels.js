@@ -3,6 +3,7 @@ import {
   AUXILIARY_WORDS,
   CALL_WORDS,
   ENTRY_WORDS,
+  HOST_LINK_WORDS,
   JOIN_WORDS,
   LABEL_FILLER_WORDS,
   LINK_WORDS,
@@ -17,11 +18,13 @@ const MAX_LABEL_LENGTH = 120;
 const MAX_WORDS_WITHOUT_CALL_WORD = 4;
 
 const JOIN = createWordPattern(JOIN_WORDS);
-const ENTRY_OR_LINK = createWordPattern(`${ENTRY_WORDS} ${LINK_WORDS}`);
+const ENTRY = createWordPattern(ENTRY_WORDS);
+const LINK = createWordPattern(LINK_WORDS);
 const CALL = createWordPattern(`${CALL_WORDS} ${SERVICE_WORDS}`);
 const VIDEO_CALL = createWordPattern(VIDEO_CALL_WORDS);
 const MATERIAL = createWordPattern(MATERIAL_WORDS);
 const AUXILIARY = createWordPattern(AUXILIARY_WORDS);
+const HOST_LINK = createWordPattern(HOST_LINK_WORDS);
 const SERVICE = createWordPattern(SERVICE_WORDS, 'g');
 const LABEL_STEM = createWordPattern(
   [
@@ -41,6 +44,9 @@ const LABEL_FILLER = new RegExp(
 );
 const WORD = /[\0a-z\u00c0-\u060b\u0621-\u1fff]+|[\u3040-\ud7ff]+/g;
 const DEVICE = /\b(?:computer|browser|pc|link|lien|enlace)\b|ссылк|链接|رابط/;
+// In "Join 10 minutes before the start", neither "minutes" nor "before" refers to a document.
+const DURATION =
+  /(?:\d|\b(?:few|five|ten|fifteen|quelques|cinq|dix|unos|cinco|diez|qualche|cinque|dieci))\s?min[a-z.]*(?: (?:before|avant|antes|prima))?/g;
 
 const LETTER = /[a-z\u00c0-\u1fff\u3040-\ud7ff]/i;
 const SENTENCE_BOUNDARY = /[.!?;|]\s|[。！？；]/g;
@@ -74,11 +80,16 @@ function isJoinLabel(label) {
   return JOIN.test(label) && (countWords() <= MAX_WORDS_WITHOUT_CALL_WORD || DEVICE.test(label));
 }
 
+// "Access link" leads into a call, whereas "Access link for the payroll portal" does not.
+function isEntryLinkLabel(label) {
+  return LINK.test(label) && ENTRY.test(label) && isGenericLabel(label);
+}
+
 /** True if the lower-case `label` presents its link as the way into a call. */
 export function isCallLabel(label) {
   const leadsIntoCall = namesCall(label)
-    ? JOIN.test(label) || ENTRY_OR_LINK.test(label)
-    : isJoinLabel(label);
+    ? JOIN.test(label) || ENTRY.test(label) || LINK.test(label)
+    : isJoinLabel(label) || isEntryLinkLabel(label);
   return (leadsIntoCall || VIDEO_CALL.test(label)) && !isMaterialLabel(label);
 }
 
@@ -89,7 +100,12 @@ export function namesCall(label) {
 
 /** True if the lower-case `label` names an agenda, a recording, a form or the like. */
 export function isMaterialLabel(label) {
-  return MATERIAL.test(label);
+  return MATERIAL.test(label) && MATERIAL.test(label.replace(DURATION, ''));
+}
+
+/** True if the lower-case `label` addresses the meeting's host and not its attendees. */
+export function isHostLabel(label) {
+  return HOST_LINK.test(label);
 }
 
 export function isAuxiliaryLabel(label) {

@@ -14,6 +14,8 @@ const PLACEHOLDER_WORDS = createWordSet(`zoom zoomgov teams meet hangout hangout
   none description below above web person hybrid ligne línea virtuell videokonferenz visioconférence
   videollamada visio videochiamata videoconferencia videoconferenza videosprechstunde telefon telefonisch
   telefonat téléphone teléfono telefono distanciel remoto webinaire bigbluebutton bbb nextcloud
+  livestorm dialpad demio streamyard clickmeeting pexip lifesize kmeet vidéo vídeo téléconsultation
+  videoberatung videotermin virtuale webcast вебинар видеовстреча удалённо удаленно بعد 远程 直播
   signal zoho calendly telemost телемост онлайн дистанционно видеозвонок видеоконференция телефон
   çevrimiçi çevrim uzaktan onlayn الإنترنت أونلاين افتراضي 在线 线上会议 视频会议 飞书 钉钉 オンライン 线上 線上 腾讯会议 온라인`);
 const FILLER_WORDS = createWordSet(`microsoft ms google cisco amazon apple meeting meetings
@@ -21,6 +23,7 @@ const FILLER_WORDS = createWordSet(`microsoft ms google cisco amazon apple meeti
   at the a an or and to be will see follow sent provided notes id passcode
   password code pin join dial besprechung réunion reunión reunião riunione vergadering möte møde
   møte talk server waiting attendee konferenz raum per à distance par llamada a da конференция встреча собрание iclası
+  consultation consulta appel عن
   звонок по яндекс içi cal toplantı toplantısı görüş عبر اجتماع kokous spotkanie de di do en 会議 会议 會議 모임`);
 const LINK_REFERENCE_WORDS =
   createWordSet(`link links url details instructions invite invitation lien
