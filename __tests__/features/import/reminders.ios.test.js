@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressSave } from '../../support/editorSteps';
+import { openAlarm, pressSave } from '../../support/editorSteps';
 import {
   getRowSummaries,
   pressAddAlarm,
@@ -75,4 +75,23 @@ test('a failed read can be retried', async () => {
   await pressButton('Retry');
 
   expect(getRowSummaries()).toEqual(['Pay the rent, 9:00 AM']);
+});
+
+describe('after access to an imported reminder is revoked', () => {
+  beforeEach(async () => {
+    const app = await importRent();
+    app.adapters.reminderSource.controls.setPermission('blocked');
+    await app.moveToForeground();
+  });
+
+  test('Settings names the problem', async () => {
+    await openTab('Settings');
+    expect(screen.getByText('Reminders access is off')).toBeOnTheScreen();
+  });
+
+  test('its Editor names the problem', async () => {
+    await openTab('Alarms');
+    await openAlarm(RENT.title);
+    expect(screen.getByText('Reminders access is off')).toBeOnTheScreen();
+  });
 });

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { getNextTransitionTime } from '../../domain/alarms/reconciliation';
 import {
   compareByFireTime,
+  findDuplicates,
   isAwaitingResponse,
   isCancelled,
   isFinished,
@@ -39,10 +40,19 @@ export const selectUpcomingAlarms = createSelector(selectAllAlarms, alarms =>
   listRows(alarms, alarm => alarm.state === 'scheduled'),
 );
 
-/** The unanswered invitations that will not ring at night. */
-export const selectMutedAlarms = createSelector(selectAllAlarms, alarms =>
-  listRows(alarms, alarm => isMuted(alarm) && isPending(alarm)),
+/** The unanswered invitations that will not ring at night, not even through a duplicate. */
+export const selectMutedAlarms = createSelector(
+  selectAllAlarms,
+  selectUpcomingAlarms,
+  (alarms, upcomingAlarms) =>
+    listRows(alarms, alarm => isMuted(alarm) && isPending(alarm)).filter(
+      alarm => findDuplicates(upcomingAlarms, alarm).length === 0,
+    ),
 );
+
+/** `source` is 'calendar' or 'reminder'. */
+export const selectHasUpcomingImport = (state, source) =>
+  selectAllAlarms(state).some(alarm => alarm.source === source && isPending(alarm));
 
 export const selectPastAlarms = createSelector(selectAllAlarms, alarms =>
   listRows(alarms, alarm => isFinished(alarm) && !isCancelled(alarm) && !isMuted(alarm)).reverse(),

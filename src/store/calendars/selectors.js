@@ -3,7 +3,7 @@ import { isMuted } from '../../domain/alarms/record';
 import { getPauseEnd } from '../../domain/events/ringRules';
 import { groupCalendars } from '../../domain/sync/calendarGroups';
 import { findCalendarAlarms } from '../../domain/sync/scope';
-import { selectAllAlarms } from '../alarms/selectors';
+import { selectAllAlarms, selectHasUpcomingImport } from '../alarms/selectors';
 import { selectTimeZone } from '../device/selectors';
 
 /** Null until the first read. */
@@ -54,11 +54,15 @@ export const selectEnabledCalendarIds = createSelector(selectEnabledCalendars, r
 
 export const selectEnabledCalendarCount = state => selectEnabledCalendars(state).length;
 
+/** True while a calendar syncs or an imported alarm follows its event. */
+export const selectIsFollowingCalendars = state =>
+  selectEnabledCalendarCount(state) > 0 || selectHasUpcomingImport(state, 'calendar');
+
 const selectIsAccessMissing = state => (selectCalendarPermission(state) ?? 'granted') !== 'granted';
 
 /** True when alarms have stopped following their events because access was revoked. */
 export const selectIsSyncAccessRevoked = state =>
-  selectIsAccessMissing(state) && selectEnabledCalendarCount(state) > 0;
+  selectIsAccessMissing(state) && selectIsFollowingCalendars(state);
 
 /** 'loading', 'ready', or why there is no list: 'denied', 'blocked', 'failed' or 'empty'. */
 export function selectCalendarAvailability(state) {

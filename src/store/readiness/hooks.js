@@ -21,6 +21,7 @@ import { getDateKey } from '../../utils/zonedTime';
 import { calendarAccessRequested, syncRequested } from '../calendars/actions';
 import { alarmPermissionRequested, readinessSettingsRequested } from '../device/actions';
 import { selectDeviceLocale } from '../device/selectors';
+import { importAccessRequested } from '../import/actions';
 import { useRequest } from '../notices/useRequest';
 import { reconcileRequested } from '../scheduler/actions';
 import { loadRetryRequested } from '../storage/actions';
@@ -57,6 +58,7 @@ const DEFINITIONS_BY_ID = {
   syncFailed: { icon: faRotate, createRequest: syncRequested },
   calendarHidden: { icon: faEyeSlash, createTabParams: createSyncTabParams },
   calendarGone: { icon: faCalendarXmark, createTabParams: createSyncTabParams },
+  reminderAccess: { icon: faLock, createAction: () => importAccessRequested('reminder') },
 };
 
 function formatSyncDate(lastSyncAt, locale) {

@@ -1,11 +1,11 @@
 // The answer to "will it ring?". Every screen that shows that answer reads `selectProblems`.
 import { createSelector } from '@reduxjs/toolkit';
 import { isMuted } from '../../domain/alarms/record';
-import { selectAlarmById } from '../alarms/selectors';
+import { selectAlarmById, selectHasUpcomingImport } from '../alarms/selectors';
 import {
   selectCalendarGroups,
   selectCalendarListStatus,
-  selectEnabledCalendarCount,
+  selectIsFollowingCalendars,
   selectIsSyncAccessRevoked,
   selectLastSyncAt,
   selectSyncError,
@@ -15,6 +15,8 @@ import {
   selectIsAlarmPermitted,
   selectReadinessChecks,
 } from '../device/selectors';
+import { selectStoredEventsById } from '../events/selectors';
+import { selectReminderPermission } from '../import/selectors';
 import { selectHasSchedulingFailure, selectUnscheduledAlarmIds } from '../scheduler/selectors';
 import {
   selectDamagedRecordCount,
@@ -25,7 +27,7 @@ import {
 /**
  * @typedef {object} Problem
  * @property {string} id
- * @property {'device' | 'storage' | 'calendar'} scope Where the cause is.
+ * @property {'device' | 'storage' | 'calendar' | 'reminder'} scope Where the cause is.
  * @property {number} [count] The number of affected records or calendars.
  * @property {object[]} [calendars] The affected calendars. Without it, all are affected.
  * @property {?string} [lastSyncAt]
@@ -78,7 +80,7 @@ const selectUnsyncedCalendarProblems = createSelector(
 // Each launch and foreground starts a sync, and each read has a timeout, so a stale sync has an error.
 const selectCalendarProblems = createSelector(
   selectIsSyncAccessRevoked,
-  state => selectEnabledCalendarCount(state) > 0 && Boolean(selectSyncError(state)),
+  state => selectIsFollowingCalendars(state) && Boolean(selectSyncError(state)),
   selectLastSyncAt,
   selectUnsyncedCalendarProblems,
   (isAccessRevoked, hasSyncFailed, lastSyncAt, unsyncedProblems) =>
@@ -90,16 +92,24 @@ const selectCalendarProblems = createSelector(
     ),
 );
 
+const selectReminderProblems = createSelector(
+  state => (selectReminderPermission(state) ?? 'granted') !== 'granted',
+  state => selectHasUpcomingImport(state, 'reminder'),
+  (isAccessMissing, hasUpcomingImport) =>
+    createProblems('reminder', [isAccessMissing && hasUpcomingImport && { id: 'reminderAccess' }]),
+);
+
 /** Returns every Problem that can keep an alarm from ringing, the widest scope first. */
 export const selectProblems = createSelector(
   selectDeviceProblems,
   selectStorageProblems,
   selectCalendarProblems,
+  selectReminderProblems,
   (...problemLists) => problemLists.flat(),
 );
 
 /** Returns `problem` as it affects the alarms of one event, or false if it does not. */
-function narrowProblem(problem, { hasUnscheduledAlarm, followedCalendarId }) {
+function narrowProblem(problem, { hasUnscheduledAlarm, isReminder, followedCalendarId }) {
   const { id, scope, calendars } = problem;
   if (calendars) {
     const ownCalendars = calendars.filter(({ calendarId }) => calendarId === followedCalendarId);
@@ -109,6 +119,7 @@ function narrowProblem(problem, { hasUnscheduledAlarm, followedCalendarId }) {
     device: id !== 'schedulingFailed' || hasUnscheduledAlarm,
     storage: false,
     calendar: followedCalendarId !== null,
+    reminder: isReminder,
   };
   return isAffectedByScope[scope] && problem;
 }
@@ -121,10 +132,13 @@ export const selectEventProblems = createSelector(
   selectProblems,
   (state, eventId) =>
     selectUnscheduledAlarmIds(state).some(id => selectAlarmById(state, id)?.eventId === eventId),
+  (state, eventId) => selectStoredEventsById(state)[eventId]?.source === 'reminder',
   (state, eventId, followedCalendarId) => followedCalendarId,
-  (problems, hasUnscheduledAlarm, followedCalendarId) =>
+  (problems, hasUnscheduledAlarm, isReminder, followedCalendarId) =>
     problems
-      .map(problem => narrowProblem(problem, { hasUnscheduledAlarm, followedCalendarId }))
+      .map(problem =>
+        narrowProblem(problem, { hasUnscheduledAlarm, isReminder, followedCalendarId }),
+      )
       .filter(Boolean),
 );
 

@@ -13,7 +13,7 @@ import { createTextScanner } from '../../domain/events/source';
 import { compareWithRead } from '../../domain/sync/comparison';
 import { i18n } from '../../localization/i18n';
 import { comparisonApplyRequested, syncRequested, syncRunRequested } from '../calendars/actions';
-import { selectEnabledCalendarCount } from '../calendars/selectors';
+import { selectEnabledCalendarCount, selectIsFollowingCalendars } from '../calendars/selectors';
 import { syncFinished } from '../calendars/slice';
 import { logEvent } from '../core/adapters';
 import { RequestError } from '../core/requests';
@@ -49,13 +49,10 @@ export function* runSync() {
   const result = yield putResolve(
     comparisonApplyRequested({ comparison, calendars: read.calendars }),
   );
-  if ((yield select(selectEnabledCalendarCount)) === 0) {
-    return { error: result.error };
-  }
-  if (read.error) {
+  if (read.error && (yield select(selectIsFollowingCalendars))) {
     throw new RequestError('readFailed', { cause: read.error });
   }
-  return result;
+  return (yield select(selectEnabledCalendarCount)) > 0 ? result : { error: result.error };
 }
 
 /**
