@@ -1,6 +1,7 @@
 // Rows and meetings that stand for several alarms which differ in their alerts, source or state.
-import { PERSONAL_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
+import { PERSONAL_CALENDAR, WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
+import { selectMutedAlarms } from '../../../src/store/alarms/selectors';
 import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
 import { BOTH_CALENDARS, startSyncedApp, subtractMinutes } from '../../support/eventSteps';
 import { readStoredRecords } from '../../support/startTestProcess';
@@ -101,4 +102,22 @@ test('a copy whose alert has passed adds no late alarm beside a pending one', as
   await app.advanceClockTo(subtractMinutes(EVENT_START, 10));
   await app.syncEvents(event, buildCopy({ offsets: [-15] }));
   expect(app.getTriggerTimes()).toEqual([subtractMinutes(EVENT_START, 5)]);
+});
+
+test('a deletion survives a move while both calendars are off', async () => {
+  const app = await startWithAlerts([0], [0]);
+  await app.deleteRow();
+  await app.toggleCalendar(WORK_CALENDAR, false);
+  await app.toggleCalendar(PERSONAL_CALENDAR, false);
+  await app.syncEvents(buildEvent({ start: LATER_START }), buildCopy({ start: LATER_START }));
+  await app.toggleCalendar(WORK_CALENDAR, true);
+  expect(app.getTriggerTimes()).toEqual([]);
+});
+
+test('an unanswered copy of a meeting that rings at night has no row of its own', async () => {
+  const start = Date.parse('2027-01-11T03:00:00.000Z');
+  const events = [buildEvent({ start }), buildCopy({ start, isUnanswered: true })];
+  const app = await startSyncedApp({ calendars: BOTH_CALENDARS, events });
+  expect(app.getTriggerTimes()).toEqual([start]);
+  expect(app.select(selectMutedAlarms)).toEqual([]);
 });

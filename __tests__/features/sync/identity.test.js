@@ -71,6 +71,25 @@ test('a row id that another event reuses passes no deletion on', async () => {
   expect(app.getTriggerTimes()).toEqual([LATER_START]);
 });
 
+describe('without stable ids, a deletion stays with its event', () => {
+  const buildDentist = id => buildEvent({ id, title: 'Dentist', start: LATER_START });
+
+  test('when two events exchange their row ids', async () => {
+    const app = await startSyncedApp({ events: [buildEvent({ id: '1' }), buildDentist('2')] });
+    await app.deleteRow();
+    await app.syncEvents(buildEvent({ id: '2' }), buildDentist('1'));
+    expect(app.getTriggerTimes()).toEqual([LATER_START]);
+  });
+
+  test('when a new event gets the row id of the deleted one', async () => {
+    const app = await startSyncedApp({ events: [buildEvent({ id: '1' })] });
+    await app.deleteRow();
+    await app.syncEvents();
+    await app.syncEvents(buildDentist('1'));
+    expect(app.getTriggerTimes()).toEqual([LATER_START]);
+  });
+});
+
 test('two events with one title that both move keep their own choices', async () => {
   const buildPair = start => [
     buildEvent({ start }),

@@ -121,6 +121,13 @@ describe('a pause until Thursday', () => {
     expect(app.getTriggerTimes()).toEqual([getDayStart(3)]);
   });
 
+  test('can be ended while the calendar cannot be read', async () => {
+    const app = await startPaused();
+    app.calendar.setReadMode('fail');
+    await app.dispatch(pauseChangeRequested(null));
+    expect(app.getTriggerTimes()).toEqual([0, 2, 3].map(getDayStart));
+  });
+
   test('leaves manual and imported alarms', async () => {
     const app = await startPaused();
     await app.createAlarm('exam', { fireAt: getDayStart(1) });

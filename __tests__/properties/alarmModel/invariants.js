@@ -122,7 +122,10 @@ export function recordDueAlarms({ model, getTime }, alarms) {
   }
 }
 
-/** Sync stays within the capacity, changes no manual alarm, and sets no time that has passed. */
+/**
+ * Sync stays within the capacity and changes no manual alarm. It sets no time that has passed, except
+ * on an imported alarm whose event it moved there.
+ */
 export function assertSyncPreservedAlarms(simulation, alarmsBefore, alarmsAfter) {
   const now = simulation.getTime();
   const countScheduled = alarms => alarms.filter(isScheduled).length;
@@ -142,7 +145,12 @@ export function assertSyncPreservedAlarms(simulation, alarmsBefore, alarmsAfter)
   for (const alarm of alarmsAfter.filter(other => getFireTime(other) < now)) {
     // An overdue alarm returns with its meeting, so it can be absent from `alarmsBefore`.
     const wasDue = simulation.model.dueKeys.has(getFiringKey(alarm.id, alarm.fireAt));
-    assert(wasDue, `Sync set alarm ${alarm.id} in the past`);
+    const isMovedImport =
+      ['calendar', 'reminder'].includes(alarm.source) &&
+      alarmsBefore.some(
+        other => other.id === alarm.id && other.sourceStartAt !== alarm.sourceStartAt,
+      );
+    assert(wasDue || isMovedImport, `Sync set alarm ${alarm.id} in the past`);
   }
 }
 

@@ -21,9 +21,15 @@ function needsOwnChoices(event, copies, context) {
   return !(isSynced(event) && isSilenced(event, context) && copies.some(canStandIn));
 }
 
+/** Resume derives the alarms from the record, so that it does not depend on a successful read. */
+function isPaused(event, context) {
+  const startTime = context.resolveTiming(event, 0);
+  return startTime > context.now && startTime <= context.syncedAfter && !isSilenced(event, context);
+}
+
 /**
- * Returns those of `events` that have no alarm, and no choice or suspended alarm whose retention
- * still runs. `alarmsByEventId` is a Map.
+ * Returns those of `events` that have no alarm, are not paused, and have no choice or suspended
+ * alarm whose retention still runs. `alarmsByEventId` is a Map.
  */
 export function findUnneededEvents(events, alarmsByEventId, context) {
   const copiesByKey = groupBy(
@@ -39,6 +45,7 @@ export function findUnneededEvents(events, alarmsByEventId, context) {
     const copies = copiesByKey.get(getEventCopyKey(event));
     return (
       alarms.length > 0 ||
+      isPaused(event, context) ||
       (isRetained && (isInSkippedSeries(event, context) || needsOwnChoices(event, copies, context)))
     );
   }

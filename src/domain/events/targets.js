@@ -53,22 +53,28 @@ function hasRungForStart(event, alarms, { allAlarms, now }) {
   );
 }
 
-/** The one alarm of a timed event that is still ahead although all its timings have passed. */
+/**
+ * The one alarm of an event whose timings have all passed unrung. The event must be timed and still
+ * ahead, unless a move overtook an alarm that the user added: that one takes the start.
+ */
 function findLateTarget(event, timings, alarms, context) {
-  const startTime = Date.parse(event.startAt);
+  const startTime = context.resolveTiming(event, 0);
   const earliestTime = getEarliestTime(event, context);
   const timing = timings.find(candidate => !isFixedTiming(candidate)) ?? timings[0];
+  const isOvertaken = alarms.some(alarm => isUnfired(alarm) && !isForCurrentStart(alarm, event));
+  const isTimedAndAhead = !isAllDay(event) && startTime > earliestTime;
   if (
     timing === undefined ||
     isManual(event) ||
-    isAllDay(event) ||
-    startTime <= earliestTime ||
+    !(isTimedAndAhead || (isOvertaken && !isSynced(event))) ||
     timings.some(candidate => context.resolveTiming(event, candidate) > earliestTime) ||
     hasRungForStart(event, alarms, context)
   ) {
     return null;
   }
-  const isOvertaken = alarms.some(alarm => isUnfired(alarm) && !isForCurrentStart(alarm, event));
+  if (!isTimedAndAhead) {
+    return { timing, fireAt: startTime };
+  }
   const immediateTarget = { timing, fireAt: context.now };
   if (isOvertaken && earliestTime === context.now && !shouldMute(event, immediateTarget, context)) {
     return immediateTarget;

@@ -12,14 +12,22 @@ const restrictToCalendar = ({ getKey, ...rule }) => ({
 // The title of an untitled event is translated, so it changes with the app's language.
 const getTitleKey = ({ title, isUntitled }) => (isUntitled ? '' : title);
 
+const hasCompatibleStableId = (event, listing) =>
+  !event.stableId || !listing.stableId || event.stableId === listing.stableId;
+
 const SAME_ROW = {
   getKey: getRowKey,
+  // The row id of a deleted event can be given to another one.
   accepts: (event, listing) =>
-    !event.stableId || !listing.stableId || event.stableId === listing.stableId,
+    hasCompatibleStableId(event, listing) &&
+    (!event.isMissing || event.startAt === listing.startAt),
 };
 const SAME_STABLE_ID = { getKey: ({ stableId }) => stableId };
 const SAME_TITLE_AND_START = { getKey: item => `${getTitleKey(item)}\n${item.startAt}` };
-const SAME_ID_AND_TITLE = { ...SAME_ROW, getKey: item => `${item.sourceId}\n${getTitleKey(item)}` };
+const SAME_ID_AND_TITLE = {
+  getKey: item => `${item.sourceId}\n${getTitleKey(item)}`,
+  accepts: hasCompatibleStableId,
+};
 const SAME_TITLE_AND_DAY = {
   getKey: ({ dayKey }) => dayKey,
   // An occurrence that was moved there, or that the previous read listed beside the event, is
@@ -31,9 +39,10 @@ const SAME_TITLE_AND_DAY = {
 
 // Each rule applies to the events and listings that the rules before it left unmatched.
 const MATCH_RULES = [
-  SAME_ROW,
+  restrictToCalendar(SAME_ID_AND_TITLE),
   restrictToCalendar(SAME_STABLE_ID),
   restrictToCalendar(SAME_TITLE_AND_START),
+  SAME_ROW,
   SAME_STABLE_ID,
   SAME_TITLE_AND_START,
   SAME_ID_AND_TITLE,

@@ -2,7 +2,7 @@
 import { DAY_MS } from '../../constants/time';
 import { isPending, isSynced } from '../alarms/record';
 import { getRowKey, getSeriesId, isOccurrenceId } from '../events/identity';
-import { isImported } from '../events/record';
+import { hasChoices, isImported } from '../events/record';
 import { getWindowEnd } from '../events/targets';
 
 // The window applies to the alert, which can be four weeks before its event or follow its start.
@@ -20,23 +20,31 @@ export function getReadRange({ now, syncedAfter }) {
 export const isBeyondReadRange = (event, context) =>
   Date.parse(event.startAt) > getReadRange(context).endAt - DAY_MS;
 
-/** The range that is read for an imported event beyond the read range. */
-export function getRangeAround({ startAt }) {
-  const startTime = Date.parse(startAt);
-  return { startAt: startTime - MAX_ALERT_LEAD_MS, endAt: startTime + MAX_ALERT_LEAD_MS };
+/** The range in which a sync searches for imported `events` that its own read does not list. */
+export function getRangeAround(events) {
+  const startTimes = events.map(event => Date.parse(event.startAt));
+  return {
+    startAt: Math.min(...startTimes) - MAX_ALERT_LEAD_MS,
+    endAt: Math.max(...startTimes) + MAX_ALERT_LEAD_MS,
+  };
 }
 
-/** Returns the calendars whose events are followed. Null stands for the reminders. */
+/**
+ * Returns the calendars whose events are followed. Null stands for the reminders. A choice follows
+ * its event while the calendar is off, so that a copy in another calendar can still inherit it.
+ */
 export function listFollowedCalendarIds(events, enabledCalendarIds) {
-  const importedIds = events.filter(isImported).map(event => event.calendarId);
-  return [...new Set([...enabledCalendarIds, ...importedIds])];
+  const followedEvents = events.filter(
+    event => isImported(event) || (isSynced(event) && hasChoices(event)),
+  );
+  return [...new Set([...enabledCalendarIds, ...followedEvents.map(event => event.calendarId)])];
 }
 
 /**
  * False for an event that started before the read range. Also false for a synced occurrence beyond
  * it, as when the clock is set back, because an occurrence has no lookup by id.
  */
-function isCoveredByRead(event, context) {
+export function isCoveredByRead(event, context) {
   return (
     Date.parse(event.startAt) >= getReadRange(context).startAt &&
     (!isBeyondReadRange(event, context) || isImported(event) || !isOccurrenceId(event.sourceId))

@@ -1,5 +1,6 @@
-// An event of a hidden or unlisted calendar cannot be read. Where another calendar holds a copy of
-// it, it follows that copy, so that a move does not leave an alarm at the old time.
+// An event of a hidden or unlisted calendar cannot be read, and an imported one outlives its row.
+// Where the read lists a copy of it, it follows that copy, so that a move does not leave an alarm at
+// the old time.
 import { groupBy } from '../../utils/grouping';
 import { getEventCopyKey } from '../events/identity';
 import { isImported } from '../events/record';
@@ -18,9 +19,10 @@ export function addUnreadEvents({ sourcesByEventId, missingIds }, events, calend
   const calendarEvents = events.filter(event => event.calendarId !== null);
   const unreadEvents = calendarEvents.filter(
     event =>
-      !calendarIds.includes(event.calendarId) &&
       !sourcesByEventId.has(event.id) &&
-      (isImported(event) || context.calendarsById[event.calendarId]?.enabled),
+      (isImported(event) ||
+        (!calendarIds.includes(event.calendarId) &&
+          context.calendarsById[event.calendarId]?.enabled)),
   );
   const readEvents = calendarEvents.filter(
     ({ id, isMissing }) => sourcesByEventId.has(id) || (missingIds.has(id) && !isMissing),

@@ -53,6 +53,15 @@ function* planAndWriteEdit(createPlan) {
 const handleRowAction = planAction => alarmId =>
   planAndWriteEdit((records, context) => planAction(records, alarmId, context));
 
+/** The source is as old as the Import list, so a sync finds what has changed since. */
+function* finishImport(timings) {
+  const importTimings = timings.filter(timing => !isFixedTiming(timing));
+  if (importTimings.length > 0) {
+    yield put(settingsUpdateRequested({ importTimings }));
+  }
+  yield put(syncRequested());
+}
+
 function* saveAlarm(payload) {
   const { plan, nextFireAt, ...rejection } = yield call(runPlanner, (records, context) =>
     planSave(records, payload, context),
@@ -61,9 +70,8 @@ function* saveAlarm(payload) {
     return rejection;
   }
   yield call(writePlanWithinCapacity, plan);
-  const importTimings = payload.values.timings.filter(timing => !isFixedTiming(timing));
-  if (payload.isNew && payload.source && importTimings.length > 0) {
-    yield put(settingsUpdateRequested({ importTimings }));
+  if (payload.isNew && payload.source) {
+    yield call(finishImport, payload.values.timings);
   }
   return { error: null, nextFireAt };
 }

@@ -2,6 +2,7 @@
 import { all, call, select } from 'redux-saga/effects';
 import { isImported } from '../../domain/events/record';
 import { convertReminderToEvent } from '../../domain/events/source';
+import { findRelocatableEvents, isRelocation } from '../../domain/sync/relocation';
 import {
   findUnlistedEvents,
   findVerifiableEvents,
@@ -21,9 +22,13 @@ import { readWithTimeout } from '../core/timeout';
 
 const EMPTY_READ = { calendars: [], calendarIds: [], deviceEvents: [] };
 
+/** Returns the `followedCalendars`, which are among `calendarIds`, and the `otherCalendarIds`. */
 function* readVisibleCalendars(calendarIds) {
-  const calendars = yield call(readCalendars);
-  return calendars.filter(({ id, isVisible }) => isVisible && calendarIds.includes(id));
+  const calendars = (yield call(readCalendars)).filter(({ isVisible }) => isVisible);
+  return {
+    followedCalendars: calendars.filter(({ id }) => calendarIds.includes(id)),
+    otherCalendarIds: calendars.map(({ id }) => id).filter(id => !calendarIds.includes(id)),
+  };
 }
 
 /** Tells an event that is outside the read range from one that was deleted. */
@@ -34,9 +39,22 @@ function* lookUpEvent(event, context) {
     calendarSource.getEventById({ id, calendarId, timeZone }),
   );
   if (!deviceEvent && isImported(event) && isBeyondReadRange(event, context)) {
-    return yield readEventsInRange([calendarId], getRangeAround(event), timeZone);
+    return yield readEventsInRange([calendarId], getRangeAround([event]), timeZone);
   }
   return deviceEvent ?? [];
+}
+
+/** Returns the device events of `calendarIds` that are imported `events` which `read` lacks. */
+function* readRelocatedEvents(calendarIds, events, read, context) {
+  const missingEvents = findRelocatableEvents(events, read, context);
+  if (missingEvents.length === 0 || calendarIds.length === 0) {
+    return [];
+  }
+  const range = getRangeAround(missingEvents);
+  const deviceEvents = yield readEventsInRange(calendarIds, range, context.timeZone);
+  return deviceEvents.filter(deviceEvent =>
+    missingEvents.some(event => isRelocation(event, deviceEvent, read)),
+  );
 }
 
 function* readCalendarEvents(followedIds, events, context) {
@@ -44,19 +62,22 @@ function* readCalendarEvents(followedIds, events, context) {
   if ((yield call(readCalendarPermission)) !== 'granted') {
     throw new Error('Calendar permission is not granted');
   }
-  const listedIds = (yield call(readVisibleCalendars, followedIds)).map(({ id }) => id);
+  const { followedCalendars, otherCalendarIds } = yield call(readVisibleCalendars, followedIds);
+  const listedIds = followedCalendars.map(({ id }) => id);
   const listedEvents = yield readEventsInRange(listedIds, getReadRange(context), timeZone);
   const unlistedEvents = findUnlistedEvents(
     findVerifiableEvents(events, listedIds, context),
     listedEvents,
   );
   const foundEvents = yield all(unlistedEvents.map(event => call(lookUpEvent, event, context)));
+  const read = { calendarIds: listedIds, deviceEvents: listedEvents.concat(...foundEvents) };
+  const relocatedEvents = yield call(readRelocatedEvents, otherCalendarIds, events, read, context);
   // A calendar that was hidden or removed during the read looks empty, so the list is read again.
-  const calendars = yield call(readVisibleCalendars, listedIds);
+  const { followedCalendars: calendars } = yield call(readVisibleCalendars, listedIds);
   return {
     calendars,
     calendarIds: calendars.map(({ id }) => id),
-    deviceEvents: listedEvents.concat(...foundEvents),
+    deviceEvents: read.deviceEvents.concat(relocatedEvents),
   };
 }
 
@@ -78,7 +99,7 @@ function* attemptRead(readEffect) {
 }
 
 /**
- * Reads the enabled calendars, and the calendars and reminders that imported alarms follow. Returns
+ * Reads the enabled calendars, and the calendars and reminders that the user's choices follow. Returns
  * the `deviceEvents`, the `calendarIds` that were read (null for the reminders), the device's
  * `calendars` among them, and the `error` that kept the calendars from being read.
  */
