@@ -4,7 +4,6 @@ import { getWallClock, isSupportedTimeZone } from '../../utils/zonedTime';
 import { findPlaceZone } from '../timeZones/placeIndex';
 import { joinAlternatives, LETTER, WORD_END, WORD_START } from './lexicon';
 import { getDurationSource } from './tokens/delays';
-import { listNumberEntries } from './tokens/entries';
 import { findMatches } from './tokens/scanner';
 
 const MIN_NAME_LENGTH = 5;
@@ -15,13 +14,9 @@ const FOLLOWING_NAME = new RegExp(
 );
 
 function compilePatterns(grammar) {
-  const { collect, getWords, getLexicon } = grammar;
+  const { collect, getWords } = grammar;
   const offset = getWords('clockOffsets').replaceAll('DURATION', () => getDurationSource(grammar));
-  const unreadMinutes = getWords('unreadMinutes')
-    .replaceAll('NUMBER', () => `(?:[0-5]?\\d(?![\\d:])|${getLexicon(listNumberEntries).source})`)
-    .replaceAll('MINUTE_UNIT', () => joinAlternatives(collect(({ units }) => units.minute)));
   return {
-    unreadMinutes: new RegExp(`^${unreadMinutes}${WORD_END}`),
     placeHomonym: new RegExp(`^${getWords('placeHomonyms')}$`),
     offset: new RegExp(`${WORD_START}${offset}${WORD_END}`, 'g'),
     secondaryCue: new RegExp(`${WORD_START}${getWords('secondaryCues')}${WORD_END}`),
@@ -46,24 +41,14 @@ function hasOffset({ anchor }, sentence, { foldedText, grammar }) {
   });
 }
 
-/** True for 'a las 3 y 20', of which only the hour was read. */
-function hasUnreadMinutes({ anchor, end }, sentence, { foldedText, grammar }) {
-  const isWholeHour =
-    anchor.minute === 0 && !anchor.hasMinutes && !anchor.period && anchor.end === end;
-  return (
-    isWholeHour &&
-    grammar.compile(compilePatterns).unreadMinutes.test(foldedText.slice(end, sentence.end))
-  );
-}
-
 function isMisspelling(word, name) {
   const maxDistance = name.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
   return word !== name && word[0] === name[0] && getEditDistance(word, name) <= maxDistance;
 }
 
-function hasMisspeltDate({ start, end }, { remainingText, grammar }) {
+function hasMisspeltDate({ start, end }, { unreadText, grammar }) {
   const { dateNames } = grammar.compile(compilePatterns);
-  const words = remainingText.slice(start, end).match(WORD) ?? [];
+  const words = unreadText.slice(start, end).match(WORD) ?? [];
   return words.some(word => dateNames.some(name => isMisspelling(word, name)));
 }
 
@@ -83,7 +68,6 @@ function precedesOtherZone(phrase, startAt, { foldedText, grammar, timeZone }) {
 export function isAmbiguous({ phrase, sentence, startAt, hasDate, hasZone }, context) {
   return (
     hasOffset(phrase, sentence, context) ||
-    hasUnreadMinutes(phrase, sentence, context) ||
     (!hasDate && hasMisspeltDate(sentence, context)) ||
     (!hasZone && startAt !== null && precedesOtherZone(phrase, startAt, context))
   );

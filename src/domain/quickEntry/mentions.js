@@ -3,6 +3,7 @@ import { getDateKey, getWallClock, isSupportedTimeZone } from '../../utils/zoned
 import { isAmbiguous } from './ambiguity';
 import { listDateKeys } from './dateResolution';
 import { WORD_END, WORD_START } from './lexicon';
+import { getUnreadText, isPartialTime } from './partialTimes';
 import { groupPhrases } from './phrases';
 import { getSentence, rankPhrase } from './ranking';
 import { resolveClock } from './timeResolution';
@@ -95,18 +96,14 @@ function completeClock(anchor, periodPhrases, sentence, grammar) {
 }
 
 function resolveDelay(phrase, { now, timeZone }) {
-  const { minutes, isUnresolved } = phrase.anchor;
-  const startAt = now + Math.round(minutes * MINUTE_MS);
-  return isUnresolved
-    ? null
-    : {
-        startAt,
-        alternativeStartAt: null,
-        timeZone,
-        hasDate: true,
-        isDelay: true,
-        phrases: [phrase],
-      };
+  return {
+    startAt: now + Math.round(phrase.anchor.minutes * MINUTE_MS),
+    alternativeStartAt: null,
+    timeZone,
+    hasDate: true,
+    isDelay: true,
+    phrases: [phrase],
+  };
 }
 
 function resolveClockPhrase(phrase, phrases, context) {
@@ -162,18 +159,29 @@ function resolveDatePhrase(phrase, { now, timeZone }) {
  * `{ startAt, alternativeStartAt, timeZone, hasDate, isDelay, phrases }`.
  */
 export function findMentions(text, grammar, { now, timeZone }) {
-  const { tokens, foldedText, remainingText } = tokenize(text, grammar, timeZone);
-  const context = { foldedText, remainingText, grammar, now, timeZone };
-  const phrases = groupPhrases({ tokens, foldedText }, grammar).map(phrase => ({
+  const tokenizedText = tokenize(text, grammar, timeZone);
+  const { foldedText } = tokenizedText;
+  const phrases = groupPhrases(tokenizedText, grammar).map(phrase => ({
     ...phrase,
     ...rankPhrase(phrase, foldedText, grammar),
   }));
   const anchored = phrases.filter(({ anchor }) => anchor);
+  const context = {
+    foldedText,
+    unreadText: getUnreadText(tokenizedText, phrases),
+    anchors: anchored.map(({ anchor }) => anchor),
+    grammar,
+    now,
+    timeZone,
+  };
   const getScore = phrase =>
     phrase.score + (hasToken(phrase, 'date') ? 0.5 : 0) + (phrase.anchor?.isCertain ? 0.25 : 0);
   const resolvePhrase = phrase => {
     if (!phrase.anchor) {
       return resolveDatePhrase(phrase, context);
+    }
+    if (phrase.anchor.isUnresolved || isPartialTime(phrase.anchor, context)) {
+      return null;
     }
     return phrase.anchor.type === 'delay'
       ? resolveDelay(phrase, context)

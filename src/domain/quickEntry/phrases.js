@@ -1,5 +1,6 @@
 // A phrase is a run of tokens with only punctuation and filler words between them, such as
 // 'on Friday, 18 Jan at 3-4pm ET'. It has at most one clock time or delay, its `anchor`.
+import { foldForFillers } from './fillers';
 import { WORD_END } from './lexicon';
 
 const MAX_GAP_LENGTH = 24;
@@ -38,7 +39,7 @@ function resolveBareNumbers(tokens) {
     token.type === 'clock' && !token.isCertain && !token.hasMarker && !token.isDigital;
   return tokens.flatMap((token, index) => {
     const [previous, next, afterNext] = [tokens[index - 1], tokens[index + 1], tokens[index + 2]];
-    if (!isBare(token) || token.isInRange) {
+    if (!isBare(token) || (token.isInRange && next?.type !== 'delay')) {
       return token;
     }
     const isNear = (first, second) => first && second && second.start - first.end <= 2;
@@ -61,7 +62,7 @@ function resolveBareNumbers(tokens) {
 }
 
 /** Returns the phrases of `tokens`, each `{ start, end, tokens, anchor }`. */
-export function groupPhrases({ tokens, foldedText }, grammar) {
+export function groupPhrases({ tokens, originalText, foldedText }, grammar) {
   const { filler, range, change } = grammar.compile(compilePatterns);
   // In 'moved from 3pm to 4pm', the second time replaces the first.
   const hasRanges = !change.test(foldedText);
@@ -70,17 +71,21 @@ export function groupPhrases({ tokens, foldedText }, grammar) {
     const phrase = phrases[phrases.length - 1];
     const gap =
       phrase && token.start - phrase.end <= MAX_GAP_LENGTH
-        ? foldedText.slice(phrase.end, token.start)
+        ? foldForFillers(originalText.slice(phrase.end, token.start), grammar)
         : '\n';
     const endsRange =
       phrase?.anchor?.type === 'clock' &&
       token.type === 'clock' &&
-      range.test(gap) &&
+      range.test(foldedText.slice(phrase.end, token.start)) &&
       (hasRanges || gap.includes('-'));
     const isAdjacent =
       filler.test(gap) && !(isAnchor(token) && phrase.anchor) && !repeatsDateField(phrase, token);
     if (endsRange) {
-      Object.assign(phrase, { end: token.end, anchor: inheritPeriod(phrase.anchor, token) });
+      // Without a separator, the second number of 'three twenty pm' gives minutes.
+      const { isOpenEnded, isDigital } = phrase.anchor;
+      const isUnresolved = isOpenEnded && !isDigital && gap === ' ' && !token.hasPrefix;
+      const anchor = { ...inheritPeriod(phrase.anchor, token), isUnresolved };
+      Object.assign(phrase, { end: token.end, anchor });
     } else if (token.needsClockBefore && !(isAdjacent && phrase.anchor)) {
       continue;
     } else if (isAdjacent) {

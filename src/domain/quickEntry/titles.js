@@ -1,5 +1,6 @@
 import { foldText } from '../../utils/textFolding';
 import { truncateText } from '../../utils/textTruncation';
+import { foldForFillers } from './fillers';
 import { WORD_END, WORD_START } from './lexicon';
 
 const MAX_MESSAGE_TITLE_LENGTH = 60;
@@ -17,8 +18,8 @@ function compilePatterns({ getWords }) {
   };
 }
 
-function removeMatch(text, pattern) {
-  const match = pattern.exec(foldText(text));
+function removeMatch(text, pattern, foldedText = foldText(text)) {
+  const match = pattern.exec(foldedText);
   return match ? text.slice(0, match.index) + text.slice(match.index + match[0].length) : text;
 }
 
@@ -39,7 +40,8 @@ function removePhrases(text, phrases, grammar) {
   for (const { tokens, end } of [...phrases].sort((first, second) => first.start - second.start)) {
     // The 'night' of 'Movie night at 8' belongs to the title.
     const start = tokens.find(({ isNoun }) => !isNoun)?.start ?? end;
-    result += `${removeMatch(text.slice(index, start), trailingFillers)} `;
+    const before = text.slice(index, start);
+    result += `${removeMatch(before, trailingFillers, foldForFillers(before, grammar))} `;
     const opensBracket = /\([^)]*$/.test(text.slice(start, end));
     index = opensBracket && text[end] === ')' ? end + 1 : end;
   }

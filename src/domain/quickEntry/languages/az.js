@@ -5,6 +5,7 @@ export const vocabulary = {
   months: MONTHS,
   amounts: {
     'on beş': 15,
+    'qırx beş': 45,
     yarım: 0.5,
     bir: 1,
     iki: 2,
@@ -48,7 +49,9 @@ export const vocabulary = {
   clockOffsets: 'DURATION (?:əvvəl|qabaq)',
   unresolvedDates: 'dünən|keçən|gələn ay|həftə sonu',
   datesInAddresses: String.raw`\d\d? (?:${MONTHS}) (?:küç|metro|prospekt|meydan)[a-z]*`,
-  unreadMinutes: "[-']?[a-z]{1,3} (?:NUMBER|yarısı(?:nda)?)",
+  otherNumerals:
+    '(?:on|iyirmi|otuz|qırx|əlli)(?= (?:bir|iki|üç|dörd|beş|altı|yeddi|səkkiz|doqquz)| ?$)',
+  unreadMinutes: "[-']?[a-z]{1,3} (?:NUMBER|beş|on|iyirmi|yarısı(?:nda)?)",
   fillers: 'günü|bu|tarixində|tarixli',
   labels: 'otaq|zal|qapı|səhifə|reys',
   quantities: 'azn|manat|nəfər',

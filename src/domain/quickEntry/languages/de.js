@@ -73,9 +73,13 @@ export const vocabulary = {
     '(?:vor)?gestern|letzte[nr]? [a-z]+|nächste[ns] (?:monat|jahr)|wochenende|übernächste[nr]?',
   dayOfMonth: String.raw`(?<=am |den )\d{1,2}\.(?!\d)`,
   datesInAddresses: String.raw`(?:stra(?:ße|sse)|str\.|platz) des \d\d?\. ?[a-z]+`,
-  unreadMinutes: ' (?:vor|nach) (?:halb )?NUMBER',
+  otherNumerals:
+    '[a-z]{3,6}und(?:zwanzig|drei(?:ß|ss)ig|vierzig|fünfzig)|(?:sech|sieb|acht|neun)zehn',
+  unreadMinutes: String.raw` (?:vor|nach|und) (?:halb )?NUMBER| (?:vor|nach) \0`,
+  unreadLeadingMinutes: 'NUMBER(?: MINUTE_UNIT)? (?:vor|nach) |viertel ',
   placeHomonyms: 'essen',
   fillers: 'am|den|dem|der|diesen|um|vom|jeden|für',
+  rangePrefix: 'zwischen',
   rangeSeparator: 'bis|und',
   wordsAfterHour:
     'mit|im|am|beim?|zu[mr]?|wegen|und|oder|an|auf|nach|vor|[a-z]{2,}(?:hol|ruf|geh|nehm|mach|bring|kauf|steh|fahr)en|anrufen|treffen',

@@ -34,23 +34,26 @@ export const vocabulary = {
   },
   delayPrefix: '(?:in|after)(?: about| around| exactly| like)?|timer(?: for)?',
   delaySuffix: "from (?:now|today)|later|'? ?time|timer",
+  // A round number of minutes that ends the text, unlike in 'hand in 10' and '1 in 10'.
+  unitlessDelay: String.raw`(?<!(?:\d|check|hand|fill|log|sign|turn|born|one) )in (?:5|[1-5][05])$`,
   andHalf: 'and a half|½',
+  andQuarter: 'and a quarter',
   and: 'and',
   weakClockPrefix:
     '(?:at|by|before|until|till)(?: about| around)?|around|@|from|between|(?<=alarm )for',
   clockSuffix: "o'? ?clock|-?ish",
   weakClockSuffix: 'hrs|h|sharp',
   minutesBeforeHour: {
-    'half past|half': 30,
-    '(?:a )?quarter (?:past|after)': 15,
-    '(?:a )?quarter (?:to|till?)': -15,
+    'half[ -]past|half': 30,
+    '(?:a )?quarter[ -](?:past|after)': 15,
+    '(?:a )?quarter[ -](?:to|till?)': -15,
     'twenty[ -]five past|25 past': 25,
     'twenty[ -]five to': -25,
     '(?:five|5) past': 5,
     '(?:ten|10) past': 10,
     '(?:twenty|20) past': 20,
-    'five to': -5,
-    'ten to': -10,
+    '(?<!from )five to': -5,
+    '(?<!from )ten to': -10,
     'twenty to': -20,
   },
   minutesAfterHour: { fifteen: 15, thirty: 30, 'forty[ -]five': 45 },
@@ -88,11 +91,21 @@ export const vocabulary = {
     '(?:in|next) (?:january|february|march|april|may|june|july|august|september|october|november|december)',
   // "Sam's 21st" is a birthday.
   dayOfMonth: String.raw`(?:the |(?<!'s |my |his |her ))(?:[0-2]?\d|3[01])(?:st|nd|rd|th)(?= ?(?:[^a-z ]|$|at |by |from ))`,
-  // Text directly after a whole hour that probably gives its minutes.
-  unreadMinutes: ' NUMBER(?: ?MINUTE_UNIT|$)',
+  // Number words and fractions that are recognized as part of a time but have no value here.
+  otherNumerals:
+    '(?:six|seven|eigh|nine)teen|(?:three )?quarters(?: of)?|oh(?= (?:one|two|three|four|five|six|seven|eight|nine))',
+  // Text directly after an hour, and directly before one, that probably gives its minutes.
+  unreadMinutes: ' and (?:a half|a quarter|NUMBER)',
+  unreadLeadingMinutes:
+    'NUMBER(?: ?MINUTE_UNIT)? (?:past|to|till?) |(?:five|ten|twenty|quarter|5|10|20|25) (?:after|before|of) ',
+  // 'At 10 to 3' is 2:50 or a range. 'From 10 to 3' and '10 to 11am' are ranges.
+  ambiguousRanges:
+    '(?:at|by|around|@) ?(?:5|10|20|two|five|ten|twenty) (?:to|till?) (?:NUMBER|noon|midnight)|' +
+    String.raw`(?:5|10|20) to \d\d?(?!\d|[:.]\d| ?[ap]\.?m)`,
   // In a title, these are ordinary words and not places.
   placeHomonyms: 'reunion|turkey|sale|sam',
   fillers: 'on|the|this|coming|of|at|for|by|from|every|starting|due',
+  rangePrefix: 'between',
   rangeSeparator: 'to|until|till?|and|through',
   wordsAfterHour:
     'with|w|about|re|to|for|in|on|at|and|or|then|if|so|but|please|pls|ok|instead|not|near|outside|is|works',

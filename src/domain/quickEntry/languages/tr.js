@@ -6,6 +6,7 @@ export const vocabulary = {
   amounts: {
     'bir buçuk': 1.5,
     'on beş': 15,
+    'kırk beş': 45,
     yarım: 0.5,
     bir: 1,
     iki: 2,
@@ -25,6 +26,7 @@ export const vocabulary = {
     month: 'ay',
     year: 'yıl',
   },
+  andHalf: 'buçuk',
   delaySuffix: 'sonra|içinde',
   clockPrefix: 'saat',
   weakClockSuffix: "'?[dt][ae]",
@@ -43,7 +45,9 @@ export const vocabulary = {
   clockOffsets: 'DURATION önce',
   unresolvedDates: 'dün|geçen|gelecek ay|hafta sonu',
   datesInAddresses: String.raw`\d\d? (?:${MONTHS}) (?:cad|mah|sok|bulvar|meydan|stad)[a-z]*`,
-  unreadMinutes: "'?y?[aeiu] (?:NUMBER|çeyrek)",
+  otherNumerals:
+    '(?:on|yirmi|otuz|kırk|elli)(?= (?:bir|iki|üç|dört|beş|altı|yedi|sekiz|dokuz)| ?$)',
+  unreadMinutes: "'?y?[aeiu] (?:NUMBER|beş|on|yirmi|çeyrek)",
   fillers: 'günü|bu|tarihinde|tarihli',
   labels: 'oda|salon|kapı|sayfa|uçuş',
   quantities: 'tl|lira|kişi',

@@ -13,6 +13,8 @@ const NUMBERS = Array.from({ length: 59 }, (_, index) => [spellNumber(59 - index
 // A numeral is an hour, a minute or an amount only next to its unit.
 const NUMBER_CONTEXT = '(?<!(?:星期|周|礼拜).)(?=[点分个小天周秒]|$)|(?<=点(?:零.|.?十.?))';
 
+const MINUTES_TO_HOUR = { '差[五5]分': -5, '差(?:十|10)分': -10, 差一刻: -15 };
+
 export const vocabulary = {
   chrono: strict,
   otherNumbers: {
@@ -33,11 +35,12 @@ export const vocabulary = {
     year: '年',
   },
   durations: { 一刻钟: 15 },
-  delayPrefix: '再?过',
+  delayPrefix: '(?<!点)再?过',
   delaySuffix: '[之以]?后',
   clockSuffix: '点[钟整]?|(?<=\\d)时',
   minuteSuffix: '分',
-  minutesAfterHour: { 半: 30, 一刻: 15, 三刻: 45 },
+  minutesBeforeHour: MINUTES_TO_HOUR,
+  minutesAfterHour: { 半: 30, 一刻: 15, 三刻: 45, ...MINUTES_TO_HOUR },
   noon: '(?:中午|正午)(?! ?[\\d一二两十])',
   midnight: '午夜(?! ?[\\d十])',
   days: { 0: '今[天日]', 1: '明[天日]', 2: '后天', 3: '大后天' },
@@ -55,6 +58,8 @@ export const vocabulary = {
   clockOffsets: '(?<!提)前DURATION|(?<!出)差(?:DURATION|一刻)',
   unresolvedDates: `昨[天晚日]|前天|(?<![早晚马])上个?${WEEK}|下下个?${WEEK}|下个?月|周末|月底`,
   dayOfMonth: String.raw`\d{1,2}[号日](?![线楼门房厅])`,
+  otherNumerals: `(?<!${WEEK})[百零两一二三四五六七八九]$`,
+  unreadMinutes: String.raw`过[\d一二两三四五六七八九十](?![个道])|五(?![楼号层个人道])`,
   fillers: '在|于|的|这个?|本',
   rangeSeparator: '到|至',
   zonePhrases: ['PLACE时间'],

@@ -35,12 +35,13 @@ function compilePatterns({ getWords, getLexicon }) {
     phraseEnd: new RegExp(
       `^(?: ?(?:$|[\\n\\0,;!?()]|[.:](?!\\d)|-(?!\\d|${LETTER}))| ${getWords('wordsAfterHour')}${WORD_END})`,
     ),
+    rangePrefix: new RegExp(`^${getWords('rangePrefix')}`),
     rangeStart: new RegExp(`^ ?(?:[-~]|${getWords('rangeSeparator')}) ?\\0`),
     bareRange: new RegExp(`^ ?(?:-|${getWords('rangeSeparator')}) ?\\d{1,2}(?!\\d| ?${LETTER})`),
   };
 }
 
-function readClock(match, { numbers, minutesBefore, minutesAfter }) {
+function readClock(match, { numbers, minutesBefore, minutesAfter, rangePrefix }) {
   const {
     digits,
     separator,
@@ -69,6 +70,9 @@ function readClock(match, { numbers, minutesBefore, minutesAfter }) {
       Boolean(seconds && !period) ||
       (separator === '' && digits.length === 2 && !period),
     hasMinutes: Boolean(minute),
+    hasPrefix: Boolean(match.groups.prefix || match.groups.weakPrefix),
+    // Minutes can still follow '3' and 'noon', but not '3:00', '3pm' or 'between 3'.
+    isOpenEnded: !(minute || lateMinute || meridiem || shortMeridiem || rangePrefix.test(match[0])),
     isDigital: Boolean(minute) || suffix === 'h',
   };
 }
@@ -142,11 +146,19 @@ function isProbable(match, { phraseEnd, rangeStart, bareRange }) {
   );
 }
 
+/** True for the '3A' of a seat or a flat, unlike '3a', '3:10A' and 'at 3A'. */
+function isLetteredNumber({ 0: text, index }, originalText) {
+  return /^\d+[AP]$/.test(originalText.slice(index, index + text.length));
+}
+
 function scanClocks(scanner, grammar, isClock) {
   const patterns = grammar.compile(compilePatterns);
   scanner.scan(patterns.clock, match => {
     const { before, after } = getContext(match);
-    const clock = isClock(match, patterns) && readClock(match, patterns);
+    const clock =
+      isClock(match, patterns) &&
+      !isLetteredNumber(match, scanner.originalText) &&
+      readClock(match, patterns);
     return (
       clock &&
       clock.hour <= 24 && {

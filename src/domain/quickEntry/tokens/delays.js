@@ -20,24 +20,38 @@ function compilePatterns({ getWords, getLexicon }) {
   ]);
   const units = getLexicon(vocabulary => listKeyedEntries(vocabulary.units));
   const durations = getLexicon(vocabulary => Object.entries(vocabulary.durations ?? {}));
-  const half = `(?: ?${getWords('andHalf')})`;
+  const fractions = getLexicon(({ andHalf, andQuarter }) => [
+    [andHalf, 0.5],
+    [andQuarter, 0.25],
+  ]);
   // A one-letter unit needs digits, because 'in a m…' and 'in as' are words.
-  const createPart = (amount, unit, duration, [earlyHalf, lateHalf] = [half, half]) =>
-    `(?:(?:${DECIMAL}|${amount}(?! ?[smhd]${WORD_END}))${earlyHalf}? ?${unit}|${duration})${WORD_END}${lateHalf}?`;
-  const part = createPart(amounts.source, units.source, durations.source);
+  const createPart = (amount, unit, duration, earlyFraction, lateFraction) =>
+    `(?:(?:${DECIMAL}|${amount}(?! ?[smhd]${WORD_END}))(?: ?${earlyFraction})? ?${unit}|${duration})${WORD_END}(?: ?${lateFraction}${WORD_END})?`;
+  const part = createPart(
+    amounts.source,
+    units.source,
+    durations.source,
+    fractions.source,
+    fractions.source,
+  );
   const parts = String.raw`${part}(?:,? ?(?:${getWords('and')} ?)?${part}){0,2}(?<minutes>(?<=h)[0-5]\d| [0-5]\d(?![\d:.]| ?${LETTER}))?`;
   return {
     partSource: part,
     amounts,
     units,
     durations,
+    fractions,
     part: new RegExp(
-      createPart(amounts.capture('amount'), units.capture('unit'), durations.capture('duration'), [
-        `(?<earlyHalf>${half})`,
-        `(?<lateHalf>${half})`,
-      ]),
+      createPart(
+        amounts.capture('amount'),
+        units.capture('unit'),
+        durations.capture('duration'),
+        fractions.capture('early'),
+        fractions.capture('late'),
+      ),
       'g',
     ),
+    unitlessDelay: new RegExp(`${WORD_START}${getWords('unitlessDelay')}`, 'g'),
     delay: new RegExp(
       String.raw`${WORD_START}(?<prefix>${getWords('delayPrefix')} ?|\+)?(?<![\d.,:])${parts}(?:(?<suffix> ?${getWords('delaySuffix')}${WORD_END})|(?<offsetSuffix> ${getWords('offsetSuffix')}))?(?<continuation>(?= ${getWords('notAfterDelay')}${WORD_END}) )?`,
       'g',
@@ -45,13 +59,13 @@ function compilePatterns({ getWords, getLexicon }) {
   };
 }
 
-function readPart(match, { amounts, units, durations }) {
-  const halfAmount = match.groups.earlyHalf || match.groups.lateHalf ? 0.5 : 0;
+function readPart(match, { amounts, units, durations, fractions }) {
+  const fraction = fractions.read('early', match) ?? fractions.read('late', match) ?? 0;
   if (match.groups.duration) {
-    return { unit: 'minute', amount: durations.read('duration', match) + halfAmount * 60 };
+    return { unit: 'minute', amount: durations.read('duration', match) + fraction * 60 };
   }
   const amount = amounts.read('amount', match) ?? parseFloat(match[0].replace(',', '.'));
-  return { unit: units.read('unit', match), amount: amount + halfAmount };
+  return { unit: units.read('unit', match), amount: amount + fraction };
 }
 
 function readDelay(match, patterns) {
@@ -69,7 +83,14 @@ function readDelay(match, patterns) {
   }
   // Days count on the calendar, and hours on the clock, which differs at a daylight-saving change.
   if (minutes % DAY_MINUTES > 0 || parts.some(({ unit }) => unit === 'hour')) {
-    return { type: 'delay', minutes, isUnresolved: monthOffset > 0 };
+    return {
+      type: 'delay',
+      minutes,
+      hasPrefix: Boolean(prefix),
+      // Minutes can still follow 'in 2 hours'.
+      isOpenEnded: !suffix && minutes % 60 === 0,
+      isUnresolved: monthOffset > 0,
+    };
   }
   const isUnresolved = !Number.isInteger(monthOffset) || minutes + monthOffset === 0;
   return {
@@ -86,8 +107,13 @@ export function getDurationSource(grammar) {
   return grammar.compile(compilePatterns).partSource;
 }
 
-/** Reads 'in 20 minutes', '1h30 from now' and 'in 3 days'. */
+/** Reads 'in 20 minutes', 'in 20', '1h30 from now' and 'in 3 days'. */
 export function scanDelays(scanner, grammar) {
   const patterns = grammar.compile(compilePatterns);
   scanner.scan(patterns.delay, match => readDelay(match, patterns));
+  scanner.scan(patterns.unitlessDelay, ([text]) => ({
+    type: 'delay',
+    minutes: Number(text.match(/\d+/)[0]),
+    hasPrefix: true,
+  }));
 }

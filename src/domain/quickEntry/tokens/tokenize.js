@@ -39,9 +39,9 @@ function compileQuantityPattern({ getWords }) {
 }
 
 /**
- * Returns `{ tokens, foldedText, remainingText }`. `tokens` are the dates, clock times, periods,
- * delays and zones of `text` in order. Each step reads what the earlier ones left, so the
- * unambiguous forms come first.
+ * Returns `{ tokens, originalText, foldedText, remainingText }`. `tokens` are the dates, clock
+ * times, periods, delays and zones of `text` in order. Each step reads what the earlier ones left,
+ * so the unambiguous forms come first.
  */
 export function tokenize(text, grammar, deviceTimeZone) {
   const scanner = createScanner(text);
@@ -59,5 +59,6 @@ export function tokenize(text, grammar, deviceTimeZone) {
   scanShortDates(scanner, grammar);
   scanProbableClocks(scanner, grammar);
   const tokens = scanner.tokens.sort((first, second) => first.start - second.start);
-  return { tokens, foldedText: scanner.foldedText, remainingText: scanner.remainingText };
+  const { originalText, foldedText, remainingText } = scanner;
+  return { tokens, originalText, foldedText, remainingText };
 }
