@@ -14,7 +14,7 @@ import { getAlignedTime, indexArbitrary, pickItem } from './arbitraries';
 import { moveMeeting, startArbitrary } from './calendarCommands';
 import { createRows, findMeeting, NO_CHOICES, publishRows, updateChoices } from './meetings';
 import { getRingTime } from './ringTimes';
-import { allowFiringAt, confirmManualAlarms, describeRow, sendRowEdit } from './rows';
+import { allowFiringAt, confirmManualAlarms, describeRow, listEventIds, sendRowEdit } from './rows';
 import { syncNow } from './syncCommands';
 
 const EDITED_LINK = 'https://example.org/mine';
@@ -189,7 +189,7 @@ async function importMeeting(simulation, { index, timings }) {
   const payload = createSavePayload(form, { ...form, timings });
   listRingTimes(simulation, payload.values).forEach(time => allowFiringAt(simulation, time));
   const alarm = { sourceCalendarId: deviceEvent.calendarId };
-  const row = { alarms: [alarm], meetings: [meeting], eventIds: [] };
+  const row = { alarms: [alarm], meetings: [meeting], eventIds: listEventIds(simulation, meeting) };
   if (await sendRowEdit(simulation, row, alarmSaveRequested(payload))) {
     const { isNightAllowed } = meeting.choices;
     meeting.choices = { ...NO_CHOICES, isNightAllowed, timings, isImported: true };

@@ -1,4 +1,5 @@
 // What a row of the list stands for, and what the model may assume after an edit of it.
+import { selectUnsavedIds } from '../../../src/store/alarms/selectors';
 import { getFireTime, getFiringKey, getRowKey, isPending, isScheduled } from './alarmStates';
 import { findMeeting } from './meetings';
 import { listEnabledCalendars, readSettings } from './ringTimes';
@@ -22,6 +23,12 @@ export function coversAllCopies(simulation, meeting, calendarIds) {
     calendarIds.includes(calendarId),
   );
 }
+
+export const listEventIds = (simulation, meeting) =>
+  simulation
+    .getVisibleAlarms()
+    .filter(alarm => findMeeting(simulation, alarm) === meeting)
+    .map(({ eventId }) => eventId);
 
 const listEventAlarms = (simulation, { eventIds }) =>
   simulation.getVisibleAlarms().filter(({ eventId }) => eventIds.includes(eventId));
@@ -52,7 +59,9 @@ export function confirmManualAlarms(simulation, row) {
   const alarms = simulation.isRunning() ? listEventAlarms(simulation, row) : [];
   for (const alarm of alarms.filter(other => other.source === 'manual' && isScheduled(other))) {
     const { id, title, link, soundId, fireAt } = alarm;
-    if (getFireTime(alarm) > simulation.getTime()) {
+    // Until the write of a snooze is retried, only its trigger records it.
+    const isUnsavedSnooze = !isPending(alarm) && simulation.select(selectUnsavedIds).includes(id);
+    if (getFireTime(alarm) > simulation.getTime() && !isUnsavedSnooze) {
       simulation.model.confirmedFieldsById.set(id, { title, link, soundId, fireAt });
     }
   }
