@@ -3,10 +3,10 @@
 // a lower-case pattern that matches at the start of a word, and '_' stands for a space or a hyphen.
 
 export const JOIN_WORDS = String.raw`
-  join\b
-  teilnehm teilzunehm teilnahme beitret beizutret beitritt nehmen_sie.*teil\b nimm.*teil\b einw[aä]hl
+  join\b connect(?=_here)
+  teilnehm teilzunehm teilnahme beitret beizutret beitritt nehmen_sie.*teil\b nimm.*teil\b einw[aä]hl wähl[a-z]*_(?:sich|dich|euch)_hier_ein (?:da)?zuschalt
   rejoi[ng] participe[rz]\b
-  unir[stm]e [uú]nete [uú]nase participar
+  unir[stm]e [uú]nete [uú]nase participar con[eé]ct(?:ate|ese|ar[st]e)(?=_aqu)
   partecipa(?:re)?\b unisciti unirsi unirti collegati collegarsi collegarti
   присоедин подключ
   katıl bağlan(?!tı)
@@ -39,6 +39,19 @@ export const LINK_WORDS = String.raw`
   رابط
   链接 地址 入口`;
 
+// These words refer to the link that follows them.
+export const POINTER_WORDS = String.raw`
+  here\b link
+  hier
+  ici\b lien
+  aqu[ií] enlace
+  qui\b
+  здесь сюда тут(?![а-я]) ссылк
+  bura(?:ya|dan) bağlantı
+  keçid
+  هنا رابط
+  这里 此处 链接`;
+
 export const CALL_WORDS = String.raw`
   meeting call\b conference webinar webcast session class(?:room)?\b lesson lecture visit\b consult interview room\b stream broadcast live\b video virtual online hearing town_?hall remotely
   besprechung konferenz sitzung [a-z]*raum\b sprechstunde vorlesung gespräch übertragung
@@ -63,6 +76,32 @@ export const VIDEO_CALL_WORDS = String.raw`
   video_?(?:zəng|konfrans|görüş) onlayn_görüş
   مكالمة_(?:ال)?فيديو بث_(?:ال)?مباشر
   视频会议 视频通话 在线会议 线上会议`;
+
+// Each of these names a call when it is the whole label: "Webcast:", but not "Last week's webcast:".
+export const CALL_HEADING_WORDS = String.raw`
+  (?:live_)?(?:webcast|webinar|broadcast) (?:conference_)?call
+  (?:live_?)?übertragung
+  webinaire (?:diffusion|retransmission)_en_direct appel
+  (?:re)?transmisi[oó]n(?:_en_(?:vivo|directo))? llamada
+  diretta(?:_streaming)? chiamata
+  (?:прямая_|онлайн_)?трансляция прямой_эфир вебинар созвон звонок
+  yayın web_semineri
+  (?:canlı_)?yayım vebinar zəng
+  (?:ال)?بث (?:ال)?مكالمة
+  (?:在线|网络|线上)?(?:直播|研讨会|通话)`;
+
+// A label with one of these phrases says where the event takes place, online or not.
+export const VENUE_WORDS = String.raw`
+  (?:we|we.ll|we_will|let.s)_meet\b meet_(?:me|us)\b meeting_point see_you_(?:at|in|on)\b
+  treffen_uns sehen_uns treffpunkt
+  (?:se|nous)_retrouv point_de_rendez
+  nos_(?:vemos|reunimos|encontramos) punto_de_encuentro
+  ci_(?:vediamo|troviamo|incontriamo) ritrovo
+  встречаемся встретимся собираемся место_встречи
+  buluş(?:alım|uyoruz|acağız|ma_noktası)
+  görüş(?:ürük|ək|əcəyik)
+  س?نلتقي مكان_اللقاء
+  见面 碰面 集合`;
 
 // A label with one of these words describes something that accompanies a call.
 export const MATERIAL_WORDS = String.raw`
@@ -105,14 +144,14 @@ export const HOST_LINK_WORDS = String.raw`
 
 // Whole words that a generated label has beside those of the lists above.
 export const LABEL_FILLER_WORDS = String.raw`
-  an? the this that our your you to from on in of or and via with by using for at is can please click tap use here below following now get need find check dial numbers be ready when first starts computer browser pc mac mobile app device event appointment booking microsoft google cisco
+  an? the this that our your you us to from on in of or and via with by using for at is can please click tap use here below following now get need find check dial numbers be ready when first starts computer browser pc mac mobile app device event appointment booking microsoft google cisco
   de[mnrs] die das diese[mnr]? ihre?[mnr]? sie am an auf mit per über oder und bitte hier jetzt klicken um termin
-  l[ae]s? l d de du à partir au ce cette votre vous pour par avec sur ou et ici cliquez maintenant ordinateur rendez
+  l[ae]s? l d de du à partir au ce cette votre vous nous pour par avec sur ou et ici cliquez maintenant ordinateur rendez
   el del al mi su tu este esta para por con en desde o y aquí haga haz clic ahora cita
   il dal alla della tramite qui clicca fai ora appuntamento
-  к в на по для через с или и здесь нажмите чтобы сейчас
+  к в на по для через с или и здесь тут нажмите чтобы сейчас
   bu için ile şimdi buraya tıklayın
-  üçün ilə indi
+  üçün ilə indi bilər(?:siniz)?
   إلى الى في عبر من هنا اضغط انقر الآن
   请 通过 以下 点击 此处 这里 立即`;
 

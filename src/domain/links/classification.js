@@ -16,7 +16,7 @@ import {
 import { isMapLink } from './maps';
 import { decodePercentEscapes, removeWwwPrefix } from './parsing';
 import { scanLinks } from './scanning';
-import { getHiddenTargetHost, unwrapLink } from './wrappers';
+import { findRedirectTarget, getHiddenTargetHost, unwrapLink } from './wrappers';
 
 // "Join the club" leads to such a page, whose address identifies no meeting.
 const MEMBERSHIP_PATH = /\/(?:join(?:-us)?|sign-?up|members(?:hip)?|subscribe)\/?(?:$|\?utm_)/i;
@@ -30,7 +30,13 @@ function getPageKey({ host, port, path }) {
 
 function resolveLink({ link, start, end }) {
   const target = unwrapLink(link);
-  return { link, target, meeting: findMeeting(target), start, end };
+  const meeting = findMeeting(target);
+  // An unlisted redirect page can be a sign-in step, so it is skipped only for a known join address.
+  const redirectTarget = meeting ? null : findRedirectTarget(target);
+  const redirectMeeting = redirectTarget && findMeeting(redirectTarget);
+  return redirectMeeting
+    ? { link, target: redirectTarget, meeting: redirectMeeting, start, end }
+    : { link, target, meeting, start, end };
 }
 
 // In `text<target>` the target counts, unless a mail filter has hidden it and the text is intact.

@@ -2,7 +2,7 @@ import { isCancellationUrl } from './auxiliaryLinks';
 import { hasPasscode } from './conferences';
 import { parseFields } from './fields';
 import { findGeneratedBlocks } from './generatedBlocks';
-import { findServiceNames, hasCallWord, isMaterialLabel } from './labels';
+import { findServiceNames, hasCallWord, isMaterialLabel, isVenueLabel } from './labels';
 import { splitLines } from './lines';
 
 const KIND_BY_ROLE = { call: 'video', map: 'location', page: 'web', auxiliary: 'web' };
@@ -71,12 +71,15 @@ function getPageRank({ role, firstOrigin }) {
 }
 
 // An online event without a recognized call most likely has its call among the other pages.
-function getLabelRank({ getLabel }) {
+function getLabelRank({ getLabel }, isOnlineEvent) {
   const label = getLabel();
-  if (isMaterialLabel(label)) {
-    return 2;
+  if (isVenueLabel(label)) {
+    return 0;
   }
-  return hasCallWord(label) ? 0 : 1;
+  if (!isOnlineEvent || isMaterialLabel(label)) {
+    return 3;
+  }
+  return hasCallWord(label) ? 1 : 2;
 }
 
 /**
@@ -87,14 +90,15 @@ export function rankLinks(fields) {
   const links = mergeCopies(fields);
   const calls = links.filter(({ role }) => role === 'call');
   const { location } = fields;
-  const isCallMissing =
-    calls.length === 0 && location.text !== '' && !location.query && location.links.length === 0;
+  const isOnlineEvent = location.text !== '' && !location.query && location.links.length === 0;
+  const compareLabels = (first, second) =>
+    getLabelRank(first, isOnlineEvent) - getLabelRank(second, isOnlineEvent);
   const pages = links
     .filter(({ role }) => role !== 'call')
     .sort(
       (first, second) =>
         getPageRank(first) - getPageRank(second) ||
-        (isCallMissing ? getLabelRank(first) - getLabelRank(second) : 0),
+        (calls.length === 0 ? compareLabels(first, second) : 0),
     );
   return [...(calls.length > 1 ? rankCalls(calls, fields) : calls), ...pages];
 }

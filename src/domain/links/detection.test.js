@@ -120,6 +120,21 @@ describe('pages without a call', () => {
   test('an event without a location keeps their order', () => {
     expect(detectUrls({ notes })).toEqual([FORM, OTHER, SESSION]);
   });
+
+  test.each([
+    "We'll meet in my room:",
+    'Wir treffen uns in meinem Raum:',
+    'On se retrouve dans ma salle :',
+    'Nos vemos en mi sala:',
+    'Ci vediamo nella mia stanza:',
+    'Встречаемся в моей комнате:',
+    'Odamda buluşalım:',
+    'Burada görüşürük:',
+    'نلتقي في غرفتي:',
+    '我们在这里见面：',
+  ])('the page after %j comes first', label => {
+    expect(detectUrls({ notes: `Form: ${FORM}\n${label} ${SESSION}` })).toEqual([SESSION, FORM]);
+  });
 });
 
 describe('duplicates', () => {

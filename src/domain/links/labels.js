@@ -1,6 +1,7 @@
 // A link's label is the text that tells the reader what the link opens.
 import {
   AUXILIARY_WORDS,
+  CALL_HEADING_WORDS,
   CALL_WORDS,
   ENTRY_WORDS,
   HOST_LINK_WORDS,
@@ -8,7 +9,9 @@ import {
   LABEL_FILLER_WORDS,
   LINK_WORDS,
   MATERIAL_WORDS,
+  POINTER_WORDS,
   SERVICE_WORDS,
+  VENUE_WORDS,
   VIDEO_CALL_WORDS,
 } from '../../constants/invitationWords';
 import { createWordPattern, foldCase, joinWords } from './patterns';
@@ -22,6 +25,9 @@ const ENTRY = createWordPattern(ENTRY_WORDS);
 const LINK = createWordPattern(LINK_WORDS);
 const CALL = createWordPattern(`${CALL_WORDS} ${SERVICE_WORDS}`);
 const VIDEO_CALL = createWordPattern(VIDEO_CALL_WORDS);
+const CALL_HEADING = new RegExp(`^[\\s*•-]*${joinWords(CALL_HEADING_WORDS)}[\\s*:：(→–-]*$`);
+const POINTER = createWordPattern(POINTER_WORDS);
+const VENUE = createWordPattern(VENUE_WORDS);
 const MATERIAL = createWordPattern(MATERIAL_WORDS);
 const AUXILIARY = createWordPattern(AUXILIARY_WORDS);
 const HOST_LINK = createWordPattern(HOST_LINK_WORDS);
@@ -50,7 +56,6 @@ const DURATION =
 
 const LETTER = /[a-z\u00c0-\u1fff\u3040-\ud7ff]/i;
 const SENTENCE_BOUNDARY = /[.!?;|]\s|[。！？；]/g;
-const POINTER = /\b(?:here|link|hier|ici|lien|aqu|qui|buraya)|здесь|сюда|هنا|这里|此处/;
 
 function splitSentences(line) {
   return line.replace(SENTENCE_BOUNDARY, '\n').split('\n');
@@ -75,9 +80,23 @@ export function getLinkLabel(before, after) {
   return leadingText + splitSentences(restOfLine)[0];
 }
 
+// "Guests from other offices can join here" points to the link and names nothing else to join,
+// whereas "Click here to join our running club" does.
+function endsWithJoinInstruction(label) {
+  const joinIndex = label.search(JOIN);
+  const precedingWord = label.slice(0, joinIndex).trim().split(' ').at(-1);
+  const instruction = label.slice(joinIndex);
+  return POINTER.test(`${precedingWord} ${instruction}`) && isGenericLabel(instruction);
+}
+
 function isJoinLabel(label) {
   const countWords = () => label.split(' ').filter(word => LETTER.test(word)).length;
-  return JOIN.test(label) && (countWords() <= MAX_WORDS_WITHOUT_CALL_WORD || DEVICE.test(label));
+  return (
+    JOIN.test(label) &&
+    (countWords() <= MAX_WORDS_WITHOUT_CALL_WORD ||
+      DEVICE.test(label) ||
+      endsWithJoinInstruction(label))
+  );
 }
 
 // "Access link" leads into a call, whereas "Access link for the payroll portal" does not.
@@ -90,7 +109,9 @@ export function isCallLabel(label) {
   const leadsIntoCall = namesCall(label)
     ? JOIN.test(label) || ENTRY.test(label) || LINK.test(label)
     : isJoinLabel(label) || isEntryLinkLabel(label);
-  return (leadsIntoCall || VIDEO_CALL.test(label)) && !isMaterialLabel(label);
+  return (
+    (leadsIntoCall || VIDEO_CALL.test(label) || CALL_HEADING.test(label)) && !isMaterialLabel(label)
+  );
 }
 
 /** True if the lower-case `label` has a word for a call or the name of a call service. */
@@ -101,6 +122,11 @@ export function namesCall(label) {
 /** True if the lower-case `label` names an agenda, a recording, a form or the like. */
 export function isMaterialLabel(label) {
   return MATERIAL.test(label) && MATERIAL.test(label.replace(DURATION, ''));
+}
+
+/** True if the lower-case `label` says that the event takes place at its link. */
+export function isVenueLabel(label) {
+  return VENUE.test(label) && !isMaterialLabel(label);
 }
 
 /** True if the lower-case `label` addresses the meeting's host and not its attendees. */

@@ -34,6 +34,21 @@ test.each([
   `Listen to the live webcast: ${URL}`,
   `Join the call five minutes early: ${URL}`,
   `Rejoignez la consultation vidéo 10 minutes avant : ${URL}`,
+  `Observers and moderator join here → ${URL}`,
+  `Those who cannot travel can connect here: ${URL}`,
+  `Wer nicht vor Ort sein kann, kann hier teilnehmen: ${URL}`,
+  `Si vous ne pouvez pas venir, rejoignez-nous ici : ${URL}`,
+  `Si no puedes venir, conéctate aquí: ${URL}`,
+  `Chi non può venire può collegarsi qui: ${URL}`,
+  `Кто из дома, может подключиться тут: ${URL}`,
+  `Ofiste olmayanlar şu bağlantıdan katılabilir: ${URL}`,
+  `Gələ bilməyən həmkarlar buradan qoşula bilər: ${URL}`,
+  `من لا يستطيع القدوم يمكنه الانضمام من هنا: ${URL}`,
+  `Live webcast: ${URL}`,
+  `Live-Übertragung: ${URL}`,
+  `Diffusion en direct : ${URL}`,
+  `Трансляция: ${URL}`,
+  `直播： ${URL}`,
 ])('%j is the call', notes => {
   expect(getLinkBesideRoom(notes)).toBe(URL);
 });
@@ -56,6 +71,12 @@ test.each([
   `会议议程链接：${URL}`,
   'Join the webinar: https://example.zoom.us/webinar/register/WN_1',
   'See you there.\n\nBest regards,\nMira\nMy room: https://example.zoom.us/my/mira',
+  `Click here to join our running club on Saturdays: ${URL}`,
+  `Hier können Sie unserem Förderverein beitreten: ${URL}`,
+  `Conéctate al portal de nóminas: ${URL}`,
+  `Last week's webinar: ${URL}`,
+  `Call for papers: ${URL}`,
+  `We meet in the lobby: ${URL}`,
 ])('%j is no call', notes => {
   expect(getLinkBesideRoom(notes)).toBe(ROOM_SEARCH);
 });

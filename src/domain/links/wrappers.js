@@ -92,6 +92,10 @@ const WRAPPERS = [
 const MIMECAST_HOST = /^(?:protect-\w+\.mimecast|url\.[\w.]+\.mimecastprotect)\.com$/;
 const MIMECAST_DOMAIN = createParameterPattern('domain');
 
+// Webmail and social sites have a page such as /redirect or /away.php on hosts that no list covers.
+const REDIRECT_QUERY = /^[^?#]*\/(?:dereferrer|redir(?:ect)?|away|link)(?:\.\w+|\/)?\?([^#]+)/;
+const URL_PARAMETER = /^[^=]+=(https?(?::|%3a).+)/i;
+
 const ANY_WRAPPER_HOST = combinePatterns(WRAPPERS.map(({ host }) => host));
 
 function unwrapOnce(link) {
@@ -111,6 +115,14 @@ function unwrapOnce(link) {
 export function unwrapLink(link, remainingDepth = MAX_WRAPPER_DEPTH) {
   const target = remainingDepth > 0 && unwrapOnce(link);
   return target ? unwrapLink(target, remainingDepth - 1) : link;
+}
+
+/** Returns the parsed link in the query of any site's redirect page, or null unless it has one URL. */
+export function findRedirectTarget({ path }) {
+  const parameters = REDIRECT_QUERY.exec(path)?.[1].split('&') ?? [];
+  const encodedUrls = parameters.flatMap(parameter => URL_PARAMETER.exec(parameter)?.[1] ?? []);
+  const target = encodedUrls.length === 1 && parseLink(decodePercentEscapes(encodedUrls[0]) ?? '');
+  return target ? unwrapLink(target) : null;
 }
 
 /** Returns the host that a wrapper names although it hides its target's URL, or else ''. */

@@ -29,6 +29,9 @@ test.each([
   `https://urldefense.us/v3/__${ZOOM.replace('+', '*')}__;Kw!!Ex!sig$`,
   `https://urldefense.com/v3/__${ZOOM.replace('4+m', '**B')}__;NCtt!!Ex!sig$`,
   `https://urldefense.com/v3/__${ZOOM.replace('//', '/')}__;!!Ex!sig$`,
+  `https://deref-gmx.net/mail/client/Ex4/dereferrer/?redirectUrl=${encodeURIComponent(ZOOM)}`,
+  `https://mail.example.org/owa/redir.aspx?C=Ex4&URL=${encodeURIComponent(wrapInSafeLinks(ZOOM))}`,
+  `https://vk.com/away.php?to=${encodeURIComponent(ZOOM)}&cc_key=`,
 ])('the join link is taken out of %s', notes => {
   expect(detectLinks({ notes })).toEqual([{ url: ZOOM, kind: 'video', origin: 'notes' }]);
 });
@@ -40,8 +43,19 @@ test.each([
   ['a malformed escape', 'https://www.google.com/url?q=https%3A%2F%2Fzoom.us%2Fj%2F1%2'],
   ['missing substitutions', 'https://urldefense.com/v3/__https://zoom.us/j/1*2__;A!!Ex$'],
   ['a look-alike host', wrapInSafeLinks(ZOOM, 'safelinks.protection.outlook.com.example.com')],
+  ['two targets', `https://example.org/redirect?a=${encodeURIComponent(ZOOM)}&b=${PAGE}`],
+  ['a target in its fragment', `https://example.org/redirect?a=1#&b=${encodeURIComponent(ZOOM)}`],
+  ['no redirect path', `https://example.org/add-event?location=${encodeURIComponent(ZOOM)}`],
 ])('a wrapper with %s stays as it is', (name, url) => {
   expect(detectLinks({ notes: url })).toEqual([{ url, kind: 'web', origin: 'notes' }]);
+});
+
+test('an unlisted redirect page stays on a call that is known only by its label', () => {
+  const url = `https://example.org/redirect?token=a&to=${encodeURIComponent(PAGE)}`;
+
+  expect(detectLinks({ notes: `Join the call: ${url}` })).toEqual([
+    { url, kind: 'video', origin: 'notes' },
+  ]);
 });
 
 test('a wrapped link and its visible text are one link', () => {
