@@ -22,8 +22,13 @@ export function wasPlannedAtCapacity(alarms, now) {
 }
 
 export function assertFiringsAllowed(simulation, storedAlarms) {
-  const { firedRowKeys, cancelledKeys } = simulation.model;
-  for (const { trigger, firedAt } of simulation.firings.splice(0)) {
+  const { firedRowKeys, cancelledKeys, isReconciled } = simulation.model;
+  const firings = simulation.firings.splice(0);
+  // A snooze can join another alarm's row. After a fault, both keep a trigger until a reconcile.
+  const unmergedRowKeys = firings
+    .filter(({ trigger }) => !isReconciled && trigger.previousFireAt)
+    .map(({ trigger }) => getRowKey(trigger));
+  for (const { trigger, firedAt } of firings) {
     const key = getFiringKey(trigger.alarmId, trigger.fireAt);
     const alarm = storedAlarms.find(({ id }) => id === trigger.alarmId);
     // The notes tell two meetings apart that a move gave one fire time, one after the other.
@@ -32,7 +37,11 @@ export function assertFiringsAllowed(simulation, storedAlarms) {
     const rowKey = `${getRowKey(trigger)} ${meetingKey}`;
     assert(firedAt >= trigger.fireAt, `${key} fired early`);
     assert(!firedRowKeys.has(key), `${key} fired twice`);
-    assert(![...firedRowKeys.values()].includes(rowKey), `Row ${rowKey} fired twice`);
+    const hasRowFired = [...firedRowKeys.values()].includes(rowKey);
+    assert(
+      !hasRowFired || unmergedRowKeys.includes(getRowKey(trigger)),
+      `Row ${rowKey} fired twice`,
+    );
     assert(!cancelledKeys.has(key), `${key} fired after a Stop, Delete or time edit`);
     firedRowKeys.set(key, rowKey);
     if (alarm && getFireTime(alarm) === trigger.fireAt) {
