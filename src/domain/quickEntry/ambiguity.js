@@ -19,6 +19,10 @@ function compilePatterns(grammar) {
   return {
     placeHomonym: new RegExp(`^${getWords('placeHomonyms')}$`),
     offset: new RegExp(`${WORD_START}${offset}${WORD_END}`, 'g'),
+    numberRange: new RegExp(
+      String.raw`${WORD_START}(${getWords('rangeOpener')} \d{1,2})( ?(?:-|${getWords('rangeSeparator')}) ?)\d`,
+      'g',
+    ),
     secondaryCue: new RegExp(`${WORD_START}${getWords('secondaryCues')}${WORD_END}`),
     dateNames: collect(({ weekdays, days, otherDateNames }) => [
       ...weekdays,
@@ -38,6 +42,28 @@ function hasOffset({ anchor }, sentence, { foldedText, grammar }) {
     const isAnchor = start >= anchor.start && start < anchor.end;
     const precedesAnchor = start < anchor.start && start + match[0].length + 1 >= anchor.start;
     return !isAnchor && (precedesAnchor || !secondaryCue.test(text.slice(0, match.index)));
+  });
+}
+
+/**
+ * True if the clock time of `phrase` is in a range of numbers that need not be hours: 'from 1 to 10'
+ * without a date, 'between 3 and 6 March', or 'de 9 à 11h', of which only the end was read.
+ */
+function isInNumberRange({ phrase: { anchor }, sentence, hasDate, hasPeriod }, context) {
+  const { foldedText, unreadText, dates, grammar } = context;
+  const { numberRange } = grammar.compile(compilePatterns);
+  return findMatches(foldedText.slice(sentence.start, sentence.end), numberRange).some(match => {
+    const [, opening, separator] = match;
+    const firstNumberEnd = sentence.start + match.index + opening.length;
+    const secondNumberStart = firstNumberEnd + separator.length;
+    const containsSecondNumber = ({ start, end }) =>
+      start <= secondNumberStart && secondNumberStart < end;
+    const isFirstNumberUnread = /\d/.test(unreadText[firstNumberEnd - 1]);
+    if (isFirstNumberUnread) {
+      return containsSecondNumber(anchor);
+    }
+    const hasTimeContext = hasDate || hasPeriod || anchor.isCertain;
+    return anchor.end === firstNumberEnd && (!hasTimeContext || dates.some(containsSecondNumber));
   });
 }
 
@@ -64,9 +90,11 @@ function precedesOtherZone(phrase, startAt, { foldedText, grammar, timeZone }) {
   return local.hour !== remote.hour || local.minute !== remote.minute;
 }
 
-/** True if the clock time of `phrase`, which resolves to `startAt`, can mean another instant. */
-export function isAmbiguous({ phrase, sentence, startAt, hasDate, hasZone }, context) {
+/** True if the clock time of `reading.phrase`, resolved to `startAt`, can mean another instant. */
+export function isAmbiguous(reading, context) {
+  const { phrase, sentence, startAt, hasDate, hasZone } = reading;
   return (
+    isInNumberRange(reading, context) ||
     hasOffset(phrase, sentence, context) ||
     (!hasDate && hasMisspeltDate(sentence, context)) ||
     (!hasZone && startAt !== null && precedesOtherZone(phrase, startAt, context))

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../constants/time';
+import { DAY_MS, MINUTE_MS } from '../../constants/time';
 import { getDateKey, getWallClock, isSupportedTimeZone } from '../../utils/zonedTime';
 import { isAmbiguous } from './ambiguity';
 import { listDateKeys } from './dateResolution';
@@ -11,6 +11,10 @@ import { listKeyedEntries } from './tokens/entries';
 import { tokenize } from './tokens/tokenize';
 
 const MAX_ANCHOR_COUNT = 12;
+// A day and month that are further ahead than this passed within the last two months.
+const MAX_YEARLESS_LEAD_MS = 305 * DAY_MS;
+// Less than the penalty of a deadline or an end time, which does not replace a past main time.
+const PAST_PENALTY = 2;
 const LAST_NIGHT_HOUR = 2;
 // Where people write 17:30, '5:30' is an early start, but '3:30' and '5h' can be the afternoon.
 const FIRST_MORNING_HOUR = { withMinutes: 5, withoutMinutes: 7 };
@@ -122,16 +126,22 @@ function resolveClockPhrase(phrase, phrases, context) {
   const clock = completeClock(phrase.anchor, periodPhrases, sentence, grammar);
   const time = resolveClock(clock, dateKeys, { now, timeZone });
   const hasDate = Boolean(date);
-  if (
-    isAmbiguous(
-      { phrase, sentence, startAt: time.startAt, hasDate, hasZone: Boolean(zone) },
-      context,
-    )
-  ) {
+  const reading = {
+    phrase,
+    sentence,
+    startAt: time.startAt,
+    hasDate,
+    hasPeriod: Boolean(clock.period),
+    hasZone: Boolean(zone),
+  };
+  if (isAmbiguous(reading, context)) {
     return null;
   }
+  const isYearless = Boolean(date?.month && !date.year);
   return {
     ...time,
+    isProbablyPast:
+      time.startAt <= now || (isYearless && time.startAt - now > MAX_YEARLESS_LEAD_MS),
     timeZone,
     hasDate,
     isDelay: false,
@@ -156,7 +166,7 @@ function resolveDatePhrase(phrase, { now, timeZone }) {
 
 /**
  * Returns the times that `text` names, best first, or its dates if it names no time. Each is
- * `{ startAt, alternativeStartAt, timeZone, hasDate, isDelay, phrases }`.
+ * `{ startAt, alternativeStartAt, timeZone, hasDate, isDelay, isProbablyPast, phrases }`.
  */
 export function findMentions(text, grammar, { now, timeZone }) {
   const tokenizedText = tokenize(text, grammar, timeZone);
@@ -170,6 +180,7 @@ export function findMentions(text, grammar, { now, timeZone }) {
     foldedText,
     unreadText: getUnreadText(tokenizedText, phrases),
     anchors: anchored.map(({ anchor }) => anchor),
+    dates: filterTokens(phrases, 'date'),
     grammar,
     now,
     timeZone,
@@ -187,10 +198,17 @@ export function findMentions(text, grammar, { now, timeZone }) {
       ? resolveDelay(phrase, context)
       : resolveClockPhrase(phrase, phrases, context);
   };
+  const getMentionScore = mention =>
+    getScore(mention.phrases[0]) - (mention.isProbablyPast ? PAST_PENALTY : 0);
   return (anchored.length > 0 ? anchored : phrases)
     .filter(({ isSuperseded }) => !isSuperseded)
     .sort((first, second) => getScore(second) - getScore(first) || first.start - second.start)
     .slice(0, MAX_ANCHOR_COUNT)
     .map(resolvePhrase)
-    .filter(Boolean);
+    .filter(Boolean)
+    .sort(
+      (first, second) =>
+        getMentionScore(second) - getMentionScore(first) ||
+        first.phrases[0].start - second.phrases[0].start,
+    );
 }

@@ -57,7 +57,7 @@ function createExcerpt(text) {
 export function readMessage(text, grammar, { now, timeZone }) {
   const excerpt = createExcerpt(normalizeEntryText(text).replace(/https?:\/\/\S+/g, 'https://_'));
   const mentions = findMentions(excerpt, grammar, { now, timeZone }).filter(
-    ({ startAt }) => startAt === null || startAt > now,
+    ({ startAt, isProbablyPast }) => startAt === null || (startAt > now && !isProbablyPast),
   );
   return { title: createMessageTitle(excerpt, mentions[0]?.phrases ?? [], grammar), mentions };
 }

@@ -42,6 +42,9 @@ test.each([
   ],
   ['[11/01/2027, 09:58] Sam: football tomorrow at 6pm', ['01-12 18:00']],
   ['Ordered on 8 Jan 2027 at 12:10.\nCollect on 13 Jan 2027 at 16:00.', ['01-13 16:00']],
+  ['Order of 9 Jan at 16:12\nPickup on 13 Jan at 17:30', ['01-13 17:30']],
+  ['Security notice\nNew login on 10 Jan at 22:14', []],
+  ['Tickets\nConcert on 5 Jan 2028 at 20:00', ['2028-01-05 20:00']],
   ['When: 1 July 2027 14:00-15:00 (UTC+01:00) Amsterdam, Berlin, Rome', ['07-01 13:00']],
 ])('the times of %p are %p', (text, expectedTimes) => {
   expect(readTimes(text)).toEqual(expectedTimes);

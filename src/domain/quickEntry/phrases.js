@@ -23,8 +23,11 @@ function repeatsDateField(phrase, token) {
   );
 }
 
-/** In '11-1pm' and '2-4pm', the end's period also tells the start's. */
+/** In '11-1pm' and '2-4pm', the end's period also tells the start's. '9-17' starts at 09:00. */
 function inheritPeriod(start, end) {
+  if (end.hour > 12 && start.hour + 12 >= end.hour) {
+    return { ...start, isLiteral: true };
+  }
   if (start.period || !['am', 'pm'].includes(end.period)) {
     return start;
   }
@@ -84,7 +87,8 @@ export function groupPhrases({ tokens, originalText, foldedText }, grammar) {
       // Without a separator, the second number of 'three twenty pm' gives minutes.
       const { isOpenEnded, isDigital } = phrase.anchor;
       const isUnresolved = isOpenEnded && !isDigital && gap === ' ' && !token.hasPrefix;
-      const anchor = { ...inheritPeriod(phrase.anchor, token), isUnresolved };
+      const isCertain = phrase.anchor.isCertain || token.isCertain;
+      const anchor = { ...inheritPeriod(phrase.anchor, token), isCertain, isUnresolved };
       Object.assign(phrase, { end: token.end, anchor });
     } else if (token.needsClockBefore && !(isAdjacent && phrase.anchor)) {
       continue;

@@ -13,6 +13,7 @@ function compilePatterns({ getWords }) {
   return {
     change: createPattern('changeWords'),
     cancellation: createPattern('cancellationWords'),
+    pastEvent: createPattern('pastEventWords'),
     secondary: createPattern('secondaryCues'),
     superseded: createPattern('supersededPrefix', fillers),
     replacement: createPattern('replacementPrefix', fillers),
@@ -40,13 +41,14 @@ export function getSentence(phrase, text) {
 }
 
 /**
- * Returns `{ isSuperseded, score }`. A superseded phrase is a cancelled or replaced time. `score` is
- * higher for the time that the text is about than for an arrival, a deadline or opening hours.
+ * Returns `{ isSuperseded, score }`. A superseded phrase is a cancelled or replaced time, or that
+ * of a completed delivery or payment. `score` is higher for the time that the text is about than
+ * for an arrival, a deadline or opening hours.
  */
 export function rankPhrase(phrase, foldedText, grammar) {
-  const { change, cancellation, secondary, superseded, replacement } =
+  const { change, cancellation, pastEvent, secondary, superseded, replacement } =
     grammar.compile(compilePatterns);
-  const { before } = getSurroundings(phrase, foldedText, CLAUSE_END);
+  const { before, after } = getSurroundings(phrase, foldedText, CLAUSE_END);
   const isChange = change.test(foldedText);
   const isReplacement = isChange && replacement.test(before);
   const isCancelled = !isReplacement && cancellation.test(getSentence(phrase, foldedText).text);
@@ -55,7 +57,7 @@ export function rankPhrase(phrase, foldedText, grammar) {
   const lead = `${before} ${foldedText.slice(phrase.start, phrase.end)}`;
   const isSecondary = !isReplacement && (secondary.test(lead) || phrase.anchor?.type === 'delay');
   return {
-    isSuperseded: isCancelled || superseded.test(before),
+    isSuperseded: isCancelled || superseded.test(before) || pastEvent.test(`${before} ${after}`),
     score:
       (isReplacement ? REPLACEMENT_BONUS : 0) -
       (isSecondary ? SECONDARY_PENALTY : 0) -

@@ -55,6 +55,7 @@ export const vocabulary = {
   fillers: 'günü|bu|tarixində|tarixli',
   labels: 'otaq|zal|qapı|səhifə|reys',
   quantities: 'azn|manat|nəfər',
+  pastEventWords: 'çatdırıl(?:dı|mışdır)|kartdan .{0,30}silindi',
   subjectLabel: 'mövzu|xatırlatma',
   greetings: 'salam|hörmətli',
 };

@@ -80,6 +80,7 @@ export const vocabulary = {
   placeHomonyms: 'essen',
   fillers: 'am|den|dem|der|diesen|um|vom|jeden|für',
   rangePrefix: 'zwischen',
+  rangeOpener: 'von|zwischen',
   rangeSeparator: 'bis|und',
   wordsAfterHour:
     'mit|im|am|beim?|zu[mr]?|wegen|und|oder|an|auf|nach|vor|[a-z]{2,}(?:hol|ruf|geh|nehm|mach|bring|kauf|steh|fahr)en|anrufen|treffen',
@@ -92,6 +93,7 @@ export const vocabulary = {
   supersededPrefix: '(?:an)?statt|nicht|ursprünglich',
   replacementPrefix: 'auf|jetzt|neuer termin|neu',
   cancellationWords: 'abgesagt|storniert|entfällt|fällt aus',
+  pastEventWords: 'wurden? .{0,50}(?:zugestellt|abgebucht)',
   secondaryCues: 'einlass|ankunft|absagen?|stornierung|erreichbar|geöffnet|ende|bis',
   headerLines: 'gesendet|von|an',
   subjectLabel: 'betreff|thema|erinnerung|aw|wg',

@@ -106,6 +106,7 @@ export const vocabulary = {
   placeHomonyms: 'reunion|turkey|sale|sam',
   fillers: 'on|the|this|coming|of|at|for|by|from|every|starting|due',
   rangePrefix: 'between',
+  rangeOpener: 'from|between',
   rangeSeparator: 'to|until|till?|and|through',
   wordsAfterHour:
     'with|w|about|re|to|for|in|on|at|and|or|then|if|so|but|please|pls|ok|instead|not|near|outside|is|works',
@@ -124,6 +125,9 @@ export const vocabulary = {
     'instead of|rather than|not|was|originally(?: scheduled)?|previously|(?:old|previous|original) (?:time|date)',
   replacementPrefix: 'to|until|now|new (?:time|date|appointment|departure)',
   cancellationWords: '(?:been|is|was) cancell?ed|called off',
+  // A clause with these words reports an event that is over.
+  pastEventWords:
+    '(?:was|were|been) delivered|(?<!be |get )(?:debited|credited)|missed (?:a )?call (?:at|on)',
   secondaryCues:
     'arrive|arrives|arrival|cancel|reply|rsvp|confirm by|doors|gates? (?:opens?|closes?)|boarding|check-?in (?:opens|closes)|' +
     'bag drop|check-?out|open|opening|hours|closes?|ends?|until|lands?|before|call us|sent|ordered|booked on|placed',

@@ -72,6 +72,7 @@ export const vocabulary = {
   ambiguousRanges: 'a las (?:cinco|diez|quince|veinte|[12]?[05]) para la',
   fillers: 'el|este|del?|día|para',
   rangePrefix: 'entre',
+  rangeOpener: 'de|entre',
   rangeSeparator: 'a|y|hasta',
   wordsAfterHour: 'sin|por|al?|del?|que|[a-z]+[aei]r|con|en|para|y|o',
   zonePhrases: ['(?:hora|horario) (?:del? )?PLACE'],
@@ -83,6 +84,7 @@ export const vocabulary = {
   supersededPrefix: 'en (?:lugar|vez) del?|no',
   replacementPrefix: 'al|para|ahora|nueva (?:hora|fecha|cita)',
   cancellationWords: '(?:sido|está|queda) (?:cancelad|anulad)[ao]',
+  pastEventWords: '(?:sido|fue) entregad[ao]|hemos (?:entregado|cargado)',
   secondaryCues:
     'preséntate|preséntese|presentarse|llegar|llegue|llegada|cancelar|apertura|puertas|embarque|horario|hasta',
   headerLines: 'enviado|de|para',

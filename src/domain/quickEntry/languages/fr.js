@@ -72,6 +72,7 @@ export const vocabulary = {
   unreadMinutes: ' (?:moins|et) NUMBER',
   fillers: 'le|ce|du|de|à|pour',
   rangePrefix: 'entre',
+  rangeOpener: 'de|entre',
   rangeSeparator: "à|et|jusqu'à",
   wordsAfterHour: 'avec|chez|pour|au|et|ou',
   zonePhrases: ["heure (?:de |d'|du )PLACE"],
@@ -82,6 +83,7 @@ export const vocabulary = {
   supersededPrefix: 'au lieu d[eu]|pas|initialement(?: prévue?)?',
   replacementPrefix: 'au|à|désormais|nouvel horaire|nouvelle date',
   cancellationWords: '(?:est|été) annulée?',
+  pastEventWords: 'été (?:livré|débité)e?s?',
   secondaryCues:
     "arriver|arrivée|annuler|annulation|ouverture|ouvert|embarquement|avant|jusqu'à|fin",
   headerLines: 'envoyé|de|à',

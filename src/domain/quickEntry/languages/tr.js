@@ -51,6 +51,7 @@ export const vocabulary = {
   fillers: 'günü|bu|tarihinde|tarihli',
   labels: 'oda|salon|kapı|sayfa|uçuş',
   quantities: 'tl|lira|kişi',
+  pastEventWords: 'teslim edil(?:di|miştir)|hesabınızdan .{0,30}çekil(?:di|miştir)',
   subjectLabel: 'konu|hatırlatma',
   greetings: 'merhaba|sayın|selam',
 };

@@ -15,6 +15,12 @@ const NUMBER_CONTEXT = '(?<!(?:星期|周|礼拜).)(?=[点分个小天周秒]|$)
 
 const MINUTES_TO_HOUR = { '差[五5]分': -5, '差(?:十|10)分': -10, 差一刻: -15 };
 
+// 点 also counts the items of a list, as in 三点建议 and 以下3点.
+const POINT_COUNT = '[0-9两二三四五六七八九十]点';
+const COUNTED_POINTS =
+  `(?<![午晨早晚上天日号0-9十])${POINT_COUNT}(?:改进|修改)?(?:建议|意见|要求|经验|心得|体会|看法|原因|理由|需?要注意)|` +
+  `(?:整理|提出|补充|列出|[以如]下|第|这|[涨跌]了)${POINT_COUNT}(?![半钟整的前])`;
+
 export const vocabulary = {
   chrono: strict,
   otherNumbers: {
@@ -37,7 +43,7 @@ export const vocabulary = {
   durations: { 一刻钟: 15 },
   delayPrefix: '(?<!点)再?过',
   delaySuffix: '[之以]?后',
-  clockSuffix: '点[钟整]?|(?<=\\d)时',
+  clockSuffix: '点(?:钟|整(?!理))?|(?<=\\d)时',
   minuteSuffix: '分',
   minutesBeforeHour: MINUTES_TO_HOUR,
   minutesAfterHour: { 半: 30, 一刻: 15, 三刻: 45, ...MINUTES_TO_HOUR },
@@ -71,11 +77,12 @@ export const vocabulary = {
   labels: '房间|航班|版本|比分|第',
   quantities: '元|块|个|位|人|号[线楼门房厅]|室',
   ignored:
-    '(?<![午晨早晚上天日号十一二三四五六])一点(?![半钟\\d])|[\\d两三]点(?:建议|意见|要求)|(?:早上|下午|晚上)好',
+    '(?<![午晨早晚上天日号十一二三四五六])一点(?![半钟\\d])|(?:早上|下午|晚上)好|' + COUNTED_POINTS,
   changeWords: '改|推迟|延期|调整|提前到',
   supersededPrefix: '原定于?|原计划|不是',
   replacementPrefix: '[改迟整前期][到为至在]',
   cancellationWords: '已取消|取消了',
+  pastEventWords: '已于.{0,20}(?:签收|送达|扣款)|已(?:签收|送达|扣款)|消费[0-9.]+元',
   secondaryCues: '到达|抵达|登机|营业|截止|入场|签到',
   headerLines: '发件人|收件人|发送时间',
   subjectLabel: '(?:会议)?主题|提醒',

@@ -128,7 +128,12 @@ function isProbable(match, { phraseEnd, rangeStart, bareRange }) {
   const precedesToken = NEXT_TO_TOKEN.after.test(after);
   const endsPhrase = phraseEnd.test(after);
   if (separator === '') {
-    return endsPhrase && (weakPrefix || followsToken) && isCompactTime(match.groups);
+    // '1030 hrs tomorrow' and 'tomorrow 0930 standup' need not end the phrase.
+    const isMarked = weakSuffix
+      ? digits.length === 2 && (followsToken || precedesToken)
+      : followsToken && digits.startsWith('0');
+    const isInTimePosition = isMarked || (endsPhrase && (weakPrefix || followsToken));
+    return isInTimePosition && isCompactTime(match.groups);
   }
   if (weakPrefix) {
     const isInFixedPosition = followsToken || AT_SENTENCE_START.test(before);
