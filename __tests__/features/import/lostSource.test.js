@@ -26,7 +26,16 @@ test('the alarm follows its event after the account is added again', async () =>
 test('the alarm follows its stable id into a calendar that does not sync', async () => {
   const app = await startWithImport(buildEvent({ stableId: 'uid' }));
   const newRow = { id: '901', calendarId: PERSONAL_CALENDAR.id, stableId: 'uid' };
-  await app.syncEvents(buildEvent({ ...newRow, start: NEXT_DAY_START }));
+  const otherEvent = buildEvent({ id: '102', title: 'Lunch' });
+  await app.syncEvents(otherEvent, buildEvent({ ...newRow, start: NEXT_DAY_START }));
+  expect(app.getTriggerTimes()).toEqual([NEXT_DAY_START]);
+});
+
+test('one empty read does not attach the alarm to a copy in another calendar', async () => {
+  const app = await startWithImport(buildEvent({ stableId: 'uid' }));
+  const staleCopy = buildEvent({ id: '901', calendarId: PERSONAL_CALENDAR.id, stableId: 'uid' });
+  await app.syncEvents(staleCopy);
+  await app.syncEvents(buildEvent({ stableId: 'uid', start: NEXT_DAY_START }), staleCopy);
   expect(app.getTriggerTimes()).toEqual([NEXT_DAY_START]);
 });
 

@@ -2,6 +2,7 @@
 import { PERSONAL_CALENDAR, WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
 import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { selectMutedAlarms } from '../../../src/store/alarms/selectors';
+import { pauseChangeRequested } from '../../../src/store/calendars/actions';
 import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
 import { BOTH_CALENDARS, startSyncedApp, subtractMinutes } from '../../support/eventSteps';
 import { readStoredRecords } from '../../support/startTestProcess';
@@ -120,4 +121,15 @@ test('an unanswered copy of a meeting that rings at night has no row of its own'
   const app = await startSyncedApp({ calendars: BOTH_CALENDARS, events });
   expect(app.getTriggerTimes()).toEqual([start]);
   expect(app.select(selectMutedAlarms)).toEqual([]);
+});
+
+test('deleting an import during a pause also silences its synced copy', async () => {
+  const app = await startSyncedApp({ calendars: [], events: [buildEvent(), buildCopy()] });
+  await app.importFirstItem();
+  await app.toggleCalendar(PERSONAL_CALENDAR, true);
+  await app.dispatch(pauseChangeRequested('2027-01-20'));
+  await app.deleteRow();
+  await app.syncEvents(buildEvent({ start: LATER_START }), buildCopy({ start: LATER_START }));
+  await app.dispatch(pauseChangeRequested(null));
+  expect(app.getTriggerTimes()).toEqual([]);
 });

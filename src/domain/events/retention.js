@@ -7,24 +7,26 @@ import { getEventCopyKey } from './identity';
 import { getChoices, hasChoices, isManual } from './record';
 import { isInSkippedSeries, isSilenced } from './ringRules';
 
-/**
- * A copy without a record starts with another copy's choices. So a copy needs its record when its
- * choices differ, and a silenced one gives its record up when they are equal: it has no row, and
- * would miss the user's next edit.
- */
-function needsOwnChoices(event, copies, context) {
-  if (!hasChoices(event) && event.suspendedAlarms.length === 0) {
-    return copies.some(hasChoices);
-  }
-  const canStandIn = copy =>
-    !copy.isMissing && !isSilenced(copy, context) && isEqual(getChoices(copy), getChoices(event));
-  return !(isSynced(event) && isSilenced(event, context) && copies.some(canStandIn));
-}
-
-/** Resume derives the alarms from the record, so that it does not depend on a successful read. */
 function isPaused(event, context) {
   const startTime = context.resolveTiming(event, 0);
-  return startTime > context.now && startTime <= context.syncedAfter && !isSilenced(event, context);
+  return isSynced(event) && startTime > context.now && startTime <= context.syncedAfter;
+}
+
+const hasNoRow = (event, context) => isSilenced(event, context) || isPaused(event, context);
+
+/**
+ * A copy without a record starts with another copy's choices. So a copy needs its record when its
+ * choices differ, and a silenced or paused one gives its record up when they are equal: it has no
+ * row, and would miss the user's next edit. Any other paused event keeps its record, so that Resume
+ * does not depend on a successful read.
+ */
+function needsOwnRecord(event, copies, context) {
+  if (!hasChoices(event) && event.suspendedAlarms.length === 0) {
+    return copies.some(hasChoices) || (isPaused(event, context) && !isSilenced(event, context));
+  }
+  const canStandIn = copy =>
+    !copy.isMissing && !hasNoRow(copy, context) && isEqual(getChoices(copy), getChoices(event));
+  return !(hasNoRow(event, context) && copies.some(canStandIn));
 }
 
 /**
@@ -45,8 +47,7 @@ export function findUnneededEvents(events, alarmsByEventId, context) {
     const copies = copiesByKey.get(getEventCopyKey(event));
     return (
       alarms.length > 0 ||
-      isPaused(event, context) ||
-      (isRetained && (isInSkippedSeries(event, context) || needsOwnChoices(event, copies, context)))
+      (isRetained && (isInSkippedSeries(event, context) || needsOwnRecord(event, copies, context)))
     );
   }
   return events.filter(event => !needsRecord(event));

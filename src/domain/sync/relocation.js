@@ -9,12 +9,15 @@ import { findUnlistedEvents, isCoveredByRead } from './scope';
  * start do not identify an event that a readable calendar deleted.
  */
 export function findRelocatableEvents(events, { calendarIds, deviceEvents }, context) {
+  // One empty read of its calendar must not attach an event to a copy for good.
+  const isAbsenceConfirmed = ({ isMissing, calendarId }) =>
+    isMissing || deviceEvents.some(deviceEvent => deviceEvent.calendarId === calendarId);
   const importedEvents = events.filter(
     event =>
       isImported(event) &&
       event.calendarId !== null &&
       isCoveredByRead(event, context) &&
-      (event.stableId || !calendarIds.includes(event.calendarId)),
+      (!calendarIds.includes(event.calendarId) || (event.stableId && isAbsenceConfirmed(event))),
   );
   return importedEvents.length > 0 ? findUnlistedEvents(importedEvents, deviceEvents) : [];
 }

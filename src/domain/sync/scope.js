@@ -35,7 +35,7 @@ export function getRangeAround(events) {
  */
 export function listFollowedCalendarIds(events, enabledCalendarIds) {
   const followedEvents = events.filter(
-    event => isImported(event) || (isSynced(event) && hasChoices(event)),
+    event => isImported(event) || (event.calendarId !== null && hasChoices(event)),
   );
   return [...new Set([...enabledCalendarIds, ...followedEvents.map(event => event.calendarId)])];
 }
