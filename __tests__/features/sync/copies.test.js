@@ -1,6 +1,6 @@
 // Rows and meetings that stand for several alarms which differ in their alerts, source or state.
 import { PERSONAL_CALENDAR, WORK_CALENDAR } from '../../../dev/sampleData/buildCalendarEvent';
-import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { selectMutedAlarms } from '../../../src/store/alarms/selectors';
 import { pauseChangeRequested } from '../../../src/store/calendars/actions';
 import { buildEvent, EVENT_START } from '../../support/calendarSyncSteps';
@@ -132,4 +132,15 @@ test('deleting an import during a pause also silences its synced copy', async ()
   await app.syncEvents(buildEvent({ start: LATER_START }), buildCopy({ start: LATER_START }));
   await app.dispatch(pauseChangeRequested(null));
   expect(app.getTriggerTimes()).toEqual([]);
+});
+
+test('a fixed time passes from a calendar that is off to a copy beyond the window', async () => {
+  const app = await startSyncedApp({ calendars: BOTH_CALENDARS });
+  const fixedTime = subtractMinutes(EVENT_START, 40);
+  const start = EVENT_START + 70 * DAY_MS;
+  await app.editRow({ fireAt: fixedTime });
+  await app.toggleCalendar(WORK_CALENDAR, false);
+  await app.syncEvents(buildEvent({ start }));
+  await app.syncEvents(buildEvent({ start }), buildCopy({ start }));
+  expect(app.getTriggerTimes()).toEqual([fixedTime]);
 });

@@ -1,6 +1,7 @@
 // Tells which listed event each stored event is. Providers delete and re-insert rows, split series
 // and renumber calendars, so a row id alone is no identity.
 import { groupBy } from '../../utils/grouping';
+import { isSynced } from '../alarms/record';
 import { getRowKey, isMovedOccurrence, isOccurrenceId } from '../events/identity';
 import { isImported } from '../events/record';
 
@@ -50,16 +51,32 @@ const MATCH_RULES = [
   SAME_TITLE_AND_DAY,
 ];
 
+const isInDisabledCalendar = (event, { calendarsById }) =>
+  isSynced(event) && calendarsById[event.calendarId]?.enabled === false;
+
 /** A synced event moves only to an enabled calendar, and a reminder to no calendar. */
-function canChangeCalendar(event, listing, { calendarsById }) {
+function canRingFrom(event, listing, context) {
+  if (listing.calendarId === event.calendarId) {
+    return !isInDisabledCalendar(event, context);
+  }
   return (
     event.calendarId !== null &&
     listing.calendarId !== null &&
-    (isImported(event) || Boolean(calendarsById[listing.calendarId]?.enabled))
+    (isImported(event) || Boolean(context.calendarsById[listing.calendarId]?.enabled))
   );
 }
 
-function findPairs({ getKey, accepts = () => true, mustBeUnique }, events, listings, context) {
+// An event stays in a calendar that is off only if no enabled calendar lists it.
+const MATCH_PASSES = [
+  { includesEvent: () => true, allows: canRingFrom },
+  {
+    includesEvent: isInDisabledCalendar,
+    allows: (event, listing) => listing.calendarId === event.calendarId,
+  },
+].flatMap(pass => MATCH_RULES.map(rule => ({ ...rule, ...pass })));
+
+function findPairs(pass, events, listings, context) {
+  const { getKey, allows, accepts = () => true, mustBeUnique } = pass;
   const eventsByKey = groupBy(events.filter(getKey), getKey);
   const candidates = listings.filter(listing => eventsByKey.has(getKey(listing)));
   const pairs = new Map();
@@ -68,9 +85,7 @@ function findPairs({ getKey, accepts = () => true, mustBeUnique }, events, listi
     const freeListings = new Set(keyListings);
     for (const event of keyEvents) {
       const matches = [...freeListings].filter(
-        listing =>
-          (listing.calendarId === event.calendarId || canChangeCalendar(event, listing, context)) &&
-          accepts(event, listing),
+        listing => allows(event, listing, context) && accepts(event, listing),
       );
       const isAmbiguous = mustBeUnique && (keyEvents.length > 1 || matches.length > 1);
       if (matches.length > 0 && !isAmbiguous) {
@@ -100,9 +115,10 @@ export function* matchEvents(events, listings, context) {
     return { ...titledEvent, dayKey: getOccurrenceDayKey(titledEvent, context.getDayIndex) };
   });
   let unmatchedListings = listings;
-  for (const rule of MATCH_RULES) {
-    if (unmatchedEvents.length > 0) {
-      const pairs = findPairs(rule, unmatchedEvents, unmatchedListings, context);
+  for (const pass of MATCH_PASSES) {
+    const passEvents = unmatchedEvents.filter(event => pass.includesEvent(event, context));
+    if (passEvents.length > 0) {
+      const pairs = findPairs(pass, passEvents, unmatchedListings, context);
       const matchedEvents = new Set(pairs.values());
       pairs.forEach((event, listing) => eventsByListing.set(listing, event));
       unmatchedEvents = unmatchedEvents.filter(event => !matchedEvents.has(event));
