@@ -17,6 +17,8 @@ import { StickyDayHeading } from './ListHeadings';
 import { ListPlaceholder } from './ListPlaceholder';
 import { RingingBar } from './RingingBar';
 
+// These items stay mounted. The others mount and unmount in batches with scrolling, and do not fade.
+const INITIAL_ITEM_COUNT = 14;
 // Beyond this scroll offset in dp, the buttons of the first ringing card are off screen.
 const RINGING_BAR_MIN_OFFSET = 220;
 // The sticky heading hides about half a row, and must not name the day of a row that it hides.
@@ -64,9 +66,10 @@ export function AlarmList({ onEdit, onDelete }) {
         ref={listRef}
         testID="alarm-list"
         data={items}
-        renderItem={({ item: { key, ...item } }) => (
+        renderItem={({ item: { key, ...item }, index }) => (
           <AlarmListItem
             {...item}
+            shouldFade={index < INITIAL_ITEM_COUNT}
             todayKey={todayKey}
             toggles={toggles}
             onEdit={onEdit}
@@ -83,7 +86,7 @@ export function AlarmList({ onEdit, onDelete }) {
           />
         }
         ListEmptyComponent={<ListPlaceholder />}
-        initialNumToRender={14}
+        initialNumToRender={INITIAL_ITEM_COUNT}
         maxToRenderPerBatch={8}
         windowSize={3}
         // Android's default detaches rows natively while Reanimated still animates them.

@@ -13,6 +13,7 @@ import { PausedAlarmsRow } from './PausedAlarmsRow';
 import { RingingCard } from './RingingCard';
 import { SwipeToDelete } from './SwipeToDelete';
 
+const FADE_PROPS = { entering: FadeIn, exiting: FadeOut };
 const CARD_BY_TYPE = { ringing: RingingCard, missed: MissedCard, next: NextAlarmCard };
 
 function AlarmCard({ type, ...cardProps }) {
@@ -50,7 +51,7 @@ function OtherItem({ type, toggles, ...props }) {
 }
 
 /** Renders one item of `buildListItems`. The items that have a `status` are alarms. */
-export const AlarmListItem = memo(function AlarmListItem(props) {
+export const AlarmListItem = memo(function AlarmListItem({ shouldFade, ...props }) {
   if (!props.status) {
     return (
       <View className="px-5">
@@ -59,7 +60,7 @@ export const AlarmListItem = memo(function AlarmListItem(props) {
     );
   }
   return (
-    <Animated.View entering={FadeIn} exiting={FadeOut}>
+    <Animated.View {...(shouldFade && FADE_PROPS)}>
       {props.type in CARD_BY_TYPE ? <AlarmCard {...props} /> : <AlarmRow {...props} />}
     </Animated.View>
   );
