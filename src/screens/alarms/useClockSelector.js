@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'react-redux';
-import { useClock } from '../../context/ClockContext';
+import { useSampledClock } from '../../context/ClockContext';
 import { floorToMinute } from '../../utils/zonedTime';
 
 /**
@@ -9,7 +9,7 @@ import { floorToMinute } from '../../utils/zonedTime';
  */
 export function useClockSelector(selector) {
   const store = useStore();
-  const clock = useClock();
+  const clock = useSampledClock();
   const subscribe = useCallback(
     listener => {
       const subscriptions = [store.subscribe(listener), clock.subscribe(listener)];
