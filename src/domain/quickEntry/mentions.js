@@ -6,7 +6,7 @@ import { WORD_END, WORD_START } from './lexicon';
 import { getUnreadText, isPartialTime } from './partialTimes';
 import { groupPhrases } from './phrases';
 import { getSentence, rankPhrase } from './ranking';
-import { resolveClock } from './timeResolution';
+import { getRangeStartPeriod, resolveClock } from './timeResolution';
 import { listKeyedEntries } from './tokens/entries';
 import { tokenize } from './tokens/tokenize';
 
@@ -76,6 +76,15 @@ function collectPhrases(phrase, phrases, sentence) {
   };
 }
 
+/** A `periodToken` after a range describes its end, which can be in the other half of the day. */
+function getAnchorPeriod(anchor, periodToken) {
+  const { rangeEnd } = anchor;
+  const describesEnd = rangeEnd && periodToken?.start >= rangeEnd.end;
+  return describesEnd
+    ? getRangeStartPeriod(anchor, rangeEnd, periodToken.period)
+    : periodToken?.period;
+}
+
 function completeClock(anchor, periodPhrases, sentence, grammar) {
   const { hints, pattern } = grammar.compile(compileHints);
   const hintMatch = pattern.exec(sentence.text);
@@ -91,7 +100,7 @@ function completeClock(anchor, periodPhrases, sentence, grammar) {
   const firstMorningHour = FIRST_MORNING_HOUR[anchor.hasMinutes ? 'withMinutes' : 'withoutMinutes'];
   return {
     ...anchor,
-    period: anchor.period ?? (isNightInTitle ? 'night' : periodToken?.period),
+    period: anchor.period ?? (isNightInTitle ? 'night' : getAnchorPeriod(anchor, periodToken)),
     periodHint: hintMatch && hints.read('hint', hintMatch),
     isNightly: ['evening', 'night'].includes(periodToken?.period),
     prefersMorning:

@@ -2,6 +2,7 @@
 // 'on Friday, 18 Jan at 3-4pm ET'. It has at most one clock time or delay, its `anchor`.
 import { foldForFillers } from './fillers';
 import { WORD_END } from './lexicon';
+import { getRangeStartPeriod } from './timeResolution';
 
 const MAX_GAP_LENGTH = 24;
 const DATE_FIELDS = ['day', 'weekday', 'dayOffset'];
@@ -10,11 +11,13 @@ function compilePatterns({ getWords }) {
   return {
     filler: new RegExp(String.raw`^(?:[ ,.()[\]|·•⋅@-]|${getWords('fillers')}${WORD_END})*$`),
     range: new RegExp(`^ ?(?:[-~]|${getWords('rangeSeparator')})? ?$`),
+    conjunction: new RegExp(`^ ?${getWords('and')}? ?$`),
     change: new RegExp(`${getWords('changeWords')}${WORD_END}`),
   };
 }
 
 const isAnchor = ({ type }) => type === 'clock' || type === 'delay';
+const isNear = (first, second) => first && second && second.start - first.end <= 2;
 
 function repeatsDateField(phrase, token) {
   const hasField = (other, field) => other[field] !== undefined;
@@ -31,13 +34,31 @@ function inheritPeriod(start, end) {
   if (start.period || !['am', 'pm'].includes(end.period)) {
     return start;
   }
-  const crossesNoon = start.hour % 12 > end.hour % 12;
-  const otherPeriod = end.period === 'am' ? 'pm' : 'am';
-  return { ...start, period: crossesNoon ? otherPeriod : end.period };
+  return { ...start, period: getRangeStartPeriod(start, end, end.period) };
+}
+
+/** True for the 5 of 'from 9 to 5 in the evening', but not the 20 of 'las 9 y 20 de la noche'. */
+function followsRangeStart(token, previous, foldedText, { range, conjunction }) {
+  if (previous?.type !== 'clock') {
+    return false;
+  }
+  const gap = foldedText.slice(previous.end, token.start);
+  return range.test(gap) && (previous.hasRangePrefix || !conjunction.test(gap));
+}
+
+/** True for the period of '9点-下午5点', which belongs to the end of the range. */
+function opensRangeEnd(tokens, index, foldedText, patterns) {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  return (
+    token?.type === 'period' &&
+    next?.type === 'clock' &&
+    isNear(token, next) &&
+    followsRangeStart(token, previous, foldedText, patterns)
+  );
 }
 
 /** The 18 of 'Monday 18 at 3pm' is a day, and the 4 of 'Level 4 tomorrow at 3' is no time at all. */
-function resolveBareNumbers(tokens) {
+function resolveBareNumbers(tokens, foldedText, patterns) {
   const isBare = token =>
     token.type === 'clock' && !token.isCertain && !token.hasMarker && !token.isDigital;
   return tokens.flatMap((token, index) => {
@@ -45,7 +66,6 @@ function resolveBareNumbers(tokens) {
     if (!isBare(token) || (token.isInRange && next?.type !== 'delay')) {
       return token;
     }
-    const isNear = (first, second) => first && second && second.start - first.end <= 2;
     if (
       previous?.weekday !== undefined &&
       isNear(previous, token) &&
@@ -60,17 +80,22 @@ function resolveBareNumbers(tokens) {
     const followsDay = isNear(previous, token) && previous.type !== 'zone';
     const precedesPeriod =
       isNear(token, next) && (next.type === 'zone' || (next.type === 'period' && !next.isNoun));
-    return !hasOtherClock && (followsDay || precedesPeriod) ? token : [];
+    const endsRange =
+      (precedesPeriod && followsRangeStart(token, previous, foldedText, patterns)) ||
+      opensRangeEnd(tokens, index - 1, foldedText, patterns);
+    return endsRange || (!hasOtherClock && (followsDay || precedesPeriod)) ? token : [];
   });
 }
 
 /** Returns the phrases of `tokens`, each `{ start, end, tokens, anchor }`. */
 export function groupPhrases({ tokens, originalText, foldedText }, grammar) {
-  const { filler, range, change } = grammar.compile(compilePatterns);
+  const patterns = grammar.compile(compilePatterns);
+  const { filler, range, change } = patterns;
   // In 'moved from 3pm to 4pm', the second time replaces the first.
   const hasRanges = !change.test(foldedText);
   const phrases = [];
-  for (const token of resolveBareNumbers(tokens)) {
+  const resolvedTokens = resolveBareNumbers(tokens, foldedText, patterns);
+  for (const [index, token] of resolvedTokens.entries()) {
     const phrase = phrases[phrases.length - 1];
     const gap =
       phrase && token.start - phrase.end <= MAX_GAP_LENGTH
@@ -82,13 +107,21 @@ export function groupPhrases({ tokens, originalText, foldedText }, grammar) {
       range.test(foldedText.slice(phrase.end, token.start)) &&
       (hasRanges || gap.includes('-'));
     const isAdjacent =
-      filler.test(gap) && !(isAnchor(token) && phrase.anchor) && !repeatsDateField(phrase, token);
+      filler.test(gap) &&
+      !(isAnchor(token) && phrase.anchor) &&
+      !repeatsDateField(phrase, token) &&
+      !opensRangeEnd(resolvedTokens, index, foldedText, patterns);
     if (endsRange) {
       // Without a separator, the second number of 'three twenty pm' gives minutes.
       const { isOpenEnded, isDigital } = phrase.anchor;
       const isUnresolved = isOpenEnded && !isDigital && gap === ' ' && !token.hasPrefix;
       const isCertain = phrase.anchor.isCertain || token.isCertain;
-      const anchor = { ...inheritPeriod(phrase.anchor, token), isCertain, isUnresolved };
+      const anchor = {
+        ...inheritPeriod(phrase.anchor, token),
+        isCertain,
+        isUnresolved,
+        rangeEnd: token,
+      };
       Object.assign(phrase, { end: token.end, anchor });
     } else if (token.needsClockBefore && !(isAdjacent && phrase.anchor)) {
       continue;

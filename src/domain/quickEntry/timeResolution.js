@@ -12,6 +12,17 @@ const HOUR_BY_PERIOD = {
   night: hour => (hour <= 5 ? hour : hour + 12),
 };
 
+/** Returns the period of the start of a range whose end is in `period`: '9 to 5 in the evening'. */
+export function getRangeStartPeriod(start, end, period) {
+  const [startHour, endHour] = [start, end].map(({ hour }) => HOUR_BY_PERIOD[period](hour % 12));
+  // '9 to 12 in the morning' ends at noon.
+  const endsAtNoon = end.hour === 12 && period === 'morning';
+  if (startHour <= endHour || endsAtNoon) {
+    return period;
+  }
+  return endHour >= 12 ? 'am' : 'pm';
+}
+
 /** Returns the hours from midnight that `clock` can mean, the usual one first. */
 function listHours({ hour, isLiteral, period, periodHint, prefersMorning }, hasDate) {
   const halfDayHour = hour % 12;

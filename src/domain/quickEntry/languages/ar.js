@@ -51,7 +51,7 @@ export const vocabulary = {
   andQuarter: 'و ?ربع',
   and: 'و',
   clockPrefix: '(?:(?:في|عند) )?(?:تمام )?الساعة',
-  weakClockPrefix: 'في|عند|من',
+  weakClockPrefix: 'في|عند|من|بين',
   minutesAfterHour: {
     'و ?(?:ال)?نصف?': 30,
     'و ?(?:ال)?ربع': 15,
@@ -74,10 +74,12 @@ export const vocabulary = {
   nextWeek: 'الأسبوع (?:القادم|المقبل|الجاي)',
   afterToday:
     '(?<=(?:الأحد|الاثنين|الثلاثاء|الأربعاء|الخميس|الجمعة|السبت) )(?:القادم|المقبل|الجاي)ة?',
+  timerSubjects: 'الغسالة|الفرن|المكرونة|الأرز|الرز|البيض|الشاي',
   clockOffsets: 'DURATION (?:قبل|بعد)',
   unresolvedDates: 'أمس|البارحة|الماضية?|الشهر (?:القادم|المقبل)|بعد (?:شهر|شهرين|سنة)',
   unreadMinutes: ' (?:و|إلا) ?(?:NUMBER|ربع|[ثت]ل[ثت]|الدقيقة)',
-  fillers: 'يوم|في|الموافق|بتاريخ|من',
+  fillers: 'يوم|في|الموافق|بتاريخ|من|بين',
+  rangePrefix: 'بين',
   rangeOpener: 'من|بين',
   rangeSeparator: 'إلى|حتى|و',
   wordsAfterHour: 'مع|في',

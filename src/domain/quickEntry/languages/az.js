@@ -46,6 +46,7 @@ export const vocabulary = {
     'şənbə',
   ],
   nextWeek: 'gələn həftə',
+  timerSubjects: 'paltaryuyan|soba|makaron|düyü|yumurta|çay|xəmir',
   clockOffsets: 'DURATION (?:əvvəl|qabaq)',
   unresolvedDates: 'dünən|keçən|gələn ay|həftə sonu',
   datesInAddresses: String.raw`\d\d? (?:${MONTHS}) (?:küç|metro|prospekt|meydan)[a-z]*`,

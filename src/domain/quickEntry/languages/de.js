@@ -68,6 +68,7 @@ export const vocabulary = {
   weekdayAbbreviations: ['so', 'mo', 'di', 'mi', 'do', 'fr', 'sa'],
   nextWeek: '(?:nächste|kommende)r? woche',
   afterToday: 'nächste[nr]|kommende[nr]',
+  timerSubjects: 'wäsche|waschmaschine|trockner|(?:back)?ofen|nudeln|reis|eier|tee|teig|parkuhr',
   clockOffsets: 'DURATION (?:vor|nach)',
   unresolvedDates:
     '(?:vor)?gestern|letzte[nr]? [a-z]+|nächste[ns] (?:monat|jahr)|wochenende|übernächste[nr]?',

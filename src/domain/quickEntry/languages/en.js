@@ -79,6 +79,9 @@ export const vocabulary = {
   weekdays: ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'],
   weekdayAbbreviations: ['sun', 'mon', 'tues?', 'weds?', 'thu(?:rs?)?', 'fri', 'sat'],
   nextWeek: 'next week|next(?= (?:mon|tue|wed|thu|fri|sat|sun))',
+  // After one of these alone, a number of minutes needs no preposition to be a delay.
+  timerSubjects:
+    '(?:(?:check|flip|move|switch) )?(?:the )?(?:laundry|washing|washer|dryer|dishwasher|oven|pasta|rice|eggs?|tea|pizza|bread|dough|parking|meter)',
   clockOffsets: String.raw`DURATION (?:before|after|ahead of|prior to|(?:to|past)(?= \d))`,
   // Beside the weekdays, these are checked for misspellings.
   otherDateNames: 'tomorrow|tonight|january|february|august|september|october|november|december',

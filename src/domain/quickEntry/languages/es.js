@@ -60,6 +60,7 @@ export const vocabulary = {
   nextWeek: '(?:la )?(?:próxima semana|semana (?:que viene|próxima))',
   afterToday:
     'próximo(?= (?:lun|mar|mié|jue|vie|sáb|dom))|(?<=es |sábado |domingo )(?:que viene|próximo)',
+  timerSubjects: 'lavadora|secadora|horno|arroz|huevos?|té|masa|parquímetro',
   clockOffsets: 'DURATION (?:antes|después)',
   unresolvedDates:
     '(?:ante)?ayer|anoche|(?:[a-z]+es|sábado|domingo) pasado|próximo (?:mes|año)|(?:mes|año) que viene|fin de semana',

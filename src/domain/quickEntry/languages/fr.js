@@ -63,6 +63,7 @@ export const vocabulary = {
   weekdayAbbreviations: ['dim', 'lun', 'mar', 'mer', 'jeu', 'ven', 'sam'],
   nextWeek: '(?:la )?semaine prochaine',
   afterToday: '(?<=di |dimanche )prochain',
+  timerSubjects: 'lessive|linge|four|pâtes?|riz|(?:œ|oe)ufs?|thé|parcmètre',
   clockOffsets: 'DURATION (?:avant|après)',
   unresolvedDates:
     '(?:avant-)?hier|(?:[a-z]+di|dimanche) dernier|(?:mois|an|année) prochaine?|ce week-?end',

@@ -68,6 +68,7 @@ export const vocabulary = {
   nextWeek: '(?:la )?(?:prossima settimana|settimana prossima)',
   afterToday:
     '(?<=dì |sabato |domenica )prossim[oa]|prossim[oa](?= (?:lun|mar|mer|gio|ven|sab|dom))',
+  timerSubjects: 'lavatrice|asciugatrice|forno|riso|uova|tè|impasto|parchimetro',
   clockOffsets: 'DURATION (?:prima|dopo)',
   unresolvedDates:
     'ieri|[a-z]+ scors[oa]|prossimo (?:mese|anno)|(?:mese|anno) prossimo|fine settimana',

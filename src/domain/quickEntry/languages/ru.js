@@ -38,7 +38,7 @@ export const vocabulary = {
   delayPrefix: 'через',
   unitlessDelay: String.raw`(?:минут через|через минут) \d{1,2}(?![\d:-])`,
   and: 'и',
-  weakClockPrefix: 'в|к|около|с|до',
+  weakClockPrefix: 'в|к|около|с|до|между',
   weakClockSuffix: 'час(?:а|ов|ам)?|ч',
   minutesBeforeHour: {
     'половин[ае]|пол-?': -30,
@@ -70,6 +70,7 @@ export const vocabulary = {
   ],
   weekdayAbbreviations: ['вс', 'пн', 'вт', 'ср', 'чт', 'пт', 'сб'],
   nextWeek: 'следующей неделе|следующ(?:ий|ую|ее)(?= (?:пон|вто|сре|чет|пят|суб|вос))',
+  timerSubjects: 'стирка|духовка|макароны|пельмени|рис|яйца|чай|тесто|парковка',
   clockOffsets: 'за DURATION до|DURATION после',
   unresolvedDates:
     '(?:поза)?вчера|прошл(?:ый|ую|ое|ой)|назад|следующем (?:месяце|году)|выходных|через (?:месяц|год)|' +
@@ -81,8 +82,9 @@ export const vocabulary = {
   unreadLeadingMinutes:
     'без (?:NUMBER|(?:пя|деся|пятнадца|двадца)ти(?: пяти)?)(?: MINUTE_UNIT)? (?!в )',
   fillers: 'во?|на|эт(?:от|у|о)|г|года',
-  rangeOpener: 'с|от',
-  rangeSeparator: 'до|по',
+  rangePrefix: 'между',
+  rangeOpener: 'с|от|между',
+  rangeSeparator: 'до|по|и',
   wordsAfterHour: 'с|у|в|на|и|к|или|[а-я]+ть(?:ся)?',
   zonePhrases: ['по (?:времени )?PLACE(?: времени)?'],
   zones: { 'мск|по мск|по москве|по московскому(?: времени)?': 'Europe/Moscow' },

@@ -42,6 +42,7 @@ export const vocabulary = {
   todayPeriods: { morning: 'bu sabah', evening: 'bu akşam', night: 'bu gece' },
   weekdays: ['pazar', 'pazartesi', 'salı', 'çarşamba', 'perşembe', 'cuma', 'cumartesi'],
   nextWeek: 'haftaya|(?:gelecek|önümüzdeki) hafta',
+  timerSubjects: 'çamaşır|fırın|makarna|pilav|yumurta|çay|hamur',
   clockOffsets: 'DURATION önce',
   unresolvedDates: 'dün|geçen|gelecek ay|hafta sonu',
   datesInAddresses: String.raw`\d\d? (?:${MONTHS}) (?:cad|mah|sok|bulvar|meydan|stad)[a-z]*`,

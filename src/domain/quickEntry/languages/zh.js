@@ -61,6 +61,7 @@ export const vocabulary = {
   periodHints: { morning: '起床|早[饭餐]', evening: '晚[饭餐]' },
   weekdays: ['[日天]', ...'一二三四五六'].map(name => `${WEEK}${name}`),
   nextWeek: `下个?(?=${WEEK}[一二三四五六日天])|下个?${WEEK}`,
+  timerSubjects: '洗衣机|烘干机|烤箱|煮?(?:面条?|鸡?蛋|饺子)|泡茶',
   clockOffsets: '(?<!提)前DURATION|(?<!出)差(?:DURATION|一刻)',
   unresolvedDates: `昨[天晚日]|前天|(?<![早晚马])上个?${WEEK}|下下个?${WEEK}|下个?月|周末|月底`,
   dayOfMonth: String.raw`\d{1,2}[号日](?![线楼门房厅])`,

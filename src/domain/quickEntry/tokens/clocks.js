@@ -36,12 +36,19 @@ function compilePatterns({ getWords, getLexicon }) {
       `^(?: ?(?:$|[\\n\\0,;!?()]|[.:](?!\\d)|-(?!\\d|${LETTER}))| ${getWords('wordsAfterHour')}${WORD_END})`,
     ),
     rangePrefix: new RegExp(`^${getWords('rangePrefix')}`),
+    trailingRangePrefix: new RegExp(`${WORD_START}${getWords('rangePrefix')} $`),
     rangeStart: new RegExp(`^ ?(?:[-~]|${getWords('rangeSeparator')}) ?\\0`),
     bareRange: new RegExp(`^ ?(?:-|${getWords('rangeSeparator')}) ?\\d{1,2}(?!\\d| ?${LETTER})`),
   };
 }
 
-function readClock(match, { numbers, minutesBefore, minutesAfter, rangePrefix }) {
+/** True after 'between', which can be the prefix of `match` or precede it: 'tra le ore 9'. */
+function followsRangePrefix(match, { rangePrefix, trailingRangePrefix }) {
+  return rangePrefix.test(match[0]) || trailingRangePrefix.test(getContext(match).before);
+}
+
+function readClock(match, patterns) {
+  const { numbers, minutesBefore, minutesAfter } = patterns;
   const {
     digits,
     separator,
@@ -58,6 +65,7 @@ function readClock(match, { numbers, minutesBefore, minutesAfter, rangePrefix })
   const minuteOffset =
     (minutesBefore.read('before', match) ?? 0) + (minutesAfter.read('after', match) ?? 0);
   const period = noon ? 'pm' : midnight ? 'evening' : PERIOD_BY_MERIDIEM[meridiem ?? shortMeridiem];
+  const hasRangePrefix = followsRangePrefix(match, patterns);
   return {
     type: 'clock',
     hour,
@@ -72,7 +80,10 @@ function readClock(match, { numbers, minutesBefore, minutesAfter, rangePrefix })
     hasMinutes: Boolean(minute),
     hasPrefix: Boolean(match.groups.prefix || match.groups.weakPrefix),
     // Minutes can still follow '3' and 'noon', but not '3:00', '3pm' or 'between 3'.
-    isOpenEnded: !(minute || lateMinute || meridiem || shortMeridiem || rangePrefix.test(match[0])),
+    isOpenEnded: !(minute || lateMinute || meridiem || shortMeridiem || hasRangePrefix),
+    hasRangePrefix,
+    // The 'e 15' of 'tra le 14 e 15' can be the end of the range, unless another end follows.
+    isUnresolved: hasRangePrefix && Boolean(match.groups.after),
     isDigital: Boolean(minute) || suffix === 'h',
   };
 }

@@ -1,7 +1,7 @@
 import { DAY_MINUTES } from '../../../constants/time';
 import { LETTER, WORD_END, WORD_START } from '../lexicon';
 import { listKeyedEntries, listNumberEntries } from './entries';
-import { findMatches } from './scanner';
+import { findMatches, getContext } from './scanner';
 
 const MINUTES_BY_UNIT = {
   second: 1 / 60,
@@ -12,6 +12,9 @@ const MINUTES_BY_UNIT = {
 };
 const MONTHS_BY_UNIT = { month: 1, year: 12 };
 const DECIMAL = String.raw`\d{1,4}(?:[.,]\d{1,2})?`;
+const CAPITALIZED_WORDS = /^\d+(?: [A-ZÀ-Þ][a-zß-ÿ]+){2}$/;
+const OPENING_QUOTE = /(?:(?:^|\s)["“„]|[«《])[^\n"“”»》]*$/;
+const CLOSING_QUOTE = /^[^\n"„«《]*["“”»》]/;
 
 function compilePatterns({ getWords, getLexicon }) {
   const amounts = getLexicon(vocabulary => [
@@ -51,6 +54,7 @@ function compilePatterns({ getWords, getLexicon }) {
       ),
       'g',
     ),
+    timerSubject: new RegExp(`^${getWords('timerSubjects')}:? ?$`),
     unitlessDelay: new RegExp(`${WORD_START}${getWords('unitlessDelay')}`, 'g'),
     delay: new RegExp(
       String.raw`${WORD_START}(?<prefix>${getWords('delayPrefix')} ?|\+)?(?<![\d.,:])${parts}(?:(?<suffix> ?${getWords('delaySuffix')}${WORD_END})|(?<offsetSuffix> ${getWords('offsetSuffix')}))?(?<continuation>(?= ${getWords('notAfterDelay')}${WORD_END}) )?`,
@@ -68,12 +72,38 @@ function readPart(match, { amounts, units, durations, fractions }) {
   return { unit: units.read('unit', match), amount: amount + fraction };
 }
 
+function readParts(match, patterns) {
+  return findMatches(match[0], patterns.part).map(part => readPart(part, patterns));
+}
+
+/** True for a delay in the name of a film or book: one in quotation marks, or '28 Days Later'. */
+function isInName({ 0: text, index }, originalText) {
+  const { before, after } = getContext({ 0: text, index, input: originalText });
+  return (
+    CAPITALIZED_WORDS.test(originalText.slice(index, index + text.length)) ||
+    (OPENING_QUOTE.test(before) && CLOSING_QUOTE.test(after))
+  );
+}
+
+/**
+ * True if the whole text is a timer such as 'pasta 11 mins'. The duration of 'yoga 30 min' is a
+ * length, and the hours of 'pizza 19h30' are a clock time.
+ */
+function isTimer(match, patterns) {
+  const { before, after } = getContext(match);
+  return (
+    after === '' &&
+    patterns.timerSubject.test(before) &&
+    readParts(match, patterns).every(({ unit }) => unit === 'minute')
+  );
+}
+
 function readDelay(match, patterns) {
   const { prefix, suffix, offsetSuffix, continuation, minutes: trailingMinutes = 0 } = match.groups;
-  if (!(prefix || suffix || offsetSuffix) || continuation) {
+  if (!(prefix || suffix || offsetSuffix || isTimer(match, patterns)) || continuation) {
     return null;
   }
-  const parts = findMatches(match[0], patterns.part).map(part => readPart(part, patterns));
+  const parts = readParts(match, patterns);
   const sumParts = factorByUnit =>
     parts.reduce((sum, { unit, amount }) => sum + amount * (factorByUnit[unit] ?? 0), 0);
   const minutes = sumParts(MINUTES_BY_UNIT) + Number(trailingMinutes);
@@ -110,7 +140,10 @@ export function getDurationSource(grammar) {
 /** Reads 'in 20 minutes', 'in 20', '1h30 from now' and 'in 3 days'. */
 export function scanDelays(scanner, grammar) {
   const patterns = grammar.compile(compilePatterns);
-  scanner.scan(patterns.delay, match => readDelay(match, patterns));
+  scanner.scan(
+    patterns.delay,
+    match => !isInName(match, scanner.originalText) && readDelay(match, patterns),
+  );
   scanner.scan(patterns.unitlessDelay, ([text]) => ({
     type: 'delay',
     minutes: Number(text.match(/\d+/)[0]),
