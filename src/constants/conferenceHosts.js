@@ -186,6 +186,12 @@ export const SELF_HOSTED_SERVERS = [
     host: /^(?:call|meet(?:ing)?|video|vc)s?\.[^.]+\./,
     joinPath: /^\/(?:rooms?|join|j)\/(?:#\/)?[^/?#]+/,
   },
+  // A portal's video module: two consecutive path segments name a call.
+  {
+    name: '',
+    joinPath:
+      /^(?:\/[\w-]+)?\/(?:video-?(?:call|chat|conference|konferenz)|visio|webconf)\/(?:room|join)\/[^/?#]+/,
+  },
 ];
 
 // Subdomains and first path segments of a service's pages that are not meetings.

@@ -3,10 +3,10 @@
 // a lower-case pattern that matches at the start of a word, and '_' stands for a space or a hyphen.
 
 export const JOIN_WORDS = String.raw`
-  join\b connect(?=_here)
-  teilnehm teilzunehm teilnahme beitret beizutret beitritt nehmen_sie.*teil\b nimm.*teil\b einw[aä]hl wähl[a-z]*_(?:sich|dich|euch)_hier_ein (?:da)?zuschalt
-  rejoi[ng] participe[rz]\b
-  unir[stm]e [uú]nete [uú]nase participar con[eé]ct(?:ate|ese|ar[st]e)(?=_aqu)
+  join\b connect(?=_(?:here|at|via)\b)
+  teilnehm teilzunehm teilnahme beitret beizutret beitritt nehmen_sie.*teil\b nimm.*teil\b einw[aä]hl (?:wähl|schalt)[a-z]*_(?:sie_)?(?:sich|dich|euch)_(?:bitte_|gerne?_)?hier_(?:ein|(?:da)?zu)\b (?:da)?zuschalt
+  rejoi[ng] participe[rz]\b connecte[rz](?=_(?:ici|sur|via)\b)
+  unir[stm]e [uú]nete [uú]nase participar con[eé]ct(?:ate|ese|ar[st]e)(?=_(?:aqu|en\b))
   partecipa(?:re)?\b unisciti unirsi unirti collegati collegarsi collegarti
   присоедин подключ
   katıl bağlan(?!tı)
@@ -52,8 +52,19 @@ export const POINTER_WORDS = String.raw`
   هنا رابط
   这里 此处 链接`;
 
+// At the end of a label, these words make the link the object of the verb before them. Turkish,
+// Azerbaijani and Chinese have no line, because their verb follows the link.
+export const LINK_PREPOSITIONS = String.raw`
+  at via
+  unter über
+  sur
+  en
+  su tramite
+  по через
+  عبر`;
+
 export const CALL_WORDS = String.raw`
-  meeting call\b conference webinar webcast session class(?:room)?\b lesson lecture visit\b consult interview room\b stream broadcast live\b video virtual online hearing town_?hall remotely
+  meeting call\b huddle conference webinar webcast session class(?:room)?\b lesson lecture visit\b consult interview room\b stream broadcast live\b video virtual online hearing town_?hall remotely
   besprechung konferenz sitzung [a-z]*raum\b sprechstunde vorlesung gespräch übertragung
   r[eé]uni[oó]n appel\b conférence webinaire séance salle\b salon\b cours\b entretien vidéo en_ligne direct\b à_distance
   llamada conferencia sesi[oó]n sala\b clase\b aula\b entrevista transmisi[oó]n en_línea a_distancia
@@ -84,7 +95,7 @@ export const CALL_HEADING_WORDS = String.raw`
   webinaire (?:diffusion|retransmission)_en_direct appel
   (?:re)?transmisi[oó]n(?:_en_(?:vivo|directo))? llamada
   diretta(?:_streaming)? chiamata
-  (?:прямая_|онлайн_)?трансляция прямой_эфир вебинар созвон звонок
+  (?:прямая_|онлайн_)?трансляция прямой_эфир вебинар созвон(?:имся)? созваниваемся звонок
   yayın web_semineri
   (?:canlı_)?yayım vebinar zəng
   (?:ال)?بث (?:ال)?مكالمة
@@ -144,16 +155,16 @@ export const HOST_LINK_WORDS = String.raw`
 
 // Whole words that a generated label has beside those of the lists above.
 export const LABEL_FILLER_WORDS = String.raw`
-  an? the this that our your you us to from on in of or and via with by using for at is can please click tap use here below following now get need find check dial numbers be ready when first starts computer browser pc mac mobile app device event appointment booking microsoft google cisco
-  de[mnrs] die das diese[mnr]? ihre?[mnr]? sie am an auf mit per über oder und bitte hier jetzt klicken um termin
-  l[ae]s? l d de du à partir au ce cette votre vous nous pour par avec sur ou et ici cliquez maintenant ordinateur rendez
-  el del al mi su tu este esta para por con en desde o y aquí haga haz clic ahora cita
-  il dal alla della tramite qui clicca fai ora appuntamento
-  к в на по для через с или и здесь тут нажмите чтобы сейчас
-  bu için ile şimdi buraya tıklayın
-  üçün ilə indi bilər(?:siniz)?
-  إلى الى في عبر من هنا اضغط انقر الآن
-  请 通过 以下 点击 此处 这里 立即`;
+  an? the this that our your you us to from on in of or and via with by using for at is can please click tap use here below following now get need find check dial numbers be ready when first starts computer browser pc mac mobile app device event appointment booking microsoft google cisco personal unique individual
+  de[mnrs] die das diese[mnr]? ihre?[mnr]? sie am an auf mit per über oder und bitte hier jetzt klicken um termin unter dein(?:e[mnr]?)? persönliche[mnr]? folgende[mnr]?
+  l[ae]s? l d de du à partir au ce cette votre vous nous pour par avec sur ou et ici cliquez maintenant ordinateur rendez voici ton personnel suivant ci dessous
+  el del al mi su tu este esta para por con en desde o y aquí haga haz clic ahora cita siguiente
+  il di dal alla della tramite qui clicca fai ora appuntamento su suo tuo ecco personale seguente
+  к в на по для через с или и здесь тут нажмите чтобы сейчас ваша? твоя (?:персональн|личн|индивидуальн|следующ)(?:ая|ой) ниже
+  bu için ile şimdi buraya tıklayın size özel kişisel aşağıdaki
+  üçün ilə indi bilər(?:siniz)? sizin şəxsi fərdi aşağıdakı
+  إلى الى في عبر من هنا اضغط انقر الآن التالي أدناه الخاص بك الشخصي خلال
+  请 通过 以下 点击 此处 这里 立即 您 你 的 专属 个人 下方`;
 
 export const PASSCODE_WORDS = String.raw`
   pass_?code password pin\b
@@ -202,3 +213,7 @@ export const CLOSING_WORDS = String.raw`
 export const SERVICE_WORDS = String.raw`zoom teams webex meet\b skype jitsi bigbluebutton bbb\b
   nextcloud go_?to_?(?:meeting|webinar) whereby chime facetime discord slack whatsapp signal\b zoho
   ringcentral pexip`;
+
+// "Join our Slack" is an invitation to a chat, unless the label also has one of CALL_WORDS.
+export const MESSENGER_WORDS = String.raw`slack discord whatsapp signal\b telegram mattermost wechat
+  слак дискорд ватсап телеграм واتساب تي?ليجرام 微信`;

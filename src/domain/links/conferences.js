@@ -11,7 +11,6 @@ const PATH_WITHOUT_QUERY = /^\/[^?#]+/;
 const MEETING_NUMBER_PATH = /^\/j\/\d{9}/;
 const PASSCODE = /[?&#](?:p|pw|pwd|passcode|password|pin|wpk|tk)[=-][^&#]/i;
 
-// 'meet.google.com.example.org' imitates a service.
 const EMBEDDED_DOMAIN = /\.(?:com|si)\.[^.]+\./;
 
 const entryByDomain = new Map(
@@ -37,6 +36,11 @@ function findHostEntry(host) {
   return entry;
 }
 
+/** True for a host such as 'meet.google.com.example.org', which imitates another domain. */
+export function isLookAlikeHost(host) {
+  return EMBEDDED_DOMAIN.test(host);
+}
+
 /** True if `host` belongs to a known call service or is one of its help sites. */
 export function isServiceOrHelpHost(host) {
   return findHostEntry(host.replace(NON_JOIN_SUBDOMAIN, '')) !== undefined;
@@ -59,7 +63,7 @@ function findSelfHostedMeeting(host, path) {
   const server = SELF_HOSTED_SERVERS.find(
     ({ host: hostPattern, joinPath }) => (hostPattern?.test(host) ?? true) && joinPath.test(path),
   );
-  if (!server || EMBEDDED_DOMAIN.test(host)) {
+  if (!server || isLookAlikeHost(host)) {
     return null;
   }
   const id = host + server.joinPath.exec(path)[0];

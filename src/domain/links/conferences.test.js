@@ -111,6 +111,7 @@ const JOIN_LINKS = [
   ['join.example.org', 'https://join.example.org/meeting/000555?secret=a1'],
   ['call.example.org', 'https://call.example.org/room/#/board?password=a1'],
   ['video.example.org', 'https://video.example.org/join/a1b2'],
+  ['school.example.org', 'https://school.example.org/portal/videoconference/room/81'],
 ];
 
 const OTHER_PAGES = [
@@ -150,6 +151,7 @@ const OTHER_PAGES = [
   'https://example.org/call/for-papers',
   'https://hotel.example.org/rooms/double',
   'https://video.example.org/watch/a1b2',
+  'https://shop.example.org/videoconference/cameras/81',
 ];
 
 const LOOK_ALIKES = [

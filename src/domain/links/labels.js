@@ -7,8 +7,10 @@ import {
   HOST_LINK_WORDS,
   JOIN_WORDS,
   LABEL_FILLER_WORDS,
+  LINK_PREPOSITIONS,
   LINK_WORDS,
   MATERIAL_WORDS,
+  MESSENGER_WORDS,
   POINTER_WORDS,
   SERVICE_WORDS,
   VENUE_WORDS,
@@ -24,9 +26,14 @@ const JOIN = createWordPattern(JOIN_WORDS);
 const ENTRY = createWordPattern(ENTRY_WORDS);
 const LINK = createWordPattern(LINK_WORDS);
 const CALL = createWordPattern(`${CALL_WORDS} ${SERVICE_WORDS}`);
+const CALL_WITHOUT_SERVICE = createWordPattern(CALL_WORDS);
+const MESSENGER = createWordPattern(MESSENGER_WORDS);
 const VIDEO_CALL = createWordPattern(VIDEO_CALL_WORDS);
-const CALL_HEADING = new RegExp(`^[\\s*•-]*${joinWords(CALL_HEADING_WORDS)}[\\s*:：(→–-]*$`);
+const CALL_HEADING = new RegExp(
+  `^[\\s*•-]*${joinWords(CALL_HEADING_WORDS)}(?: ?${joinWords(POINTER_WORDS)})?[\\s*:：(→–-]*$`,
+);
 const POINTER = createWordPattern(POINTER_WORDS);
+const FINAL_PREPOSITION = new RegExp(` ${joinWords(LINK_PREPOSITIONS)}[\\s:]*$`);
 const VENUE = createWordPattern(VENUE_WORDS);
 const MATERIAL = createWordPattern(MATERIAL_WORDS);
 const AUXILIARY = createWordPattern(AUXILIARY_WORDS);
@@ -80,13 +87,15 @@ export function getLinkLabel(before, after) {
   return leadingText + splitSentences(restOfLine)[0];
 }
 
-// "Guests from other offices can join here" points to the link and names nothing else to join,
-// whereas "Click here to join our running club" does.
+// "Guests from other offices can join here" and "… can join at" point to the link and name
+// nothing else to join, whereas "Click here to join our running club" does.
 function endsWithJoinInstruction(label) {
   const joinIndex = label.search(JOIN);
   const precedingWord = label.slice(0, joinIndex).trim().split(' ').at(-1);
   const instruction = label.slice(joinIndex);
-  return POINTER.test(`${precedingWord} ${instruction}`) && isGenericLabel(instruction);
+  const pointsToLink =
+    POINTER.test(`${precedingWord} ${instruction}`) || FINAL_PREPOSITION.test(instruction);
+  return pointsToLink && isGenericLabel(instruction);
 }
 
 function isJoinLabel(label) {
@@ -104,13 +113,19 @@ function isEntryLinkLabel(label) {
   return LINK.test(label) && ENTRY.test(label) && isGenericLabel(label);
 }
 
+function isChatLabel(label) {
+  return MESSENGER.test(label) && !CALL_WITHOUT_SERVICE.test(label) && !VIDEO_CALL.test(label);
+}
+
 /** True if the lower-case `label` presents its link as the way into a call. */
 export function isCallLabel(label) {
   const leadsIntoCall = namesCall(label)
     ? JOIN.test(label) || ENTRY.test(label) || LINK.test(label)
     : isJoinLabel(label) || isEntryLinkLabel(label);
   return (
-    (leadsIntoCall || VIDEO_CALL.test(label) || CALL_HEADING.test(label)) && !isMaterialLabel(label)
+    (leadsIntoCall || VIDEO_CALL.test(label) || CALL_HEADING.test(label)) &&
+    !isMaterialLabel(label) &&
+    !isChatLabel(label)
   );
 }
 

@@ -17,13 +17,16 @@ const PLACEHOLDER_WORDS = createWordSet(`zoom zoomgov teams meet hangout hangout
   livestorm dialpad demio streamyard clickmeeting pexip lifesize kmeet vidéo vídeo téléconsultation
   videoberatung videotermin virtuale webcast вебинар видеовстреча удалённо удаленно بعد 远程 直播
   signal zoho calendly telemost телемост онлайн дистанционно видеозвонок видеоконференция телефон
-  çevrimiçi çevrim uzaktan onlayn الإنترنت أونلاين افتراضي 在线 线上会议 视频会议 飞书 钉钉 オンライン 线上 線上 腾讯会议 온라인`);
+  çevrimiçi çevrim uzaktan onlayn الإنترنت أونلاين افتراضي 在线 线上会议 视频会议 飞书 钉钉 オンライン 线上 線上 腾讯会议 온라인
+  anruf rückruf telefonkonferenz telefontermin téléphonique telefónica telefónico telefonata telefonica
+  telefonico телефону телефонный созвон telefonla telefonda هاتف الهاتف هاتفية هاتفي هاتفيا 电话 电话会议 电话沟通`);
 const FILLER_WORDS = createWordSet(`microsoft ms google cisco amazon apple meeting meetings
   conference event session class appointment visit room personal only for business via on by over in
   at the a an or and to be will see follow sent provided notes id passcode
   password code pin join dial besprechung réunion reunión reunião riunione vergadering möte møde
   møte talk server waiting attendee konferenz raum per à distance par llamada a da конференция встреча собрание iclası
-  consultation consulta appel عن
+  consultation consulta appel entretien chiamata colloquio al разговор görüşmesi araması ile zəngi
+  danışığı ilə مكالمة اتصال عن
   звонок по яндекс içi cal toplantı toplantısı görüş عبر اجتماع kokous spotkanie de di do en 会議 会议 會議 모임`);
 const LINK_REFERENCE_WORDS =
   createWordSet(`link links url details instructions invite invitation lien

@@ -1,5 +1,6 @@
 /* global atob */
 // Mail filters and calendars replace a link with a redirect that carries the original URL.
+import { isLookAlikeHost } from './conferences';
 import { GOOGLE_DOMAIN } from './googleDomains';
 import { decodePercentEscapes, parseLink } from './parsing';
 import { combinePatterns } from './patterns';
@@ -92,8 +93,11 @@ const WRAPPERS = [
 const MIMECAST_HOST = /^(?:protect-\w+\.mimecast|url\.[\w.]+\.mimecastprotect)\.com$/;
 const MIMECAST_DOMAIN = createParameterPattern('domain');
 
-// Webmail and social sites have a page such as /redirect or /away.php on hosts that no list covers.
-const REDIRECT_QUERY = /^[^?#]*\/(?:dereferrer|redir(?:ect)?|away|link)(?:\.\w+|\/)?\?([^#]+)/;
+// Webmail, social sites and mail filters redirect from hosts that no list covers. They have a page
+// such as /redirect or /away.php, or the target in the parameter `u` or `url`.
+const REDIRECT_PAGE =
+  /^[^?#]*(?:\/(?:dereferrer|redir(?:ect)?|away|link)(?:\.\w+|\/)?\?|\?(?:[^#]*&)?u(?:rl)?=http)/;
+const QUERY = /\?([^#]*)/;
 const URL_PARAMETER = /^[^=]+=(https?(?::|%3a).+)/i;
 
 const ANY_WRAPPER_HOST = combinePatterns(WRAPPERS.map(({ host }) => host));
@@ -118,8 +122,11 @@ export function unwrapLink(link, remainingDepth = MAX_WRAPPER_DEPTH) {
 }
 
 /** Returns the parsed link in the query of any site's redirect page, or null unless it has one URL. */
-export function findRedirectTarget({ path }) {
-  const parameters = REDIRECT_QUERY.exec(path)?.[1].split('&') ?? [];
+export function findRedirectTarget({ host, path }) {
+  if (!REDIRECT_PAGE.test(path) || isLookAlikeHost(host)) {
+    return null;
+  }
+  const parameters = QUERY.exec(path)[1].split('&');
   const encodedUrls = parameters.flatMap(parameter => URL_PARAMETER.exec(parameter)?.[1] ?? []);
   const target = encodedUrls.length === 1 && parseLink(decodePercentEscapes(encodedUrls[0]) ?? '');
   return target ? unwrapLink(target) : null;

@@ -32,6 +32,8 @@ test.each([
   `https://deref-gmx.net/mail/client/Ex4/dereferrer/?redirectUrl=${encodeURIComponent(ZOOM)}`,
   `https://mail.example.org/owa/redir.aspx?C=Ex4&URL=${encodeURIComponent(wrapInSafeLinks(ZOOM))}`,
   `https://vk.com/away.php?to=${encodeURIComponent(ZOOM)}&cc_key=`,
+  `https://filter.example.org/?u=${encodeURIComponent(ZOOM)}&e=1&h=2`,
+  `https://filter.example.org/analyse?id=1&url=${encodeURIComponent(ZOOM)}`,
 ])('the join link is taken out of %s', notes => {
   expect(detectLinks({ notes })).toEqual([{ url: ZOOM, kind: 'video', origin: 'notes' }]);
 });
@@ -43,6 +45,7 @@ test.each([
   ['a malformed escape', 'https://www.google.com/url?q=https%3A%2F%2Fzoom.us%2Fj%2F1%2'],
   ['missing substitutions', 'https://urldefense.com/v3/__https://zoom.us/j/1*2__;A!!Ex$'],
   ['a look-alike host', wrapInSafeLinks(ZOOM, 'safelinks.protection.outlook.com.example.com')],
+  ['an unlisted host and a web page', wrapInSafeLinks(PAGE, 'filter.example.org')],
   ['two targets', `https://example.org/redirect?a=${encodeURIComponent(ZOOM)}&b=${PAGE}`],
   ['a target in its fragment', `https://example.org/redirect?a=1#&b=${encodeURIComponent(ZOOM)}`],
   ['no redirect path', `https://example.org/add-event?location=${encodeURIComponent(ZOOM)}`],
