@@ -1,7 +1,7 @@
 // After a successful sync, the alarms of each meeting are those that it should have.
 import assert from 'node:assert/strict';
 import { DAY_MS, MINUTE_MS } from '../../../src/constants/time';
-import { selectAlarmStatus } from '../../../src/store/events/selectors';
+import { selectAlarmEvent, selectAlarmStatus } from '../../../src/store/events/selectors';
 import {
   getFireTime,
   getFiringKey,
@@ -131,6 +131,12 @@ function getCapacityCutoff(alarms, now) {
     : Infinity;
 }
 
+/** Sync no longer reads an event that started days ago. A snooze keeps the start that it rang for. */
+function isStillRead(simulation, alarm, now) {
+  const { startAt = alarm.sourceStartAt } = simulation.select(selectAlarmEvent, alarm.id) ?? {};
+  return [startAt, alarm.sourceStartAt].every(start => Date.parse(start) >= now - READ_BEFORE_MS);
+}
+
 /** Call it after a sync that read every enabled calendar. */
 export function assertAlarmsMatchMeetings(simulation, storedAlarms) {
   const settings = readSettings(simulation);
@@ -142,9 +148,8 @@ export function assertAlarmsMatchMeetings(simulation, storedAlarms) {
     (meeting.seriesTitle === null || Date.parse(meeting.start) < now + READ_AFTER_MS);
   for (const meeting of simulation.model.meetings.filter(isCheckable)) {
     const alarms = storedAlarms.filter(alarm => findMeeting(simulation, alarm) === meeting);
-    // Sync no longer reads an event that started days ago.
     const followedAlarms = alarms.filter(
-      alarm => getFireTime(alarm) > now && Date.parse(alarm.sourceStartAt) >= now - READ_BEFORE_MS,
+      alarm => getFireTime(alarm) > now && isStillRead(simulation, alarm, now),
     );
     followedAlarms
       .filter(isPending)
