@@ -55,6 +55,21 @@ module.exports = [
     },
   },
   {
+    name: 'settings-reminder-access',
+    scenario: 'default',
+    platform: 'ios',
+    async prepare(page) {
+      await openSettings(page);
+      await page.evaluate(async () => {
+        const { appLifecycle, reminderSource } = window.preview.adapters;
+        await appLifecycle.controls.setActive(false);
+        reminderSource.controls.setPermission('blocked');
+        await appLifecycle.controls.setActive(true);
+      });
+      await page.getByText('Reminders access is off').last().waitFor();
+    },
+  },
+  {
     name: 'settings-test-alarm-toast',
     scenario: 'empty',
     async prepare(page) {
