@@ -214,6 +214,18 @@ export const SERVICE_WORDS = String.raw`zoom teams webex meet\b skype jitsi bigb
   nextcloud go_?to_?(?:meeting|webinar) whereby chime facetime discord slack whatsapp signal\b zoho
   ringcentral pexip`;
 
+// The names of call services in other scripts, each with its name in CONFERENCE_SERVICES.
+export const LATIN_NAME_BY_SERVICE_NAME = {
+  зум: 'zoom',
+  тимс: 'teams',
+  телемост: 'telemost',
+  زوم: 'zoom',
+  تيمز: 'teams',
+  腾讯会议: 'voov',
+  钉钉: 'dingtalk',
+  飞书: 'feishu',
+};
+
 // "Join our Slack" is an invitation to a chat, unless the label also has one of CALL_WORDS.
 export const MESSENGER_WORDS = String.raw`slack discord whatsapp signal\b telegram mattermost wechat
   слак дискорд ватсап телеграм واتساب تي?ليجرام 微信`;

@@ -7,6 +7,7 @@ import {
   HOST_LINK_WORDS,
   JOIN_WORDS,
   LABEL_FILLER_WORDS,
+  LATIN_NAME_BY_SERVICE_NAME,
   LINK_PREPOSITIONS,
   LINK_WORDS,
   MATERIAL_WORDS,
@@ -38,7 +39,10 @@ const VENUE = createWordPattern(VENUE_WORDS);
 const MATERIAL = createWordPattern(MATERIAL_WORDS);
 const AUXILIARY = createWordPattern(AUXILIARY_WORDS);
 const HOST_LINK = createWordPattern(HOST_LINK_WORDS);
-const SERVICE = createWordPattern(SERVICE_WORDS, 'g');
+const SERVICE = createWordPattern(
+  [SERVICE_WORDS, ...Object.entries(LATIN_NAME_BY_SERVICE_NAME).flat()].join(' '),
+  'g',
+);
 const LABEL_STEM = createWordPattern(
   [
     AUXILIARY_WORDS,
@@ -62,6 +66,7 @@ const DURATION =
   /(?:\d|\b(?:few|five|ten|fifteen|quelques|cinq|dix|unos|cinco|diez|qualche|cinque|dieci))\s?min[a-z.]*(?: (?:before|avant|antes|prima))?/g;
 
 const LETTER = /[a-z\u00c0-\u1fff\u3040-\ud7ff]/i;
+const FINAL_PHONE_NUMBER = /\+\d[\d ()-]{6,}\s*$/;
 const SENTENCE_BOUNDARY = /[.!?;|]\s|[。！？；]/g;
 
 function splitSentences(line) {
@@ -80,6 +85,10 @@ export function getLinkLabel(before, after) {
   const lines = foldCase(before.slice(-MAX_LABEL_LENGTH)).split('\n');
   const ownLine = lines[lines.length - 1];
   const leadingText = getLastSentence(lines.findLast(line => LETTER.test(line)) ?? '');
+  // "Join by phone +44 20 7946 0000" labels its number and not the link on the next line.
+  if (!LETTER.test(ownLine) && FINAL_PHONE_NUMBER.test(leadingText)) {
+    return '';
+  }
   if (LETTER.test(ownLine) && !POINTER.test(leadingText)) {
     return leadingText;
   }
@@ -162,9 +171,10 @@ export function isGenericLabel(text) {
   return words.every(word => word.includes(STEM_MASK) || LABEL_FILLER.test(word));
 }
 
-/** Returns the lower-case names of the call services that `text` mentions. */
+/** Returns the lower-case Latin names of the call services that `text` mentions. */
 export function findServiceNames(text) {
-  return foldCase(text).match(SERVICE) ?? [];
+  const names = foldCase(text).match(SERVICE) ?? [];
+  return names.map(name => LATIN_NAME_BY_SERVICE_NAME[name] ?? name);
 }
 
 /** True if `text` mentions joining, a call or a call service. */

@@ -121,6 +121,8 @@ test.each([
   `You are welcome to join our running club at ${URL}`,
   `Your personal link to the payroll portal: ${URL}`,
   `Встречаемся тут: ${URL}`,
+  `Join by phone +44-20-7946-0000\n${URL}`,
+  `Per Telefon teilnehmen: +49 30 0000 0000\n${URL}`,
 ])('%j is no call', notes => {
   expect(getLinkBesideRoom(notes)).toBe(ROOM_SEARCH);
 });
@@ -153,4 +155,14 @@ test.each(['url', 'notes'])('a cancellation link in the %s is a choice but no de
   const url = 'https://example.org/bookings/17/cancel?token=a';
 
   expect(extractSourceContent({ [origin]: url })).toMatchObject({ link: null, links: [{ url }] });
+});
+
+test.each([
+  ['Яндекс Телемост', 'https://telemost.yandex.ru/j/00055500010001'],
+  ['Зум', 'https://zoom.us/j/0005550001'],
+  ['عبر تيمز', 'https://teams.microsoft.com/meet/0005550001'],
+  ['腾讯会议', 'https://meeting.tencent.com/dm/a1b2c3'],
+])('the location %j names the service of %s', (location, url) => {
+  const notes = `https://meet.google.com/abc-defg-hij\n${url}`;
+  expect(extractSourceContent({ location, notes }).link).toBe(url);
 });
