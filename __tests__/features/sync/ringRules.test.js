@@ -141,6 +141,12 @@ describe('a pause until Thursday', () => {
     expect(app.getTriggerTimes()).toEqual([subtractMinutes(getDayStart(3), 1)]);
   });
 
+  test('gives no late alarm to an event whose alarm after it is deleted', async () => {
+    const app = await startPaused([buildEvent({ start: getDayStart(3), offsets: [-1440, -15] })]);
+    await app.dispatch(alarmDeleteRequested(app.getRows()[0].id));
+    expect(app.getTriggerTimes()).toEqual([]);
+  });
+
   test('leaves a time that the user has fixed within it', async () => {
     const app = await startSyncedApp({ events: EVENTS });
     await app.editRow({ fireAt: getDayStart(1) }, 2);

@@ -75,12 +75,9 @@ function applyEdit(simulation, form, meeting, { minutes, timing, ...fields }) {
   return { ...form, ...fields, ...(title && { title }) };
 }
 
-const findStoredEvent = (simulation, eventId) =>
-  simulation.getStoredRecords('event').find(({ id }) => id === eventId);
-
 /** A new time on a synced meeting that would not ring makes it an imported one, which does. */
 function recordConversionToImport(simulation, meeting, { eventId }) {
-  const event = findStoredEvent(simulation, eventId);
+  const event = simulation.getStoredRecords('event').find(({ id }) => id === eventId);
   if (event?.source === 'calendar' && !meeting.choices.isImported) {
     updateChoices(meeting, { isImported: true });
     // An import is not followed into a calendar that is off.
@@ -89,16 +86,18 @@ function recordConversionToImport(simulation, meeting, { eventId }) {
 }
 
 /** The times of a manual form with another start become fixed times of a meeting in its row. */
-function getMeetingValues(simulation, { source, values }, { eventId, sourceStartAt: startAt }) {
+function getMeetingValues(simulation, { source, values }, ownAlarm, eventsBefore) {
+  const { eventId, sourceStartAt: startAt } = ownAlarm;
   if (source || values.startAt === startAt) {
     // The row can hold another occurrence, whose fixed time counts from its own start.
-    return { ...values, startAt: findStoredEvent(simulation, eventId)?.startAt ?? values.startAt };
+    const event = eventsBefore.find(({ id }) => id === eventId);
+    return { ...values, startAt: event?.startAt ?? values.startAt };
   }
   const getTime = timing => getRingTime(values.startAt, timing, simulation.getTimeZone());
   return { startAt, timings: values.timings.map(getTime).map(toIsoString) };
 }
 
-function recordEdit(simulation, meeting, { alarm, rowAlarms }, payload) {
+function recordEdit(simulation, meeting, { alarm, rowAlarms, eventsBefore }, payload) {
   const { values, changedFields, isDetached } = payload;
   const ownAlarm = [alarm, ...rowAlarms].find(other => findMeeting(simulation, other) === meeting);
   const { editedFields, timings, isNightAllowed } = meeting.choices;
@@ -107,7 +106,7 @@ function recordEdit(simulation, meeting, { alarm, rowAlarms }, payload) {
     .map(field => [field, values[field]]);
   updateChoices(meeting, { editedFields: { ...editedFields, ...Object.fromEntries(entries) } });
   if (isTimeEdit(payload)) {
-    const meetingValues = getMeetingValues(simulation, payload, ownAlarm);
+    const meetingValues = getMeetingValues(simulation, payload, ownAlarm, eventsBefore);
     updateChoices(meeting, {
       timings: convertTimings(meetingValues, simulation.getTimeZone(), timings),
       isNightAllowed: isNightAllowed || alarm.state === 'muted',
@@ -152,9 +151,15 @@ async function saveEdit(simulation, alarm, payload) {
   if (isTimeChanged) {
     ringTimes.forEach(time => allowFiringAt(simulation, time));
   }
+  // A sync that overlaps the Save can move the events after it.
+  const target = {
+    alarm,
+    rowAlarms: row.alarms,
+    eventsBefore: simulation.getStoredRecords('event'),
+  };
   if (await sendRowEdit(simulation, row, alarmSaveRequested(payload))) {
     row.meetings.forEach(meeting =>
-      recordEdit(simulation, meeting, { alarm, rowAlarms: row.alarms }, { ...payload, values }),
+      recordEdit(simulation, meeting, target, { ...payload, values }),
     );
     confirmManualAlarms(simulation, row);
     // A detached late alarm does not ring at its timing, and stays as long as that does.

@@ -16,7 +16,7 @@ import { indexArbitrary, pickItem } from './arbitraries';
 import { isAtCapacity } from './invariants';
 import { findMeeting, isFixed, isInReadRange, listSeriesMeetings, updateChoices } from './meetings';
 import {
-  getRingTime,
+  isTimingAhead,
   listCalendarOffsets,
   listEnabledCalendars,
   listTimings,
@@ -40,8 +40,7 @@ function getChoicesAfterDeletion(simulation, meeting, rowAlarms) {
     .filter(alarm => isOwn(alarm) && alarm.sourceStartAt === meeting.start);
   const hasOtherAlarm = keptTimings.some(
     timing =>
-      getRingTime(meeting.start, timing, settings.timeZone) > settings.now ||
-      alarms.some(alarm => isTimingOf(timing, alarm)),
+      isTimingAhead(meeting, timing, settings) || alarms.some(alarm => isTimingOf(timing, alarm)),
   );
   const { choices } = meeting;
   return hasOtherAlarm && choices.timings === null

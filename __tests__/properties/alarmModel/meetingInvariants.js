@@ -25,6 +25,7 @@ import {
   getRingTime,
   isNight,
   isSyncable,
+  isTimingAhead,
   listEnabledCalendars,
   listTimings,
   readSettings,
@@ -96,7 +97,7 @@ function assertMeetingRings(meeting, alarms, settings, capacityCutoff) {
   const { now, timeZone } = settings;
   const earliestTime = choices.isImported ? now + 1 : Math.max(now + 1, settings.pauseEnd);
   const isInWindow = time => time <= now + WINDOW_MS && time < capacityCutoff;
-  const isAhead = (time, timing) => (isFixed(timing) ? time > now : time >= earliestTime);
+  const isAhead = timing => isTimingAhead(meeting, timing, settings);
   const timings = listTimings(meeting, settings);
   const times = timings.map(timing => getRingTime(start, timing, timeZone));
   const firedAlarms = alarms.filter(alarm => hasFired(alarm, now));
@@ -108,13 +109,12 @@ function assertMeetingRings(meeting, alarms, settings, capacityCutoff) {
         alarm => alarm.sourceStartAt === start && alarm.sourceAlertOffsetMin === timing,
       );
     assert(
-      hasAlarm || timing.hasPassed || !isAhead(times[index], timing) || !isInWindow(times[index]),
+      hasAlarm || timing.hasPassed || !isAhead(timing) || !isInWindow(times[index]),
       `${key} has no alarm at ${new Date(times[index]).toISOString()}`,
     );
   });
 
-  const haveAllPassed =
-    timings.length > 0 && !times.some((time, index) => isAhead(time, timings[index]));
+  const haveAllPassed = timings.length > 0 && !timings.some(isAhead);
   const startTime = Date.parse(start);
   if (haveAllPassed && !isAllDay(meeting) && startTime >= earliestTime && isInWindow(startTime)) {
     const hasRung = firedAlarms.some(

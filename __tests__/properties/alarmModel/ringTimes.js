@@ -2,7 +2,7 @@
 import { fromZonedTime, getTimezoneOffset } from 'date-fns-tz';
 import { HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { getOrCreateEntry } from '../../../src/utils/mapEntries';
-import { getFireTime, isSynced, isUnfired } from './alarmStates';
+import { getFireTime, isPending, isSynced } from './alarmStates';
 import { CALL_LINK, isAllDay, isFixed } from './meetings';
 
 const allDayTimes = new Map();
@@ -61,6 +61,12 @@ export function getRingTime(start, timing, timeZone) {
   );
 }
 
+/** The pause applies neither to an import nor to a fixed time. */
+export function isTimingAhead({ start, choices }, timing, { now, timeZone, pauseEnd }) {
+  const time = getRingTime(start, timing, timeZone);
+  return time > now && (choices.isImported || isFixed(timing) || time >= pauseEnd);
+}
+
 export function isNight(time, timeZone) {
   const hour = new Date(time + getTimezoneOffset(timeZone, time)).getUTCHours();
   return hour >= 22 || hour < 7;
@@ -71,5 +77,5 @@ export function isLateAlarm(simulation, alarm) {
   const { sourceStartAt, timing, userEdited } = alarm;
   const getAlertTime = () =>
     userEdited ? Date.parse(timing) : getRingTime(sourceStartAt, timing, simulation.getTimeZone());
-  return isSynced(alarm) && isUnfired(alarm) && getFireTime(alarm) !== getAlertTime();
+  return isSynced(alarm) && isPending(alarm) && getFireTime(alarm) !== getAlertTime();
 }

@@ -4,6 +4,7 @@ import { applyTransition } from '../alarms/transitions';
 import { getEventCopyKey, getSeriesKeys } from '../events/identity';
 import { planEvents } from '../events/plan';
 import { getTimings } from '../events/ringRules';
+import { getEarliestTimeOfTiming } from '../events/targets';
 import { chooseTimings } from '../events/timings';
 import { findReinsertedOccurrence } from '../sync/reinsertion';
 import { findEventsOf, findRowAlarms } from './rows';
@@ -22,7 +23,7 @@ function deleteTimings(event, deletedTimings, eventAlarms, context) {
   const timings = getTimings(event, context).filter(timing => !deletedTimings.includes(timing));
   const hasOtherAlarm = timings.some(
     timing =>
-      context.resolveTiming(event, timing) > context.now ||
+      context.resolveTiming(event, timing) > getEarliestTimeOfTiming(event, timing, context) ||
       eventAlarms.some(alarm => alarm.timing === timing && alarm.sourceStartAt === event.startAt),
   );
   if (hasOtherAlarm && event.chosenTimings === null) {

@@ -11,6 +11,10 @@ export const getWindowEnd = windowStart => windowStart + CALENDAR_WINDOW_DAYS * 
 
 const getEarliestTime = (event, context) => (isSynced(event) ? context.syncedAfter : context.now);
 
+/** The user set a fixed time to ring then, so the pause does not apply to it. */
+export const getEarliestTimeOfTiming = (event, timing, context) =>
+  isFixedTiming(timing) ? context.now : getEarliestTime(event, context);
+
 const isForCurrentStart = (alarm, event) =>
   alarm.sourceStartAt === event.startAt || isFixedTiming(alarm.timing);
 
@@ -24,8 +28,7 @@ function findTarget(event, timing, alarms, context) {
     return null;
   }
   const pendingAlarms = ownAlarms.filter(isPending);
-  // The user set a fixed time to ring then, so the pause does not apply to it.
-  const earliestTime = isFixedTiming(timing) ? context.now : getEarliestTime(event, context);
+  const earliestTime = getEarliestTimeOfTiming(event, timing, context);
   const fireAt = context.resolveTiming(event, timing);
   if (fireAt > earliestTime) {
     const isWindowed = event.chosenTimings === null && pendingAlarms.length === 0;
