@@ -14,10 +14,16 @@ import { findMeeting, RETENTION_MS } from './meetings';
 
 export const isAtCapacity = alarms => alarms.filter(isScheduled).length >= MAX_SCHEDULED_ALARMS;
 
-/** An alarm that a sync rings at once holds a slot in that sync's plan. */
+/** An alarm that a sync rings at once, or an import that it moves into the past, holds a slot in its plan. */
 export function wasPlannedAtCapacity(alarms, now) {
+  const isOverdueImport = ({ source, state, updatedAt }) =>
+    source === 'calendar' &&
+    ['alerting', 'missed'].includes(state) &&
+    Date.parse(updatedAt) === now;
   const holdsSlot = alarm =>
-    isScheduled(alarm) || (alarm.state === 'alerting' && getFireTime(alarm) === now);
+    isScheduled(alarm) ||
+    (alarm.state === 'alerting' && getFireTime(alarm) === now) ||
+    isOverdueImport(alarm);
   return alarms.filter(holdsSlot).length >= MAX_SCHEDULED_ALARMS;
 }
 
