@@ -2,10 +2,12 @@
 import fc from 'fast-check';
 import { DAY_MS, MINUTE_MS } from '../../../src/constants/time';
 import { getDateKey, toIsoString } from '../../../src/utils/zonedTime';
+import { isStartSnooze } from './alarmStates';
 import { getAlignedTime, indexArbitrary, pickItem, rareFlagArbitrary } from './arbitraries';
 import {
   CALL_LINK,
   createMeeting,
+  findMeeting,
   isAllDay,
   isInReadRange,
   listSeriesMeetings,
@@ -81,6 +83,13 @@ export function moveMeeting(simulation, meeting, { minutes }) {
     other =>
       other.seriesTitle && other.seriesTitle === meeting.seriesTitle && other.start === start,
   );
+  const isOwnStartSnooze = alarm =>
+    isStartSnooze(alarm) && findMeeting(simulation, alarm) === meeting;
+  // The user asked for another ring, so a late alarm is valid if the meeting returns to that start.
+  simulation
+    .getStoredAlarms()
+    .filter(isOwnStartSnooze)
+    .forEach(({ sourceStartAt }) => meeting.rungStarts.delete(sourceStartAt));
   changeMeetings(simulation, isTaken ? [] : [meeting], 'identity', () => ({ start }));
 }
 

@@ -83,8 +83,11 @@ async function undoDeletion(simulation, row, alarm) {
   if (isUndone && isRestorable && !simulation.overlapsSync) {
     const restoredAlarm = simulation.getStoredAlarms().find(({ id }) => id === alarm.id);
     assert(restoredAlarm, `Undo did not restore alarm ${alarm.id}`);
-    // The deletion ended the alert, and the clock has been set back before its fire time.
-    const changes = alarm.state === 'alerting' && { state: 'scheduled', alertedAt: null };
+    // The deletion ended the alert, and the clock has been set back before its fire time. After a
+    // fault, the next reconcile schedules it.
+    const isResetPending = simulation.hasFaulted && restoredAlarm.state === 'alerting';
+    const changes = alarm.state === 'alerting' &&
+      !isResetPending && { state: 'scheduled', alertedAt: null };
     const expectedFields = describeAlarm({ ...alarm, ...changes });
     assert.deepEqual(describeAlarm(restoredAlarm), expectedFields, 'Undo changed the alarm');
     confirmManualAlarms(simulation, row);

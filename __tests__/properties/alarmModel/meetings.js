@@ -72,6 +72,17 @@ export function applyElapsedTime(simulation) {
   }
 }
 
+/** Without a stable id, a vanished meeting that returns with another title and start is a new one. */
+export function markUnidentifiableMeetings(simulation) {
+  for (const { content, startAt } of simulation
+    .getStoredRecords('event')
+    .filter(event => event.isMissing)) {
+    const meeting = simulation.model.meetings.find(({ key }) => key === content.notes);
+    meeting.isIndeterminate ||=
+      !meeting.hasStableId && meeting.title !== content.title && meeting.start !== startAt;
+  }
+}
+
 export const isAllDay = meeting => !meeting.start.includes('T');
 
 export function isInReadRange({ start }, now) {

@@ -13,7 +13,12 @@ import {
 } from './invariants';
 import { LIST_COMMANDS } from './listCommands';
 import { assertSilencedMeetingsStaySilent } from './meetingInvariants';
-import { applyElapsedTime, attributeAlarms, recordAlarmsBeforeRing } from './meetings';
+import {
+  applyElapsedTime,
+  attributeAlarms,
+  markUnidentifiableMeetings,
+  recordAlarmsBeforeRing,
+} from './meetings';
 import { READ_COMMANDS } from './readCommands';
 import { RESPONSE_COMMANDS } from './responseCommands';
 import { allowRingingAgain } from './rows';
@@ -69,6 +74,7 @@ async function checkInvariants(simulation) {
   const storedAlarms = simulation.getStoredAlarms();
   attributeAlarms(simulation, storedAlarms);
   applyElapsedTime(simulation);
+  markUnidentifiableMeetings(simulation);
   assertFiringsAllowed(simulation, storedAlarms);
   recordAlarmsBeforeRing(simulation, storedAlarms);
   recordDueAlarms(simulation, storedAlarms);
