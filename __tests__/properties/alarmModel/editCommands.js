@@ -1,7 +1,6 @@
 // What the user does in the Editor.
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
-import { MINUTE_MS } from '../../../src/constants/time';
 import { createSavePayload, setFormTime, toggleTiming } from '../../../src/domain/editor/form';
 import { createFormTime } from '../../../src/domain/editor/formTime';
 import { createImportDraft } from '../../../src/domain/import/items';
@@ -32,20 +31,19 @@ function pickTime(simulation, form, minutes) {
 }
 
 /** Converts the form's timings, in which a fixed time is an ISO instant, to the model's. */
-function convertTimings({ startAt, timings }, timeZone, previousTimings) {
+function convertTimings({ startAt, timings }, previousTimings) {
   return timings.map(timing => {
     if (typeof timing === 'number') {
       return timing;
     }
     const fireAt = Date.parse(timing);
-    const offset = (fireAt - getRingTime(startAt, 0, timeZone)) / MINUTE_MS;
-    return { ...previousTimings?.find(other => other.fireAt === fireAt), fireAt, offset };
+    return { ...previousTimings?.find(other => other.fireAt === fireAt), fireAt, startAt };
   });
 }
 
 function listRingTimes(simulation, values) {
   const timeZone = simulation.getTimeZone();
-  return convertTimings(values, timeZone)
+  return convertTimings(values)
     .map(timing => getRingTime(values.startAt, timing, timeZone))
     .filter(time => time > simulation.getTime());
 }
@@ -108,7 +106,7 @@ function recordEdit(simulation, meeting, { alarm, rowAlarms, eventsBefore }, pay
   if (isTimeEdit(payload)) {
     const meetingValues = getMeetingValues(simulation, payload, ownAlarm, eventsBefore);
     updateChoices(meeting, {
-      timings: convertTimings(meetingValues, simulation.getTimeZone(), timings),
+      timings: convertTimings(meetingValues, timings),
       isNightAllowed: isNightAllowed || alarm.state === 'muted',
     });
     meeting.rungStarts.clear();

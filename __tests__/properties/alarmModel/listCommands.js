@@ -16,6 +16,7 @@ import { indexArbitrary, pickItem } from './arbitraries';
 import { isAtCapacity } from './invariants';
 import { findMeeting, isFixed, isInReadRange, listSeriesMeetings, updateChoices } from './meetings';
 import {
+  getFixedOffset,
   isTimingAhead,
   listCalendarOffsets,
   listEnabledCalendars,
@@ -171,7 +172,9 @@ async function pressRowAction(simulation, { index }) {
   const row = describeRow(simulation, alarm);
   const request = (isMuted ? alarmUnmuteRequested : alarmUpdateRequested)(alarm.id);
   for (const meeting of (await sendRowEdit(simulation, row, request)) ? row.meetings : []) {
-    const timings = meeting.choices.timings?.map(timing => timing.offset ?? timing);
+    const timings = meeting.choices.timings?.map(timing =>
+      isFixed(timing) ? getFixedOffset(timing, simulation.getTimeZone()) : timing,
+    );
     updateChoices(meeting, isMuted ? { isNightAllowed: true } : { timings: timings ?? null });
   }
 }

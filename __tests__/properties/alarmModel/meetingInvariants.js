@@ -22,6 +22,7 @@ import {
   READ_BEFORE_MS,
 } from './meetings';
 import {
+  getFixedOffset,
   getRingTime,
   isNight,
   isSyncable,
@@ -38,7 +39,7 @@ const WINDOW_MS = 60 * DAY_MS;
 function listAllowedTimes({ id, fireAt }, meeting, settings) {
   const { start, rungStarts } = meeting;
   const timings = listTimings(meeting, settings).flatMap(timing =>
-    timing.hasPassed ? [timing, timing.offset] : timing,
+    timing.hasPassed ? [timing, ...TIME_ZONES.map(zone => getFixedOffset(timing, zone))] : timing,
   );
   const times = timings.map(timing => getRingTime(start, timing, settings.timeZone));
   const hasMissedTime = times.some(time => time <= Math.max(settings.now, settings.pauseEnd));

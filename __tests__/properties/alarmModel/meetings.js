@@ -14,7 +14,7 @@ export const READ_AFTER_MS = 80 * DAY_MS;
 export const RETENTION_MS = 30 * DAY_MS;
 
 export const NO_CHOICES = {
-  // Null follows the calendar. A timing is an offset in minutes, or `{ fireAt, offset }` when fixed.
+  // Null follows the calendar. A timing is an offset in minutes, or `{ fireAt, startAt }` when fixed.
   timings: null,
   deletedOffsets: [],
   isImported: false,

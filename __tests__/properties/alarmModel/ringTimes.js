@@ -61,6 +61,10 @@ export function getRingTime(start, timing, timeZone) {
   );
 }
 
+/** Returns the lead time that the fixed `timing` had. For an all-day meeting it depends on the zone. */
+export const getFixedOffset = ({ fireAt, startAt }, timeZone) =>
+  (fireAt - getRingTime(startAt, 0, timeZone)) / MINUTE_MS;
+
 /** The pause applies neither to an import nor to a fixed time. */
 export function isTimingAhead({ start, choices }, timing, { now, timeZone, pauseEnd }) {
   const time = getRingTime(start, timing, timeZone);
