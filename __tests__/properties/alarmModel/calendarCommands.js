@@ -15,7 +15,7 @@ import {
   publishRows,
   updateChoices,
 } from './meetings';
-import { deleteConfirmedFieldsAt } from './rows';
+import { allowImmediateFiring, deleteConfirmedFieldsAt } from './rows';
 import { CALENDARS, TIME_ZONES } from './simulation';
 import { calendarArbitrary } from './syncCommands';
 
@@ -45,6 +45,7 @@ function changeMeetings(simulation, meetings, kind, getChanges) {
     if ('start' in changes) {
       // A snooze until the start follows the move.
       deleteConfirmedFieldsAt(simulation, Date.parse(meeting.start));
+      allowImmediateFiring(simulation, meeting);
     }
     Object.assign(meeting, changes);
     meeting.unsyncedChanges.add(kind);

@@ -110,7 +110,11 @@ async function skipSeries(simulation, row, alarm) {
   const wasSkipped =
     meeting.isIndeterminate || meeting.skipIds.some(id => previousIds.includes(id));
   assert(!isConfirmed || wasSkipped || newIds.length === 1, 'The skip is not stored');
-  listSeriesMeetings(simulation, meeting).forEach(other => other.skipIds.push(...newIds));
+  // A row can hold occurrences of both parts of a split series.
+  row.alarms
+    .filter(isSynced)
+    .flatMap(other => listSeriesMeetings(simulation, findMeeting(simulation, other)))
+    .forEach(other => other.skipIds.push(...newIds));
   // The app takes the parts of a split for one series if it has not read the split yet, or if it no
   // longer reads this part.
   const parts = simulation.model.meetings.filter(

@@ -83,6 +83,15 @@ export function allowFiringAt({ model }, fireAt) {
   [...model.cancelledKeys].filter(isAtTime).forEach(key => model.cancelledKeys.delete(key));
 }
 
+/** The simulated clock stands still between steps, so a ring that a move causes can repeat a fire time. */
+export function allowImmediateFiring({ model, getTime }, meeting) {
+  for (const [key, rowKey] of model.firedRowKeys) {
+    if (key.endsWith(getFiringKey('', getTime())) && rowKey?.includes(` ${meeting.key} `)) {
+      model.firedRowKeys.delete(key);
+    }
+  }
+}
+
 /** An alarm rings again if one of `previousAlerts` has ended without a completed response. */
 export function allowRingingAgain({ model, system }, previousAlerts) {
   const currentIds = system.getAlerts().map(({ trigger }) => trigger.id);
