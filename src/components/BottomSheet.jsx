@@ -2,12 +2,11 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, PanResponder, ScrollView, StyleSheet, View } from 'react-native';
-import { LIMITED_FONT_SCALE } from '../constants/designTokens';
 import { useIsMotionReduced } from '../context/ReducedMotionContext';
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useScrollOverflow } from '../hooks/useScrollOverflow';
-import { AppText } from './AppText';
 import { Divider } from './Divider';
+import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 
@@ -56,16 +55,7 @@ function SheetPanel({ title, onClose, isScrollable, isTall, footer, children }) 
         <View className="px-6 pb-3 pt-2.5" {...panHandlers}>
           <View className="h-1 w-10 self-center rounded-full bg-border" />
           <View className="flex-row items-center gap-3 pt-3">
-            <AppText
-              role="heading"
-              size="title"
-              weight="bold"
-              numberOfLines={2}
-              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-              className="flex-1"
-            >
-              {title}
-            </AppText>
+            <HeaderTitle>{title}</HeaderTitle>
             <IconButton
               icon={faXmark}
               variant="neutral"
